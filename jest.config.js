@@ -1,0 +1,21 @@
+const TRANSFORMED_PACKAGES = [
+  '@react-native',
+  '@react-navigation',
+  '@reduxjs',
+  'immer',
+  'react-native',
+  'react-redux',
+  'standard-navigation',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-worklets/jest/resolver.js',
+  roots: ['<rootDir>/test'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setupTests.js'],
+  testMatch: ['**/*.test.js'],
+  testPathIgnorePatterns: ['<rootDir>/test/e2e/'],
+  // The first screen test of a worker transforms React Native when the cache is cold.
+  testTimeout: 120000,
+  transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+};
