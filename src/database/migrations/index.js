@@ -1,0 +1,29 @@
+import { assessmentTables } from './initial/assessmentTables';
+import { comparisonTables } from './initial/comparisonTables';
+import { draftTables } from './initial/draftTables';
+import { gameTables } from './initial/gameTables';
+import { leagueTables } from './initial/leagueTables';
+import { playerTables } from './initial/playerTables';
+import { preferenceTables } from './initial/preferenceTables';
+import { sportTables } from './initial/sportTables';
+
+const initialMigration = [
+  'CREATE TABLE SchemaVersion (version INTEGER NOT NULL) STRICT',
+  'INSERT INTO SchemaVersion (version) VALUES (0)',
+  ...preferenceTables,
+  ...sportTables,
+  ...playerTables,
+  ...leagueTables,
+  ...gameTables,
+  ...assessmentTables,
+  ...comparisonTables,
+  ...draftTables,
+];
+
+/**
+ * The migration at index n is the list of single statements that produces schema version n + 1.
+ * A released migration is never edited; a new one is appended.
+ */
+export const MIGRATIONS = [initialMigration];
+
+export const SCHEMA_VERSION = MIGRATIONS.length;

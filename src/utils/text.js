@@ -1,0 +1,49 @@
+const collator = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' });
+
+export const compareText = collator.compare;
+
+export function sortByName(items) {
+  return [...items].sort((left, right) => compareText(left.name, right.name));
+}
+
+export function collapseWhitespace(text) {
+  return text.trim().replace(/\s+/g, ' ');
+}
+
+/** Returns a key that is equal for names that differ only by letter case or spacing. */
+export function normalizeName(name) {
+  return collapseWhitespace(name).normalize('NFC').toLowerCase();
+}
+
+// Letters whose stroke or ligature is not a separate mark in Unicode decomposition.
+const LETTER_REPLACEMENTS = { æ: 'ae', đ: 'd', ı: 'i', ł: 'l', ø: 'o', œ: 'oe', ß: 'ss', '’': "'" };
+
+/** Returns a key for substring search that also ignores accents. */
+export function normalizeSearchText(text) {
+  return normalizeName(text)
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[æđıłøœß’]/g, letter => LETTER_REPLACEMENTS[letter]);
+}
+
+export function filterByName(items, searchText) {
+  const searchKey = normalizeSearchText(searchText);
+  return items.filter(item => normalizeSearchText(item.name).includes(searchKey));
+}
+
+/** Returns the first letters of the first and last words: "MO" for "Maya Okafor". */
+export function getInitials(name) {
+  const letters = name.split(/\s+/).flatMap(word => word.match(/[\p{L}\p{N}]/u) ?? []);
+  const initials = letters.length > 1 ? [letters[0], letters.at(-1)] : letters;
+  return initials.join('').toUpperCase() || [...name.trim()][0];
+}
+
+/** Returns "1 game" or "3 games". */
+export function formatCount(count, singular, plural = `${singular}s`) {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+/** Joins the non-empty parts of a detail line: "Soccer · 2026/27". */
+export function joinDetails(...parts) {
+  return parts.filter(Boolean).join(' · ');
+}
