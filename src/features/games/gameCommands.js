@@ -1,0 +1,87 @@
+import { buildInsertCommand } from '../../database/buildInsertCommand';
+import { indexById } from '../../utils/collections';
+import { deriveResult } from './gameRecord';
+import { createSnapshot } from './gameSnapshot';
+
+const REVISED_COLUMNS = [
+  'opponent',
+  'date',
+  'venue',
+  'ourScore',
+  'theirScore',
+  'result',
+  'notes',
+  'revision',
+  'updatedAt',
+];
+
+const UPSERT_CLAUSE = `ON CONFLICT (id) DO UPDATE SET sourceId = coalesce(excluded.sourceId, sourceId),
+  ${REVISED_COLUMNS.map(column => `${column} = excluded.${column}`).join(', ')}`;
+
+function completeGame(game, savedAt) {
+  const { ourScore = null, theirScore = null } = game;
+  return {
+    ...game,
+    sourceId: game.sourceId ?? null,
+    revision: game.revision ?? 1,
+    updatedAt: game.updatedAt ?? savedAt,
+    ourScore,
+    theirScore,
+    result: deriveResult(ourScore, theirScore) ?? game.result,
+  };
+}
+
+/**
+ * Builds the commands that store one new revision of each of `games`.
+ *
+ * @param games Each is `{id, leagueId, opponent, date, venue, ourScore, theirScore, result, notes,
+ *   attendeeIds, statValues: [{playerId, statId, value}], revision = 1, sourceId?, updatedAt?}`.
+ *   `statValues` holds every value of the revision, only for attendees, and no null. A `revision`
+ *   above 1 replaces the stored game with that id.
+ * @param players The `{id, name}` of every attendee.
+ * @param stats The `{id, code, name, valueType}` of every stat with a value, in display order.
+ * @param savedAt The ISO 8601 instant for games without `updatedAt`.
+ */
+export function buildGameCommands({ games, players, stats, savedAt }) {
+  const rows = games.map(game => completeGame(game, savedAt));
+  const names = { playersById: indexById(players), stats };
+  const revisedIdRows = rows.filter(game => game.revision > 1).map(game => [game.id]);
+  const attendanceRows = rows.flatMap(({ id, leagueId, attendeeIds }) =>
+    attendeeIds.map(playerId => [leagueId, playerId, id]),
+  );
+
+  return [
+    buildInsertCommand(
+      'Game',
+      ['id', 'leagueId', 'sourceId', ...REVISED_COLUMNS],
+      rows,
+      UPSERT_CLAUSE,
+    ),
+    { sql: 'DELETE FROM Attendance WHERE gameId = ?', paramRows: revisedIdRows },
+    { sql: 'DELETE FROM StatEntry WHERE gameId = ?', paramRows: revisedIdRows },
+    {
+      sql: 'INSERT INTO Attendance (leagueId, playerId, gameId) VALUES (?, ?, ?)',
+      paramRows: attendanceRows,
+    },
+    {
+      sql: `INSERT OR IGNORE INTO RevisionAttendee (gameId, playerId)
+        SELECT gameId, playerId FROM Attendance WHERE gameId = ?`,
+      paramRows: rows.map(game => [game.id]),
+    },
+    {
+      sql: 'INSERT INTO StatEntry (leagueId, statId, playerId, gameId, value) VALUES (?, ?, ?, ?, ?)',
+      paramRows: rows.flatMap(({ id, leagueId, statValues }) =>
+        statValues.map(({ statId, playerId, value }) => [leagueId, statId, playerId, id, value]),
+      ),
+    },
+    {
+      sql: 'INSERT INTO GameRevision (gameId, revision, snapshot, savedAt) VALUES (?, ?, ?, ?)',
+      paramRows: rows.map(game => [
+        game.id,
+        game.revision,
+        JSON.stringify(createSnapshot(game, names)),
+        game.updatedAt,
+      ]),
+    },
+  ];
+}
