@@ -1,0 +1,29 @@
+import { baseApi, defineMutation, defineQuery } from '../../store/baseApi';
+import { CacheTag } from '../../store/cacheTags';
+import {
+  deletePlayer,
+  savePlayer,
+  selectPlayer,
+  selectPlayers,
+  setPlayerActive,
+} from './playersRepository';
+
+const { ASSESSMENTS, COMPARISON, GAMES, PLAYERS } = CacheTag;
+
+export const playersApi = baseApi.injectEndpoints({
+  endpoints: builder => ({
+    getPlayers: defineQuery(builder, selectPlayers, [PLAYERS]),
+    getPlayer: defineQuery(builder, selectPlayer, [PLAYERS, ASSESSMENTS, GAMES]),
+    savePlayer: defineMutation(builder, savePlayer, [PLAYERS]),
+    setPlayerActive: defineMutation(builder, setPlayerActive, [PLAYERS]),
+    deletePlayer: defineMutation(builder, deletePlayer, [PLAYERS, ASSESSMENTS, COMPARISON]),
+  }),
+});
+
+export const {
+  useDeletePlayerMutation,
+  useGetPlayerQuery,
+  useGetPlayersQuery,
+  useSavePlayerMutation,
+  useSetPlayerActiveMutation,
+} = playersApi;

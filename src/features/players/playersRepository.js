@@ -1,0 +1,102 @@
+import { buildInsertCommand } from '../../database/buildInsertCommand';
+import { createIdGenerator } from '../../database/createIdGenerator';
+import { formatCount, sortByName } from '../../utils/text';
+import { UserFacingError } from '../../utils/UserFacingError';
+
+const PLAYER_COLUMNS = ['id', 'name', 'positions', 'active', 'notes', 'createdAt'];
+
+/** Converts the `positions` and `active` columns of a Player row; other columns are unchanged. */
+export function parsePlayerRow(row) {
+  return { ...row, positions: JSON.parse(row.positions), active: row.active === 1 };
+}
+
+export async function selectPlayers({ database }) {
+  const rows = await database.selectRows('SELECT id, name, positions, active FROM Player');
+  return sortByName(rows.map(parsePlayerRow));
+}
+
+/**
+ * Returns the player with `resultCount`, `leagueIds` and `historyGameCount`, which is the number of
+ * games in any revision of which the player appears.
+ */
+export async function selectPlayer({ database }, playerId) {
+  const [row] = await database.selectRows(
+    `SELECT id, name, positions, active, notes, createdAt,
+      (SELECT count(*) FROM AssessmentResult WHERE playerId = Player.id) AS resultCount,
+      (SELECT count(*) FROM RevisionAttendee WHERE playerId = Player.id) AS historyGameCount,
+      (SELECT json_group_array(leagueId) FROM RosterEntry WHERE playerId = Player.id) AS leagueIds
+    FROM Player WHERE id = ?`,
+    [playerId],
+  );
+  return row ? { ...parsePlayerRow(row), leagueIds: JSON.parse(row.leagueIds) } : null;
+}
+
+export function buildPlayerInsertCommand(players) {
+  const rows = players.map(({ positions = [], active = true, notes = '', ...player }) => ({
+    ...player,
+    positions: JSON.stringify(positions),
+    active,
+    notes,
+  }));
+  return buildInsertCommand('Player', PLAYER_COLUMNS, rows);
+}
+
+/** Builds the commands that make `leagueIds` the player's leagues. Kept entries are unchanged. */
+async function buildMembershipCommands(database, playerId, leagueIds) {
+  const params = [playerId, JSON.stringify(leagueIds)];
+  const isRemoved = 'playerId = ? AND leagueId NOT IN (SELECT value FROM json_each(?))';
+  const [playedLeague] = await database.selectRows(
+    `SELECT name FROM League WHERE id IN (SELECT leagueId FROM Attendance WHERE ${isRemoved})`,
+    params,
+  );
+  if (playedLeague) {
+    throw new UserFacingError(
+      `This player has games in ${playedLeague.name}, so they stay on its roster.`,
+    );
+  }
+  return [
+    { sql: `DELETE FROM RosterEntry WHERE ${isRemoved}`, params },
+    {
+      sql: `INSERT OR IGNORE INTO RosterEntry (playerId, leagueId, active)
+        SELECT ?, value, 1 FROM json_each(?)`,
+      params,
+    },
+  ];
+}
+
+/** Inserts or updates a player and returns the id. Without `leagueIds`, rosters are unchanged. */
+export async function savePlayer({ database, clock }, { id, leagueIds, ...fields }) {
+  const playerId = id ?? (await createIdGenerator(database, 'Player'))();
+  const createdAt = clock.getCurrentTime().toISOString();
+  const playerCommand = id
+    ? {
+        sql: 'UPDATE Player SET name = ?, positions = ?, active = ?, notes = ? WHERE id = ?',
+        params: [fields.name, JSON.stringify(fields.positions), fields.active, fields.notes, id],
+      }
+    : buildPlayerInsertCommand([{ ...fields, id: playerId, createdAt }]);
+  const membershipCommands = leagueIds
+    ? await buildMembershipCommands(database, playerId, leagueIds)
+    : [];
+  await database.executeTransaction([playerCommand, ...membershipCommands]);
+  return playerId;
+}
+
+export async function setPlayerActive({ database }, { playerId, active }) {
+  await database.executeTransaction([
+    { sql: 'UPDATE Player SET active = ? WHERE id = ?', params: [active, playerId] },
+  ]);
+}
+
+/** Deletes a player with their results and memberships. Refuses a player with game history. */
+export async function deletePlayer(services, playerId) {
+  const player = await selectPlayer(services, playerId);
+  if (player?.historyGameCount > 0) {
+    const games = formatCount(player.historyGameCount, 'game');
+    throw new UserFacingError(
+      `${player.name} is on record in ${games}. Mark them inactive instead.`,
+    );
+  }
+  await services.database.executeTransaction([
+    { sql: 'DELETE FROM Player WHERE id = ?', params: [playerId] },
+  ]);
+}
