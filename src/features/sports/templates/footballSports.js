@@ -1,0 +1,45 @@
+export const footballSports = [
+  {
+    key: 'soccer',
+    name: 'Soccer',
+    aliases: ['Association football'],
+    icon: 'soccer',
+    scoreUnit: 'goals',
+    positions: ['Goalkeeper', 'Defender', 'Midfielder', 'Winger', 'Forward'],
+    stats: [
+      { key: 'goals', code: 'G', name: 'Goals', recommended: true, isScoring: true },
+      { key: 'assists', code: 'A', name: 'Assists', recommended: true },
+      { key: 'shots', code: 'SH', name: 'Shots', recommended: true },
+      { key: 'shotsOnTarget', code: 'SOT', name: 'Shots on target' },
+      { key: 'tackles', code: 'TKL', name: 'Tackles' },
+      { key: 'saves', code: 'SV', name: 'Saves', recommended: true },
+      { key: 'goalsConceded', code: 'GC', name: 'Goals conceded', higherIsBetter: false },
+      { key: 'cleanSheets', code: 'CS', name: 'Clean sheets' },
+      { key: 'fouls', code: 'F', name: 'Fouls', higherIsBetter: false },
+      {
+        key: 'yellowCards',
+        code: 'YC',
+        name: 'Yellow cards',
+        higherIsBetter: false,
+        recommended: true,
+      },
+      { key: 'redCards', code: 'RC', name: 'Red cards', higherIsBetter: false },
+      { key: 'minutes', code: 'MIN', name: 'Minutes' },
+    ],
+    rates: [
+      {
+        code: 'SOT%',
+        name: 'Shot accuracy',
+        numerators: ['shotsOnTarget'],
+        denominators: ['shots'],
+      },
+      {
+        code: 'SV%',
+        name: 'Save percentage',
+        numerators: ['saves'],
+        denominators: ['saves', 'goalsConceded'],
+        denominatorLabel: 'shots faced',
+      },
+    ],
+  },
+];

@@ -1,0 +1,56 @@
+export const targetSports = [
+  {
+    key: 'golf',
+    name: 'Golf',
+    icon: 'golf',
+    scoreUnit: null,
+    positions: [],
+    stats: [
+      {
+        key: 'strokes',
+        code: 'STR',
+        name: 'Strokes',
+        valueType: 'measurement',
+        higherIsBetter: false,
+        recommended: true,
+      },
+      {
+        key: 'netScore',
+        code: 'NET',
+        name: 'Net score',
+        valueType: 'measurement',
+        higherIsBetter: false,
+      },
+      { key: 'stablefordPoints', code: 'PTS', name: 'Stableford points', valueType: 'measurement' },
+      {
+        key: 'putts',
+        code: 'PUTT',
+        name: 'Putts',
+        valueType: 'measurement',
+        higherIsBetter: false,
+        recommended: true,
+      },
+      { key: 'birdies', code: 'BIRD', name: 'Birdies', recommended: true },
+      { key: 'pars', code: 'PAR', name: 'Pars', recommended: true },
+      { key: 'fairwaysHit', code: 'FH', name: 'Fairways hit' },
+      { key: 'fairwaysPlayed', code: 'FP', name: 'Fairways played' },
+      { key: 'greensInRegulation', code: 'GIR', name: 'Greens in regulation' },
+      { key: 'holesPlayed', code: 'HP', name: 'Holes played' },
+      { key: 'penaltyStrokes', code: 'PEN', name: 'Penalty strokes', higherIsBetter: false },
+    ],
+    rates: [
+      {
+        code: 'FH%',
+        name: 'Driving accuracy',
+        numerators: ['fairwaysHit'],
+        denominators: ['fairwaysPlayed'],
+      },
+      {
+        code: 'GIR%',
+        name: 'Greens percentage',
+        numerators: ['greensInRegulation'],
+        denominators: ['holesPlayed'],
+      },
+    ],
+  },
+];

@@ -1,0 +1,44 @@
+import { saveLeague, selectLeague } from '../../src/features/leagues/leaguesRepository';
+import { addToRoster } from '../../src/features/leagues/rosterRepository';
+import { selectSports } from '../../src/features/sports/sportsRepository';
+
+export async function findSport(services, sportKey) {
+  const sports = await selectSports(services);
+  return sports.find(sport => sport.key === sportKey);
+}
+
+/** Returns the stat of a league or sport whose key is `statKey`, such as "soccer.goals". */
+export function findStat({ stats }, statKey) {
+  const stat = stats.find(({ key }) => key === statKey);
+  if (!stat) {
+    throw new Error(`No stat has the key ${statKey}`);
+  }
+  return stat;
+}
+
+/** Saves a league with the sport's recommended stats unless `enabledStatKeys` is given. */
+export async function createLeague(
+  services,
+  {
+    sportKey = 'soccer',
+    name = 'Northside Rovers',
+    season = '2026/27',
+    playerIds = [],
+    enabledStatKeys,
+    newStats,
+  } = {},
+) {
+  const sport = await findSport(services, sportKey);
+  const enabledStats =
+    enabledStatKeys?.map(statKey => findStat(sport, statKey)) ??
+    sport.stats.filter(stat => stat.recommended);
+  const leagueId = await saveLeague(services, {
+    name,
+    season,
+    sportId: sport.id,
+    enabledStatIds: enabledStats.map(stat => stat.id),
+    newStats,
+  });
+  await addToRoster(services, { leagueId, playerIds });
+  return selectLeague(services, leagueId);
+}
