@@ -1,0 +1,27 @@
+import { BLANK_TEXT, formatPercent } from '../../utils/numberFormatting';
+
+/** Formats the estimate of a proportion: "83%". Null gives a dash. */
+export function formatEstimate(interval) {
+  return formatPercent(interval?.estimate ?? null);
+}
+
+/** Formats the bounds of a proportion: "44–97%". Null gives a dash. */
+export function formatInterval(interval) {
+  return interval === null
+    ? BLANK_TEXT
+    : `${Math.round(interval.lower * 100)}–${formatPercent(interval.upper)}`;
+}
+
+/** Formats a difference of proportions as signed percentage points: "+35", "−2" or "0". */
+export function formatPoints(difference) {
+  const points = Math.round(Math.abs(difference) * 100);
+  if (points === 0) {
+    return '0';
+  }
+  return `${difference > 0 ? '+' : '−'}${points}`;
+}
+
+/** Formats the bounds of a difference: "95% CI −2 to +62". */
+export function formatDifferenceInterval({ lower, upper }) {
+  return `95% CI ${formatPoints(lower)} to ${formatPoints(upper)}`;
+}
