@@ -1,0 +1,40 @@
+import { baseApi, defineMutation, defineQuery } from '../../store/baseApi';
+import { CacheTag } from '../../store/cacheTags';
+import { deleteGroup, saveGroup, selectGroups } from './groupsRepository';
+import { selectPopulationOptions } from './populationsRepository';
+import {
+  clearPlayerMetrics,
+  savePopulation,
+  saveRadarSettings,
+  selectRadarSettings,
+} from './radarConfigRepository';
+import { selectRadar } from './radarRepository';
+
+const { ASSESSMENTS, COMPARISON, GAMES, LEAGUES, PLAYERS, SPORTS } = CacheTag;
+const POPULATION_TAGS = [COMPARISON, GAMES, LEAGUES, PLAYERS, SPORTS];
+
+export const comparisonApi = baseApi.injectEndpoints({
+  endpoints: builder => ({
+    getGroups: defineQuery(builder, selectGroups, [COMPARISON, PLAYERS]),
+    getPopulationOptions: defineQuery(builder, selectPopulationOptions, POPULATION_TAGS),
+    getRadar: defineQuery(builder, selectRadar, [ASSESSMENTS, ...POPULATION_TAGS]),
+    getRadarSettings: defineQuery(builder, selectRadarSettings, [ASSESSMENTS, COMPARISON]),
+    clearPlayerMetrics: defineMutation(builder, clearPlayerMetrics, [COMPARISON]),
+    deleteGroup: defineMutation(builder, deleteGroup, [COMPARISON]),
+    saveGroup: defineMutation(builder, saveGroup, [COMPARISON]),
+    savePopulation: defineMutation(builder, savePopulation, [COMPARISON]),
+    saveRadarSettings: defineMutation(builder, saveRadarSettings, [COMPARISON]),
+  }),
+});
+
+export const {
+  useClearPlayerMetricsMutation,
+  useDeleteGroupMutation,
+  useGetGroupsQuery,
+  useGetPopulationOptionsQuery,
+  useGetRadarQuery,
+  useGetRadarSettingsQuery,
+  useSaveGroupMutation,
+  useSavePopulationMutation,
+  useSaveRadarSettingsMutation,
+} = comparisonApi;

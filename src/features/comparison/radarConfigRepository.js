@@ -1,0 +1,97 @@
+import { buildInsertCommand } from '../../database/buildInsertCommand';
+import { UserFacingError } from '../../utils/UserFacingError';
+import { selectAssessmentTypes } from '../assessments/assessmentTypesRepository';
+import { DEFAULT_POPULATION } from './populations';
+import { MAX_AXIS_COUNT, MIN_AXIS_COUNT, resolveAxisTypes } from './radarMetrics';
+
+function parseConfig(row) {
+  return {
+    typeIds: row?.typeIds ? JSON.parse(row.typeIds) : null,
+    population: row?.population
+      ? { kind: row.population, leagueId: row.leagueId, groupId: row.groupId }
+      : null,
+  };
+}
+
+async function selectStoredConfigs(database, playerId) {
+  const rows = await database.selectRows(
+    `SELECT playerId, typeIds, population, leagueId, groupId FROM RadarConfig
+     WHERE ifnull(playerId, 0) IN (0, ?)`,
+    [playerId],
+  );
+  return {
+    playerConfig: parseConfig(rows.find(row => row.playerId !== null)),
+    defaultConfig: parseConfig(rows.find(row => row.playerId === null)),
+  };
+}
+
+/** Returns the player's stored `typeIds` (or null) and `population`, each inheriting the default. */
+export async function selectRadarConfig({ database }, playerId) {
+  const { playerConfig, defaultConfig } = await selectStoredConfigs(database, playerId);
+  return {
+    typeIds: playerConfig.typeIds ?? defaultConfig.typeIds,
+    population: playerConfig.population ?? defaultConfig.population ?? DEFAULT_POPULATION,
+  };
+}
+
+/** Returns what Radar settings edits. A null `playerId` selects the default alone. */
+export async function selectRadarSettings(services, playerId = null) {
+  const types = await selectAssessmentTypes(services);
+  const { playerConfig, defaultConfig } = await selectStoredConfigs(services.database, playerId);
+  const axisTypes = resolveAxisTypes(types, playerConfig.typeIds ?? defaultConfig.typeIds);
+  return {
+    types,
+    typeIds: axisTypes.map(type => type.id),
+    hasOwnMetrics: playerConfig.typeIds !== null,
+    defaultPopulation: defaultConfig.population ?? DEFAULT_POPULATION,
+  };
+}
+
+/** Writes `fields` to the row of `playerId` (null for the default) and keeps its other columns. */
+function buildConfigCommand(playerId, fields) {
+  const columns = Object.keys(fields);
+  const assignments = columns.map(column => `${column} = excluded.${column}`).join(', ');
+  return buildInsertCommand(
+    'RadarConfig',
+    ['playerId', ...columns],
+    [{ playerId, ...fields }],
+    `ON CONFLICT (ifnull(playerId, 0)) DO UPDATE SET ${assignments}`,
+  );
+}
+
+function buildPopulationCommand(playerId, { kind, leagueId = null, groupId = null }) {
+  return buildConfigCommand(playerId, { population: kind, leagueId, groupId });
+}
+
+export async function savePopulation({ database }, { playerId, population }) {
+  await database.executeTransaction([buildPopulationCommand(playerId, population)]);
+}
+
+/**
+ * Saves `typeIds` for player `playerId`, or as the default when `isDefault` is true. Saving the
+ * default drops the own metrics of `playerId`, if given, so that their radar shows the change.
+ */
+export async function saveRadarSettings(
+  { database },
+  { playerId = null, isDefault, typeIds, defaultPopulation },
+) {
+  const distinctTypeIds = [...new Set(typeIds)];
+  if (distinctTypeIds.length < MIN_AXIS_COUNT || distinctTypeIds.length > MAX_AXIS_COUNT) {
+    throw new UserFacingError(`Choose ${MIN_AXIS_COUNT} to ${MAX_AXIS_COUNT} metrics`);
+  }
+  const commands = [
+    buildConfigCommand(isDefault ? null : playerId, { typeIds: JSON.stringify(distinctTypeIds) }),
+  ];
+  if (isDefault && playerId !== null) {
+    commands.push(buildConfigCommand(playerId, { typeIds: null }));
+  }
+  if (defaultPopulation) {
+    commands.push(buildPopulationCommand(null, defaultPopulation));
+  }
+  await database.executeTransaction(commands);
+}
+
+/** Makes the radar of player `playerId` follow the default metrics again. */
+export async function clearPlayerMetrics({ database }, playerId) {
+  await database.executeTransaction([buildConfigCommand(playerId, { typeIds: null })]);
+}
