@@ -1,8 +1,9 @@
 import { buildInsertCommand } from '../../database/buildInsertCommand';
 import { createIdGenerator } from '../../database/createIdGenerator';
-import { groupBy } from '../../utils/collections';
+import { groupBy, indexById } from '../../utils/collections';
+import { buildDraftDeleteCommand } from '../drafts/draftsRepository';
 import { selectTypeDefinitions } from './assessmentTypesRepository';
-import { summarizeResults } from './personalBests';
+import { isBetter, summarizeResults } from './personalBests';
 
 const COLUMNS = ['id', 'playerId', 'typeId', 'date', 'value', 'batchId'];
 
@@ -10,27 +11,108 @@ export function buildResultInsertCommand(results) {
   return buildInsertCommand('AssessmentResult', COLUMNS, results);
 }
 
-export async function saveBatch({ database }, { date, results }) {
-  const generateId = await createIdGenerator(database, 'AssessmentResult');
-  const rows = results.map(result => ({ ...result, id: generateId(), date }));
-  const batchId = `${date}-${rows[0]?.id}`;
-  await database.executeTransaction([
-    buildResultInsertCommand(rows.map(row => ({ ...row, batchId }))),
-  ]);
+/**
+ * Extends each of the unsaved `results` with its `type` and with the player's stored `latestValue`
+ * and `bestValue` of that type, which are null when the player has no result of it.
+ */
+async function addBaselines(services, results) {
+  const typeById = indexById(await selectTypeDefinitions(services));
+  const ownResults = `FROM AssessmentResult
+    WHERE playerId = entry.value ->> 0 AND typeId = entry.value ->> 1`;
+  const baselines = await services.database.selectRows(
+    `SELECT (SELECT value ${ownResults} ORDER BY date DESC, id DESC LIMIT 1) AS latestValue,
+      (SELECT iif(entry.value ->> 2, max(value), min(value)) ${ownResults}) AS bestValue
+    FROM json_each(?) AS entry ORDER BY entry.key`,
+    [
+      JSON.stringify(
+        results.map(({ playerId, typeId }) => [
+          playerId,
+          typeId,
+          typeById.get(typeId).higherIsBetter,
+        ]),
+      ),
+    ],
+  );
+  return results.map((result, index) => ({
+    ...result,
+    ...baselines[index],
+    type: typeById.get(result.typeId),
+  }));
+}
+
+/** Returns the unsaved `results` that are under half or over double the player's latest value. */
+export async function selectUnusualResults(services, results) {
+  return (await addBaselines(services, results)).filter(
+    ({ value, latestValue }) =>
+      latestValue !== null && (value < latestValue / 2 || value > latestValue * 2),
+  );
 }
 
 /**
- * Returns one entry for each type of which the player has a result:
- * `{typeId, type, value, date, resultId, isNewBest, results}`, with `results` in chronological order.
+ * Saves `results` and deletes the draft `draftKey` in one transaction. `newBests` holds the results
+ * that beat an earlier personal best, which is their `bestValue`; a first result is not among them.
  */
-export async function selectPersonalBests(services, playerId) {
-  const types = await selectTypeDefinitions(services);
-  const results = await services.database.selectRows(
+export async function saveBatch(services, { date, results, draftKey }) {
+  const { database } = services;
+  const newBests = (await addBaselines(services, results)).filter(
+    ({ value, bestValue, type }) => bestValue !== null && isBetter(value, bestValue, type),
+  );
+  const generateId = await createIdGenerator(database, 'AssessmentResult');
+  const rows = results.map(result => ({ ...result, id: generateId(), date }));
+  await database.executeTransaction([
+    buildResultInsertCommand(rows.map(row => ({ ...row, batchId: `${date}-${rows[0].id}` }))),
+    ...(draftKey ? [buildDraftDeleteCommand(draftKey)] : []),
+  ]);
+  return { resultCount: results.length, newBests };
+}
+
+async function selectPlayerResults(database, playerId) {
+  const results = await database.selectRows(
     'SELECT id, typeId, date, value FROM AssessmentResult WHERE playerId = ? ORDER BY date, id',
     [playerId],
   );
+  const corrections = await database.selectRows(
+    `SELECT resultId, previousDate, previousValue FROM ResultCorrection
+    WHERE resultId IN (SELECT id FROM AssessmentResult WHERE playerId = ?) ORDER BY id`,
+    [playerId],
+  );
+  const correctionsByResultId = groupBy(corrections, correction => correction.resultId);
+  return results.map(result => ({
+    ...result,
+    corrections: correctionsByResultId.get(result.id) ?? [],
+  }));
+}
+
+/**
+ * Returns `{typeId, type, value, date, resultId, isNewBest, results}` for each type of which the
+ * player has a result. `results`, and the `corrections` of each, are in chronological order.
+ */
+export async function selectPersonalBests(services, playerId) {
+  const types = await selectTypeDefinitions(services);
+  const results = await selectPlayerResults(services.database, playerId);
   const resultsByTypeId = groupBy(results, result => result.typeId);
   return types
     .filter(type => resultsByTypeId.has(type.id))
     .map(type => summarizeResults(resultsByTypeId.get(type.id), type));
+}
+
+/** Replaces a result's date and value. The previous ones are recorded if either differs. */
+export async function correctResult({ database, clock }, { resultId, date, value }) {
+  await database.executeTransaction([
+    {
+      sql: `INSERT INTO ResultCorrection (resultId, previousDate, previousValue, correctedAt)
+        SELECT id, date, value, ? FROM AssessmentResult WHERE id = ? AND (date <> ? OR value <> ?)`,
+      params: [clock.getCurrentTime().toISOString(), resultId, date, value],
+    },
+    {
+      sql: 'UPDATE AssessmentResult SET date = ?, value = ? WHERE id = ?',
+      params: [date, value, resultId],
+    },
+  ]);
+}
+
+export async function deleteResult({ database }, resultId) {
+  await database.executeTransaction([
+    { sql: 'DELETE FROM AssessmentResult WHERE id = ?', params: [resultId] },
+  ]);
 }
