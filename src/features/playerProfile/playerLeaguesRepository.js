@@ -1,0 +1,21 @@
+import { indexById } from '../../utils/collections';
+import { selectLeagues } from '../leagues/leaguesRepository';
+
+/** Returns the leagues whose roster has the player, with `isRosterActive` and `gameCount`. */
+export async function selectPlayerLeagues(services, playerId) {
+  const entries = await services.database.selectRows(
+    `SELECT leagueId AS id, active,
+      (SELECT count(*) FROM Attendance
+        WHERE leagueId = RosterEntry.leagueId AND playerId = RosterEntry.playerId) AS gameCount
+    FROM RosterEntry WHERE playerId = ?`,
+    [playerId],
+  );
+  const entryByLeagueId = indexById(entries);
+  const leagues = await selectLeagues(services);
+  return leagues
+    .filter(league => entryByLeagueId.has(league.id))
+    .map(league => {
+      const { active, gameCount } = entryByLeagueId.get(league.id);
+      return { ...league, isRosterActive: active === 1, gameCount };
+    });
+}
