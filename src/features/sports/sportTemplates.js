@@ -1,15 +1,31 @@
-import { batAndBallSports } from './templates/batAndBallSports';
 import { courtSports } from './templates/courtSports';
+import { cricketSports } from './templates/cricketSports';
+import { diamondSports } from './templates/diamondSports';
+import { fieldSports } from './templates/fieldSports';
 import { footballSports } from './templates/footballSports';
+import { golfSports } from './templates/golfSports';
+import { gridironSports } from './templates/gridironSports';
+import { iceSports } from './templates/iceSports';
+import { indoorSports } from './templates/indoorSports';
 import { netSports } from './templates/netSports';
+import { paddleSports } from './templates/paddleSports';
+import { pubSports } from './templates/pubSports';
+import { racingSports } from './templates/racingSports';
+import { racketSports } from './templates/racketSports';
+import { rugbySports } from './templates/rugbySports';
 import { targetSports } from './templates/targetSports';
+import { waterSports } from './templates/waterSports';
 
 const SPORT_FAMILIES = [
-  { name: 'Football', sports: footballSports },
-  { name: 'Court', sports: courtSports },
-  { name: 'Net', sports: netSports },
-  { name: 'Bat and ball', sports: batAndBallSports },
-  { name: 'Target', sports: targetSports },
+  { name: 'Football and rugby', sports: [...footballSports, ...rugbySports, ...gridironSports] },
+  { name: 'Court', sports: [...courtSports, ...indoorSports] },
+  { name: 'Net and racket', sports: [...netSports, ...racketSports, ...paddleSports] },
+  { name: 'Bat and ball', sports: [...diamondSports, ...cricketSports] },
+  { name: 'Field', sports: fieldSports },
+  { name: 'Ice', sports: iceSports },
+  { name: 'Target', sports: [...golfSports, ...targetSports, ...pubSports] },
+  { name: 'Water', sports: waterSports },
+  { name: 'Racing', sports: racingSports },
 ];
 
 const STAT_DEFAULTS = {
