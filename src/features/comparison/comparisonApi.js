@@ -9,6 +9,7 @@ import {
   selectRadarSettings,
 } from './radarConfigRepository';
 import { selectRadar } from './radarRepository';
+import { selectMetricRanking } from './rankingRepository';
 
 const { ASSESSMENTS, COMPARISON, GAMES, LEAGUES, PLAYERS, SPORTS } = CacheTag;
 const POPULATION_TAGS = [COMPARISON, GAMES, LEAGUES, PLAYERS, SPORTS];
@@ -16,6 +17,7 @@ const POPULATION_TAGS = [COMPARISON, GAMES, LEAGUES, PLAYERS, SPORTS];
 export const comparisonApi = baseApi.injectEndpoints({
   endpoints: builder => ({
     getGroups: defineQuery(builder, selectGroups, [COMPARISON, PLAYERS]),
+    getMetricRanking: defineQuery(builder, selectMetricRanking, [ASSESSMENTS, ...POPULATION_TAGS]),
     getPopulationOptions: defineQuery(builder, selectPopulationOptions, POPULATION_TAGS),
     getRadar: defineQuery(builder, selectRadar, [ASSESSMENTS, ...POPULATION_TAGS]),
     getRadarSettings: defineQuery(builder, selectRadarSettings, [ASSESSMENTS, COMPARISON]),
@@ -31,6 +33,7 @@ export const {
   useClearPlayerMetricsMutation,
   useDeleteGroupMutation,
   useGetGroupsQuery,
+  useGetMetricRankingQuery,
   useGetPopulationOptionsQuery,
   useGetRadarQuery,
   useGetRadarSettingsQuery,

@@ -53,7 +53,8 @@ export async function selectRadar(services, { playerId, population, typeIds, oth
   const types = await selectAssessmentTypes(services);
   const typesById = indexById(types);
   const axisTypes =
-    typeIds?.map(typeId => typesById.get(typeId)) ?? resolveAxisTypes(types, config.typeIds);
+    typeIds?.flatMap(typeId => typesById.get(typeId) ?? []) ??
+    resolveAxisTypes(types, config.typeIds);
   const { memberIds } = selectedPopulation;
   const axes = await Promise.all(
     axisTypes.map(async type => ({
