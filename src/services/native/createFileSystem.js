@@ -1,0 +1,105 @@
+import { Linking } from 'react-native';
+import RNFS from 'react-native-fs';
+
+// react-native-share can share only from the internal cache on Android.
+const EXPORT_DIRECTORY = `${RNFS.CachesDirectoryPath}/exports`;
+// iOS copies a file here before it opens it in the app.
+const INBOX_DIRECTORY = `${RNFS.DocumentDirectoryPath}/Inbox`;
+// Android parses a path as a URI, so characters such as # and % would change it.
+const FILE_NAME_PATTERN = /^\w[\w.-]*$/;
+
+let temporaryFileCount = 0;
+
+function isContentUri(uri) {
+  return uri.startsWith('content://');
+}
+
+/** react-native-fs does not percent-decode a file URL. On iOS, /var is a link to /private/var. */
+function resolvePath(uri) {
+  return isContentUri(uri) ? uri : decodeURIComponent(uri.replace(/^file:\/\/(\/private)?/, ''));
+}
+
+async function deleteIfExists(path) {
+  if (await RNFS.exists(path)) {
+    await RNFS.unlink(path);
+  }
+}
+
+async function getPathSize(path) {
+  const { size } = await RNFS.stat(path);
+  return size;
+}
+
+/**
+ * RNFS.stat needs the real path behind a content URI, which most providers withhold. Measuring a
+ * streamed copy works with any provider, and keeps an oversized file out of memory.
+ */
+async function getContentSize(uri) {
+  temporaryFileCount += 1;
+  const temporaryPath = `${RNFS.CachesDirectoryPath}/opened-file-${temporaryFileCount}`;
+  try {
+    await RNFS.copyFile(uri, temporaryPath);
+    return await getPathSize(temporaryPath);
+  } finally {
+    await deleteIfExists(temporaryPath);
+  }
+}
+
+/** The `fileSystem` service on react-native-fs and Linking. */
+export function createFileSystem() {
+  let isLaunchUrlDelivered = false;
+
+  return {
+    /** Resolves to the file's `file://` URI. `encoding` is 'utf8' or 'base64'. */
+    async writeCacheFile({ fileName, content, encoding = 'utf8' }) {
+      if (!FILE_NAME_PATTERN.test(fileName)) {
+        throw new Error(`fileName must match ${FILE_NAME_PATTERN}: ${fileName}`);
+      }
+      const path = `${EXPORT_DIRECTORY}/${fileName}`;
+      await RNFS.mkdir(EXPORT_DIRECTORY);
+      // The library's UTF-8 encoder throws on a lone surrogate.
+      await RNFS.writeFile(path, content.toWellFormed(), encoding);
+      return `file://${path}`;
+    },
+
+    async clearCacheFiles() {
+      await deleteIfExists(EXPORT_DIRECTORY);
+    },
+
+    /** Rejects a file that is not UTF-8. */
+    async readTextFile(uri) {
+      return RNFS.readFile(resolvePath(uri), 'utf8');
+    },
+
+    async getFileSize(uri) {
+      return isContentUri(uri) ? getContentSize(uri) : getPathSize(resolvePath(uri));
+    },
+
+    /** Deletes the Inbox copy on iOS. Any other `uri` is the user's own document, and is kept. */
+    async releaseOpenedFile(uri) {
+      const path = resolvePath(uri);
+      if (path.slice(0, path.lastIndexOf('/')) === INBOX_DIRECTORY) {
+        await deleteIfExists(path);
+      }
+    },
+
+    /** Calls `listener(uri)` for each file opened with the app. Returns the unsubscribe function. */
+    subscribeToOpenedFiles(listener) {
+      let isSubscribed = true;
+      const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+
+      // getInitialURL returns the same URL on every call.
+      Linking.getInitialURL().then(url => {
+        if (url && isSubscribed && !isLaunchUrlDelivered) {
+          isLaunchUrlDelivered = true;
+          listener(url);
+        }
+      });
+
+      return () => {
+        isSubscribed = false;
+        subscription.remove();
+      };
+    },
+  };
+}
