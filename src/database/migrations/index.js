@@ -1,4 +1,5 @@
 import { assessmentTables } from './initial/assessmentTables';
+import { backupTables } from './initial/backupTables';
 import { comparisonTables } from './initial/comparisonTables';
 import { draftTables } from './initial/draftTables';
 import { gameTables } from './initial/gameTables';
@@ -18,6 +19,7 @@ const initialMigration = [
   ...assessmentTables,
   ...comparisonTables,
   ...draftTables,
+  ...backupTables,
 ];
 
 /**
