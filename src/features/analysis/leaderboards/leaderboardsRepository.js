@@ -24,17 +24,23 @@ function selectScoringGameCounts(database, scope, scoringStats) {
   );
 }
 
+/** A rate's qualifying stats include its denominator stats, and usually no others. */
 function selectDenominators(database, scope, rate) {
   return database.selectRows(
-    `SELECT playerId, SUM(value) AS total, COUNT(DISTINCT gameId) AS recordedCount
+    `SELECT playerId, TOTAL(value) FILTER (WHERE statId ${IN_ID_LIST}) AS total,
+       COUNT(DISTINCT gameId) AS recordedCount
      FROM StatEntry
      WHERE ${scope.condition} AND statId ${IN_ID_LIST}
      GROUP BY playerId`,
-    [...scope.params, JSON.stringify(rate.denominatorStatIds)],
+    [
+      JSON.stringify(rate.denominatorStatIds),
+      ...scope.params,
+      JSON.stringify(rate.qualifyingStatIds),
+    ],
   );
 }
 
-/** Sums each player's numerator over the games in which a denominator stat was recorded. */
+/** Sums each player's numerator over the games in which a qualifying stat was recorded. */
 function selectNumerators(database, scope, rate) {
   return database.selectRows(
     `SELECT playerId, SUM(value) AS total
@@ -48,7 +54,7 @@ function selectNumerators(database, scope, rate) {
     [
       ...scope.params,
       JSON.stringify(rate.numeratorStatIds),
-      JSON.stringify(rate.denominatorStatIds),
+      JSON.stringify(rate.qualifyingStatIds),
     ],
   );
 }

@@ -1,0 +1,74 @@
+import { assignRanks } from '../../../statistics/ranking';
+import { normalizeName } from '../../../utils/text';
+import { getDefaultColumn, isCountBoard, listColumns } from './boardColumns';
+
+export const PLAYER_COLUMN_KEY = 'player';
+
+// Averages that differ by less than this differ only by floating-point error, and tie.
+const TIE_TOLERANCE = 1e-9;
+
+export function hasValues(board) {
+  return board.rows.some(row => row.recordedCount > 0);
+}
+
+/** A blank count ranks as zero. A missing measurement, duration or rate has no rank. */
+function isRankable(board, row) {
+  return board.rate ? row.value !== null : isCountBoard(board) || row.recordedCount > 0;
+}
+
+function createComparator(column, isAscending) {
+  const getTier = row => Number(column.isSmallSample?.(row) ?? false);
+  return function compareRows(left, right) {
+    const difference = column.getValue(left) - column.getValue(right);
+    const valueOrder = Math.abs(difference) < TIE_TOLERANCE ? 0 : difference;
+    return getTier(left) - getTier(right) || (isAscending ? valueOrder : -valueOrder);
+  };
+}
+
+/** Returns the rows that have a rank in `column`, best first, each with its `rank`. */
+export function rankRows(board, column = getDefaultColumn(board)) {
+  return assignRanks(
+    board.rows.filter(row => isRankable(board, row)),
+    createComparator(column, !column.higherIsBetter),
+  );
+}
+
+/** Returns the sort that lists the best value of `column` first. */
+export function createBestFirstSort(column) {
+  return { columnKey: column.key, isAscending: !column.higherIsBetter };
+}
+
+/**
+ * Returns every row in the order of `sort`, followed by the rows whose `rank` is null. Rank 1 is
+ * the best in either direction. An unranked column, such as the name, keeps the default ranks.
+ */
+export function sortRows(board, { columnKey, isAscending }) {
+  const column = listColumns(board).find(({ key }) => key === columnKey);
+  const rankedRows = rankRows(board, column?.isRanked ? column : undefined);
+  const ranksByPlayerId = new Map(rankedRows.map(row => [row.player.id, row.rank]));
+  // board.rows is in name order, which the stable sort keeps for ties.
+  const rows = board.rows.map(row => ({
+    ...row,
+    rank: ranksByPlayerId.get(row.player.id) ?? null,
+  }));
+  const sortedRows = rows.filter(row => row.rank !== null);
+  if (column) {
+    sortedRows.sort(createComparator(column, isAscending));
+  } else if (!isAscending) {
+    sortedRows.reverse();
+  }
+  return [...sortedRows, ...rows.filter(row => row.rank === null)];
+}
+
+function hasPosition(player, position) {
+  return player.positions.some(other => normalizeName(other) === normalizeName(position));
+}
+
+/** Returns `board` with only the rows of matching players. A null `position` matches everyone. */
+export function filterBoard(board, { isActiveOnly, position }) {
+  const rows = board.rows.filter(
+    ({ player }) =>
+      (player.active || !isActiveOnly) && (position === null || hasPosition(player, position)),
+  );
+  return { ...board, rows };
+}
