@@ -1,0 +1,52 @@
+import { sortByName } from '../../utils/text';
+import { selectImpact } from '../analysis/analysisRepository';
+import { selectRadar } from '../comparison/radarRepository';
+import { computeRecord } from '../games/gameRecord';
+import { selectGames } from '../games/gamesRepository';
+import { selectLeague } from '../leagues/leaguesRepository';
+
+const IMPACT_ROW_COUNT = 3;
+
+/** Returns the `{id, name}` of each roster player who has an assessment result, by name. */
+async function selectAssessedPlayers({ database }, leagueId) {
+  const players = await database.selectRows(
+    `SELECT id, name FROM RosterEntry AS entry JOIN Player ON Player.id = entry.playerId
+    WHERE leagueId = ? AND EXISTS (SELECT 1 FROM AssessmentResult WHERE playerId = Player.id)`,
+    [leagueId],
+  );
+  return sortByName(players);
+}
+
+/** Prefers `playerId`, then the highest impact row, among the players who have a result. */
+function chooseRadarPlayerId(playerId, impact, assessedPlayers) {
+  const assessedIds = assessedPlayers.map(player => player.id);
+  return [playerId, ...impact.map(row => row.playerId), ...assessedIds].find(id =>
+    assessedIds.includes(id),
+  );
+}
+
+/**
+ * Returns the dashboard card's `{league, record, latestGameDate, impactRows, assessedPlayers,
+ * radar}`, or null for a missing league. `radar` is null when nobody on the roster has a result.
+ */
+export async function selectDashboard(services, { leagueId, playerId }) {
+  const league = await selectLeague(services, leagueId);
+  if (league === null) {
+    return null;
+  }
+  const games = await selectGames(services, leagueId);
+  const impact = await selectImpact(services, leagueId);
+  const assessedPlayers = await selectAssessedPlayers(services, leagueId);
+  const radarPlayerId = chooseRadarPlayerId(playerId, impact, assessedPlayers);
+  const population = { kind: 'roster', leagueId };
+  return {
+    league,
+    record: computeRecord(games),
+    latestGameDate: games[0]?.date ?? null,
+    impactRows: impact.slice(0, IMPACT_ROW_COUNT),
+    assessedPlayers,
+    radar: radarPlayerId
+      ? await selectRadar(services, { playerId: radarPlayerId, population })
+      : null,
+  };
+}
