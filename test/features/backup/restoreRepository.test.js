@@ -1,0 +1,204 @@
+import fc from 'fast-check';
+import { MIGRATIONS } from '../../../src/database/migrations';
+import { runMigrations } from '../../../src/database/runMigrations';
+import { selectBackupStatus } from '../../../src/features/backup/backupRepository';
+import {
+  deleteRestorePoint,
+  restoreBackup,
+  selectRestorePoints,
+  undoRestore,
+  validateBackup,
+} from '../../../src/features/backup/restoreRepository';
+import { deletePlayer, selectPlayers } from '../../../src/features/players/playersRepository';
+import { findAssessmentType } from '../../builders/assessmentBuilders';
+import {
+  createBackupText,
+  createPopulatedBackupText,
+  dumpUserTables,
+  populateDatabase,
+} from '../../builders/backupBuilders';
+import { findSport } from '../../builders/leagueBuilders';
+import { createPlayer, createPlayers } from '../../builders/playerBuilders';
+import { INJECTED_FAILURE } from '../../fakes/createFakeDatabase';
+import { createTestServices } from '../../support/createTestServices';
+import { dumpTables } from '../../support/dumpTables';
+
+const textArbitrary = fc.string({
+  unit: fc.constantFrom('a', 'Ż', '"', "'", '\\', ',', '\n', '\r\n', '🏀', '=SUM(A1)', '[1]', '07'),
+  minLength: 1,
+});
+
+let services;
+let backupText;
+
+beforeAll(async () => {
+  backupText = await createPopulatedBackupText({ name: 'Harriers' });
+});
+
+beforeEach(async () => {
+  services = await createTestServices();
+});
+
+async function selectPlayerNames() {
+  return (await selectPlayers(services)).map(player => player.name);
+}
+
+async function undoLatestRestore() {
+  const [restorePoint] = await selectRestorePoints(services);
+  await undoRestore(services, restorePoint.id);
+}
+
+describe('validateBackup', () => {
+  test('reports when the backup was made and what it holds', async () => {
+    expect(await validateBackup(services, backupText)).toEqual({
+      createdAt: services.clock.getCurrentTime().toISOString(),
+      summary: { leagueCount: 1, gameCount: 1, playerCount: 1, resultCount: 1 },
+    });
+  });
+
+  test('changes nothing', async () => {
+    await populateDatabase(services);
+    const tables = await dumpTables(services);
+    await validateBackup(services, backupText);
+    expect(await dumpTables(services)).toEqual(tables);
+  });
+});
+
+describe('restoreBackup', () => {
+  test('reproduces every table, whatever the names, notes and values', async () => {
+    const valuesArbitrary = fc.record({
+      name: textArbitrary,
+      notes: textArbitrary,
+      value: fc.integer({ min: 0, max: 999999000 }).map(thousandths => thousandths / 1000),
+    });
+    await fc.assert(
+      fc.asyncProperty(valuesArbitrary, async values => {
+        const sourceServices = await createTestServices();
+        await populateDatabase(sourceServices, values);
+        await restoreBackup(services, await createBackupText(sourceServices));
+        expect(await dumpUserTables(services)).toEqual(await dumpUserTables(sourceServices));
+      }),
+      { numRuns: 20 },
+    );
+  });
+
+  test('accepts the backup of a fresh install', async () => {
+    await populateDatabase(services);
+    await restoreBackup(services, await createBackupText(await createTestServices()));
+    expect(await selectPlayerNames()).toEqual([]);
+  });
+
+  test('accepts a backup that was saved with a byte order mark and indentation', async () => {
+    await restoreBackup(services, `\uFEFF${JSON.stringify(JSON.parse(backupText), null, 2)}\r\n`);
+    expect(await selectPlayerNames()).toEqual(['Harriers']);
+  });
+
+  test('counts the restored file as the last backup', async () => {
+    await restoreBackup(services, backupText);
+    const { lastBackupAt } = await selectBackupStatus(services);
+    expect(lastBackupAt).toBe(JSON.parse(backupText).createdAt);
+  });
+
+  test('does not reuse an id of the replaced data', async () => {
+    const replacedPlayers = await createPlayers(services, ['Amir', 'Chloe', 'Jonas']);
+    await restoreBackup(services, backupText);
+    expect((await createPlayer(services)).id).toBeGreaterThan(replacedPlayers[2].id);
+  });
+
+  test('does not reuse an id that was deleted before the backup', async () => {
+    const sourceServices = await createTestServices();
+    const deletedPlayer = await createPlayer(sourceServices);
+    await deletePlayer(sourceServices, deletedPlayer.id);
+    await restoreBackup(services, await createBackupText(sourceServices));
+    expect((await createPlayer(services)).id).toBeGreaterThan(deletedPlayer.id);
+  });
+
+  test('adds the built-in sports and types that the backup lacks', async () => {
+    const sourceServices = await createTestServices();
+    await sourceServices.database.executeTransaction([
+      { sql: "DELETE FROM Sport WHERE key = 'golf'" },
+      { sql: "DELETE FROM AssessmentType WHERE key = 'pushUps'" },
+    ]);
+    await restoreBackup(services, await createBackupText(sourceServices));
+    expect(await findSport(services, 'golf')).toBeDefined();
+    expect(await findAssessmentType(services, 'pushUps')).toBeDefined();
+  });
+
+  test('applies later migrations to the rows of an older backup', async () => {
+    const laterMigrations = [
+      ...MIGRATIONS,
+      [
+        'ALTER TABLE Player RENAME name TO fullName',
+        'UPDATE Player SET fullName = upper(fullName)',
+      ],
+    ];
+    await runMigrations(services.database, laterMigrations);
+    await restoreBackup(services, backupText, laterMigrations);
+    expect(await dumpTables(services)).toMatchObject({
+      Player: [{ fullName: 'HARRIERS' }],
+      SchemaVersion: [{ version: laterMigrations.length }],
+    });
+  });
+
+  test('recreates every table, index, trigger and view', async () => {
+    const schemaQuery = 'SELECT sql FROM sqlite_master ORDER BY name';
+    const schema = await services.database.selectRows(schemaQuery);
+    await restoreBackup(services, backupText);
+    expect(await services.database.selectRows(schemaQuery)).toEqual(schema);
+  });
+
+  test('changes nothing when any one of its statements fails', async () => {
+    await populateDatabase(services);
+    const tables = await dumpTables(services);
+    const executeTransaction = jest.spyOn(services.database, 'executeTransaction');
+    services.database.failWrites();
+    await expect(restoreBackup(services, backupText)).rejects.toThrow(INJECTED_FAILURE);
+
+    const [commands] = executeTransaction.mock.lastCall;
+    for (const commandIndex of commands.keys()) {
+      services.database.failWrites(commandIndex);
+      await expect(restoreBackup(services, backupText)).rejects.toThrow(INJECTED_FAILURE);
+    }
+    expect(await dumpTables(services)).toEqual(tables);
+  });
+});
+
+describe('restore points', () => {
+  test('undoing a restore brings back every table', async () => {
+    await populateDatabase(services);
+    const tables = await dumpUserTables(services);
+    await restoreBackup(services, backupText);
+    await undoLatestRestore();
+    expect(await dumpUserTables(services)).toEqual(tables);
+  });
+
+  test('undoing keeps what was added since the restore', async () => {
+    await restoreBackup(services, backupText);
+    await createPlayer(services, { name: 'Theo' });
+    await undoLatestRestore();
+    await undoLatestRestore();
+    expect(await selectPlayerNames()).toEqual(['Harriers', 'Theo']);
+  });
+
+  test('a second restore keeps the data that the first one replaced', async () => {
+    await createPlayer(services, { name: 'Theo' });
+    await restoreBackup(services, backupText);
+    await restoreBackup(services, backupText);
+    const restorePoints = await selectRestorePoints(services);
+    await undoRestore(services, restorePoints.at(-1).id);
+    expect(await selectPlayerNames()).toEqual(['Theo']);
+  });
+
+  test('a backup does not contain replaced data', async () => {
+    await createPlayer(services, { name: 'Theo' });
+    await restoreBackup(services, backupText);
+    expect(await createBackupText(services)).not.toContain('Theo');
+  });
+
+  test('a deleted restore point cannot be brought back', async () => {
+    await restoreBackup(services, backupText);
+    const [{ id }] = await selectRestorePoints(services);
+    await deleteRestorePoint(services, id);
+    await expect(undoRestore(services, id)).rejects.toThrow('no longer on this phone');
+  });
+});
