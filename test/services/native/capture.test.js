@@ -1,5 +1,4 @@
 import { NativeModules, PixelRatio } from 'react-native';
-
 // The library's JavaScript runs unchanged, as on iOS. It reads its native module on import.
 const captureRef = jest.fn(async (_viewTag, { format, result }) => `${result} ${format}`);
 NativeModules.RNViewShot = { captureRef };

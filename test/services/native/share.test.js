@@ -1,5 +1,4 @@
 import { NativeModules, Platform } from 'react-native';
-
 // The library's JavaScript runs unchanged. It reads its native module on import.
 const open = jest.fn();
 NativeModules.RNShare = { getConstants: () => ({}), isBase64File: async () => false, open };
