@@ -3,6 +3,7 @@ import { backupTables } from './initial/backupTables';
 import { comparisonTables } from './initial/comparisonTables';
 import { draftTables } from './initial/draftTables';
 import { gameTables } from './initial/gameTables';
+import { importTables } from './initial/importTables';
 import { leagueTables } from './initial/leagueTables';
 import { playerTables } from './initial/playerTables';
 import { preferenceTables } from './initial/preferenceTables';
@@ -19,6 +20,7 @@ const initialMigration = [
   ...assessmentTables,
   ...comparisonTables,
   ...draftTables,
+  ...importTables,
   ...backupTables,
 ];
 
