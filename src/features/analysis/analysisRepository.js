@@ -19,7 +19,7 @@ async function selectRecord({ database }, leagueId) {
 /** Returns one impact row for each player who has attended a game of the league. */
 export async function selectImpact(services, leagueId) {
   const record = await selectRecord(services, leagueId);
-  const participants = await selectParticipants(services, leagueId, buildGameScope(leagueId));
+  const participants = await selectParticipants(services, buildGameScope(leagueId));
   return computeImpact(record, participants);
 }
 
@@ -31,7 +31,7 @@ export async function selectLeagueAnalysis(services, leagueId) {
   }
   const scope = buildGameScope(leagueId);
   const record = await selectRecord(services, leagueId);
-  const participants = await selectParticipants(services, leagueId, scope);
+  const participants = await selectParticipants(services, scope);
   return {
     record,
     impact: computeImpact(record, participants),
@@ -46,6 +46,6 @@ export async function selectRecentLeaderboards(services, { leagueId, recentGameC
     return null;
   }
   const scope = buildGameScope(leagueId, recentGameCount);
-  const participants = await selectParticipants(services, leagueId, scope);
+  const participants = await selectParticipants(services, scope);
   return selectLeaderboards(services, league, scope, participants);
 }

@@ -5,9 +5,10 @@
  */
 export function buildGameScope(leagueId, recentGameCount = null) {
   if (recentGameCount === null) {
-    return { condition: 'leagueId = ?', params: [leagueId] };
+    return { leagueId, condition: 'leagueId = ?', params: [leagueId] };
   }
   return {
+    leagueId,
     condition:
       'gameId IN (SELECT id FROM Game WHERE leagueId = ? ORDER BY date DESC, id DESC LIMIT ?)',
     params: [leagueId, recentGameCount],

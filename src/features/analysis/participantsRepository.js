@@ -1,7 +1,7 @@
 import { sortByName } from '../../utils/text';
 
 /** Returns the players who attended a game in `scope`, by name, with their record in its games. */
-export async function selectParticipants({ database }, leagueId, scope) {
+export async function selectParticipants({ database }, scope) {
   const rows = await database.selectRows(
     `SELECT Player.id, Player.name, Player.positions,
        Player.active AND RosterEntry.active IS TRUE AS active, gameCount, winCount, drawCount
@@ -14,7 +14,7 @@ export async function selectParticipants({ database }, leagueId, scope) {
      ) AS PlayerRecord
      JOIN Player ON Player.id = PlayerRecord.playerId
      LEFT JOIN RosterEntry ON RosterEntry.leagueId = ? AND RosterEntry.playerId = Player.id`,
-    [...scope.params, leagueId],
+    [...scope.params, scope.leagueId],
   );
   return sortByName(
     rows.map(row => ({ ...row, positions: JSON.parse(row.positions), active: row.active === 1 })),

@@ -8,15 +8,15 @@ function indexByPlayerId(rows) {
   return new Map(rows.map(row => [row.playerId, row]));
 }
 
-/** Adds `scoringLikelihood` to each player. It is null when `scoringGameCounts` is null. */
-export function withScoringLikelihood(players, scoringGameCounts) {
-  const countsByPlayerId = indexByPlayerId(scoringGameCounts ?? []);
+/** Adds `scoringLikelihood` to each player. It is null when `scorelessGameCounts` is null. */
+export function withScoringLikelihood(players, scorelessGameCounts) {
+  const countsByPlayerId = indexByPlayerId(scorelessGameCounts ?? []);
   return players.map(player => ({
     ...player,
     scoringLikelihood:
-      scoringGameCounts &&
+      scorelessGameCounts &&
       computeWilsonInterval({
-        successCount: countsByPlayerId.get(player.id)?.scoringGameCount ?? 0,
+        successCount: player.gameCount - (countsByPlayerId.get(player.id)?.gameCount ?? 0),
         trialCount: player.gameCount,
       }),
   }));
@@ -45,7 +45,7 @@ export function buildStatBoard(stat, players, totals) {
   return { key, name, higherIsBetter, stat, rate: null, rows };
 }
 
-function buildRateRow(rate, player, numerator, denominator, recordedCount) {
+function buildRateRow(rate, player, { numerator, denominator, recordedCount }) {
   const hasValue = denominator > 0;
   // Successes can exceed attempts in games that were saved while an input stat was disabled.
   const hasInterval = rate.isProportion && numerator <= denominator;
@@ -63,14 +63,26 @@ function buildRateRow(rate, player, numerator, denominator, recordedCount) {
   };
 }
 
-/** Builds a rate's board from each player's summed numerator and denominator. */
-export function buildRateBoard(rate, players, numerators, denominators) {
-  const numeratorsByPlayerId = indexByPlayerId(numerators);
-  const denominatorsByPlayerId = indexByPlayerId(denominators);
-  const rows = players.map(player => {
-    const numerator = numeratorsByPlayerId.get(player.id)?.total ?? 0;
-    const { total = 0, recordedCount = 0 } = denominatorsByPlayerId.get(player.id) ?? {};
-    return buildRateRow(rate, player, roundValue(numerator), roundValue(total), recordedCount);
+/**
+ * Builds a rate's board from the totals in `statBoards`, less the `exclusions`, which are each
+ * player's games without a qualifying value. Such a game has no denominator value to subtract.
+ */
+export function buildRateBoard(rate, players, statBoards, exclusions) {
+  const exclusionsByPlayerId = indexByPlayerId(exclusions);
+  const sumTotals = (statIds, playerIndex) =>
+    statBoards
+      .filter(board => statIds.includes(board.stat.id))
+      .reduce((sum, board) => sum + (board.rows[playerIndex].total ?? 0), 0);
+
+  const rows = players.map((player, index) => {
+    const excluded = exclusionsByPlayerId.get(player.id) ?? { gameCount: 0, numerator: 0 };
+    return buildRateRow(rate, player, {
+      numerator: roundValue(
+        sumTotals(rate.numeratorStatIds, index) - roundValue(excluded.numerator),
+      ),
+      denominator: roundValue(sumTotals(rate.denominatorStatIds, index)),
+      recordedCount: player.gameCount - excluded.gameCount,
+    });
   });
   const { key, name, higherIsBetter } = rate;
   return { key, name, higherIsBetter, stat: null, rate, rows };

@@ -1,90 +1,81 @@
 import { groupBy } from '../../../utils/collections';
 import { buildRateBoard, buildStatBoard, withScoringLikelihood } from './buildBoards';
 
-// Id lists are bound as one JSON array, so that each statement has fixed text.
-const IN_ID_LIST = 'IN (SELECT value FROM json_each(?))';
+function buildPlaceholders(values) {
+  return values.map(() => '?').join(', ');
+}
 
-function selectStatTotals(database, scope, stats) {
+function selectStatTotals(database, scope, statIds) {
   return database.selectRows(
     `SELECT statId, playerId, SUM(value) AS total, COUNT(*) AS recordedCount
      FROM StatEntry
-     WHERE ${scope.condition} AND statId ${IN_ID_LIST}
+     WHERE ${scope.condition} AND statId IN (${buildPlaceholders(statIds)})
      GROUP BY statId, playerId`,
-    [...scope.params, JSON.stringify(stats.map(stat => stat.id))],
+    [...scope.params, ...statIds],
   );
 }
 
-function selectScoringGameCounts(database, scope, scoringStats) {
+/**
+ * Builds a query for the attendances that have no value of at least `minimumValue` in any of
+ * `statIds`. With the ORDER BY, SQLite merges the primary key ranges instead of seeking each row.
+ */
+function buildMissingValueQuery(scope, statIds, minimumValue) {
+  const exceptClause = `EXCEPT SELECT playerId, gameId FROM StatEntry
+    WHERE ${scope.condition} AND statId = ? AND value >= ?`;
+  return {
+    sql: `SELECT playerId, gameId FROM Attendance WHERE ${scope.condition}
+      ${statIds.map(() => exceptClause).join(' ')}
+      ORDER BY playerId, gameId`,
+    params: [...scope.params, ...statIds.flatMap(id => [...scope.params, id, minimumValue])],
+  };
+}
+
+function selectScorelessGameCounts(database, scope, scoringStatIds) {
+  const { sql, params } = buildMissingValueQuery(scope, scoringStatIds, 1);
   return database.selectRows(
-    `SELECT playerId, COUNT(DISTINCT gameId) AS scoringGameCount
-     FROM StatEntry
-     WHERE ${scope.condition} AND statId ${IN_ID_LIST} AND value >= 1
-     GROUP BY playerId`,
-    [...scope.params, JSON.stringify(scoringStats.map(stat => stat.id))],
+    `SELECT playerId, COUNT(*) AS gameCount FROM (${sql}) GROUP BY playerId`,
+    params,
   );
 }
 
-/** A rate's qualifying stats include its denominator stats, and usually no others. */
-function selectDenominators(database, scope, rate) {
+/** Counts each player's games that do not qualify for a rate, and sums their numerator values. */
+function selectRateExclusions(database, scope, { numeratorStatIds, qualifyingStatIds }) {
+  const { sql, params } = buildMissingValueQuery(scope, qualifyingStatIds, 0);
   return database.selectRows(
-    `SELECT playerId, TOTAL(value) FILTER (WHERE statId ${IN_ID_LIST}) AS total,
-       COUNT(DISTINCT gameId) AS recordedCount
-     FROM StatEntry
-     WHERE ${scope.condition} AND statId ${IN_ID_LIST}
+    `SELECT playerId, COUNT(*) AS gameCount, TOTAL((
+       SELECT SUM(value) FROM StatEntry
+       WHERE leagueId = ? AND statId IN (${buildPlaceholders(numeratorStatIds)})
+         AND playerId = Excluded.playerId AND gameId = Excluded.gameId
+     )) AS numerator
+     FROM (${sql}) AS Excluded
      GROUP BY playerId`,
-    [
-      JSON.stringify(rate.denominatorStatIds),
-      ...scope.params,
-      JSON.stringify(rate.qualifyingStatIds),
-    ],
+    [scope.leagueId, ...numeratorStatIds, ...params],
   );
-}
-
-/** Sums each player's numerator over the games in which a qualifying stat was recorded. */
-function selectNumerators(database, scope, rate) {
-  return database.selectRows(
-    `SELECT playerId, SUM(value) AS total
-     FROM StatEntry AS Numerator
-     WHERE ${scope.condition} AND statId ${IN_ID_LIST} AND value > 0 AND EXISTS (
-       SELECT 1 FROM StatEntry
-       WHERE leagueId = Numerator.leagueId AND statId ${IN_ID_LIST}
-         AND playerId = Numerator.playerId AND gameId = Numerator.gameId
-     )
-     GROUP BY playerId`,
-    [
-      ...scope.params,
-      JSON.stringify(rate.numeratorStatIds),
-      JSON.stringify(rate.qualifyingStatIds),
-    ],
-  );
-}
-
-async function selectRateBoard(database, scope, rate, players) {
-  const numerators = await selectNumerators(database, scope, rate);
-  const denominators = await selectDenominators(database, scope, rate);
-  return buildRateBoard(rate, players, numerators, denominators);
 }
 
 /**
  * Returns `{players, hasScoringStat, boards}` for the games in `scope`. There is one board for each
- * enabled stat and rate of `league`, with one unranked row for each of `participants`.
+ * enabled stat and rate of `league`, with one unranked row for each of `participants`, in order.
  */
 export async function selectLeaderboards({ database }, league, scope, participants) {
-  const scoringStats = league.enabledStats.filter(stat => stat.isScoring);
-  const hasScoringStat = scoringStats.length > 0;
+  const scoringStatIds = league.enabledStats.filter(stat => stat.isScoring).map(stat => stat.id);
+  const hasScoringStat = scoringStatIds.length > 0;
   const players = withScoringLikelihood(
     participants,
-    hasScoringStat ? await selectScoringGameCounts(database, scope, scoringStats) : null,
+    hasScoringStat ? await selectScorelessGameCounts(database, scope, scoringStatIds) : null,
   );
+  const enabledStatIds = league.enabledStats.map(stat => stat.id);
   const totalsByStatId = groupBy(
-    await selectStatTotals(database, scope, league.enabledStats),
+    await selectStatTotals(database, scope, enabledStatIds),
     row => row.statId,
   );
   const statBoards = league.enabledStats.map(stat =>
     buildStatBoard(stat, players, totalsByStatId.get(stat.id) ?? []),
   );
   const rateBoards = await Promise.all(
-    league.rates.map(rate => selectRateBoard(database, scope, rate, players)),
+    league.rates.map(async rate =>
+      buildRateBoard(rate, players, statBoards, await selectRateExclusions(database, scope, rate)),
+    ),
   );
   return { players, hasScoringStat, boards: [...statBoards, ...rateBoards] };
 }
