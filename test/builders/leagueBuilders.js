@@ -1,6 +1,10 @@
 import { saveLeague, selectLeague } from '../../src/features/leagues/leaguesRepository';
 import { addToRoster } from '../../src/features/leagues/rosterRepository';
-import { selectSports } from '../../src/features/sports/sportsRepository';
+import {
+  saveCustomSport,
+  selectCustomSport,
+  selectSports,
+} from '../../src/features/sports/sportsRepository';
 
 export async function findSport(services, sportKey) {
   const sports = await selectSports(services);
@@ -41,4 +45,29 @@ export async function createLeague(
   });
   await addToRoster(services, { leagueId, playerIds });
   return selectLeague(services, leagueId);
+}
+
+/** The fields of a custom stat, as its form submits them. */
+export function buildStatFields(overrides) {
+  return {
+    code: 'NUT',
+    name: 'Nutmegs',
+    valueType: 'count',
+    higherIsBetter: true,
+    isScoring: false,
+    ...overrides,
+  };
+}
+
+export async function createCustomSport(services, overrides) {
+  const sportId = await saveCustomSport(services, {
+    name: 'Quadball',
+    scoreUnit: 'points',
+    stats: [
+      buildStatFields({ code: 'G', name: 'Hoops', recommended: true, isScoring: true }),
+      buildStatFields({ code: 'FC', name: 'Flag catches', recommended: false }),
+    ],
+    ...overrides,
+  });
+  return selectCustomSport(services, sportId);
 }

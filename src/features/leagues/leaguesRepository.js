@@ -1,8 +1,20 @@
 import { buildInsertCommand } from '../../database/buildInsertCommand';
 import { createIdGenerator } from '../../database/createIdGenerator';
+import { UserFacingError } from '../../utils/UserFacingError';
 import { resolveRates } from '../sports/resolveRates';
-import { parseSportRow } from '../sports/sportsRepository';
-import { buildStatInsertCommand, parseStatRow, STAT_COLUMNS } from '../sports/statRows';
+import { parseSportRow, selectSportStats } from '../sports/sportsRepository';
+import {
+  assertStatsAreDeletable,
+  assertStatsAreDistinct,
+  selectRecordedStatIds,
+} from '../sports/statGuards';
+import {
+  buildStatDeleteCommand,
+  buildStatInsertCommand,
+  parseStatRow,
+  STAT_COLUMNS,
+} from '../sports/statRows';
+import { buildRosterInsertCommand } from './rosterRepository';
 
 const LEAGUE_QUERY = `
   SELECT League.id, League.name, season, createdAt,
@@ -60,23 +72,82 @@ export function buildEnabledStatInsertCommand(leagueId, statIds) {
   return buildInsertCommand('EnabledStat', ['leagueId', 'statId'], rows, 'ON CONFLICT DO NOTHING');
 }
 
+/** Returns the league with what restricts its editing: `gameCount` and `recordedStatIds`. */
+export async function selectEditableLeague(services, leagueId) {
+  const { database } = services;
+  const league = await selectLeague(services, leagueId);
+  if (!league) {
+    return null;
+  }
+  const [{ gameCount }] = await database.selectRows(
+    'SELECT count(*) AS gameCount FROM Game WHERE leagueId = ?',
+    [leagueId],
+  );
+  return {
+    ...league,
+    gameCount,
+    recordedStatIds: await selectRecordedStatIds(database, league.stats),
+  };
+}
+
+async function assertSportIsAllowed(services, leagueId, sportId) {
+  const league = await selectEditableLeague(services, leagueId);
+  if (!league) {
+    throw new UserFacingError('This league has been deleted.');
+  }
+  if (league.gameCount > 0 && league.sport.id !== sportId) {
+    throw new UserFacingError('The sport can’t change once a league has games.');
+  }
+}
+
+/**
+ * Creates or updates a league and returns its id. `newStats`, `editedStats` and `deletedStats` are
+ * changes to the league's own stats; a new one is enabled unless its `isEnabled` is false.
+ * `playerIds` are added to the roster.
+ */
 export async function saveLeague(
-  { database, clock },
-  { id, name, season, sportId, enabledStatIds, newStats = [] },
+  services,
+  {
+    id,
+    name,
+    season,
+    sportId,
+    enabledStatIds,
+    newStats = [],
+    editedStats = [],
+    deletedStats = [],
+    playerIds = [],
+  },
 ) {
+  const { database, clock } = services;
+  if (id) {
+    await assertSportIsAllowed(services, id, sportId);
+  }
+  await assertStatsAreDeletable(database, deletedStats);
+  const sportStats = await selectSportStats(database, sportId);
+  assertStatsAreDistinct([...editedStats, ...newStats], sportStats, 'This sport');
+
   const generateLeagueId = await createIdGenerator(database, 'League');
   const generateStatId = await createIdGenerator(database, 'StatDef');
   const leagueId = id ?? generateLeagueId();
   const createdAt = clock.getCurrentTime().toISOString();
-  const addedStats = newStats.map(stat => ({ ...stat, id: generateStatId(), leagueId }));
+  const addedStats = newStats.map(stat => ({ isEnabled: true, ...stat, id: generateStatId() }));
+  const enabledAddedIds = addedStats.filter(stat => stat.isEnabled).map(stat => stat.id);
+
   await database.executeTransaction([
     buildLeagueInsertCommand([{ id: leagueId, name, season, sportId, createdAt }]),
-    buildStatInsertCommand(addedStats),
+    buildStatDeleteCommand(deletedStats),
+    buildStatInsertCommand([...editedStats, ...addedStats].map(stat => ({ ...stat, leagueId }))),
     { sql: 'DELETE FROM EnabledStat WHERE leagueId = ?', params: [leagueId] },
-    buildEnabledStatInsertCommand(leagueId, [
-      ...enabledStatIds,
-      ...addedStats.map(stat => stat.id),
-    ]),
+    buildEnabledStatInsertCommand(leagueId, [...enabledStatIds, ...enabledAddedIds]),
+    buildRosterInsertCommand(playerIds.map(playerId => ({ leagueId, playerId }))),
   ]);
   return leagueId;
+}
+
+/** Deletes a league with its games, roster entries and own stats. Its players are kept. */
+export async function deleteLeague({ database }, leagueId) {
+  await database.executeTransaction([
+    { sql: 'DELETE FROM League WHERE id = ?', params: [leagueId] },
+  ]);
 }

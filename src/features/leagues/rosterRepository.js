@@ -4,6 +4,8 @@ import { sortByName } from '../../utils/text';
 import { UserFacingError } from '../../utils/UserFacingError';
 import { buildPlayerInsertCommand } from '../players/playersRepository';
 
+const SET_ENTRY_ACTIVE = 'UPDATE RosterEntry SET active = ? WHERE leagueId = ? AND playerId = ?';
+
 /** Returns the league's players by name. `active` requires both the player and the entry to be. */
 export async function selectRoster({ database }, leagueId) {
   const rows = await database.selectRows(
@@ -40,14 +42,7 @@ export async function addToRoster(
 ) {
   const generatePlayerId = await createIdGenerator(database, 'Player');
   const createdAt = clock.getCurrentTime().toISOString();
-  const newPlayers = newPlayerNames.map(name => ({
-    id: generatePlayerId(),
-    name,
-    positions: [],
-    active: true,
-    notes: '',
-    createdAt,
-  }));
+  const newPlayers = newPlayerNames.map(name => ({ id: generatePlayerId(), name, createdAt }));
   const addedIds = [...playerIds, ...newPlayers.map(player => player.id)];
   await database.executeTransaction([
     buildPlayerInsertCommand(newPlayers),
@@ -58,10 +53,15 @@ export async function addToRoster(
 
 export async function setRosterActive({ database }, { leagueId, playerId, active }) {
   await database.executeTransaction([
-    {
-      sql: 'UPDATE RosterEntry SET active = ? WHERE leagueId = ? AND playerId = ?',
-      params: [active, leagueId, playerId],
-    },
+    { sql: SET_ENTRY_ACTIVE, params: [active, leagueId, playerId] },
+  ]);
+}
+
+/** Sets both active flags, for a player who was marked inactive in every league. */
+export async function reactivatePlayer({ database }, { leagueId, playerId }) {
+  await database.executeTransaction([
+    { sql: 'UPDATE Player SET active = 1 WHERE id = ?', params: [playerId] },
+    { sql: SET_ENTRY_ACTIVE, params: [true, leagueId, playerId] },
   ]);
 }
 

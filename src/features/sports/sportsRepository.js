@@ -2,8 +2,19 @@ import { buildInsertCommand } from '../../database/buildInsertCommand';
 import { createIdGenerator } from '../../database/createIdGenerator';
 import { groupBy } from '../../utils/collections';
 import { sortByName } from '../../utils/text';
+import { UserFacingError } from '../../utils/UserFacingError';
 import { getSportTemplate } from './sportTemplates';
-import { buildStatInsertCommand, parseStatRow, STAT_COLUMNS } from './statRows';
+import {
+  assertStatsAreDeletable,
+  assertStatsAreDistinct,
+  selectRecordedStatIds,
+} from './statGuards';
+import {
+  buildStatDeleteCommand,
+  buildStatInsertCommand,
+  parseStatRow,
+  STAT_COLUMNS,
+} from './statRows';
 
 export { buildStatInsertCommand };
 
@@ -27,6 +38,14 @@ export async function selectSports({ database }) {
   }));
 }
 
+export async function selectSportStats(database, sportId) {
+  const rows = await database.selectRows(
+    `SELECT ${STAT_COLUMNS} FROM StatDef WHERE sportId = ? ORDER BY sortOrder, id`,
+    [sportId],
+  );
+  return rows.map(parseStatRow);
+}
+
 /** Inserts `sports`. A sport whose id exists has its name and score unit updated. */
 export function buildSportInsertCommand(sports) {
   return buildInsertCommand(
@@ -37,14 +56,67 @@ export function buildSportInsertCommand(sports) {
   );
 }
 
-export async function saveCustomSport({ database }, { id, name, scoreUnit, stats }) {
+/**
+ * Returns a custom sport with what restricts its editing: `leagueNames`, `hasScoredGames` and
+ * `recordedStatIds`. A built-in sport gives null.
+ */
+export async function selectCustomSport({ database }, sportId) {
+  const [row] = await database.selectRows(
+    `SELECT id, key, name, isCustom, scoreUnit,
+      (SELECT json_group_array(name) FROM League WHERE sportId = Sport.id) AS leagueNames,
+      EXISTS (SELECT 1 FROM League JOIN Game ON leagueId = League.id
+        WHERE sportId = Sport.id AND ourScore IS NOT NULL) AS hasScoredGames
+    FROM Sport WHERE id = ? AND isCustom`,
+    [sportId],
+  );
+  if (!row) {
+    return null;
+  }
+  const stats = await selectSportStats(database, sportId);
+  return {
+    ...parseSportRow(row),
+    stats,
+    leagueNames: JSON.parse(row.leagueNames),
+    hasScoredGames: Boolean(row.hasScoredGames),
+    recordedStatIds: await selectRecordedStatIds(database, stats),
+  };
+}
+
+/** Refuses an edit that would lose data. Returns the stored stats that `stats` omits. */
+async function checkSportEdit(services, { id, scoreUnit, stats }) {
+  const { database } = services;
+  const storedSport = await selectCustomSport(services, id);
+  if (!storedSport) {
+    throw new UserFacingError('This sport can’t be edited.');
+  }
+  if (scoreUnit === null && storedSport.hasScoredGames) {
+    throw new UserFacingError('Games in this sport have scores, so it has to keep a score.');
+  }
+  const leagueStats = await database.selectRows(
+    'SELECT StatDef.name, code FROM League JOIN StatDef ON leagueId = League.id WHERE League.sportId = ?',
+    [id],
+  );
+  assertStatsAreDistinct(stats, leagueStats, 'A league in this sport');
+
+  const keptIds = stats.map(stat => stat.id);
+  const deletedStats = storedSport.stats.filter(stat => !keptIds.includes(stat.id));
+  await assertStatsAreDeletable(database, deletedStats);
+  return deletedStats;
+}
+
+/** Creates or updates a custom sport and returns its id. `stats` is its whole list, in order. */
+export async function saveCustomSport(services, { id, name, scoreUnit, stats }) {
+  const { database } = services;
+  const deletedStats = id ? await checkSportEdit(services, { id, scoreUnit, stats }) : [];
   const generateSportId = await createIdGenerator(database, 'Sport');
   const generateStatId = await createIdGenerator(database, 'StatDef');
   const sportId = id ?? generateSportId();
+
   await database.executeTransaction([
     buildSportInsertCommand([
       { id: sportId, key: `custom.${sportId}`, name, isCustom: true, scoreUnit },
     ]),
+    buildStatDeleteCommand(deletedStats),
     buildStatInsertCommand(
       stats.map((stat, sortOrder) => ({
         ...stat,
@@ -55,4 +127,15 @@ export async function saveCustomSport({ database }, { id, name, scoreUnit, stats
     ),
   ]);
   return sportId;
+}
+
+/** Deletes a custom sport and its stats. Refuses while a league uses it. */
+export async function deleteCustomSport(services, sportId) {
+  const sport = await selectCustomSport(services, sportId);
+  if (sport?.leagueNames.length > 0) {
+    throw new UserFacingError(`${sport.leagueNames[0]} uses this sport, so it can’t be deleted.`);
+  }
+  await services.database.executeTransaction([
+    { sql: 'DELETE FROM Sport WHERE id = ? AND isCustom', params: [sportId] },
+  ]);
 }

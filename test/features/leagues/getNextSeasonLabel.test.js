@@ -1,0 +1,15 @@
+import { getNextSeasonLabel } from '../../../src/features/leagues/getNextSeasonLabel';
+
+test.each([
+  ['2026', '2027'],
+  ['2026/27', '2027/28'],
+  ['2026–2027', '2027–2028'],
+  ['08/09', '09/10'],
+  ['1998-99', '1999-00'],
+  ['Division 2, Winter 2027', 'Division 2, Winter 2028'],
+  ['Season 9', 'Season 10'],
+  ['Summer', ''],
+  ['', ''],
+])('"%s" is followed by "%s"', (season, expectedLabel) => {
+  expect(getNextSeasonLabel(season)).toBe(expectedLabel);
+});

@@ -1,0 +1,85 @@
+import {
+  addToRoster,
+  reactivatePlayer,
+  removeFromRoster,
+  selectRoster,
+  setRosterActive,
+} from '../../../src/features/leagues/rosterRepository';
+import { selectPlayers, setPlayerActive } from '../../../src/features/players/playersRepository';
+import { recordGame } from '../../builders/gameBuilders';
+import { createLeague } from '../../builders/leagueBuilders';
+import { createPlayer } from '../../builders/playerBuilders';
+import { createTestServices } from '../../support/createTestServices';
+
+let services;
+let leagueId;
+let playerId;
+
+beforeEach(async () => {
+  services = await createTestServices();
+  playerId = (await createPlayer(services, { name: 'Maya Okafor' })).id;
+  leagueId = (await createLeague(services, { playerIds: [playerId] })).id;
+});
+
+test('new names become players, and the roster is ordered by name', async () => {
+  await addToRoster(services, { leagueId, newPlayerNames: ['Theo Lind', 'Ángel Ruiz'] });
+
+  const roster = await selectRoster(services, leagueId);
+  expect(roster.map(player => player.name)).toEqual(['Ángel Ruiz', 'Maya Okafor', 'Theo Lind']);
+});
+
+test('adding a player again does not reactivate their entry', async () => {
+  await setRosterActive(services, { leagueId, playerId, active: false });
+
+  await addToRoster(services, { leagueId, playerIds: [playerId] });
+
+  expect(await selectRoster(services, leagueId)).toMatchObject([{ active: false }]);
+});
+
+test('an inactive entry does not affect another league', async () => {
+  const otherLeague = await createLeague(services, { playerIds: [playerId] });
+
+  await setRosterActive(services, { leagueId, playerId, active: false });
+
+  expect(await selectRoster(services, otherLeague.id)).toMatchObject([{ active: true }]);
+});
+
+test('an inactive player is inactive on the roster', async () => {
+  await setPlayerActive(services, { playerId, active: false });
+
+  expect(await selectRoster(services, leagueId)).toMatchObject([
+    { active: false, isPlayerActive: false, isRosterActive: true },
+  ]);
+});
+
+test('reactivating sets both active flags', async () => {
+  await setPlayerActive(services, { playerId, active: false });
+  await setRosterActive(services, { leagueId, playerId, active: false });
+
+  await reactivatePlayer(services, { leagueId, playerId });
+
+  expect(await selectRoster(services, leagueId)).toMatchObject([{ active: true }]);
+});
+
+test('the game count ignores other leagues', async () => {
+  const otherLeague = await createLeague(services, { playerIds: [playerId] });
+  await recordGame(services, { leagueId, attendeeIds: [playerId] });
+  await recordGame(services, { leagueId: otherLeague.id, attendeeIds: [playerId] });
+
+  expect(await selectRoster(services, leagueId)).toMatchObject([{ gameCount: 1 }]);
+});
+
+test('removing an entry keeps the player', async () => {
+  await removeFromRoster(services, { leagueId, playerId });
+
+  expect(await selectRoster(services, leagueId)).toEqual([]);
+  expect(await selectPlayers(services)).toHaveLength(1);
+});
+
+test('an entry with a game cannot be removed', async () => {
+  await recordGame(services, { leagueId, attendeeIds: [playerId] });
+
+  await expect(removeFromRoster(services, { leagueId, playerId })).rejects.toThrow(
+    'Make them inactive instead',
+  );
+});
