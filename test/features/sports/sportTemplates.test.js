@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import glyphMap from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
 import { positionSchema } from '../../../src/features/players/playerSchema';
 import { getSportTemplate, SPORT_TEMPLATES } from '../../../src/features/sports/sportTemplates';
@@ -24,6 +25,14 @@ test('no two templates have the same stats', () => {
   );
 
   expect(findDuplicates(statLists)).toEqual([]);
+});
+
+test('the manual lists every template', () => {
+  const manual = readFileSync(require.resolve('../../../docs/sports.md'), 'utf8');
+
+  const unlistedTemplates = SPORT_TEMPLATES.filter(({ name }) => !manual.includes(`| ${name} `));
+
+  expect(unlistedTemplates.map(template => template.name)).toEqual([]);
 });
 
 test('the icon of a custom sport exists', () => {
