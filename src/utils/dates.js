@@ -1,6 +1,8 @@
-import { addDays, differenceInCalendarDays, format } from 'date-fns';
+import { addDays, format } from 'date-fns';
 
 // An "ISO date" is a local calendar date, YYYY-MM-DD. It never passes through UTC.
+
+const MILLISECONDS_PER_DAY = 86400000;
 
 export function formatIsoDate(date) {
   return format(date, 'yyyy-MM-dd');
@@ -24,8 +26,13 @@ export function getLatestAllowedDate(clock) {
   return addCalendarDays(getToday(clock), 1);
 }
 
+/** Returns the number of days from 1970-01-01 to `isoDate`, which no time zone affects. */
+export function getDayNumber(isoDate) {
+  return Date.parse(isoDate) / MILLISECONDS_PER_DAY;
+}
+
 export function countDaysBetween(earlierIsoDate, laterIsoDate) {
-  return differenceInCalendarDays(parseIsoDate(laterIsoDate), parseIsoDate(earlierIsoDate));
+  return getDayNumber(laterIsoDate) - getDayNumber(earlierIsoDate);
 }
 
 /** "10 Jan 2027" */

@@ -1,0 +1,23 @@
+import { StyleSheet, TextInput } from 'react-native';
+import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, typography, useAppTheme } from '../theme';
+
+/** A borderless text input in the theme's typeface. `label` names it for screen readers. */
+export function AppTextInput({ label, variant = 'body', style, ...props }) {
+  const { colors, scheme } = useAppTheme();
+  // lineHeight misaligns the text of a single-line input on iOS.
+  const { fontFamily, fontSize } = typography[variant];
+  return (
+    <TextInput
+      accessibilityLabel={label}
+      keyboardAppearance={scheme}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      placeholderTextColor={colors.textSecondary}
+      style={[styles.input, { color: colors.text, fontFamily, fontSize }, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { minHeight: MIN_TOUCH_SIZE, minWidth: 0, padding: 0 },
+});

@@ -1,0 +1,73 @@
+import { useEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { createStyleHook, radii } from '../../theme';
+import { useFormScroll } from '../form/FormScrollView';
+import { NumberInput } from '../NumberInput';
+import { focusNextCell } from './focusNextCell';
+import {
+  CELL_GAP,
+  CELL_HEIGHT,
+  getCellWidth,
+  getColumnOffset,
+  HEADER_HEIGHT,
+  ROW_HEIGHT,
+} from './gridMetrics';
+
+/** The grid's only text input. It moves over the focused cell, so the keyboard stays open. */
+export function CellEditor({ grid, text, hasError }) {
+  const styles = useStyles();
+  const { revealView } = useFormScroll();
+  const containerRef = useRef(null);
+  const inputRef = useRef(null);
+  const [editedRequest, setEditedRequest] = useState(null);
+  const { columns, focusedCell, focusRequest } = grid;
+  const { key, row, column, rowIndex, columnIndex } = focusedCell;
+
+  useEffect(() => {
+    inputRef.current.focus();
+    revealView(containerRef, HEADER_HEIGHT + CELL_GAP);
+  }, [focusRequest, revealView]);
+
+  function changeText(newText) {
+    setEditedRequest(focusRequest);
+    grid.setCellText(key, newText);
+  }
+
+  const position = {
+    left: getColumnOffset(columns, columnIndex),
+    top: HEADER_HEIGHT + rowIndex * ROW_HEIGHT,
+    width: getCellWidth(column),
+  };
+  return (
+    <View
+      ref={containerRef}
+      collapsable={false}
+      style={[styles.editor, position, hasError && styles.invalidEditor]}
+    >
+      <NumberInput
+        ref={inputRef}
+        label={`${row.name}, ${column.name}`}
+        valueType={column.valueType}
+        text={text}
+        isTextSelected={editedRequest !== focusRequest}
+        onChangeText={changeText}
+        onSubmitEditing={() => focusNextCell(grid, 'right')}
+        submitBehavior="submit"
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  editor: {
+    backgroundColor: colors.card,
+    borderRadius: radii.md,
+    height: CELL_HEIGHT,
+    outlineColor: colors.accentText,
+    outlineOffset: -2,
+    outlineStyle: 'solid',
+    outlineWidth: 2,
+    position: 'absolute',
+  },
+  invalidEditor: { outlineColor: colors.error },
+}));

@@ -1,0 +1,4 @@
+export { createStyleHook } from './createStyleHook';
+export { MAX_FONT_SCALE, MIN_TOUCH_SIZE, radii, SCREEN_GUTTER, spacing } from './metrics';
+export { ThemeProvider, useAppTheme } from './ThemeProvider';
+export { fontFamilies, typography } from './typography';
