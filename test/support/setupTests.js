@@ -12,3 +12,22 @@ jest.mock(
 
 configure({ asyncUtilTimeout: 10000 });
 fc.configureGlobal({ seed: 20270111, numRuns: 100 });
+
+// Fake timers keep cache expiry and animation timers from outliving a test.
+beforeEach(() => {
+  jest.useFakeTimers({
+    doNotFake: ['Date', 'nextTick', 'performance', 'queueMicrotask', 'setImmediate'],
+  });
+});
+afterEach(() => {
+  jest.clearAllTimers();
+});
+
+// React Navigation's stack reads this deprecated export when it is imported.
+const LIBRARY_WARNING = 'InteractionManager has been deprecated';
+const { warn } = console;
+console.warn = (message, ...details) => {
+  if (!String(message).startsWith(LIBRARY_WARNING)) {
+    warn(message, ...details);
+  }
+};

@@ -1,0 +1,5 @@
+import { TabScreen } from '../../../components/Screen';
+
+export function PlayerListScreen() {
+  return <TabScreen title="Players" />;
+}
