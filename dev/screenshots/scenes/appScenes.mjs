@@ -1,0 +1,1 @@
+export const scenes = [{ name: 'app-first-run', dataset: 'empty', async open() {} }];
