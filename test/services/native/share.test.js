@@ -26,12 +26,16 @@ test('shares several files in one sheet', async () => {
   expect(open.mock.calls).toEqual([[{ urls: uris, type: 'text/csv', failOnCancel: false }]]);
 });
 
-test('resolves when the user cancels', async () => {
+test('resolves to true when the user chooses a target', async () => {
+  expect(await share.shareFiles({ uris: [GAMES_URI], mimeType: 'text/csv' })).toBe(true);
+});
+
+test('resolves to false when the user cancels', async () => {
   open.mockResolvedValue({ success: false, message: 'CANCELED' });
 
   const request = share.shareFiles({ uris: [GAMES_URI], mimeType: 'text/csv' });
 
-  await expect(request).resolves.toBeUndefined();
+  await expect(request).resolves.toBe(false);
 });
 
 test('rejects when the sheet cannot open', async () => {
