@@ -1,0 +1,115 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Sheet } from '../../../components/overlay/Sheet';
+import { spacing } from '../../../theme';
+import { formatDate } from '../../../utils/dates';
+import { formatCount, joinDetails } from '../../../utils/text';
+import { formatDirection, formatResult } from '../../assessments/formatResult';
+import { buildRankingParams } from '../rankingParams';
+import { ScoreStatus } from '../standings';
+import { describeRank, formatScore, STATUS_LABELS } from '../standingTexts';
+import { PopulationSummary } from './PopulationSummary';
+
+function explainStatus({ standing, values }, player) {
+  switch (standing.status) {
+    case ScoreStatus.NO_DATA:
+      return `${player.name} has no result for this yet, so the axis is drawn at 0.`;
+    case ScoreStatus.NO_POPULATION:
+      return 'Nobody in this group has a result, so the axis is drawn at 0.';
+    default:
+      return `This group has only ${formatCount(values.length, 'result')}, so the score is a rough guide. It takes 3 to rank players.`;
+  }
+}
+
+function ResultHeadline({ axis: { type, standing } }) {
+  return (
+    <View style={styles.headline}>
+      <View accessible style={styles.result}>
+        <AppText variant="hero">{formatResult(standing.value, type)}</AppText>
+        <AppText variant="detail" color="textSecondary">
+          {formatDate(standing.date)}
+        </AppText>
+      </View>
+      {standing.score !== null && (
+        <View accessible>
+          <AppText variant="hero" color="accentText" align="right">
+            {formatScore(standing)}
+            <AppText color="textSecondary"> / 10</AppText>
+          </AppText>
+          <AppText variant="detailStrong" align="right">
+            {describeRank(standing)}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** The details behind one `axis` of `radar`. */
+export function AxisSheet({ radar, axis, onClose }) {
+  const navigation = useNavigation();
+  const { player, population } = radar;
+  const { standing } = axis;
+  const hasValues = axis.values.length > 0;
+
+  function openScreen(...route) {
+    onClose();
+    navigation.navigate(...route);
+  }
+
+  const footer = (
+    <>
+      {standing.value === null && (
+        <Button
+          title="Record a result"
+          onPress={() => openScreen('BatchEntry', { playerIds: [player.id] })}
+        />
+      )}
+      {hasValues && (
+        <Button
+          title="See full ranking"
+          icon="podium"
+          variant={standing.value === null ? 'secondary' : 'primary'}
+          onPress={() => openScreen('MetricRanking', buildRankingParams(radar, axis))}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Sheet
+      title={axis.label}
+      subtitle={joinDetails(population.title, formatDirection(axis.type))}
+      footer={footer}
+      onClose={onClose}
+    >
+      {standing.value !== null && <ResultHeadline axis={axis} />}
+      {standing.status === ScoreStatus.RANKED ? (
+        <AppText variant="detail" color="textSecondary">
+          The score is the share of the others that this result beats, out of 10. A tie counts as
+          half.
+        </AppText>
+      ) : (
+        <Banner
+          tone="warning"
+          title={`${STATUS_LABELS[standing.status]}.`}
+          message={explainStatus(axis, player)}
+        />
+      )}
+      {hasValues && (
+        <Card>
+          <PopulationSummary axis={axis} />
+        </Card>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: { columnGap: spacing.md, flexDirection: 'row', flexWrap: 'wrap' },
+  result: { flexGrow: 1 },
+});
