@@ -1,0 +1,75 @@
+import { ASSESSMENT_HEADERS, GAME_HEADERS, PLAYER_STAT_HEADERS } from '../export/csvLayouts';
+
+// Revision and Updated At describe the exporting phone's history, and are never imported.
+const { revision, updatedAt, ...IMPORTED_GAME_HEADERS } = GAME_HEADERS;
+
+/** `headers` maps each field that can be imported to its exported header. */
+export const FILE_KINDS = {
+  games: {
+    label: 'Games',
+    icon: 'scoreboard-outline',
+    headers: IMPORTED_GAME_HEADERS,
+    requiredFields: ['date', 'opponent'],
+    needsLeague: true,
+  },
+  playerStats: {
+    label: 'Player stats',
+    icon: 'table-account',
+    headers: PLAYER_STAT_HEADERS,
+    requiredFields: ['player'],
+    needsLeague: true,
+  },
+  assessments: {
+    label: 'Assessments',
+    icon: 'timer-outline',
+    headers: ASSESSMENT_HEADERS,
+    requiredFields: ['player', 'date', 'assessment', 'value'],
+    needsLeague: false,
+  },
+};
+
+const HEADER_SYNONYMS = {
+  gameId: ['Game', 'Game No', 'Game Number', 'Match ID'],
+  date: ['Game Date', 'Match Date', 'Test Date'],
+  opponent: ['Opponents', 'Opposition', 'Opp', 'Vs', 'Versus'],
+  venue: ['Location', 'Ground'],
+  ourScore: ['Us', 'Score For', 'Team Score'],
+  theirScore: ['Them', 'Score Against', 'Opponent Score', 'Opp Score'],
+  result: ['Outcome', 'W/L', 'W/L/D', 'W/L/T'],
+  notes: ['Note', 'Comment', 'Comments'],
+  attendees: ['Players', 'Lineup'],
+  player: ['Name', 'Player Name', 'Full Name', 'Athlete'],
+  positions: ['Position', 'Pos'],
+  assessment: ['Test', 'Exercise'],
+  unit: ['Units'],
+};
+
+/** Returns a key that ignores letter case, spacing and separators: "Game_ID" equals "game id". */
+export function normalizeHeader(header) {
+  return header
+    .normalize('NFC')
+    .toLowerCase()
+    .replace(/[\s_\-./:*]/g, '');
+}
+
+const FIELD_BY_HEADER_KEY = new Map(
+  Object.entries({ ...GAME_HEADERS, ...PLAYER_STAT_HEADERS, ...ASSESSMENT_HEADERS }).flatMap(
+    ([field, header]) =>
+      [header, ...(HEADER_SYNONYMS[field] ?? [])].map(text => [normalizeHeader(text), field]),
+  ),
+);
+
+/** Returns the field of any file kind that `header` names, or undefined. */
+export function findField(header) {
+  return FIELD_BY_HEADER_KEY.get(normalizeHeader(header));
+}
+
+/** Returns the key in FILE_KINDS that `headers` suggest. */
+export function detectFileKind(headers) {
+  const fields = new Set(headers.map(findField));
+  const hasGameReference = fields.has('gameId') || fields.has('opponent');
+  if (!hasGameReference && (fields.has('assessment') || fields.has('value'))) {
+    return 'assessments';
+  }
+  return fields.has('player') ? 'playerStats' : 'games';
+}

@@ -1,0 +1,20 @@
+/** The target of a column, player or assessment for which a new record is created. */
+export const CREATE = 'create';
+
+/** The target of a column that is not imported. */
+export const IGNORE = 'ignore';
+
+/**
+ * What the user has decided; anything absent is detected. Besides these maps it may hold `kind`,
+ * `dateOrder` and `decimalSeparator`.
+ */
+export const NO_CHOICES = {
+  /** Column index to a field name, a stat id, CREATE or IGNORE. */
+  columns: {},
+  /** Player match key to a player id, CREATE, or the key of another player match. */
+  players: {},
+  /** Type match key to a type id or CREATE. */
+  types: {},
+  /** The `definitionKey` of a new stat or type to `{valueType, higherIsBetter, isScoring}`. */
+  definitions: {},
+};

@@ -1,0 +1,86 @@
+import { normalizeName } from '../../../utils/text';
+import { FILE_KINDS, findField, normalizeHeader } from '../fileKinds';
+import { isBlankNumber } from '../reading/numberCells';
+import { CREATE, IGNORE } from './choices';
+
+const SAMPLE_COUNT = 3;
+const SCORE_FIELDS = ['ourScore', 'theirScore'];
+const NUMBER_LIKE_PATTERN = /^[#\d.,-]/;
+const ROW_LABEL_PATTERN = /^(#|no\.?|number|jersey|shirt|row|id)$/i;
+
+/** Returns the fields that a column can be matched with. */
+export function listFields(kind, league) {
+  const hasScores = league?.sport.scoreUnit !== null;
+  return Object.keys(FILE_KINDS[kind].headers).filter(
+    field => hasScores || !SCORE_FIELDS.includes(field),
+  );
+}
+
+function listSamples(rows, index) {
+  const samples = [];
+  for (const { cells } of rows) {
+    if (cells[index] && samples.push(cells[index]) === SAMPLE_COUNT) {
+      break;
+    }
+  }
+  return samples;
+}
+
+function canBecomeStat({ header, index }, rows) {
+  const isNumberLike = ({ cells }) =>
+    NUMBER_LIKE_PATTERN.test(cells[index] ?? '') && !isBlankNumber(cells[index]);
+  return (
+    header !== '' &&
+    !findField(header) &&
+    !ROW_LABEL_PATTERN.test(header) &&
+    rows.some(isNumberLike)
+  );
+}
+
+/** Returns the rules that propose targets for a header, the most certain rule first. */
+function listMatchRules(kind, league) {
+  const fields = listFields(kind, league);
+  const stats = kind === 'playerStats' ? league.stats : [];
+  const matchStats = (property, normalize) => header =>
+    stats.filter(stat => normalize(stat[property]) === normalize(header)).map(stat => stat.id);
+  return [
+    header =>
+      fields.filter(
+        field => normalizeHeader(FILE_KINDS[kind].headers[field]) === normalizeHeader(header),
+      ),
+    matchStats('name', normalizeName),
+    header => fields.filter(field => field === findField(header)),
+    matchStats('name', normalizeHeader),
+    matchStats('code', normalizeName),
+  ];
+}
+
+/**
+ * Returns `{index, header, label, samples, target}` for each column. `target` is a field name, a
+ * stat id, CREATE (a new stat) or IGNORE. No field or stat is the target of two columns.
+ */
+export function matchColumns({ table, kind, league, chosenTargets }) {
+  const columns = table.headers.map((header, index) => ({
+    index,
+    header,
+    label: header || `Column ${index + 1}`,
+    samples: listSamples(table.rows, index),
+    target: chosenTargets[index],
+  }));
+  const usedTargets = new Set(Object.values(chosenTargets));
+
+  for (const listTargets of listMatchRules(kind, league)) {
+    for (const column of columns.filter(({ header, target }) => header && !target)) {
+      column.target = listTargets(column.header).find(target => !usedTargets.has(target));
+      usedTargets.add(column.target);
+    }
+  }
+  for (const column of columns) {
+    column.target ??= kind === 'playerStats' && canBecomeStat(column, table.rows) ? CREATE : IGNORE;
+  }
+  return columns;
+}
+
+export function isStatColumn({ target }) {
+  return target === CREATE || typeof target === 'number';
+}

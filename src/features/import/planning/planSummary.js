@@ -1,0 +1,69 @@
+import { formatCount } from '../../../utils/text';
+
+const MAX_QUOTED_LENGTH = 40;
+
+/** Returns "Row 7, Goals", "Column Goals" or "Missing column". */
+export function formatProblemLocation({ rowNumber, header }) {
+  if (rowNumber === undefined) {
+    return header === undefined ? 'Missing column' : `Column ${header}`;
+  }
+  return header === undefined ? `Row ${rowNumber}` : `Row ${rowNumber}, ${header}`;
+}
+
+/** Returns the cell's text in quotes, when there is one, followed by the cause. */
+export function formatProblemCause({ text = '', message }) {
+  const characters = [...text.slice(0, 4 * MAX_QUOTED_LENGTH)];
+  const quotedText =
+    characters.length > MAX_QUOTED_LENGTH
+      ? `${characters.slice(0, MAX_QUOTED_LENGTH).join('')}…`
+      : text;
+  const sentence = message.endsWith('?') ? message : `${message}.`;
+  return text === '' ? sentence : `“${quotedText}”: ${sentence}`;
+}
+
+/** Returns the questions that only the user can answer. */
+export function listQuestions({ dateOrder, decimalSeparator, players, typeMatches }) {
+  const isUndecided = match => match.target === null;
+  return [
+    dateOrder.value === null && `Does the day or the month come first in “${dateOrder.example}”?`,
+    decimalSeparator.value === null &&
+      `Is “${decimalSeparator.example}” a decimal number, or one in the thousands?`,
+    ...players.matches.filter(isUndecided).map(({ name }) => `Which player is “${name}”?`),
+    ...typeMatches.filter(isUndecided).map(({ name }) => `In which unit is “${name}” measured?`),
+  ].filter(Boolean);
+}
+
+/** Returns one message for each problem and open question. A plan without any can be written. */
+export function listBlockers(plan) {
+  const problems = plan.problems.map(
+    problem => `${formatProblemLocation(problem)}: ${formatProblemCause(problem)}`,
+  );
+  return [...problems, ...listQuestions(plan)];
+}
+
+/** Returns what the plan writes, such as "3 new games". Empty when the file adds nothing. */
+export function listChanges(plan) {
+  const newPlayerIds = new Set(plan.players.newPlayers.map(player => player.id));
+  const valueCount = plan.revisedGames.reduce((sum, game) => sum + game.writtenValues.length, 0);
+  return [
+    [plan.newGames.length, 'new game'],
+    [plan.revisedGames.length, 'updated game'],
+    [plan.sourceIds.length, 'new Game ID'],
+    [valueCount, 'stat value'],
+    [plan.newResults.length, 'new result'],
+    [newPlayerIds.size, 'new player'],
+    [plan.positionUpdates.filter(({ id }) => !newPlayerIds.has(id)).length, 'player position'],
+    [plan.newStats.length, 'new stat'],
+    [plan.newTypes.length, 'new assessment'],
+  ]
+    .filter(([count]) => count > 0)
+    .map(([count, noun]) => ({ count, label: count === 1 ? noun : `${noun}s` }));
+}
+
+/** Returns a sentence about the rows that are already stored, or null. */
+export function describeUnchanged({ kind, unchangedCount }) {
+  const records = formatCount(unchangedCount, kind === 'assessments' ? 'result' : 'game');
+  return unchangedCount === 0
+    ? null
+    : `${records} ${unchangedCount === 1 ? 'is' : 'are'} already up to date.`;
+}

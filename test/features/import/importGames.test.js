@@ -1,0 +1,216 @@
+import { selectGame, selectGames } from '../../../src/features/games/gamesRepository';
+import { listBlockers } from '../../../src/features/import/planning/planSummary';
+import { MONTH_FIRST } from '../../../src/features/import/reading/dateCells';
+import { selectRoster } from '../../../src/features/leagues/rosterRepository';
+import { recordGame } from '../../builders/gameBuilders';
+import { importLines, planLines } from '../../builders/importBuilders';
+import { createLeague, findStat } from '../../builders/leagueBuilders';
+import { createPlayer } from '../../builders/playerBuilders';
+import { createTestServices } from '../../support/createTestServices';
+import { dumpTables } from '../../support/dumpTables';
+
+const HEADER = 'Date,Opponent,Our Score,Their Score,Result';
+const ID_HEADER = `Game ID,${HEADER}`;
+
+let services;
+let league;
+let leagueId;
+
+beforeEach(async () => {
+  services = await createTestServices();
+  league = await createLeague(services);
+  leagueId = league.id;
+});
+
+const importGames = (lines, choices) => importLines(services, lines, { leagueId, ...choices });
+const listGames = () => selectGames(services, leagueId);
+
+test('a game is stored with the result of its score', async () => {
+  await importGames([HEADER, '10 Jan 2027,Red Lion,28.0,1,']);
+
+  expect(await listGames()).toMatchObject([
+    { date: '2027-01-10', opponent: 'Red Lion', ourScore: 28, theirScore: 1, result: 'W' },
+  ]);
+});
+
+test.each([
+  ['w', 'W'],
+  ['Win', 'W'],
+  ['LOST', 'L'],
+  ['T', 'D'],
+  [' Tie ', 'D'],
+])('the result %j without a score is %s', async (text, result) => {
+  await importGames([HEADER, `2027-01-10,Red Lion,,,${text}`]);
+
+  expect(await listGames()).toMatchObject([{ ourScore: null, result }]);
+});
+
+test('attendees join the roster', async () => {
+  await importGames(['Date,Opponent,Result,Attendees', '2027-01-10,Red Lion,W,Maya; Theo']);
+
+  expect(await selectRoster(services, leagueId)).toMatchObject([
+    { name: 'Maya', gameCount: 1 },
+    { name: 'Theo', gameCount: 1 },
+  ]);
+});
+
+test('a sport without a score takes the stated result and no score', async () => {
+  leagueId = (await createLeague(services, { sportKey: 'golf' })).id;
+
+  await importGames([HEADER, '2027-01-10,Red Lion,24,31,W']);
+
+  expect(await listGames()).toMatchObject([{ ourScore: null, result: 'W' }]);
+});
+
+test.each([
+  ['2027-01-10,B,1,3,W', 'Row 3, Result: “W”: The score 1–3 is a loss.'],
+  ['2027-01-10,B,#DIV/0!,3,', 'Row 3, Our Score: “#DIV/0!”: Enter a number'],
+  ['2027-01-10,B,1,,', 'Row 3, Their Score: Enter both scores, or neither.'],
+  ['2027-01-10,B,,,', 'Row 3, Result: Enter the score or choose a result.'],
+  ['2027-01-10,B,,,Postponed', 'Row 3, Result: “Postponed”: Enter W, L or D.'],
+  ['2027-01-10,,1,0,', 'Row 3, Opponent: Enter the opponent.'],
+  ['2027-01-13,B,1,0,', 'Row 3, Date: “2027-01-13”: Choose a date no later than tomorrow.'],
+  ['2027-01-10,B, FC,1,0,W', 'Row 3: “W”: This is beyond the last column.'],
+  ['2027-01-03,a,2,0,', 'Row 3, Opponent: “a”: Row 2 has the same date and opponent.'],
+])('the row %j is reported with its number, column and cause', async (line, message) => {
+  await expect(importGames([HEADER, '2027-01-03,A,1,0,W', line])).rejects.toThrow(message);
+});
+
+test('one bad row keeps every row from being written', async () => {
+  const tablesBefore = await dumpTables(services);
+
+  await expect(importGames([HEADER, '2027-01-03,A,1,0,W', 'soon,B,1,0,W'])).rejects.toThrow(
+    'Row 3',
+  );
+
+  expect(await dumpTables(services)).toEqual(tablesBefore);
+});
+
+test('a missing required column is named', async () => {
+  const plan = await planLines(services, ['Date,Result', '2027-01-10,W'], { leagueId });
+
+  expect(listBlockers(plan)).toEqual([expect.stringContaining('matched with Opponent')]);
+});
+
+test('a column with an unknown header is imported once the user matches it', async () => {
+  await importGames(['Date,Gegner,Result', '2027-01-10,Ajax,W'], { columns: { 1: 'opponent' } });
+
+  expect(await listGames()).toMatchObject([{ opponent: 'Ajax' }]);
+});
+
+test('ambiguous dates are not imported without an answer', async () => {
+  await expect(importGames([HEADER, '03/04/2026,A,1,0,'])).rejects.toThrow(
+    'Does the day or the month come first in “03/04/2026”?',
+  );
+});
+
+test('ambiguous dates follow the chosen order', async () => {
+  await importGames([HEADER, '03/04/2026,A,1,0,'], { dateOrder: MONTH_FIRST });
+
+  expect(await listGames()).toMatchObject([{ date: '2026-03-04' }]);
+});
+
+test('a totals row is not a game', async () => {
+  await importGames([HEADER, '2027-01-10,A,1,0,', 'Totals,,1,0,']);
+
+  expect(await listGames()).toHaveLength(1);
+});
+
+test('a file with two leagues is refused', async () => {
+  await expect(
+    importGames([`League,${HEADER}`, 'Sunday,2027-01-03,A,1,0,', 'Cup,2027-01-10,B,1,0,']),
+  ).rejects.toThrow('Row 2 is in another league');
+});
+
+describe('Game IDs', () => {
+  test("a file's Game ID never matches a game by its row id", async () => {
+    const gameId = await recordGame(services, { leagueId, opponent: 'Old Foundry' });
+
+    await importGames([ID_HEADER, `${gameId},2027-01-03,Old Foundry,0,5,`]);
+
+    expect(await selectGame(services, gameId)).toMatchObject({ result: 'W', revision: 1 });
+  });
+
+  test('a Game ID is matched only within the target league', async () => {
+    const otherLeague = await createLeague(services, { name: 'Other' });
+    await importLines(services, [ID_HEADER, '1,2027-01-03,A,1,0,'], { leagueId: otherLeague.id });
+
+    await importGames([ID_HEADER, '1,2027-01-03,A,0,1,']);
+
+    expect(await selectGames(services, otherLeague.id)).toMatchObject([{ result: 'W' }]);
+  });
+
+  test('a Game ID that is reused for another date and opponent is refused', async () => {
+    await importGames([ID_HEADER, '1,2026-03-01,A,1,0,']);
+
+    await expect(importGames([ID_HEADER, '1,2027-01-03,B,0,1,'])).rejects.toThrow(
+      'that ID is the game against A on 1 Mar 2026',
+    );
+  });
+
+  test('a Game ID matches after a spreadsheet has removed its leading zeros', async () => {
+    await importGames([ID_HEADER, '007,2027-01-03,A,1,0,']);
+
+    await importGames([ID_HEADER, '7,2027-01-04,A,1,0,']);
+
+    expect(await listGames()).toMatchObject([{ date: '2027-01-04' }]);
+  });
+
+  test('Game IDs keep the games of a doubleheader apart', async () => {
+    await importGames([ID_HEADER, '1,2027-01-03,A,1,0,']);
+
+    await importGames([ID_HEADER, '2,2027-01-03,A,0,1,']);
+
+    expect(await listGames()).toHaveLength(2);
+  });
+
+  test('a recorded game is paired with the doubleheader row that has its score', async () => {
+    const gameId = await recordGame(services, { leagueId, opponent: 'A', date: '2027-01-03' });
+
+    await importGames([ID_HEADER, '1,2027-01-03,A,0,4,', '2,2027-01-03,A,1,0,']);
+
+    expect(await selectGame(services, gameId)).toMatchObject({ sourceId: '2', revision: 1 });
+  });
+});
+
+describe('a game that is already stored', () => {
+  let gameId;
+  let playerId;
+  let statValues;
+
+  beforeEach(async () => {
+    playerId = (await createPlayer(services)).id;
+    statValues = [{ playerId, statId: findStat(league, 'soccer.goals').id, value: 1 }];
+    const fields = { opponent: 'A', date: '2027-01-03', venue: 'Mill Lane', notes: 'Windy' };
+    gameId = await recordGame(services, {
+      leagueId,
+      ...fields,
+      attendeeIds: [playerId],
+      statValues,
+    });
+  });
+
+  test('gets a new revision when the file changes it', async () => {
+    await importGames([HEADER, '2027-01-03,A,1,3,']);
+
+    const { GameRevision } = await dumpTables(services);
+    expect(GameRevision.map(({ snapshot }) => JSON.parse(snapshot).result)).toEqual(['W', 'L']);
+  });
+
+  test('keeps everything that the file does not state', async () => {
+    await importGames([`${HEADER},Venue,Attendees`, '2027-01-03,A,1,3,,,Theo']);
+
+    expect(await selectGame(services, gameId)).toMatchObject({
+      venue: 'Mill Lane',
+      notes: 'Windy',
+      attendeeIds: expect.arrayContaining([playerId]),
+      statValues,
+    });
+  });
+
+  test('keeps its score when the file states only the same result', async () => {
+    await importGames([HEADER, '2027-01-03,a,,,W']);
+
+    expect(await selectGame(services, gameId)).toMatchObject({ ourScore: 1, revision: 1 });
+  });
+});

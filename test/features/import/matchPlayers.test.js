@@ -1,0 +1,104 @@
+import { formatPlayerId } from '../../../src/features/export/exportedIds';
+import { CREATE } from '../../../src/features/import/planning/choices';
+import { selectPlayers } from '../../../src/features/players/playersRepository';
+import { importLines, planLines } from '../../builders/importBuilders';
+import { createLeague } from '../../builders/leagueBuilders';
+import { createPlayer, createPlayers } from '../../builders/playerBuilders';
+import { createTestServices } from '../../support/createTestServices';
+
+let services;
+
+beforeEach(async () => {
+  services = await createTestServices();
+});
+
+/** Builds an assessments file with one result for each "Player ID,Player" pair. */
+function buildLines(...playerCells) {
+  return [
+    'Player ID,Player,Date,Assessment,Unit,Value',
+    ...playerCells.map((cells, index) => `${cells},2027-01-03,Squat,kg,${80 + index}`),
+  ];
+}
+
+async function listMatches(lines, options) {
+  return (await planLines(services, lines, options)).players.matches;
+}
+
+async function listTargets(lines, options) {
+  return (await listMatches(lines, options)).map(match => match.target);
+}
+
+test.each([' siobhán  O’BRIEN', "Siobhan O'Brien"])('%j matches the stored player', async name => {
+  const player = await createPlayer(services, { name: 'Siobhán O’Brien' });
+
+  expect(await listTargets(buildLines(`,${name}`))).toEqual([player.id]);
+});
+
+test('spellings that differ by case create one player, in mixed case', async () => {
+  await importLines(services, buildLines(',MAYA OKAFOR', ',Maya Okafor'));
+
+  expect(await selectPlayers(services)).toMatchObject([{ name: 'Maya Okafor' }]);
+});
+
+test("a file's Player ID never matches a player by row id", async () => {
+  const player = await createPlayer(services);
+
+  expect(await listTargets(buildLines(`${player.id},Theo Lind`))).toEqual([CREATE]);
+});
+
+test('an exported Player ID tells namesakes apart', async () => {
+  const [, second] = await createPlayers(services, ['Sam Lee', 'Sam Lee']);
+
+  expect(await listTargets(buildLines(`${formatPlayerId(second)},Sam Lee`))).toEqual([second.id]);
+});
+
+test('an exported Player ID under another name needs a decision', async () => {
+  const player = await createPlayer(services);
+
+  expect(await listTargets(buildLines(`${formatPlayerId(player)},Theo Lind`))).toEqual([null]);
+});
+
+test('a name that two stored players share is not imported without a decision', async () => {
+  await createPlayers(services, ['Sam Lee', 'Sam Lee']);
+
+  await expect(importLines(services, buildLines(',Sam Lee'))).rejects.toThrow(
+    'Which player is “Sam Lee”?',
+  );
+});
+
+test("of two namesakes, the one on the league's roster is matched", async () => {
+  const [, second] = await createPlayers(services, ['Sam Lee', 'Sam Lee']);
+  const league = await createLeague(services, { playerIds: [second.id] });
+  const lines = ['Date,Opponent,Result,Attendees', '2027-01-03,A,W,Sam Lee'];
+
+  expect(await listTargets(lines, { leagueId: league.id })).toEqual([second.id]);
+});
+
+test('namesakes with foreign Player IDs are matched again by a later file', async () => {
+  await importLines(services, buildLines('7,Sam Lee', '9,Sam Lee'));
+
+  expect(await listTargets(buildLines('9,Sam Lee', '7,Sam Lee'))).toEqual([2, 1]);
+});
+
+test('a row without a Player ID belongs to the only namesake who has one', async () => {
+  expect(await listMatches(buildLines('7,Sam Lee', ',Sam Lee'))).toHaveLength(1);
+});
+
+test('a name that the user matched with a player is remembered', async () => {
+  const player = await createPlayer(services);
+  const lines = buildLines(',M. Okafor');
+  const [{ key }] = await listMatches(lines);
+
+  await importLines(services, lines, { players: { [key]: player.id } });
+
+  expect(await listTargets(lines)).toEqual([player.id]);
+});
+
+test('the user can merge two new names into one player', async () => {
+  const lines = buildLines(',Maya Okafor', ',Maya Okafr');
+  const [correct, misspelled] = await listMatches(lines);
+
+  await importLines(services, lines, { players: { [misspelled.key]: correct.key } });
+
+  expect(await selectPlayers(services)).toMatchObject([{ name: 'Maya Okafor' }]);
+});
