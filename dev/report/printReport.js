@@ -1,0 +1,59 @@
+import { readFileSync } from 'node:fs';
+import { parseArgs } from 'node:util';
+import { prepareDatabase } from '../../src/app/prepareDatabase';
+import { DAY_FIRST, MONTH_FIRST } from '../../src/features/import/reading/dateCells';
+import { UserFacingError } from '../../src/utils/UserFacingError';
+import { createNodeServices } from '../services/createNodeServices';
+import { createReport } from './createReport';
+
+const USAGE = `Usage: npm run --silent report -- FILE... [options]
+  --scoring NAMES    Comma-separated stats that count as scoring
+  --date-order dmy|mdy   Order of ambiguous dates such as 03/04/2026
+  --decimal-separator .|,   Decimal separator of ambiguous numbers such as 1,500`;
+
+const DATE_ORDERS = { dmy: DAY_FIRST, mdy: MONTH_FIRST };
+
+function parseArguments() {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: {
+      scoring: { type: 'string', default: '' },
+      'date-order': { type: 'string' },
+      'decimal-separator': { type: 'string' },
+    },
+  });
+  const { scoring, 'date-order': dateOrder, 'decimal-separator': decimalSeparator } = values;
+  const areOptionsValid =
+    [undefined, ...Object.keys(DATE_ORDERS)].includes(dateOrder) &&
+    [undefined, '.', ','].includes(decimalSeparator);
+  if (positionals.length === 0 || !areOptionsValid) {
+    throw new UserFacingError(USAGE);
+  }
+  return {
+    paths: positionals,
+    scoringNames: scoring.split(',').filter(Boolean),
+    formats: { dateOrder: DATE_ORDERS[dateOrder], decimalSeparator },
+  };
+}
+
+/** Rejects bytes that are not UTF-8, as the phone's file service does. */
+function readTextFile(path) {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(readFileSync(path));
+  } catch (error) {
+    throw new UserFacingError(`${path} must be a readable "CSV UTF-8" file: ${error.message}`);
+  }
+}
+
+async function printReport() {
+  const { paths, ...options } = parseArguments();
+  const services = createNodeServices();
+  await prepareDatabase(services);
+  const report = await createReport(services, { texts: paths.map(readTextFile), ...options });
+  console.log(JSON.stringify(report, null, 2));
+}
+
+printReport().catch(error => {
+  console.error(error instanceof UserFacingError ? error.message : error);
+  process.exitCode = 1;
+});

@@ -1,0 +1,46 @@
+import { selectLeagueAnalysis } from '../../src/features/analysis/analysisRepository';
+import { indexById } from '../../src/utils/collections';
+import { indexByName } from './indexByName';
+
+function describeInterval(interval) {
+  return interval && { estimate: interval.estimate, lower: interval.lower, upper: interval.upper };
+}
+
+function describePlayer(impactRow, leaderboardPlayer) {
+  return {
+    gameCountWith: impactRow.gameCountWith,
+    gameCountWithout: impactRow.gameCountWithout,
+    winRateWith: describeInterval(impactRow.winRateWith),
+    winRateWithout: describeInterval(impactRow.winRateWithout),
+    difference: describeInterval(impactRow.difference),
+    warnings: impactRow.warnings,
+    isSignificant: impactRow.isSignificant,
+    scoringLikelihood: describeInterval(leaderboardPlayer?.scoringLikelihood ?? null),
+  };
+}
+
+function describeBoard({ rows }) {
+  return indexByName(
+    [...rows]
+      .sort((left, right) => left.player.id - right.player.id)
+      .map(({ player, total, recordedCount, average }) => [
+        player.name,
+        { total, recordedCount, perGameAverage: average },
+      ]),
+  );
+}
+
+/** Returns the league's analysis, keyed by name. Id order gives namesakes one suffix throughout. */
+export async function selectLeagueReport(services, leagueId) {
+  const { record, impact, leaderboards } = await selectLeagueAnalysis(services, leagueId);
+  const playerById = indexById(leaderboards.players);
+  return {
+    record: { winCount: record.winCount, lossCount: record.lossCount, drawCount: record.drawCount },
+    players: indexByName(
+      [...impact]
+        .sort((left, right) => left.playerId - right.playerId)
+        .map(row => [row.name, describePlayer(row, playerById.get(row.playerId))]),
+    ),
+    leaderboards: indexByName(leaderboards.boards.map(board => [board.name, describeBoard(board)])),
+  };
+}
