@@ -23,5 +23,14 @@ export function createRandom(seed) {
     return items[generateInteger(0, items.length - 1)];
   }
 
-  return { generateBoolean, generateFloat, generateInteger, pickItem };
+  /** Returns `count` distinct items. */
+  function pickItems(items, count) {
+    const remainingItems = [...items];
+    return Array.from(
+      { length: count },
+      () => remainingItems.splice(generateInteger(0, remainingItems.length - 1), 1)[0],
+    );
+  }
+
+  return { generateBoolean, generateFloat, generateInteger, pickItem, pickItems };
 }

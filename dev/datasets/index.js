@@ -1,5 +1,12 @@
+import { seedSampleData } from './sample/seedSampleData';
+import { seedLongNames } from './seedLongNames';
+import { DATASET_SIZES, seedSizedData } from './seedSizedData';
+
 /** Each function fills a freshly prepared database. The preview selects one with `?data=`. */
 export const DATASET_SEEDERS = {
   empty: async () => {},
-  sample: async () => {},
+  sample: seedSampleData,
+  longNames: seedLongNames,
+  usual: services => seedSizedData(services, DATASET_SIZES.usual),
+  large: services => seedSizedData(services, DATASET_SIZES.large),
 };

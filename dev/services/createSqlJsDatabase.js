@@ -94,6 +94,11 @@ export function createSqlJsDatabase({ loadSqlJs, loadBytes, onCommit }) {
       await onCommit?.();
     },
 
+    closeDatabase() {
+      connection.close();
+      connection = null;
+    },
+
     exportBytes() {
       // export() reopens the connection, which resets its pragmas.
       const bytes = connection.export();
