@@ -46,5 +46,5 @@ export function createAutosaver(writeDraft) {
     return outcome;
   }
 
-  return { finishDraft, flushChanges, recordChange };
+  return { finishDraft, flushChanges, isFinished: () => isSuspended, recordChange };
 }

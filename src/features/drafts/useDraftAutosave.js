@@ -4,12 +4,18 @@ import { useDispatch } from 'react-redux';
 import { createAutosaver } from './createAutosaver';
 import { draftsApi } from './draftsApi';
 
+const { deleteDraft, saveDraft } = draftsApi.endpoints;
+
+// An untracked dispatch, unlike a mutation hook, does not re-render the form.
+const UNTRACKED = { track: false };
+
 /**
  * Stores the values of a react-hook-form `form` as the draft `key`: shortly after a change, when
  * the app leaves the foreground, and on unmount. The draft is deleted with `leagueId` or `gameId`.
- * Wrap the form's save in `finishDraft`; see createAutosaver.
+ * Wrap the form's save in `finishDraft`; see createAutosaver. `isPristine(values)` is an optional
+ * stable function; values for which it is true delete the draft instead.
  */
-export function useDraftAutosave(form, { key, leagueId, gameId }) {
+export function useDraftAutosave(form, { key, leagueId, gameId, isPristine }) {
   const { getValues, subscribe } = form;
   const dispatch = useDispatch();
   const [hasWriteFailed, setHasWriteFailed] = useState(false);
@@ -17,15 +23,16 @@ export function useDraftAutosave(form, { key, leagueId, gameId }) {
   const autosaver = useMemo(
     () =>
       createAutosaver(async () => {
-        const draft = { key, leagueId, gameId, content: getValues() };
-        // An untracked dispatch, unlike a mutation hook, does not re-render the form.
+        const content = getValues();
         const { error } = await dispatch(
-          draftsApi.endpoints.saveDraft.initiate(draft, { track: false }),
+          isPristine?.(content)
+            ? deleteDraft.initiate(key, UNTRACKED)
+            : saveDraft.initiate({ key, leagueId, gameId, content }, UNTRACKED),
         );
         setHasWriteFailed(Boolean(error));
         return !error;
       }),
-    [dispatch, gameId, getValues, key, leagueId],
+    [dispatch, gameId, getValues, isPristine, key, leagueId],
   );
 
   useEffect(() => {
@@ -42,15 +49,8 @@ export function useDraftAutosave(form, { key, leagueId, gameId }) {
   }, [autosaver, subscribe]);
 
   function discardDraft() {
-    return autosaver.finishDraft(() =>
-      dispatch(draftsApi.endpoints.deleteDraft.initiate(key, { track: false })),
-    );
+    return autosaver.finishDraft(() => dispatch(deleteDraft.initiate(key, UNTRACKED)));
   }
 
-  return {
-    discardDraft,
-    finishDraft: autosaver.finishDraft,
-    flushChanges: autosaver.flushChanges,
-    hasWriteFailed,
-  };
+  return { ...autosaver, discardDraft, hasWriteFailed };
 }

@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { spacing } from '../../../theme';
+import { formatWeekdayDate } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/text';
+import { formatScore, RESULT_LABELS } from '../gameRecord';
+import { ResultBadge } from './ResultBadge';
+
+export function GameRow({ game, onPress }) {
+  const score = formatScore(game);
+  const resultLabel = RESULT_LABELS[game.result];
+  const detail = joinDetails(formatWeekdayDate(game.date), game.venue);
+  return (
+    <Card
+      label={[`vs ${game.opponent}`, resultLabel, score, detail].filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <ResultBadge result={game.result} />
+      <View style={styles.texts}>
+        <AppText variant="bodyStrong" numberOfLines={1}>
+          vs {game.opponent}
+        </AppText>
+        <AppText variant="detail" color="textSecondary" numberOfLines={1}>
+          {detail}
+        </AppText>
+      </View>
+      {score ? (
+        <AppText variant="heading">{score}</AppText>
+      ) : (
+        <AppText variant="labelStrong" color="textSecondary">
+          {resultLabel}
+        </AppText>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'center', flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
+  texts: { flex: 1 },
+});
