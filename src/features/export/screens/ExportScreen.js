@@ -1,0 +1,71 @@
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { RowCard } from '../../../components/Card';
+import { EmptyState } from '../../../components/EmptyState';
+import { QueryState } from '../../../components/QueryState';
+import { Screen } from '../../../components/Screen';
+import { ScreenScrollView } from '../../../components/ScreenContent';
+import { SectionHeading } from '../../../components/SectionHeading';
+import { formatCount } from '../../../utils/text';
+import { CsvExportRow } from '../components/CsvExportRow';
+import { LeagueExports } from '../components/LeagueExports';
+import { useBuildAssessmentCsvFilesMutation, useGetExportOptionsQuery } from '../exportApi';
+
+export function ExportScreen({ navigation, route }) {
+  const optionsQuery = useGetExportOptionsQuery();
+  const [buildAssessmentCsvFiles] = useBuildAssessmentCsvFilesMutation();
+
+  function renderOptions({ leagues, resultCount }) {
+    if (leagues.length === 0 && resultCount === 0) {
+      return (
+        <ScreenScrollView>
+          <EmptyState
+            icon="export-variant"
+            title="Nothing to export yet"
+            message="Once you have games or assessments, share them here as spreadsheets or as an image."
+          >
+            <Button
+              title="Create a league"
+              icon="plus"
+              onPress={() => navigation.navigate('LeagueEditor')}
+            />
+          </EmptyState>
+        </ScreenScrollView>
+      );
+    }
+    return (
+      <ScreenScrollView>
+        {leagues.length > 0 && (
+          <LeagueExports leagues={leagues} initialLeagueId={route.params?.leagueId} />
+        )}
+        <SectionHeading title="All players" />
+        <RowCard>
+          <CsvExportRow
+            icon="timer-outline"
+            title="Assessments CSV"
+            detail={
+              resultCount > 0
+                ? `One file: ${formatCount(resultCount, 'result')}`
+                : 'Record an assessment first'
+            }
+            isDisabled={resultCount === 0}
+            buildFiles={() => buildAssessmentCsvFiles().unwrap()}
+          />
+        </RowCard>
+        <SectionHeading title="Everything" />
+        <Banner
+          icon="shield-check-outline"
+          title="Changing phones? Make a backup."
+          message="Unlike a CSV file, it also holds edit history, groups and settings."
+          onPress={() => navigation.navigate('Backup')}
+        />
+      </ScreenScrollView>
+    );
+  }
+
+  return (
+    <Screen title="Export">
+      <QueryState queries={[optionsQuery]}>{renderOptions}</QueryState>
+    </Screen>
+  );
+}
