@@ -10,7 +10,7 @@ export const BACKUP_MIME_TYPE = 'application/json';
 
 export const RefusalMessage = {
   DAMAGED: 'This backup is damaged: part of it is missing or was changed. Try another backup.',
-  FOREIGN: 'This file isn’t a Tallyside backup. Look for one named tallyside-backup.',
+  FOREIGN: 'It is not a Tallyside backup, whose name starts with tallyside-backup.',
   NEWER:
     'This backup was made by a newer version of Tallyside. Update the app, then open it again.',
   TRUNCATED:

@@ -1,0 +1,77 @@
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '../../../components/Banner';
+import { BottomBar } from '../../../components/BottomBar';
+import { Button } from '../../../components/Button';
+import { Icon } from '../../../components/Icon';
+import { ScreenScrollView } from '../../../components/ScreenContent';
+import { formatTimestamp } from '../../../utils/dates';
+import { useRestoreBackupMutation } from '../backupApi';
+import { formatSummary, isSummaryEmpty } from '../dataSummary';
+import { useDataReplacement } from '../useDataReplacement';
+import { SummaryCard } from './SummaryCard';
+
+/** Shows what a validated `backup` holds and what it replaces, and restores its `text`. */
+export function RestorePreview({ text, backup, currentSummary }) {
+  const replaceData = useDataReplacement();
+  const [restoreBackup, { isLoading: isRestoring }] = useRestoreBackupMutation();
+  const isPhoneEmpty = isSummaryEmpty(currentSummary);
+  const createdTime = formatTimestamp(backup.createdAt);
+
+  function confirmRestore() {
+    const dialog = isPhoneEmpty
+      ? {
+          title: 'Restore this backup?',
+          message: formatSummary(backup.summary),
+          confirmLabel: 'Restore',
+        }
+      : {
+          title: 'Replace everything on this phone?',
+          message: `The backup of ${createdTime} takes the place of what is here now: ${formatSummary(currentSummary)}.`,
+          confirmLabel: 'Replace and restore',
+          isDestructive: true,
+        };
+    return replaceData({
+      dialog,
+      startWrite: () => restoreBackup(text),
+      successMessage: 'Backup restored. You can undo this in Settings, under Backup.',
+    });
+  }
+
+  return (
+    <>
+      <ScreenScrollView>
+        <SummaryCard
+          icon="archive-outline"
+          title="In this backup"
+          detail={`Made ${createdTime}`}
+          summary={backup.summary}
+        />
+        <View style={styles.arrow}>
+          <Icon name="arrow-down" color="textSecondary" />
+        </View>
+        <SummaryCard
+          icon="cellphone"
+          title="On this phone now"
+          detail={isPhoneEmpty ? 'No leagues or players to replace' : 'All of this is replaced'}
+          summary={currentSummary}
+        />
+        <Banner
+          icon="undo"
+          title="You can undo this."
+          message="The replaced data, settings included, is kept in Settings, under Backup."
+        />
+      </ScreenScrollView>
+      <BottomBar>
+        <Button
+          title="Restore backup"
+          icon="backup-restore"
+          isBusy={isRestoring}
+          isDisabled={isRestoring}
+          onPress={confirmRestore}
+        />
+      </BottomBar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ arrow: { alignItems: 'center' } });

@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Avatar } from '../../../components/Avatar';
+import { Card } from '../../../components/Card';
+import { spacing } from '../../../theme';
+
+const STEPS = [
+  'Back up, and save the file somewhere off this phone, such as a cloud drive or an email.',
+  'On the phone that needs the data, open that file and choose Tallyside.',
+  'Check what the backup holds, then confirm. You can undo a restore.',
+];
+
+export function RestoreSteps() {
+  return (
+    <Card style={styles.card}>
+      {STEPS.map((step, index) => (
+        <View key={step} style={styles.step}>
+          <Avatar name={String(index + 1)} size={32} />
+          <AppText variant="label" style={styles.text}>
+            {step}
+          </AppText>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  step: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
+  text: { flex: 1 },
+});
