@@ -1,5 +1,89 @@
+import { RowCard } from '../../../components/Card';
 import { TabScreen } from '../../../components/Screen';
+import { ScreenScrollView } from '../../../components/ScreenContent';
+import { SectionHeading } from '../../../components/SectionHeading';
+import { formatTimestamp } from '../../../utils/dates';
+import { useGetBackupStatusQuery } from '../../backup/backupApi';
+import { LinkRow } from '../components/LinkRow';
+import { ThemePicker } from '../components/ThemePicker';
+
+function describeLastBackup(status) {
+  if (status === undefined) {
+    return 'Save or restore everything';
+  }
+  return status.lastBackupAt
+    ? `Last made ${formatTimestamp(status.lastBackupAt)}`
+    : 'No backup yet';
+}
 
 export function SettingsScreen() {
-  return <TabScreen title="Settings" />;
+  const { data: backupStatus } = useGetBackupStatusQuery();
+  return (
+    <TabScreen title="Settings">
+      <ScreenScrollView>
+        <SectionHeading title="Theme" />
+        <ThemePicker />
+
+        <SectionHeading title="Your data" />
+        <RowCard>
+          <LinkRow
+            icon="shield-check-outline"
+            title="Backup"
+            detail={describeLastBackup(backupStatus)}
+            routeName="Backup"
+          />
+          <LinkRow
+            icon="export-variant"
+            title="Export"
+            detail="Spreadsheets and a dashboard image"
+            routeName="Export"
+          />
+          <LinkRow
+            icon="import"
+            title="Import"
+            detail="Bring in a spreadsheet"
+            routeName="Import"
+          />
+        </RowCard>
+
+        <SectionHeading title="Assessments" />
+        <RowCard>
+          <LinkRow
+            icon="timer-outline"
+            title="Assessment types"
+            detail="Built-in tests and your own"
+            routeName="AssessmentTypes"
+          />
+          <LinkRow
+            icon="account-star-outline"
+            title="Groups"
+            detail="Players to compare against"
+            routeName="Groups"
+          />
+          <LinkRow
+            icon="spider-web"
+            title="Default radar"
+            detail="Its metrics and their order"
+            routeName="RadarSettings"
+          />
+        </RowCard>
+
+        <SectionHeading title="Help" />
+        <RowCard>
+          <LinkRow
+            icon="help-circle-outline"
+            title="How these numbers work"
+            detail="Win rates, intervals and warnings"
+            routeName="StatisticsGuide"
+          />
+          <LinkRow
+            icon="information-outline"
+            title="About"
+            detail="Privacy, version and licences"
+            routeName="About"
+          />
+        </RowCard>
+      </ScreenScrollView>
+    </TabScreen>
+  );
 }
