@@ -4,7 +4,7 @@ import { NO_CHOICES } from '../../src/features/import/planning/choices';
 import { planImport } from '../../src/features/import/planning/planImport';
 import { readTable } from '../../src/features/import/reading/readTable';
 
-function createRequest(lines, { leagueId, ...choices }) {
+export function createRequest(lines, { leagueId, ...choices }) {
   const table = readTable([lines].flat().join('\n'));
   const kind = choices.kind ?? detectFileKind(table.headers);
   return { table, kind, leagueId, choices: { ...NO_CHOICES, ...choices } };

@@ -1,0 +1,148 @@
+// Each operation makes one random user action through `write`, and mirrors it in `model`.
+
+function pickSubset(random, items) {
+  return items.filter(() => random.generateBoolean());
+}
+
+function generateDate(random) {
+  return `2027-01-0${random.generateInteger(1, 4)}`;
+}
+
+function generateGameFields(random, league) {
+  const attendeeIds = pickSubset(random, league.playerIds);
+  return {
+    leagueId: league.id,
+    opponent: 'Oakfield',
+    venue: '',
+    notes: '',
+    date: generateDate(random),
+    ourScore: random.generateInteger(0, 2),
+    theirScore: random.generateInteger(0, 2),
+    attendeeIds,
+    statValues: attendeeIds.flatMap(playerId =>
+      pickSubset(random, league.enabledStatIds).map(statId => ({
+        playerId,
+        statId,
+        value: random.generateInteger(0, 6) / 2,
+      })),
+    ),
+  };
+}
+
+async function addPlayer({ model, random, write }) {
+  const league = random.pickItem(model.leagues);
+  const playerId = random.pickItem(model.playerIds);
+  const isNew = playerId === undefined || random.generateBoolean();
+  const [addedId] = await write('addToRoster', {
+    leagueId: league.id,
+    ...(isNew ? { newPlayerNames: ['Sam'] } : { playerIds: [playerId] }),
+  });
+  model.playerIds = [...new Set([...model.playerIds, addedId])];
+  league.playerIds = [...new Set([...league.playerIds, addedId])];
+}
+
+async function toggleRosterEntry({ model, random, write }) {
+  const league = random.pickItem(model.leagues);
+  const playerId = random.pickItem(league.playerIds);
+  if (playerId !== undefined) {
+    const active = league.inactiveIds.delete(playerId);
+    if (!active) {
+      league.inactiveIds.add(playerId);
+    }
+    await write('setRosterActive', { leagueId: league.id, playerId, active });
+  }
+}
+
+async function changeEnabledStats({ model, random, write }) {
+  const league = random.pickItem(model.leagues);
+  league.enabledStatIds = pickSubset(random, league.statIds);
+  const { id, name, season, sportId, enabledStatIds } = league;
+  await write('saveLeague', { id, name, season, sportId, enabledStatIds });
+}
+
+async function recordGame({ model, random, write }) {
+  const fields = generateGameFields(random, random.pickItem(model.leagues));
+  const id = await write('saveGame', fields);
+  model.games.push({ id, leagueId: fields.leagueId, revisions: [fields] });
+}
+
+async function editGame({ model, random, write }, game) {
+  const league = model.leagues.find(({ id }) => id === game.leagueId);
+  const fields = generateGameFields(random, league);
+  await write('saveGame', { ...fields, id: game.id });
+  const hiddenValues = game.revisions
+    .at(-1)
+    .statValues.filter(({ statId }) => !league.enabledStatIds.includes(statId))
+    .filter(({ playerId }) => fields.attendeeIds.includes(playerId));
+  game.revisions.push({ ...fields, statValues: [...fields.statValues, ...hiddenValues] });
+}
+
+async function restoreRevision({ random, write }, game) {
+  const revision = random.generateInteger(1, game.revisions.length);
+  await write('restoreRevision', { gameId: game.id, revision });
+  game.revisions.push(game.revisions[revision - 1]);
+}
+
+async function deleteGame({ model, write }, game) {
+  await write('deleteGame', game.id);
+  model.games = model.games.filter(other => other !== game);
+}
+
+async function deleteAndUndo({ write }, game) {
+  await write('restoreDeletedGame', await write('deleteGame', game.id));
+}
+
+async function recordBatch({ model, random, write }) {
+  const date = generateDate(random);
+  const results = pickSubset(random, model.playerIds).map(playerId => ({
+    playerId,
+    typeId: random.pickItem(model.types).id,
+    value: random.generateInteger(1, 5),
+  }));
+  await write('saveBatch', { date, results });
+  for (const result of results) {
+    model.lastResultId += 1;
+    model.results.push({ ...result, date, id: model.lastResultId });
+  }
+}
+
+async function correctResult({ random, write }, result) {
+  Object.assign(result, { date: generateDate(random), value: random.generateInteger(1, 5) });
+  await write('correctResult', { resultId: result.id, date: result.date, value: result.value });
+}
+
+async function deleteResult({ model, write }, result) {
+  await write('deleteResult', result.id);
+  model.results = model.results.filter(other => other !== result);
+}
+
+async function backUpAndRestore({ write }) {
+  const { content } = await write('buildBackupFile');
+  await write('restoreBackup', content);
+}
+
+/** Applies `operation` to a random item of the model's list `listName`, if it has one. */
+function withRandomItem(listName, operation) {
+  return async context => {
+    const item = context.random.pickItem(context.model[listName]);
+    if (item) {
+      await operation(context, item);
+    }
+  };
+}
+
+// An operation is repeated to make it more frequent.
+export const OPERATIONS = [
+  ...Array(2).fill(addPlayer),
+  ...Array(6).fill(recordGame),
+  ...Array(2).fill(recordBatch),
+  ...Array(2).fill(withRandomItem('games', editGame)),
+  toggleRosterEntry,
+  changeEnabledStats,
+  backUpAndRestore,
+  withRandomItem('games', restoreRevision),
+  withRandomItem('games', deleteGame),
+  withRandomItem('games', deleteAndUndo),
+  withRandomItem('results', correctResult),
+  withRandomItem('results', deleteResult),
+];

@@ -1,0 +1,104 @@
+import { restoreBackup } from '../../src/features/backup/restoreRepository';
+import { deleteGame } from '../../src/features/games/gameDeletion';
+import { selectGame } from '../../src/features/games/gamesRepository';
+import { selectLeague } from '../../src/features/leagues/leaguesRepository';
+import { addToRoster } from '../../src/features/leagues/rosterRepository';
+import { createCustomType } from '../builders/assessmentBuilders';
+import { createPopulatedBackupText } from '../builders/backupBuilders';
+import { createRequest } from '../builders/importBuilders';
+import { buildStatFields, createCustomSport } from '../builders/leagueBuilders';
+import { createPlayer } from '../builders/playerBuilders';
+
+// populateDatabase creates one of each record, so each has this id.
+const id = 1;
+const rosterEntry = { leagueId: id, playerId: id };
+
+async function createRestorePoint(services) {
+  await restoreBackup(services, await createPopulatedBackupText());
+  return id;
+}
+
+function createImportCase(lines) {
+  return ['importTable', () => createRequest(lines, { leagueId: id })];
+}
+
+/** The mutations that only read. */
+export const READ_ONLY_MUTATIONS = [
+  'buildAssessmentCsvFiles',
+  'buildBackupFile',
+  'buildLeagueCsvFiles',
+  'reviewResults',
+];
+
+/** Each is a mutation's name and a function that prepares its argument in a populated database. */
+export const WRITE_CASES = [
+  ['addToRoster', () => ({ leagueId: id, newPlayerNames: ['Noah', 'Mei'] })],
+  ['clearPlayerMetrics', () => id],
+  ['correctResult', () => ({ resultId: id, date: '2027-01-02', value: 9 })],
+  ['deleteCustomSport', async services => (await createCustomSport(services)).id],
+  ['deleteCustomType', async services => (await createCustomType(services)).id],
+  ['deleteDraft', () => 'game'],
+  ['deleteGame', () => id],
+  ['deleteGroup', () => id],
+  ['deleteLeague', () => id],
+  ['deletePlayer', async services => (await createPlayer(services)).id],
+  ['deleteRestorePoint', createRestorePoint],
+  ['deleteResult', () => id],
+  ['dismissBackupReminder', () => undefined],
+  createImportCase(['Date,Opponent,Result,Attendees', '2027-01-03,Oakfield,W,Noah']),
+  createImportCase(['Date,Opponent,Player,Goals', '2027-01-11,Rovers,Noah,2']),
+  createImportCase(['Player,Date,Assessment,Unit,Value', 'Noah,2027-01-03,Squat,kg,80']),
+  ['reactivatePlayer', () => rosterEntry],
+  ['recordBackup', () => '2027-01-11T12:00:00.000Z'],
+  [
+    'removeFromRoster',
+    async services => {
+      const [playerId] = await addToRoster(services, { leagueId: id, newPlayerNames: ['Noah'] });
+      return { leagueId: id, playerId };
+    },
+  ],
+  ['restoreBackup', () => createPopulatedBackupText({ name: 'Wanderers' })],
+  ['restoreDeletedGame', services => deleteGame(services, id)],
+  ['restoreRevision', () => ({ gameId: id, revision: 1 })],
+  [
+    'saveBatch',
+    () => ({
+      date: '2027-01-11',
+      results: [{ playerId: id, typeId: id, value: 2 }],
+      draftKey: 'game',
+    }),
+  ],
+  [
+    'saveCustomSport',
+    () => ({ name: 'Quadball', scoreUnit: null, stats: [buildStatFields({ recommended: true })] }),
+  ],
+  [
+    'saveCustomType',
+    () => ({
+      name: 'Juggling',
+      category: 'custom',
+      unit: '',
+      valueType: 'measurement',
+      higherIsBetter: true,
+    }),
+  ],
+  ['saveDraft', () => ({ key: 'game', content: { notes: 'Changed' } })],
+  ['saveGame', async services => ({ ...(await selectGame(services, id)), ourScore: 9 })],
+  ['saveGroup', () => ({ id, name: 'Renamed', playerIds: [] })],
+  [
+    'saveLeague',
+    async services => {
+      const { sport } = await selectLeague(services, id);
+      const newStats = [buildStatFields()];
+      return { id, name: 'Renamed', season: '', sportId: sport.id, enabledStatIds: [], newStats };
+    },
+  ],
+  ['savePlayer', () => ({ name: 'Noah', positions: [], active: true, notes: '', leagueIds: [id] })],
+  ['savePopulation', () => ({ playerId: id, population: { kind: 'all' } })],
+  ['savePreference', () => ({ key: 'theme', value: 'light' })],
+  ['saveRadarSettings', () => ({ playerId: id, isDefault: true, typeIds: [3, 2, 1] })],
+  ['setPlayerActive', () => ({ playerId: id, active: false })],
+  ['setRosterActive', () => ({ ...rosterEntry, active: false })],
+  ['undoRestore', createRestorePoint],
+  ['validateBackup', () => createPopulatedBackupText()],
+];
