@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { getDefaultColumn } from '../../../src/features/analysis/leaderboards/boardColumns';
 import { buildStatBoard } from '../../../src/features/analysis/leaderboards/buildBoards';
+import { filterLeaderboards } from '../../../src/features/analysis/leaderboards/filters';
 import { buildPodium, listLeaders } from '../../../src/features/analysis/leaderboards/leaders';
 import {
   createBestFirstSort,
-  filterBoard,
   sortRows,
 } from '../../../src/features/analysis/leaderboards/rankBoard';
 
@@ -126,14 +126,19 @@ describe('filters', () => {
     { total: 2, positions: ['forward', 'Defender'] },
   ]);
 
+  function filterBoard(filters) {
+    const players = board.rows.map(row => row.player);
+    return filterLeaderboards({ players, boards: [board] }, filters).boards[0];
+  }
+
   test('active players are ranked among themselves', () => {
-    expect(formatTable(filterBoard(board, { isActiveOnly: true, position: null }))).toBe('1B 2C');
+    expect(formatTable(filterBoard({ isActiveOnly: true, position: null }))).toBe('1B 2C');
   });
 
   test('a position matches regardless of case', () => {
     const filters = { isActiveOnly: false, position: 'Forward' };
 
-    expect(formatTable(filterBoard(board, filters))).toBe('1A 2C');
+    expect(formatTable(filterBoard(filters))).toBe('1A 2C');
   });
 });
 

@@ -5,20 +5,21 @@ import { GapType } from './findDataGaps';
 /** Returns the `title` and `message` that explain a data gap and its effect on the results. */
 export function describeGap({ type, gameIds, statName, startDate }) {
   const gameCountText = formatCount(gameIds.length, 'game');
+  const subject = gameIds.length === 1 ? 'It counts' : 'They count';
   if (type === GapType.NO_ATTENDANCE) {
     return {
       title: `${gameCountText} with no attendance`,
-      message: 'A game with nobody ticked counts as a game “without” for every player.',
+      message: `${subject} as “without” for every player.`,
     };
   }
   if (type === GapType.NO_STATS) {
     return {
       title: `${gameCountText} with no stats`,
-      message: 'A game with no stats still counts as played, which lowers per-game averages.',
+      message: `${subject} as played, which lowers per-game averages.`,
     };
   }
   return {
     title: `${statName}: only recorded from ${formatDate(startDate)}`,
-    message: `The ${gameCountText} before that still count as played, which lowers its averages.`,
+    message: `The ${gameCountText} before that lower its averages.`,
   };
 }

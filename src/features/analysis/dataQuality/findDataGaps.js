@@ -57,3 +57,16 @@ export function findDataGaps(games, enabledStats) {
       .flatMap(stat => findLateStatGap(gamesWithStats, stat)),
   ].filter(gap => gap.gameIds.length > 0);
 }
+
+/** Returns those of `gaps` that lower the averages of `board` over `games`. */
+export function listBoardGaps(gaps, board, games) {
+  if (board.stat?.valueType !== 'count') {
+    return [];
+  }
+  const gameIds = new Set(listIds(games));
+  return gaps.filter(
+    gap =>
+      (gap.type === GapType.NO_STATS || gap.key === board.key) &&
+      gap.gameIds.some(gameId => gameIds.has(gameId)),
+  );
+}

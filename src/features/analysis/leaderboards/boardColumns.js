@@ -22,11 +22,10 @@ const SCORING_COLUMN = {
   label: 'Scores in',
   higherIsBetter: true,
   isRanked: true,
-  getValue: row => row.player.scoringLikelihood?.estimate ?? 0,
+  getValue: row => row.player.scoringLikelihood.estimate,
   isSmallSample: row => row.player.gameCount < MINIMUM_AVERAGE_GAME_COUNT,
   formatValue: row => formatEstimate(row.player.scoringLikelihood),
-  formatDetail: ({ player }) =>
-    player.scoringLikelihood && formatInterval(player.scoringLikelihood),
+  formatDetail: row => formatInterval(row.player.scoringLikelihood),
 };
 
 function listStatColumns({ valueType, higherIsBetter }) {
@@ -50,7 +49,6 @@ function listStatColumns({ valueType, higherIsBetter }) {
       isSmallSample: row => row.isSmallSample,
       formatValue: row => formatAverage(row.average, valueType),
     },
-    SCORING_COLUMN,
   ];
 }
 
@@ -77,8 +75,12 @@ function listRateColumns(rate) {
   ];
 }
 
-export function listColumns(board) {
-  return board.rate ? listRateColumns(board.rate) : listStatColumns(board.stat);
+export function listColumns({ stat, rate, rows }) {
+  if (rate) {
+    return listRateColumns(rate);
+  }
+  const hasScoringLikelihood = rows.some(row => row.player.scoringLikelihood !== null);
+  return hasScoringLikelihood ? [...listStatColumns(stat), SCORING_COLUMN] : listStatColumns(stat);
 }
 
 export function isCountBoard(board) {

@@ -45,3 +45,8 @@ export function formatGameCounts({ player, recordedCount }) {
     recordedCount < player.gameCount && `${recordedCount} recorded`,
   );
 }
+
+/** Returns the name of a sole leader, or "3 players" for a tie. */
+export function formatLeaderNames(rows) {
+  return rows.length === 1 ? rows[0].player.name : formatCount(rows.length, 'player');
+}

@@ -1,5 +1,4 @@
 import { assignRanks } from '../../../statistics/ranking';
-import { normalizeName } from '../../../utils/text';
 import { getDefaultColumn, isCountBoard, listColumns } from './boardColumns';
 
 export const PLAYER_COLUMN_KEY = 'player';
@@ -58,17 +57,4 @@ export function sortRows(board, { columnKey, isAscending }) {
     sortedRows.reverse();
   }
   return [...sortedRows, ...rows.filter(row => row.rank === null)];
-}
-
-function hasPosition(player, position) {
-  return player.positions.some(other => normalizeName(other) === normalizeName(position));
-}
-
-/** Returns `board` with only the rows of matching players. A null `position` matches everyone. */
-export function filterBoard(board, { isActiveOnly, position }) {
-  const rows = board.rows.filter(
-    ({ player }) =>
-      (player.active || !isActiveOnly) && (position === null || hasPosition(player, position)),
-  );
-  return { ...board, rows };
 }

@@ -1,0 +1,107 @@
+const SAMPLE_LEAGUE_IDS = { golf: 1, cricket: 2, basketball: 3, soccer: 4 };
+const { golf, cricket, basketball, soccer } = SAMPLE_LEAGUE_IDS;
+
+/** Returns a scene's `open`. Each of `controls` is the name, or the name and role, of a control. */
+function createOpener(leagueId, viewName, ...controls) {
+  return async function open(preview) {
+    await preview.navigate('LeagueDetail', { leagueId });
+    await preview.press('Analysis', 'tab');
+    if (viewName) {
+      await preview.press(viewName, 'tab');
+    }
+    for (const control of controls) {
+      await preview.press(...[control].flat());
+    }
+  };
+}
+
+function createBoardOpener(leagueId, boardName, ...controls) {
+  return createOpener(leagueId, 'Leaderboards', [boardName, 'radio'], ...controls);
+}
+
+/** Returns an `open` that first runs `sql`, to reach a state that no dataset has. */
+function withChange(sql, open) {
+  return async function openAfterChange(preview) {
+    await preview.page.evaluate(
+      statement => window.preview.services.database.executeTransaction([{ sql: statement }]),
+      sql,
+    );
+    await open(preview);
+  };
+}
+
+const REMOVE_EARLY_ASSISTS = `DELETE FROM StatEntry
+  WHERE statId = (SELECT id FROM StatDef WHERE key = 'basketball.assists')
+    AND gameId IN (SELECT id FROM Game WHERE leagueId = ${basketball} ORDER BY date LIMIT 3)`;
+
+const LONG_NAMES = { dataset: 'longNames' };
+
+export const scenes = [
+  { name: 'analysis-impact', open: createOpener(soccer, 'Impact') },
+  { name: 'analysis-impact-warnings', height: 1500, open: createOpener(basketball, 'Impact') },
+  { name: 'analysis-impact-sort', open: createOpener(soccer, 'Impact', /^Sort by/) },
+  { name: 'analysis-impact-long-names', ...LONG_NAMES, open: createOpener(1, 'Impact') },
+  { name: 'analysis-impact-one-game', ...LONG_NAMES, open: createOpener(2, 'Impact') },
+  { name: 'analysis-no-games', ...LONG_NAMES, open: createOpener(3) },
+  {
+    name: 'analysis-no-attendance',
+    open: withChange('DELETE FROM Attendance', createOpener(golf, 'Impact')),
+  },
+  {
+    name: 'analysis-error',
+    async open(preview) {
+      await preview.navigate('LeagueDetail', { leagueId: soccer });
+      await preview.getControl('Analysis', 'tab').waitFor();
+      await preview.injectFailure('database', 'selectRows');
+      await preview.press('Analysis', 'tab');
+    },
+  },
+  { name: 'analysis-board-count', open: createBoardOpener(soccer, 'Goals') },
+  { name: 'analysis-board-cards', height: 1500, open: createBoardOpener(soccer, 'Yellow cards') },
+  {
+    name: 'analysis-board-rate',
+    height: 1300,
+    open: createBoardOpener(basketball, 'Field-goal percentage'),
+  },
+  { name: 'analysis-board-cricket', open: createBoardOpener(cricket, 'Economy') },
+  { name: 'analysis-board-golf', height: 1100, open: createBoardOpener(golf, 'Strokes') },
+  { name: 'analysis-board-long-names', ...LONG_NAMES, open: createOpener(1, 'Leaderboards') },
+  { name: 'analysis-board-one-game', ...LONG_NAMES, open: createOpener(2, 'Leaderboards') },
+  {
+    name: 'analysis-board-no-values',
+    open: withChange('DELETE FROM StatEntry', createBoardOpener(soccer, 'Goals')),
+  },
+  {
+    name: 'analysis-board-no-stats',
+    open: withChange('DELETE FROM EnabledStat', createOpener(soccer, 'Leaderboards')),
+  },
+  {
+    name: 'analysis-board-filters',
+    open: createBoardOpener(soccer, 'Goals', 'Filter leaderboards', ['Last 5 games', 'radio']),
+  },
+  {
+    name: 'analysis-board-no-match',
+    open: createBoardOpener(soccer, 'Saves', 'Filter leaderboards', ['Forward', 'radio'], 'Done'),
+  },
+  { name: 'analysis-leaders', open: createBoardOpener(cricket, 'Leaders') },
+  { name: 'analysis-team', height: 1900, open: createOpener(soccer, 'Team') },
+  { name: 'analysis-team-one-game', ...LONG_NAMES, open: createOpener(2, 'Team') },
+  { name: 'analysis-team-long-names', ...LONG_NAMES, height: 1500, open: createOpener(1, 'Team') },
+  {
+    name: 'analysis-data-gap-games',
+    open: withChange(REMOVE_EARLY_ASSISTS, createOpener(basketball, 'Team', /only recorded from/)),
+  },
+  { name: 'analysis-player', height: 1900, open: createOpener(soccer, 'Impact', /^Maya Okafor/) },
+  {
+    name: 'analysis-player-long-names',
+    ...LONG_NAMES,
+    height: 1500,
+    open: preview => preview.navigate('LeaguePlayer', { leagueId: 1, playerId: 1 }),
+  },
+  {
+    name: 'analysis-player-no-games',
+    ...LONG_NAMES,
+    open: preview => preview.navigate('LeaguePlayer', { leagueId: 3, playerId: 1 }),
+  },
+  { name: 'analysis-guide', height: 1500, open: preview => preview.navigate('StatisticsGuide') },
+];

@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { QueryState } from '../../../components/QueryState';
+import { ScreenScrollView } from '../../../components/ScreenContent';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { SCREEN_GUTTER, spacing } from '../../../theme';
+import { useGetGamesQuery } from '../../games/gamesApi';
+import { useGetDataGapsQuery, useGetLeagueAnalysisQuery } from '../analysisApi';
+import { ImpactView } from '../impact/ImpactView';
+import { LeaderboardsView } from '../leaderboards/LeaderboardsView';
+import { TeamView } from '../team/TeamView';
+import { AssociationBanner } from './AssociationBanner';
+
+const VIEW_OPTIONS = [
+  { value: 'impact', label: 'Impact', component: ImpactView },
+  { value: 'leaderboards', label: 'Leaderboards', component: LeaderboardsView },
+  { value: 'team', label: 'Team', component: TeamView },
+];
+
+function NoGamesState({ league }) {
+  const navigation = useNavigation();
+  return (
+    <ScreenScrollView>
+      <EmptyState
+        icon="chart-box-outline"
+        title="Nothing to analyse yet"
+        message="Win rates, leaderboards and team form appear after your first game."
+      >
+        <Button
+          title="Record a game"
+          onPress={() => navigation.navigate('GameEditor', { leagueId: league.id })}
+        />
+      </EmptyState>
+    </ScreenScrollView>
+  );
+}
+
+function AnalysisViews(props) {
+  const [viewName, setViewName] = useState('impact');
+  const SelectedView = VIEW_OPTIONS.find(option => option.value === viewName).component;
+  return (
+    <>
+      <View style={styles.switcher}>
+        <SegmentedControl options={VIEW_OPTIONS} value={viewName} onChange={setViewName} />
+      </View>
+      <SelectedView {...props} />
+    </>
+  );
+}
+
+export function AnalysisSegment({ league }) {
+  const queries = [
+    useGetLeagueAnalysisQuery(league.id),
+    useGetGamesQuery(league.id),
+    useGetDataGapsQuery(league.id),
+  ];
+  return (
+    <View style={styles.segment}>
+      <View style={styles.banner}>
+        <AssociationBanner />
+      </View>
+      <QueryState queries={queries}>
+        {(analysis, games, gaps) =>
+          games.length === 0 ? (
+            <NoGamesState league={league} />
+          ) : (
+            <AnalysisViews league={league} analysis={analysis} games={games} gaps={gaps} />
+          )
+        }
+      </QueryState>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  segment: { flex: 1 },
+  banner: { paddingBottom: spacing.sm, paddingHorizontal: SCREEN_GUTTER, paddingTop: 10 },
+  switcher: { paddingBottom: spacing.xs, paddingHorizontal: SCREEN_GUTTER },
+});

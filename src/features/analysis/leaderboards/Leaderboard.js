@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { ScreenList } from '../../../components/ScreenContent';
+import { SectionHeading } from '../../../components/SectionHeading';
+import { spacing } from '../../../theme';
+import { getDefaultColumn } from './boardColumns';
+import { listBoardNotes } from './describeBoard';
+import { buildPodium } from './leaders';
+import { Podium } from './Podium';
+import { createBestFirstSort, sortRows } from './rankBoard';
+import { TableHeader } from './TableHeader';
+import { useTableColumns } from './tableLayout';
+import { TableRow } from './TableRow';
+
+/** A podium and a sortable table. `caption` goes above them and `notices` below. */
+export function Leaderboard({ board, caption, hasScoringStat, notices, onOpenPlayer }) {
+  const defaultColumn = getDefaultColumn(board);
+  const [sort, setSort] = useState(createBestFirstSort(defaultColumn));
+  const columns = useTableColumns(board);
+  const rows = sortRows(board, sort);
+
+  const header = (
+    <View style={styles.header}>
+      {caption && <SectionHeading title={caption} />}
+      <Podium entries={buildPodium(board)} column={defaultColumn} onOpenPlayer={onOpenPlayer} />
+      <TableHeader columns={columns} sort={sort} onSort={setSort} />
+    </View>
+  );
+  const footer = (
+    <View style={styles.footer}>
+      {notices}
+      {listBoardNotes(board, hasScoringStat).map(({ term, text }) => (
+        <AppText key={term} variant="detail" color="textSecondary">
+          <AppText variant="detailStrong">{term}</AppText> {text}
+        </AppText>
+      ))}
+    </View>
+  );
+
+  return (
+    <ScreenList
+      data={rows}
+      keyExtractor={row => String(row.player.id)}
+      initialNumToRender={8}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      contentContainerStyle={styles.list}
+      renderItem={({ item, index }) => (
+        <TableRow
+          row={item}
+          columns={columns}
+          sortedColumnKey={sort.columnKey}
+          isLast={index === rows.length - 1}
+          onPress={() => onOpenPlayer(item.player.id)}
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: 0, paddingTop: spacing.xs },
+  header: { gap: spacing.md },
+  footer: { gap: spacing.sm, paddingTop: spacing.md },
+});

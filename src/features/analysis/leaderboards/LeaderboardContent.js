@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { ScreenScrollView } from '../../../components/ScreenContent';
+import { EditLatestGameButton } from '../components/NoAttendanceState';
+import { listBoardGaps } from '../dataQuality/findDataGaps';
+import { GapBanners } from '../dataQuality/GapBanners';
+import { describeFilters, hasFilters } from './filters';
+import { Leaderboard } from './Leaderboard';
+import { LeadersOverview } from './LeadersOverview';
+import { hasValues } from './rankBoard';
+
+/** Shows the board with `boardKey`, or the overview when there is no such board. */
+export function LeaderboardContent({
+  league,
+  leaderboards,
+  boardKey,
+  filters,
+  games,
+  gaps,
+  onSelectBoard,
+  onClearFilters,
+}) {
+  const navigation = useNavigation();
+  const board = leaderboards.boards.find(({ key }) => key === boardKey);
+  const hasContent = board ? hasValues(board) : leaderboards.players.length > 0;
+
+  if (!hasContent) {
+    return (
+      <ScreenScrollView>
+        {hasFilters(filters) ? (
+          <EmptyState
+            icon="filter-remove-outline"
+            title="Nothing matches these filters"
+            message={describeFilters(filters)}
+          >
+            <Button title="Clear filters" onPress={onClearFilters} />
+          </EmptyState>
+        ) : (
+          <EmptyState
+            icon="podium"
+            title={`${board.name}: nothing recorded yet`}
+            message="Enter each player’s stats in a game to start this leaderboard."
+          >
+            <EditLatestGameButton league={league} games={games} />
+          </EmptyState>
+        )}
+      </ScreenScrollView>
+    );
+  }
+  if (!board) {
+    return (
+      <LeadersOverview
+        boards={leaderboards.boards}
+        caption={describeFilters(filters)}
+        onSelectBoard={onSelectBoard}
+      />
+    );
+  }
+  const rangeGames = games.slice(0, filters.recentGameCount ?? games.length);
+  return (
+    <Leaderboard
+      key={board.key}
+      board={board}
+      caption={hasFilters(filters) ? describeFilters(filters) : null}
+      hasScoringStat={leaderboards.hasScoringStat}
+      notices={<GapBanners gaps={listBoardGaps(gaps, board, rangeGames)} games={games} />}
+      onOpenPlayer={playerId =>
+        navigation.navigate('LeaguePlayer', { leagueId: league.id, playerId, statKey: board.key })
+      }
+    />
+  );
+}

@@ -1,0 +1,104 @@
+import { useNavigation } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { IconButton } from '../../../components/IconButton';
+import { QueryState } from '../../../components/QueryState';
+import { ScreenScrollView } from '../../../components/ScreenContent';
+import { SCREEN_GUTTER } from '../../../theme';
+import { useGetRecentLeaderboardsQuery } from '../analysisApi';
+import { BoardChips } from '../components/BoardChips';
+import { NoAttendanceState } from '../components/NoAttendanceState';
+import { DEFAULT_FILTERS, filterLeaderboards, hasFilters, listPositions } from './filters';
+import { FilterSheet } from './FilterSheet';
+import { LeaderboardContent } from './LeaderboardContent';
+
+const OVERVIEW_OPTION = { key: 'overview', name: 'Leaders' };
+
+function NoStatsState({ league }) {
+  const navigation = useNavigation();
+  return (
+    <ScreenScrollView>
+      <EmptyState
+        icon="podium"
+        title="No stats are switched on"
+        message="Every stat that this league tracks gets a leaderboard."
+      >
+        <Button
+          title="Choose stats"
+          onPress={() => navigation.navigate('LeagueEditor', { leagueId: league.id })}
+        />
+      </EmptyState>
+    </ScreenScrollView>
+  );
+}
+
+export function LeaderboardsView({ league, analysis: { leaderboards }, games, gaps }) {
+  const { boards, players } = leaderboards;
+  const [selectedKey, setSelectedKey] = useState(
+    (boards.find(board => board.stat?.isScoring) ?? boards[0])?.key,
+  );
+  const [filters, setFilters] = useState(DEFAULT_FILTERS);
+  const [isFilterSheetVisible, setIsFilterSheetVisible] = useState(false);
+  const { recentGameCount } = filters;
+  const recentQuery = useGetRecentLeaderboardsQuery(
+    recentGameCount === null ? skipToken : { leagueId: league.id, recentGameCount },
+  );
+  // The selected stat can be disabled while this view is open.
+  const boardKey = (boards.find(board => board.key === selectedKey) ?? OVERVIEW_OPTION).key;
+
+  if (boards.length === 0) {
+    return <NoStatsState league={league} />;
+  }
+  if (players.length === 0) {
+    return <NoAttendanceState league={league} games={games} />;
+  }
+  return (
+    <>
+      <View style={styles.toolbar}>
+        <View style={styles.chips}>
+          <BoardChips
+            options={[OVERVIEW_OPTION, ...boards]}
+            selectedKey={boardKey}
+            onSelect={setSelectedKey}
+          />
+        </View>
+        <IconButton
+          icon="tune-variant"
+          label="Filter leaderboards"
+          variant={hasFilters(filters) ? 'primary' : 'muted'}
+          onPress={() => setIsFilterSheetVisible(true)}
+        />
+      </View>
+      <QueryState queries={[recentGameCount === null ? { data: leaderboards } : recentQuery]}>
+        {rangeLeaderboards => (
+          <LeaderboardContent
+            league={league}
+            leaderboards={filterLeaderboards(rangeLeaderboards, filters)}
+            boardKey={boardKey}
+            filters={filters}
+            games={games}
+            gaps={gaps}
+            onSelectBoard={setSelectedKey}
+            onClearFilters={() => setFilters(DEFAULT_FILTERS)}
+          />
+        )}
+      </QueryState>
+      {isFilterSheetVisible && (
+        <FilterSheet
+          filters={filters}
+          positions={listPositions(players)}
+          onChange={setFilters}
+          onClose={() => setIsFilterSheetVisible(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row', gap: 6, paddingRight: SCREEN_GUTTER - 2 },
+  chips: { flex: 1, paddingHorizontal: SCREEN_GUTTER },
+});

@@ -1,0 +1,43 @@
+import { groupBy } from '../../../utils/collections';
+import { compareText, joinDetails, normalizeName } from '../../../utils/text';
+
+/** A null `recentGameCount` means all games, and a null `position` any position. */
+export const DEFAULT_FILTERS = { recentGameCount: null, isActiveOnly: false, position: null };
+
+export function formatGameRange(recentGameCount) {
+  return recentGameCount === null ? 'All games' : `Last ${recentGameCount} games`;
+}
+
+/** "Last 5 games · Active only · Defender" */
+export function describeFilters({ recentGameCount, isActiveOnly, position }) {
+  return joinDetails(formatGameRange(recentGameCount), isActiveOnly && 'Active only', position);
+}
+
+export function hasFilters({ recentGameCount, isActiveOnly, position }) {
+  return recentGameCount !== null || isActiveOnly || position !== null;
+}
+
+/** Returns the distinct positions of `players`, ignoring case, in alphabetical order. */
+export function listPositions(players) {
+  const positions = players.flatMap(player => player.positions);
+  return [...groupBy(positions, normalizeName).values()].map(([first]) => first).sort(compareText);
+}
+
+function filterPlayers(players, { isActiveOnly, position }) {
+  const hasPosition = player =>
+    player.positions.some(other => normalizeName(other) === normalizeName(position));
+  return players.filter(
+    player => (player.active || !isActiveOnly) && (position === null || hasPosition(player)),
+  );
+}
+
+/** Returns `leaderboards` with only the players, and their rows, that match `filters`. */
+export function filterLeaderboards(leaderboards, filters) {
+  const players = filterPlayers(leaderboards.players, filters);
+  const playerIds = new Set(players.map(player => player.id));
+  const boards = leaderboards.boards.map(board => ({
+    ...board,
+    rows: board.rows.filter(row => playerIds.has(row.player.id)),
+  }));
+  return { ...leaderboards, players, boards };
+}

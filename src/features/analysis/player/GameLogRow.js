@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Badge } from '../../../components/Badge';
+import { Card } from '../../../components/Card';
+import { ListRow } from '../../../components/ListRow';
+import { spacing } from '../../../theme';
+import { formatFullDate } from '../../../utils/dates';
+import { formatValue } from '../../../utils/numberFormatting';
+import { ResultBadge } from '../../games/components/ResultBadge';
+import { formatScore, RESULT_LABELS } from '../../games/gameRecord';
+
+export function GameLogRow({ game, stats, onPress }) {
+  const recordedStats = stats.filter(stat => stat.id in game.values);
+  const formatStatValue = stat => formatValue(game.values[stat.id], stat.valueType);
+  const label = [
+    `vs ${game.opponent}`,
+    formatFullDate(game.date),
+    `${RESULT_LABELS[game.result]} ${formatScore(game) ?? ''}`.trim(),
+    ...recordedStats.map(stat => `${stat.name} ${formatStatValue(stat)}`),
+  ].join(', ');
+
+  return (
+    <Card label={label} onPress={onPress} style={styles.card}>
+      <ListRow
+        title={`vs ${game.opponent}`}
+        detail={formatFullDate(game.date)}
+        leading={<ResultBadge result={game.result} />}
+        trailing={
+          <AppText variant="subheading" isTabular>
+            {formatScore(game)}
+          </AppText>
+        }
+      />
+      {recordedStats.length > 0 && (
+        <View style={styles.values}>
+          {recordedStats.map(stat => (
+            <Badge key={stat.id} text={`${formatStatValue(stat)} ${stat.code}`} color="text" />
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.xs },
+  values: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingBottom: 10 },
+});

@@ -1,0 +1,37 @@
+import { StyleSheet } from 'react-native';
+import { Card } from '../../../components/Card';
+import { StatStrip } from '../../../components/StatStrip';
+import { spacing } from '../../../theme';
+import { formatRecord } from '../../games/gameRecord';
+import { Note } from '../components/Note';
+import { formatEstimate, formatInterval } from '../intervalFormatting';
+import { NO_SCORING_STAT_TEXT } from '../leaderboards/describeBoard';
+
+export function SummaryCard({ player }) {
+  const { gameCount, winCount, drawCount, scoringLikelihood } = player;
+  const lossCount = gameCount - winCount - drawCount;
+  return (
+    <Card style={styles.card}>
+      <StatStrip
+        valueVariant="heading"
+        items={[
+          { label: 'Played', value: gameCount },
+          { label: 'Record', value: formatRecord({ winCount, lossCount, drawCount }) },
+          { label: 'Scores in', value: formatEstimate(scoringLikelihood), color: 'accentText' },
+        ]}
+      />
+      <Note
+        text={
+          scoringLikelihood
+            ? `The 95% interval for scoring in a game is ${formatInterval(scoringLikelihood)}.`
+            : NO_SCORING_STAT_TEXT
+        }
+      />
+      {!player.active && (
+        <Note icon="pause-circle-outline" text="Inactive. Past games still count." />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: spacing.sm } });

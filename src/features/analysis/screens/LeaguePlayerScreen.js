@@ -1,0 +1,111 @@
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { IconButton } from '../../../components/IconButton';
+import { QueryState } from '../../../components/QueryState';
+import { Screen } from '../../../components/Screen';
+import { ScreenList, ScreenScrollView } from '../../../components/ScreenContent';
+import { SectionHeading } from '../../../components/SectionHeading';
+import { joinDetails } from '../../../utils/text';
+import { useGetLeagueQuery } from '../../leagues/leaguesApi';
+import { useGetPlayerQuery } from '../../players/playersApi';
+import { useGetGameLogQuery, useGetLeagueAnalysisQuery } from '../analysisApi';
+import { GameLogRow } from '../player/GameLogRow';
+import { ImpactSection } from '../player/ImpactSection';
+import { StandingsSection } from '../player/StandingsSection';
+import { StatChartSection } from '../player/StatChartSection';
+import { SummaryCard } from '../player/SummaryCard';
+
+function NoGamesState({ league, player, navigation }) {
+  return (
+    <ScreenScrollView>
+      <EmptyState
+        icon="calendar-blank-outline"
+        title="No games in this league yet"
+        message={`Tick ${player.name} in a game’s attendance to see win rates, totals and ranks.`}
+      >
+        <Button
+          title="Record a game"
+          onPress={() => navigation.navigate('GameEditor', { leagueId: league.id })}
+        />
+      </EmptyState>
+    </ScreenScrollView>
+  );
+}
+
+function PlayerAnalysis({ league, impactRow, leaderboards, gameLog, statKey, navigation }) {
+  const { playerId } = impactRow;
+  const { games, earlierGameCount } = gameLog;
+  const header = (
+    <View style={styles.header}>
+      <SummaryCard player={leaderboards.players.find(({ id }) => id === playerId)} />
+      <ImpactSection row={impactRow} earlierGameCount={earlierGameCount} />
+      <StandingsSection boards={leaderboards.boards} playerId={playerId} />
+      <StatChartSection stats={league.enabledStats} games={games} initialStatKey={statKey} />
+      <SectionHeading title="Game log" />
+    </View>
+  );
+  return (
+    <ScreenList
+      data={games}
+      initialNumToRender={4}
+      ListHeaderComponent={header}
+      renderItem={({ item }) => (
+        <GameLogRow
+          game={item}
+          stats={league.enabledStats}
+          onPress={() => navigation.navigate('GameDetail', { gameId: item.id })}
+        />
+      )}
+    />
+  );
+}
+
+/** The optional `statKey` parameter selects the stat that is charted first. */
+export function LeaguePlayerScreen({ navigation, route }) {
+  const { leagueId, playerId, statKey } = route.params;
+  const queries = [
+    useGetLeagueQuery(leagueId),
+    useGetPlayerQuery(playerId),
+    useGetLeagueAnalysisQuery(leagueId),
+    useGetGameLogQuery({ leagueId, playerId }),
+  ];
+
+  function renderScreen(league, player, { impact, leaderboards }, gameLog) {
+    const impactRow = impact.find(row => row.playerId === playerId);
+    return (
+      <Screen
+        title={player.name}
+        subtitle={joinDetails(league.name, league.season)}
+        actions={
+          <IconButton
+            icon="account-outline"
+            label="Open profile"
+            onPress={() => navigation.navigate('PlayerProfile', { playerId })}
+          />
+        }
+      >
+        {impactRow ? (
+          <PlayerAnalysis
+            league={league}
+            impactRow={impactRow}
+            leaderboards={leaderboards}
+            gameLog={gameLog}
+            statKey={statKey}
+            navigation={navigation}
+          />
+        ) : (
+          <NoGamesState league={league} player={player} navigation={navigation} />
+        )}
+      </Screen>
+    );
+  }
+
+  return (
+    <QueryState queries={queries} screenTitle="Player">
+      {renderScreen}
+    </QueryState>
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: 10 } });

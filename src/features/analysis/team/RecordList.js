@@ -1,0 +1,99 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { RowCard } from '../../../components/Card';
+import { ListRow } from '../../../components/ListRow';
+import { SectionHeading } from '../../../components/SectionHeading';
+import { formatCount, joinDetails } from '../../../utils/text';
+import { formatRecord } from '../../games/gameRecord';
+import { GameListSheet } from '../components/GameListSheet';
+import { Note } from '../components/Note';
+import { formatEstimate, formatInterval } from '../intervalFormatting';
+import { MINIMUM_MEANINGFUL_GAME_COUNT, Warning, WARNING_TEXTS } from '../warnings';
+
+const INITIAL_ROW_COUNT = 5;
+const ROW_COUNT_INCREMENT = 20;
+
+function hasInsufficientData(group) {
+  return group.warnings.includes(Warning.INSUFFICIENT_DATA);
+}
+
+function describeGroup(group) {
+  const { record, winRate } = group;
+  return joinDetails(
+    formatCount(record.gameCount, 'game'),
+    !hasInsufficientData(group) && `${formatEstimate(winRate)} (${formatInterval(winRate)})`,
+  );
+}
+
+function RecordRow({ group, onPress }) {
+  return (
+    <ListRow
+      title={group.name}
+      detail={
+        <>
+          {describeGroup(group)}
+          {group.warnings.includes(Warning.LOW_CONFIDENCE) && (
+            <AppText variant="detail" color="warning">
+              {`\n${WARNING_TEXTS[Warning.LOW_CONFIDENCE]}`}
+            </AppText>
+          )}
+        </>
+      }
+      trailing={
+        <AppText variant="subheading" isTabular>
+          {formatRecord(group.record)}
+        </AppText>
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+/** The team's record in each of `groups`, such as opponents. A row opens the group's games. */
+export function RecordList({ title, groups }) {
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  const [openGroup, setOpenGroup] = useState(null);
+  const visibleGroups = groups.slice(0, rowCount);
+
+  if (groups.length === 0) {
+    return null;
+  }
+  return (
+    <View style={styles.section}>
+      <SectionHeading title={title} />
+      <RowCard>
+        {visibleGroups.map(group => (
+          <RecordRow key={group.key} group={group} onPress={() => setOpenGroup(group)} />
+        ))}
+        {rowCount < groups.length && (
+          <Button
+            variant="text"
+            title="Show more"
+            label={`${title}: show more`}
+            onPress={() => setRowCount(rowCount + ROW_COUNT_INCREMENT)}
+          />
+        )}
+      </RowCard>
+      {visibleGroups.some(hasInsufficientData) && (
+        <Note
+          text={`${WARNING_TEXTS[Warning.INSUFFICIENT_DATA]} where there are fewer than ${MINIMUM_MEANINGFUL_GAME_COUNT}, so those have no win rate.`}
+        />
+      )}
+      {openGroup && (
+        <GameListSheet
+          title={openGroup.name}
+          subtitle={joinDetails(
+            formatRecord(openGroup.record),
+            ...openGroup.warnings.map(warning => WARNING_TEXTS[warning]),
+          )}
+          games={openGroup.games}
+          onClose={() => setOpenGroup(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ section: { gap: 10 } });

@@ -1,0 +1,33 @@
+import { ScreenScrollView } from '../../../components/ScreenContent';
+import { SectionHeading } from '../../../components/SectionHeading';
+import { Note } from '../components/Note';
+import { GapBanners } from '../dataQuality/GapBanners';
+import { computeTeamSummary } from './computeTeamSummary';
+import { RecordCard } from './RecordCard';
+import { RecordList } from './RecordList';
+import { ScoresCard } from './ScoresCard';
+import { StreaksCard } from './StreaksCard';
+
+export function TeamView({ league, games, gaps }) {
+  const summary = computeTeamSummary(games);
+  return (
+    <ScreenScrollView>
+      <RecordCard summary={summary} />
+      <SectionHeading title="Form and streaks" />
+      <StreaksCard streaks={summary.streaks} games={games} />
+      {summary.scores && (
+        <>
+          <SectionHeading title={`${league.sport.scoreUnit ?? 'Scores'} for and against`} />
+          <ScoresCard scores={summary.scores} />
+        </>
+      )}
+      <RecordList title="By opponent" groups={summary.opponents} />
+      <RecordList title="By venue" groups={summary.venues} />
+      <SectionHeading title="Data quality" />
+      <GapBanners gaps={gaps} games={games} />
+      {gaps.length === 0 && (
+        <Note icon="check-circle-outline" color="success" text="No gaps in attendance or stats" />
+      )}
+    </ScreenScrollView>
+  );
+}
