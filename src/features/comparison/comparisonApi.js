@@ -20,7 +20,7 @@ export const comparisonApi = baseApi.injectEndpoints({
     getMetricRanking: defineQuery(builder, selectMetricRanking, [ASSESSMENTS, ...POPULATION_TAGS]),
     getPopulationOptions: defineQuery(builder, selectPopulationOptions, POPULATION_TAGS),
     getRadar: defineQuery(builder, selectRadar, [ASSESSMENTS, ...POPULATION_TAGS]),
-    getRadarSettings: defineQuery(builder, selectRadarSettings, [ASSESSMENTS, COMPARISON]),
+    getRadarSettings: defineQuery(builder, selectRadarSettings, [ASSESSMENTS, COMPARISON, PLAYERS]),
     clearPlayerMetrics: defineMutation(builder, clearPlayerMetrics, [COMPARISON]),
     deleteGroup: defineMutation(builder, deleteGroup, [COMPARISON]),
     saveGroup: defineMutation(builder, saveGroup, [COMPARISON]),

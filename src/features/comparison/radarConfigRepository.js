@@ -1,8 +1,9 @@
 import { buildInsertCommand } from '../../database/buildInsertCommand';
-import { UserFacingError } from '../../utils/UserFacingError';
 import { selectAssessmentTypes } from '../assessments/assessmentTypesRepository';
+import { selectPlayer } from '../players/playersRepository';
+import { selectGroups } from './groupsRepository';
 import { DEFAULT_POPULATION } from './populations';
-import { MAX_AXIS_COUNT, MIN_AXIS_COUNT, resolveAxisTypes } from './radarMetrics';
+import { resolveAxisTypes } from './radarMetrics';
 
 function parseConfig(row) {
   return {
@@ -40,6 +41,8 @@ export async function selectRadarSettings(services, playerId = null) {
   const { playerConfig, defaultConfig } = await selectStoredConfigs(services.database, playerId);
   const axisTypes = resolveAxisTypes(types, playerConfig.typeIds ?? defaultConfig.typeIds);
   return {
+    player: await selectPlayer(services, playerId),
+    groups: await selectGroups(services),
     types,
     typeIds: axisTypes.map(type => type.id),
     hasOwnMetrics: playerConfig.typeIds !== null,
@@ -68,24 +71,21 @@ export async function savePopulation({ database }, { playerId, population }) {
 }
 
 /**
- * Saves `typeIds` for player `playerId`, or as the default when `isDefault` is true. Saving the
- * default drops the own metrics of `playerId`, if given, so that their radar shows the change.
+ * Saves `typeIds` for player `playerId`, or, when `isDefault` is true, as the default together
+ * with the optional `defaultPopulation`. Saving the default drops the own metrics of `playerId`,
+ * if given, so that their radar shows the change.
  */
 export async function saveRadarSettings(
   { database },
   { playerId = null, isDefault, typeIds, defaultPopulation },
 ) {
-  const distinctTypeIds = [...new Set(typeIds)];
-  if (distinctTypeIds.length < MIN_AXIS_COUNT || distinctTypeIds.length > MAX_AXIS_COUNT) {
-    throw new UserFacingError(`Choose ${MIN_AXIS_COUNT} to ${MAX_AXIS_COUNT} metrics`);
-  }
   const commands = [
-    buildConfigCommand(isDefault ? null : playerId, { typeIds: JSON.stringify(distinctTypeIds) }),
+    buildConfigCommand(isDefault ? null : playerId, { typeIds: JSON.stringify(typeIds) }),
   ];
   if (isDefault && playerId !== null) {
     commands.push(buildConfigCommand(playerId, { typeIds: null }));
   }
-  if (defaultPopulation) {
+  if (isDefault && defaultPopulation) {
     commands.push(buildPopulationCommand(null, defaultPopulation));
   }
   await database.executeTransaction(commands);

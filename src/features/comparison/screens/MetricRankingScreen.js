@@ -1,0 +1,108 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { EmptyState } from '../../../components/EmptyState';
+import { QueryState } from '../../../components/QueryState';
+import { Screen } from '../../../components/Screen';
+import { ScreenList } from '../../../components/ScreenContent';
+import { SectionHeading } from '../../../components/SectionHeading';
+import { MIN_PERCENTILE_VALUE_COUNT } from '../../../statistics/percentileScore';
+import { spacing } from '../../../theme';
+import { joinDetails } from '../../../utils/text';
+import { formatDirection } from '../../assessments/formatResult';
+import { useGetMetricRankingQuery } from '../comparisonApi';
+import { PopulationSummary } from '../components/PopulationSummary';
+import { RankingRow } from '../components/RankingRow';
+import { listSeries } from '../components/series';
+import { describeResult } from '../standingTexts';
+
+function RankingHeader({ axis, comparedSeries }) {
+  return (
+    <View style={styles.header}>
+      <Card style={styles.header}>
+        {comparedSeries.map(({ player, standing, color }) => (
+          <View key={player.id} accessible>
+            <AppText variant="bodyStrong" color={color} numberOfLines={1}>
+              {player.name}
+            </AppText>
+            <AppText variant="detail" color="textSecondary">
+              {joinDetails(
+                describeResult(standing, axis.type),
+                !standing.isMember && 'Outside this group',
+              )}
+            </AppText>
+          </View>
+        ))}
+        <PopulationSummary axis={axis} />
+      </Card>
+      {axis.values.length < MIN_PERCENTILE_VALUE_COUNT && (
+        <Banner
+          tone="warning"
+          title="Too few results to compare."
+          message="Test more of this group for a meaningful ranking."
+        />
+      )}
+      <SectionHeading title={joinDetails('Latest', formatDirection(axis.type))} />
+    </View>
+  );
+}
+
+function Ranking({ ranking: { player, otherPlayer, population, axis, rows } }) {
+  const navigation = useNavigation();
+  const players = [player, otherPlayer];
+  const comparedSeries = listSeries(axis).map((series, index) => ({
+    ...series,
+    player: players[index],
+  }));
+
+  if (axis.values.length === 0) {
+    return (
+      <EmptyState
+        icon="podium"
+        title="No results yet"
+        message={`Nobody in this group has a result for ${axis.label}.`}
+      >
+        <Button
+          title="Record assessments"
+          onPress={() => navigation.navigate('BatchEntry', { playerIds: population.memberIds })}
+        />
+      </EmptyState>
+    );
+  }
+
+  return (
+    <ScreenList
+      data={rows}
+      ListHeaderComponent={<RankingHeader axis={axis} comparedSeries={comparedSeries} />}
+      renderItem={({ item: row }) => (
+        <RankingRow
+          row={row}
+          type={axis.type}
+          series={comparedSeries.find(series => series.player.id === row.id)}
+          onPress={() => navigation.push('PlayerProfile', { playerId: row.id })}
+        />
+      )}
+    />
+  );
+}
+
+/** `route.params` come from buildRankingParams. */
+export function MetricRankingScreen({ route }) {
+  return (
+    <QueryState queries={[useGetMetricRankingQuery(route.params)]} screenTitle="Ranking">
+      {ranking => (
+        <Screen
+          title={ranking.axis.label}
+          subtitle={joinDetails(ranking.population.title, ranking.population.detail)}
+        >
+          <Ranking ranking={ranking} />
+        </Screen>
+      )}
+    </QueryState>
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: spacing.sm } });
