@@ -1,4 +1,5 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useConfirm, useToast } from '../../components/overlay/OverlayProvider';
 
 const FAILURE_MESSAGE = "Couldn't restore; nothing was changed. Check your free storage.";
@@ -13,24 +14,35 @@ export function useDataReplacement() {
   const route = useRoute();
   const confirm = useConfirm();
   const showToast = useToast();
+  const [request, setRequest] = useState(null);
+  // A form with unsaved changes stays open until it has stored them or the user discards them.
+  const hasScreensUnderneath = useNavigationState(state => state.routes.length > 2);
 
-  /** Returns false when a form with unsaved changes has stayed open to ask about them. */
-  function closeScreensUnderneath() {
-    const [tabsRoute] = navigation.getState().routes;
-    navigation.reset({ index: 1, routes: [tabsRoute, route] });
-    return navigation.getState().routes.length === 2;
-  }
+  useEffect(() => {
+    async function runRequest({ dialog, startWrite, successMessage }) {
+      if (!(await confirm(dialog))) {
+        return;
+      }
+      const { error } = await startWrite();
+      if (error) {
+        showToast({ message: error.userMessage ?? FAILURE_MESSAGE, isError: true });
+        return;
+      }
+      navigation.reset({ index: 0, routes: [{ name: 'Tabs' }] });
+      showToast({ message: successMessage });
+    }
 
-  return async function replaceData({ dialog, startWrite, successMessage }) {
-    if (!closeScreensUnderneath() || !(await confirm(dialog))) {
-      return;
+    if (request !== null && !hasScreensUnderneath) {
+      setRequest(null);
+      runRequest(request);
     }
-    const { error } = await startWrite();
-    if (error) {
-      showToast({ message: error.userMessage ?? FAILURE_MESSAGE, isError: true });
-      return;
+  }, [confirm, hasScreensUnderneath, navigation, request, showToast]);
+
+  return function replaceData(newRequest) {
+    if (hasScreensUnderneath) {
+      const [tabsRoute] = navigation.getState().routes;
+      navigation.reset({ index: 1, routes: [tabsRoute, route] });
     }
-    navigation.reset({ index: 0, routes: [{ name: 'Tabs' }] });
-    showToast({ message: successMessage });
+    setRequest(newRequest);
   };
 }

@@ -26,8 +26,9 @@ function chooseRadarPlayerId(playerId, impact, assessedPlayers) {
 }
 
 /**
- * Returns the dashboard card's `{league, record, latestGameDate, impactRows, assessedPlayers,
- * radar}`, or null for a missing league. `radar` is null when nobody on the roster has a result.
+ * Returns the dashboard card's `{league, record, results, latestGameDate, impactRows,
+ * assessedPlayers, radar}`, or null for a missing league. `results` has the oldest game first.
+ * `radar` is null when nobody on the roster has an assessment result.
  */
 export async function selectDashboard(services, { leagueId, playerId }) {
   const league = await selectLeague(services, leagueId);
@@ -42,6 +43,7 @@ export async function selectDashboard(services, { leagueId, playerId }) {
   return {
     league,
     record: computeRecord(games),
+    results: games.map(game => game.result).reverse(),
     latestGameDate: games[0]?.date ?? null,
     impactRows: impact.slice(0, IMPACT_ROW_COUNT),
     assessedPlayers,

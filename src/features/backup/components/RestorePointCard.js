@@ -21,7 +21,7 @@ export function RestorePointCard({ restorePoint }) {
   const contents = formatSummary(restorePoint.summary);
 
   function confirmUndo() {
-    return replaceData({
+    replaceData({
       dialog: {
         title: 'Undo this restore?',
         message: `The phone goes back to its data of ${replacedTime}. What it holds now is kept here in its place.`,

@@ -30,7 +30,7 @@ export function RestorePreview({ text, backup, currentSummary }) {
           confirmLabel: 'Replace and restore',
           isDestructive: true,
         };
-    return replaceData({
+    replaceData({
       dialog,
       startWrite: () => restoreBackup(text),
       successMessage: 'Backup restored. You can undo this in Settings, under Backup.',

@@ -1,0 +1,111 @@
+import { downloadFiles } from '../../browser/downloadFiles.mjs';
+
+const ROVERS_ID = 4;
+
+function openScreen(routeName, params) {
+  return preview => preview.navigate(routeName, params);
+}
+
+function openSettings(preview) {
+  return preview.press('Settings', 'tab');
+}
+
+/** Downloads a backup of the preview's data from the Backup screen, and returns its text. */
+async function makeBackup(preview) {
+  await preview.navigate('Backup');
+  const [file] = await downloadFiles(preview, 'Back up now');
+  await preview.waitForText(/^Backed up/);
+  return file.bytes.toString();
+}
+
+async function openRestore(preview) {
+  const text = await makeBackup(preview);
+  await preview.navigate('Restore', { text });
+  await preview.waitForText('In this backup');
+}
+
+async function openBackupAfterRestore(preview) {
+  await openRestore(preview);
+  await preview.press('Restore backup');
+  await preview.press('Replace and restore');
+  await preview.waitForText(/^Backup restored/);
+  await preview.navigate('Backup');
+}
+
+/** Returns a scene's `open` that runs `openFirst`, then presses each of `controlNames`. */
+function pressAfter(openFirst, ...controlNames) {
+  return async preview => {
+    await openFirst(preview);
+    for (const controlName of controlNames) {
+      await preview.press(controlName);
+    }
+  };
+}
+
+const openExport = openScreen('Export', { leagueId: ROVERS_ID });
+const openDashboard = openScreen('Dashboard', { leagueId: ROVERS_ID });
+
+export const scenes = [
+  { name: 'settings', height: 940, open: openSettings },
+  { name: 'settings-about', open: pressAfter(openSettings, /^About/) },
+  { name: 'settings-licence', open: openScreen('Licence', { fontName: 'Outfit' }) },
+
+  { name: 'export', open: openExport },
+  { name: 'export-empty', dataset: 'empty', open: openScreen('Export') },
+  { name: 'export-no-games', dataset: 'longNames', open: openScreen('Export', { leagueId: 3 }) },
+  {
+    name: 'export-league-picker',
+    dataset: 'longNames',
+    open: pressAfter(openScreen('Export', { leagueId: 1 }), /^League:/),
+  },
+  {
+    name: 'export-write-failure',
+    async open(preview) {
+      await openExport(preview);
+      await preview.injectFailure('fileSystem', 'writeCacheFile');
+      await preview.press(/^League CSV/);
+    },
+  },
+
+  { name: 'dashboard', height: 940, open: openDashboard },
+  { name: 'dashboard-player-picker', open: pressAfter(openDashboard, "Change the radar's player") },
+  { name: 'dashboard-golf', open: openScreen('Dashboard', { leagueId: 1 }) },
+  {
+    name: 'dashboard-long-names',
+    dataset: 'longNames',
+    height: 1200,
+    open: openScreen('Dashboard', { leagueId: 1 }),
+  },
+  {
+    name: 'dashboard-one-game',
+    dataset: 'longNames',
+    open: openScreen('Dashboard', { leagueId: 2 }),
+  },
+  {
+    name: 'dashboard-no-games',
+    dataset: 'longNames',
+    open: openScreen('Dashboard', { leagueId: 3 }),
+  },
+
+  { name: 'backup-never', open: openScreen('Backup') },
+  {
+    name: 'backup-unconfirmed',
+    async open(preview) {
+      await preview.navigate('Backup');
+      await preview.page.evaluate(() => {
+        window.preview.services.share.shareFiles = async () => false;
+      });
+      await preview.press('Back up now');
+    },
+  },
+  { name: 'backup-after-restore', open: openBackupAfterRestore },
+  { name: 'backup-undo-dialog', open: pressAfter(openBackupAfterRestore, 'Undo restore') },
+  { name: 'backup-delete-dialog', open: pressAfter(openBackupAfterRestore, /^Delete the data/) },
+
+  { name: 'restore', open: openRestore },
+  { name: 'restore-dialog', open: pressAfter(openRestore, 'Restore backup') },
+  {
+    name: 'restore-refused',
+    open: openScreen('Restore', { text: '{"format":"tallyside-backup",' }),
+  },
+];

@@ -1,0 +1,28 @@
+import { useRef } from 'react';
+import { useServices } from '../../services/ServicesContext';
+
+const IMAGE_WIDTH_PIXELS = 1200;
+
+/**
+ * Returns the `captureProps` to spread on a view, and `captureImage()`, which resolves to that view
+ * as a base64 PNG of a fixed width, whatever the size and density of the screen.
+ */
+export function useImageCapture() {
+  const { capture } = useServices();
+  const viewRef = useRef(null);
+  const aspectRatioRef = useRef(1);
+
+  function handleLayout({ nativeEvent: { layout } }) {
+    // A screen under another one reports a size of 0.
+    if (layout.width > 0) {
+      aspectRatioRef.current = layout.width / layout.height;
+    }
+  }
+
+  function captureImage() {
+    const height = Math.round(IMAGE_WIDTH_PIXELS / aspectRatioRef.current);
+    return capture.captureView(viewRef, { width: IMAGE_WIDTH_PIXELS, height });
+  }
+
+  return { captureProps: { ref: viewRef, onLayout: handleLayout }, captureImage };
+}
