@@ -13,3 +13,11 @@ export const CATEGORY_KEYS = CATEGORIES.map(category => category.key);
 export function getCategory(categoryKey) {
   return CATEGORIES.find(category => category.key === categoryKey);
 }
+
+/** Returns each category that has one of `types`, with those types. */
+export function groupTypesByCategory(types) {
+  return CATEGORIES.map(category => ({
+    ...category,
+    types: types.filter(type => type.category === category.key),
+  })).filter(category => category.types.length > 0);
+}

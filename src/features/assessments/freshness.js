@@ -5,12 +5,12 @@ const MAX_FRESH_DAY_COUNT = 30;
 const MAX_AGING_DAY_COUNT = 90;
 
 export const FRESHNESS_LEVELS = {
-  fresh: { label: 'Fresh', description: `Assessed in the last ${MAX_FRESH_DAY_COUNT} days` },
+  fresh: { label: 'Fresh', detail: `Assessed in the last ${MAX_FRESH_DAY_COUNT} days` },
   aging: {
     label: 'Aging',
-    description: `Assessed ${MAX_FRESH_DAY_COUNT + 1} to ${MAX_AGING_DAY_COUNT} days ago`,
+    detail: `Assessed ${MAX_FRESH_DAY_COUNT + 1} to ${MAX_AGING_DAY_COUNT} days ago`,
   },
-  stale: { label: 'Stale', description: `Over ${MAX_AGING_DAY_COUNT} days ago, or never` },
+  stale: { label: 'Stale', detail: `Over ${MAX_AGING_DAY_COUNT} days ago, or never` },
 };
 
 /** Returns a function from the latest result's date, or null, to a key of FRESHNESS_LEVELS. */

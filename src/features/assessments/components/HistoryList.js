@@ -1,0 +1,46 @@
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../../components/Card';
+import { ScreenList } from '../../../components/ScreenContent';
+import { SectionHeading } from '../../../components/SectionHeading';
+import { formatDate } from '../../../utils/dates';
+import { formatCount } from '../../../utils/text';
+import { groupResultsByDate, listHistoryEntries } from '../resultHistory';
+import { ProgressCard } from './ProgressCard';
+import { ResultRow } from './ResultRow';
+import { TestingDayCard } from './TestingDayCard';
+
+export function TestingDayList({ personalBests, onEditResult }) {
+  const days = useMemo(() => groupResultsByDate(personalBests), [personalBests]);
+  return (
+    <ScreenList
+      data={days}
+      initialNumToRender={3}
+      keyExtractor={day => day.date}
+      renderItem={({ item: day }) => <TestingDayCard day={day} onEditResult={onEditResult} />}
+    />
+  );
+}
+
+export function MetricResultList({ personalBest, onEditResult }) {
+  const entries = useMemo(() => listHistoryEntries(personalBest), [personalBest]);
+  return (
+    <ScreenList
+      data={entries}
+      ListHeaderComponent={
+        <>
+          <ProgressCard personalBest={personalBest} />
+          <SectionHeading title={formatCount(entries.length, 'result')} />
+        </>
+      }
+      ListHeaderComponentStyle={styles.header}
+      renderItem={({ item: entry }) => (
+        <Card style={styles.resultCard}>
+          <ResultRow entry={entry} title={formatDate(entry.date)} onEdit={onEditResult} />
+        </Card>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: 10 }, resultCard: { paddingVertical: 2 } });

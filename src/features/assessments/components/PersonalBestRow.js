@@ -1,0 +1,34 @@
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Sparkline } from '../../../components/charts/Sparkline';
+import { ListRow } from '../../../components/ListRow';
+import { formatDate } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/text';
+import { formatResult } from '../formatResult';
+import { listTrendPoints } from '../resultHistory';
+import { ResultValue } from './ResultValue';
+
+const MIN_WIDE_WINDOW_WIDTH = 360;
+
+export function PersonalBestRow({ personalBest, onPress }) {
+  const { type, value, date, isNewBest, results } = personalBest;
+  const sparklineWidth = useWindowDimensions().width < MIN_WIDE_WINDOW_WIDTH ? 44 : 76;
+  const detail = joinDetails(formatDate(date), isNewBest && 'new\u00a0best');
+  return (
+    <ListRow
+      label={`${type.name}, best ${formatResult(value, type)}, ${detail}`}
+      title={type.name}
+      detail={detail}
+      trailing={
+        <>
+          {results.length > 1 && (
+            <Sparkline points={listTrendPoints(personalBest)} width={sparklineWidth} />
+          )}
+          <ResultValue value={value} type={type} style={styles.value} />
+        </>
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ value: { maxWidth: '40%', minWidth: 72 } });

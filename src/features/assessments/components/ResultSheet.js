@@ -1,0 +1,84 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm } from 'react-hook-form';
+import { Button } from '../../../components/Button';
+import { DateField } from '../../../components/form/DateField';
+import { SaveButton } from '../../../components/form/SaveButton';
+import { NumberField } from '../../../components/form/TextField';
+import { useConfirm, useToast } from '../../../components/overlay/OverlayProvider';
+import { Sheet } from '../../../components/overlay/Sheet';
+import { DISCARD_DIALOG } from '../../../hooks/useDiscardGuard';
+import { useFormSave } from '../../../hooks/useFormSave';
+import { useWriteAction } from '../../../hooks/useWriteAction';
+import { useServices } from '../../../services/ServicesContext';
+import { formatDate } from '../../../utils/dates';
+import { formatValueInput } from '../../../utils/numberFormatting';
+import { parseValue } from '../../../utils/numberParsing';
+import { useCorrectResultMutation, useDeleteResultMutation } from '../assessmentsApi';
+import { formatResult, getValueSuffix } from '../formatResult';
+import { createResultSchema } from '../resultSchema';
+
+/** Corrects or deletes the result `entry`, which comes from listHistoryEntries. */
+export function ResultSheet({ entry, onClose }) {
+  const { id: resultId, type } = entry;
+  const { valueType } = type;
+  const { clock } = useServices();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const runWrite = useWriteAction();
+  const [correctResult] = useCorrectResultMutation();
+  const [deleteResult] = useDeleteResultMutation();
+  const form = useForm({
+    defaultValues: { date: entry.date, valueText: formatValueInput(entry.value, valueType) },
+    resolver: yupResolver(createResultSchema({ clock, valueType })),
+  });
+  const { isDirty } = form.formState;
+  const formSave = useFormSave({
+    form,
+    save: ({ date, valueText }) =>
+      correctResult({ resultId, date, value: parseValue(valueText, valueType).value }).unwrap(),
+    onSaved: onClose,
+  });
+
+  async function confirmClose() {
+    if (!isDirty || (await confirm(DISCARD_DIALOG))) {
+      onClose();
+    }
+  }
+
+  async function confirmDeletion() {
+    const isConfirmed = await confirm({
+      title: 'Delete this result?',
+      message: `${type.name}, ${formatResult(entry.value, type)} on ${formatDate(entry.date)}. It can't be undone.`,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed && (await runWrite(deleteResult(resultId)))) {
+      onClose();
+      showToast({ message: 'Result deleted' });
+    }
+  }
+
+  return (
+    <Sheet
+      title={type.name}
+      subtitle="The earlier value stays in the history, but only the new one counts."
+      onClose={confirmClose}
+      footer={<SaveButton formSave={formSave} title="Save correction" />}
+    >
+      <NumberField
+        control={form.control}
+        name="valueText"
+        label="Result"
+        valueType={valueType}
+        unit={getValueSuffix(type)}
+      />
+      <DateField control={form.control} name="date" />
+      <Button
+        variant="destructive"
+        icon="trash-can-outline"
+        title="Delete result"
+        onPress={confirmDeletion}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,68 @@
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '../../../components/Avatar';
+import { RowCard } from '../../../components/Card';
+import { FloatingButton } from '../../../components/FloatingButton';
+import { ListRow } from '../../../components/ListRow';
+import { QueryState } from '../../../components/QueryState';
+import { Screen } from '../../../components/Screen';
+import { ScreenList } from '../../../components/ScreenContent';
+import { SectionHeading } from '../../../components/SectionHeading';
+import { formatCount, joinDetails } from '../../../utils/text';
+import { useGetAssessmentTypesQuery } from '../assessmentsApi';
+import { getCategory, groupTypesByCategory } from '../categories';
+import { formatDirection, formatTypeLabel } from '../formatResult';
+
+function listSections(types) {
+  const customTypes = types.filter(type => type.isCustom);
+  const builtInSections = groupTypesByCategory(types.filter(type => !type.isCustom));
+  return customTypes.length > 0
+    ? [{ key: 'own', label: 'Your own', types: customTypes }, ...builtInSections]
+    : builtInSections;
+}
+
+function TypeSection({ section, onEditType }) {
+  return (
+    <View style={styles.section}>
+      <SectionHeading title={section.label} />
+      <RowCard>
+        {section.types.map(type => (
+          <ListRow
+            key={type.id}
+            title={formatTypeLabel(type)}
+            detail={joinDetails(
+              type.isCustom && getCategory(type.category).label,
+              formatDirection(type),
+              type.resultCount > 0 && formatCount(type.resultCount, 'result'),
+            )}
+            leading={<Avatar icon={getCategory(type.category).icon} />}
+            onPress={type.isCustom ? () => onEditType(type.id) : undefined}
+          />
+        ))}
+      </RowCard>
+    </View>
+  );
+}
+
+export function AssessmentTypesScreen({ navigation }) {
+  const typesQuery = useGetAssessmentTypesQuery();
+  const openEditor = typeId => navigation.navigate('AssessmentTypeEditor', { typeId });
+  return (
+    <Screen title="Assessment types" subtitle="The tests you can record">
+      <QueryState queries={[typesQuery]}>
+        {types => (
+          <>
+            <ScreenList
+              hasFloatingButton
+              data={listSections(types)}
+              initialNumToRender={3}
+              renderItem={({ item }) => <TypeSection section={item} onEditType={openEditor} />}
+            />
+            <FloatingButton title="New assessment" onPress={() => openEditor()} />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ section: { gap: 10 } });
