@@ -30,7 +30,7 @@ export function listFilters(players, leagues) {
       options: leagues.map(({ id, name, season }) => ({
         value: id,
         label: name,
-        description: season,
+        detail: season,
       })),
     },
     {

@@ -6,6 +6,7 @@ export async function selectPlayerSummaries({ database }) {
   const rows = await database.selectRows(
     `SELECT id, name, positions, active,
       (SELECT max(date) FROM AssessmentResult WHERE playerId = Player.id) AS lastAssessedDate,
+      (SELECT count(*) FROM AssessmentResult WHERE playerId = Player.id) AS resultCount,
       (SELECT count(*) FROM Attendance WHERE playerId = Player.id) AS gameCount,
       (SELECT json_group_array(leagueId) FROM RosterEntry WHERE playerId = Player.id) AS leagueIds
     FROM Player`,

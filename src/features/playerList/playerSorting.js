@@ -1,7 +1,7 @@
 export const SORT_OPTIONS = [
-  { value: 'name', label: 'Name', description: 'A to Z' },
-  { value: 'lastAssessed', label: 'Last assessed', description: 'Most recent first' },
-  { value: 'gameCount', label: 'Games played', description: 'Most games first' },
+  { value: 'name', label: 'Name', detail: 'A to Z' },
+  { value: 'lastAssessed', label: 'Last assessed', detail: 'Most recent first' },
+  { value: 'gameCount', label: 'Games played', detail: 'Most games first' },
 ];
 
 const SORT_KEY_GETTERS = {

@@ -1,5 +1,59 @@
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { IconButton } from '../../../components/IconButton';
+import { QueryState } from '../../../components/QueryState';
 import { TabScreen } from '../../../components/Screen';
+import { ScreenScrollView } from '../../../components/ScreenContent';
+import { useGetLeaguesQuery } from '../../leagues/leaguesApi';
+import { usePreference } from '../../preferences/usePreference';
+import { PlayerDirectory } from '../components/PlayerDirectory';
+import { useGetPlayerSummariesQuery } from '../playerListApi';
 
-export function PlayerListScreen() {
-  return <TabScreen title="Players" />;
+const LAYOUT_TOGGLES = {
+  list: { nextLayout: 'cards', icon: 'view-agenda-outline', label: 'Show as cards' },
+  cards: { nextLayout: 'list', icon: 'format-list-bulleted', label: 'Show as a list' },
+};
+
+export function PlayerListScreen({ navigation }) {
+  const playersQuery = useGetPlayerSummariesQuery();
+  const leaguesQuery = useGetLeaguesQuery();
+  const [layout, setLayout] = usePreference('playerLayout', 'list');
+  const { nextLayout, ...layoutToggle } = LAYOUT_TOGGLES[layout];
+  const openEditor = () => navigation.navigate('PlayerEditor');
+
+  const actions = (
+    <>
+      {playersQuery.data?.length > 0 && (
+        <IconButton {...layoutToggle} onPress={() => setLayout(nextLayout)} />
+      )}
+      <IconButton icon="plus" label="New player" variant="primary" onPress={openEditor} />
+    </>
+  );
+
+  return (
+    <TabScreen title="Players" actions={actions}>
+      <QueryState queries={[playersQuery, leaguesQuery]}>
+        {(players, leagues) =>
+          players.length > 0 ? (
+            <PlayerDirectory players={players} leagues={leagues} layout={layout} />
+          ) : (
+            <ScreenScrollView>
+              <EmptyState
+                icon="account-group-outline"
+                title="Know your squad"
+                message="Add each player once, then follow their games and fitness tests from season to season."
+              >
+                <Button icon="plus" title="Add a player" onPress={openEditor} />
+                <Button
+                  variant="text"
+                  title="Import results from a spreadsheet"
+                  onPress={() => navigation.navigate('Import')}
+                />
+              </EmptyState>
+            </ScreenScrollView>
+          )
+        }
+      </QueryState>
+    </TabScreen>
+  );
 }

@@ -1,0 +1,41 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Avatar } from '../../../components/Avatar';
+import { Card } from '../../../components/Card';
+import { ListRow } from '../../../components/ListRow';
+import { spacing } from '../../../theme';
+import { formatCount, joinDetails } from '../../../utils/text';
+import { formatAssessmentAge } from '../../assessments/freshness';
+import { formatPositions } from '../../players/positions';
+import { FreshnessLabel } from './FreshnessLabel';
+
+export const PlayerRow = memo(function PlayerRowView({ player, freshness, today, onOpen }) {
+  return (
+    <Card onPress={() => onOpen(player.id)} style={styles.card}>
+      <ListRow
+        title={player.name}
+        titleColor={player.active ? 'text' : 'textSecondary'}
+        detail={joinDetails(
+          !player.active && 'Inactive',
+          formatPositions(player),
+          formatCount(player.gameCount, 'game'),
+        )}
+        leading={<Avatar name={player.name} size={44} />}
+        trailing={
+          <View style={styles.freshness}>
+            <FreshnessLabel freshness={freshness} />
+            <AppText variant="caption" color="textSecondary">
+              {formatAssessmentAge(player.lastAssessedDate, today)}
+            </AppText>
+          </View>
+        }
+      />
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: spacing.md, paddingVertical: 3 },
+  freshness: { alignItems: 'flex-end', gap: 2 },
+});

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { Avatar } from '../../../components/Avatar';
+import { Button } from '../../../components/Button';
+import { RowCard } from '../../../components/Card';
+import { ListRow } from '../../../components/ListRow';
+import { SectionHeading } from '../../../components/SectionHeading';
+import { PersonalBestRow } from '../../assessments/components/PersonalBestRow';
+import { TestingDayCard } from '../../assessments/components/TestingDayCard';
+import { useResultEditor } from '../../assessments/components/useResultEditor';
+import { groupResultsByDate } from '../../assessments/resultHistory';
+
+/** The player's personal bests and latest testing day, with links to the full history. */
+export function AssessmentSections({ playerId, personalBests }) {
+  const navigation = useNavigation();
+  const { editResult, resultEditor } = useResultEditor();
+  const [latestDay] = groupResultsByDate(personalBests);
+  const openHistory = typeId => navigation.navigate('MetricHistory', { playerId, typeId });
+
+  return (
+    <>
+      <SectionHeading title="Personal bests" />
+      <RowCard>
+        {personalBests.length === 0 && (
+          <ListRow
+            title="No results yet"
+            detail="Record an assessment, and bests and progress appear here."
+            leading={<Avatar icon="timer-outline" />}
+          />
+        )}
+        {personalBests.map(personalBest => (
+          <PersonalBestRow
+            key={personalBest.typeId}
+            personalBest={personalBest}
+            onPress={() => openHistory(personalBest.typeId)}
+          />
+        ))}
+      </RowCard>
+      {latestDay && (
+        <>
+          <SectionHeading title="Latest results">
+            <Button
+              variant="text"
+              icon="history"
+              title="Full history"
+              onPress={() => openHistory()}
+            />
+          </SectionHeading>
+          <TestingDayCard day={latestDay} onEditResult={editResult} />
+        </>
+      )}
+      {resultEditor}
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useNavigation } from '@react-navigation/native';
+import { useForm, useWatch } from 'react-hook-form';
+import { RowCard } from '../../../components/Card';
+import { FormScreen } from '../../../components/form/FormScreen';
+import { TextField } from '../../../components/form/TextField';
+import { ToggleField } from '../../../components/form/ToggleField';
+import { useToast } from '../../../components/overlay/OverlayProvider';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useFormSave } from '../../../hooks/useFormSave';
+import { useSavePlayerMutation } from '../../players/playersApi';
+import { addTypedPositions, playerFormSchema } from '../playerFormSchema';
+import { DuplicateNameWarning } from './DuplicateNameWarning';
+import { LeaguesField } from './LeaguesField';
+import { PositionsField } from './PositionsField';
+
+const NEW_PLAYER = { name: '', positions: [], active: true, notes: '', leagueIds: [] };
+
+export function PlayerForm({ leagues, player = NEW_PLAYER, playerLeagues = [] }) {
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const [savePlayer] = useSavePlayerMutation();
+  const { id, name, positions, active, notes, leagueIds } = player;
+  const form = useForm({
+    defaultValues: { name, positions, active, notes, leagueIds, positionText: '' },
+    resolver: yupResolver(playerFormSchema),
+  });
+  const { control } = form;
+  const formSave = useFormSave({
+    form,
+    save: ({ positionText, ...values }) =>
+      savePlayer({
+        ...values,
+        id,
+        positions: addTypedPositions(values.positions, positionText),
+      }).unwrap(),
+    onSaved() {
+      showToast({ message: id ? 'Player saved' : 'Player added' });
+      navigation.goBack();
+    },
+  });
+  useDiscardGuard(form, formSave);
+
+  const selectedLeagueIds = useWatch({ control, name: 'leagueIds' });
+  const suggestedPositions = leagues
+    .filter(league => selectedLeagueIds.includes(league.id))
+    .flatMap(league => league.sport.positions);
+
+  return (
+    <FormScreen
+      title={id ? 'Edit player' : 'New player'}
+      formSave={formSave}
+      saveLabel="Save player"
+    >
+      <TextField
+        control={control}
+        name="name"
+        label="Name"
+        autoCapitalize="words"
+        autoCorrect={false}
+        autoFocus={!id}
+      >
+        {!formSave.isSaving && !formSave.isSaved() && (
+          <DuplicateNameWarning control={control} playerId={id} />
+        )}
+      </TextField>
+      {leagues.length > 0 && (
+        <LeaguesField control={control} leagues={leagues} playerLeagues={playerLeagues} />
+      )}
+      <PositionsField form={form} suggestions={suggestedPositions} />
+      <TextField control={control} name="notes" label="Notes" multiline />
+      <RowCard>
+        <ToggleField
+          control={control}
+          name="active"
+          title="Active"
+          detail="An inactive player keeps their records but isn't offered for new games."
+        />
+      </RowCard>
+    </FormScreen>
+  );
+}

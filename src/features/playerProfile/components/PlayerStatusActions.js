@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { useConfirm, useToast } from '../../../components/overlay/OverlayProvider';
+import { useWriteAction } from '../../../hooks/useWriteAction';
+import { spacing } from '../../../theme';
+import { formatCount } from '../../../utils/text';
+import { useDeletePlayerMutation, useSetPlayerActiveMutation } from '../../players/playersApi';
+
+function DeleteButton({ player }) {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const runWrite = useWriteAction();
+  const [deletePlayer] = useDeletePlayerMutation();
+
+  async function confirmDeletion() {
+    const results = formatCount(player.resultCount, 'assessment result');
+    const isConfirmed = await confirm({
+      title: `Delete ${player.name}?`,
+      message:
+        player.resultCount > 0
+          ? `This also deletes ${results}. It can't be undone.`
+          : "This player has no games or results. It can't be undone.",
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed && (await runWrite(deletePlayer(player.id)))) {
+      showToast({ message: 'Player deleted' });
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <Button
+      variant="destructive"
+      icon="trash-can-outline"
+      title="Delete player"
+      onPress={confirmDeletion}
+    />
+  );
+}
+
+function ActiveFlagButton({ player }) {
+  const showToast = useToast();
+  const runWrite = useWriteAction();
+  const [setPlayerActive] = useSetPlayerActiveMutation();
+
+  async function toggleActiveFlag() {
+    if (await runWrite(setPlayerActive({ playerId: player.id, active: !player.active }))) {
+      showToast({ message: player.active ? 'Marked inactive' : 'Marked active' });
+    }
+  }
+
+  return (
+    <Button
+      variant="secondary"
+      icon={player.active ? 'account-off-outline' : 'account-check-outline'}
+      title={player.active ? 'Mark inactive' : 'Mark active'}
+      onPress={toggleActiveFlag}
+    />
+  );
+}
+
+/** Offers deletion, or the active flag instead when the player has game history. */
+export function PlayerStatusActions({ player }) {
+  const hasGameHistory = player.historyGameCount > 0;
+  return (
+    <View style={styles.actions}>
+      {(hasGameHistory || !player.active) && <ActiveFlagButton player={player} />}
+      {hasGameHistory ? (
+        <AppText variant="detail" color="textSecondary" align="center">
+          A player with game records can't be deleted. Inactive players stay on their past games.
+        </AppText>
+      ) : (
+        <DeleteButton player={player} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { gap: spacing.sm, marginTop: spacing.md } });

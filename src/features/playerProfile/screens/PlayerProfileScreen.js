@@ -1,0 +1,75 @@
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { BottomBar } from '../../../components/BottomBar';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { IconButton } from '../../../components/IconButton';
+import { QueryState } from '../../../components/QueryState';
+import { Screen } from '../../../components/Screen';
+import { ScreenScrollView } from '../../../components/ScreenContent';
+import { SectionHeading } from '../../../components/SectionHeading';
+import { useGetPersonalBestsQuery } from '../../assessments/assessmentsApi';
+import { RadarCard } from '../../comparison/components/RadarCard';
+import { useGetPlayerQuery } from '../../players/playersApi';
+import { AssessmentSections } from '../components/AssessmentSections';
+import { LeaguesSection } from '../components/LeaguesSection';
+import { PlayerStatusActions } from '../components/PlayerStatusActions';
+import { ProfileHeader } from '../components/ProfileHeader';
+import { useGetPlayerLeaguesQuery } from '../playerProfileApi';
+
+export function PlayerProfileScreen({ navigation, route }) {
+  const { playerId } = route.params;
+  const queries = [
+    useGetPlayerQuery(playerId),
+    useGetPlayerLeaguesQuery(playerId),
+    useGetPersonalBestsQuery(playerId),
+  ];
+
+  const actions = (
+    <>
+      <IconButton
+        icon="compare-horizontal"
+        label="Compare"
+        onPress={() => navigation.navigate('Compare', { playerId })}
+      />
+      <IconButton
+        icon="pencil-outline"
+        label="Edit player"
+        onPress={() => navigation.navigate('PlayerEditor', { playerId })}
+      />
+    </>
+  );
+
+  return (
+    <QueryState queries={queries} screenTitle="Player">
+      {(player, leagues, personalBests) => (
+        <Screen actions={actions}>
+          <ScreenScrollView contentContainerStyle={styles.content}>
+            <ProfileHeader player={player} leagues={leagues} />
+            <RadarCard playerId={playerId} />
+            <AssessmentSections playerId={playerId} personalBests={personalBests} />
+            <LeaguesSection playerId={playerId} leagues={leagues} />
+            {player.notes !== '' && (
+              <>
+                <SectionHeading title="Notes" />
+                <Card>
+                  <AppText>{player.notes}</AppText>
+                </Card>
+              </>
+            )}
+            <PlayerStatusActions player={player} />
+          </ScreenScrollView>
+          <BottomBar>
+            <Button
+              icon="timer-outline"
+              title="Record assessments"
+              onPress={() => navigation.navigate('BatchEntry', { playerIds: [playerId] })}
+            />
+          </BottomBar>
+        </Screen>
+      )}
+    </QueryState>
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingTop: 0 } });
