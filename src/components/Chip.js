@@ -43,7 +43,7 @@ export function ChipGroup({ children }) {
 }
 
 /** One scrolling line of chips that extends through its parent's screen gutter. */
-export function ChipRow({ children }) {
+export function ChipRow({ children, ...props }) {
   const styles = useStyles();
   return (
     <ScrollView
@@ -52,6 +52,7 @@ export function ChipRow({ children }) {
       showsHorizontalScrollIndicator={false}
       style={styles.row}
       contentContainerStyle={styles.rowContent}
+      {...props}
     >
       {children}
     </ScrollView>
