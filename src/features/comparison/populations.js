@@ -1,6 +1,7 @@
 // A population is `{kind, leagueId?, groupId?}`. A context is the result of
 // selectPopulationContext: the player, their leagues (most recently played first) and the groups.
 import { joinDetails } from '../../utils/text';
+import { formatPositions } from '../players/positions';
 
 export const POPULATION_KINDS = {
   roster: { title: 'Current roster', icon: 'account-group' },
@@ -64,7 +65,7 @@ export function describePopulation({ kind, leagueId, groupId }, { player, league
     case 'sport':
       return { key: `${kind}:${league?.sportId}`, title, detail: league?.sportName ?? '' };
     case 'position':
-      return { key: kind, title, detail: player.positions.join(', ') };
+      return { key: kind, title, detail: formatPositions(player) };
     case 'group':
       return {
         key: `${kind}:${groupId}`,

@@ -6,24 +6,35 @@ import { useAppTheme } from '../../../theme';
 import { groupBy } from '../../../utils/collections';
 import { listSeries } from './series';
 
-const HEIGHT = 32;
+const HEIGHT = 40;
 const CENTER_Y = HEIGHT / 2;
 const MARKER_RADIUS = 7;
 const INSET = MARKER_RADIUS + 1;
 const DOT_DIAMETER = 6;
 // Dots that would cover each other are stacked, as far as the height allows.
-const STACK_OFFSETS = [0, -1, 1, -2, 2].map(step => step * DOT_DIAMETER);
+const STACK_OFFSETS = [0, -6, 6, -12, 12];
+const STACK_OFFSETS_AT_MARKER = [-11, 11, -17, 17];
+
+/** Returns `values` without one occurrence for each member that has a marker of their own. */
+function listUnmarkedValues(values, markedSeries) {
+  const unmarkedValues = [...values];
+  for (const { standing } of markedSeries.filter(series => series.standing.isMember)) {
+    unmarkedValues.splice(unmarkedValues.indexOf(standing.value), 1);
+  }
+  return unmarkedValues;
+}
 
 /** One path of round-capped points draws much faster than an element per member. */
-function formatDotsPath(xCoordinates) {
-  const stacks = groupBy(xCoordinates, x => Math.round(x / DOT_DIAMETER));
-  return [...stacks.values()]
-    .flatMap(stack =>
-      stack
-        .slice(0, STACK_OFFSETS.length)
-        .map((x, index) => `M${x.toFixed(1)} ${CENTER_Y + STACK_OFFSETS[index]}h0.1`),
-    )
-    .join('');
+function formatDotsPath(dotXs, markerXs) {
+  const stacks = [...groupBy(dotXs, x => Math.round(x / DOT_DIAMETER)).values()];
+  const commands = stacks.flatMap(stack => {
+    const isAtMarker = markerXs.some(markerX => Math.abs(markerX - stack[0]) < MARKER_RADIUS);
+    const offsets = isAtMarker ? STACK_OFFSETS_AT_MARKER : STACK_OFFSETS;
+    return stack
+      .slice(0, offsets.length)
+      .map((x, index) => `M${x} ${CENTER_Y + offsets[index]}h0.1`);
+  });
+  return commands.join('');
 }
 
 /** Returns the y of each marker: on the line, or above and below it when two would overlap. */
@@ -50,7 +61,7 @@ export function DistributionLine({ axis }) {
       <Svg width="100%" height={HEIGHT}>
         <Line x1={0} x2={width} y1={CENTER_Y} y2={CENTER_Y} stroke={colors.divider} />
         <Path
-          d={formatDotsPath(axis.values.map(scaleX))}
+          d={formatDotsPath(listUnmarkedValues(axis.values, markedSeries).map(scaleX), markerXs)}
           stroke={colors.outline}
           strokeLinecap="round"
           strokeWidth={DOT_DIAMETER}

@@ -6,12 +6,13 @@ import { EmptyState } from '../../../components/EmptyState';
 import { ListRow } from '../../../components/ListRow';
 import { QueryState } from '../../../components/QueryState';
 import { useGetPlayersQuery } from '../../players/playersApi';
+import { formatPositions } from '../../players/positions';
 
 function renderMember({ item: player }) {
   return (
     <ListRow
       title={player.name}
-      detail={player.positions.join(', ')}
+      detail={formatPositions(player)}
       leading={<Avatar name={player.name} />}
       trailing={player.active ? null : <Badge text="Inactive" />}
     />

@@ -48,7 +48,7 @@ export function MetricComparisonRow({ radar: { player, otherPlayer }, axis, onPr
 }
 
 const styles = StyleSheet.create({
-  row: { gap: 2, paddingBottom: spacing.sm, paddingTop: spacing.md },
+  row: { gap: 2, paddingBottom: spacing.xs, paddingTop: spacing.md },
   line: { flexDirection: 'row', gap: spacing.sm },
   fill: { flex: 1 },
 });

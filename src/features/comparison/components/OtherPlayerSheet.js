@@ -11,6 +11,7 @@ import { QueryState } from '../../../components/QueryState';
 import { SearchField } from '../../../components/SearchField';
 import { filterByName, joinDetails } from '../../../utils/text';
 import { useGetPlayersQuery } from '../../players/playersApi';
+import { formatPositions } from '../../players/positions';
 
 function CandidateList({ candidates, radar: { population, otherPlayer }, onSelect }) {
   const [searchText, setSearchText] = useState('');
@@ -24,7 +25,7 @@ function CandidateList({ candidates, radar: { population, otherPlayer }, onSelec
         label={player.name}
         title={player.name}
         detail={joinDetails(
-          player.positions.join(', '),
+          formatPositions(player),
           !player.active && 'Inactive',
           !memberIds.has(player.id) && 'Outside this group',
         )}

@@ -47,7 +47,7 @@ export function PopulationSheet({ playerId, selectedKey, onClose }) {
   return (
     <Sheet
       title="Compare against"
-      subtitle="Tap a number to see who is in it."
+      subtitle="Tap a head count to see the players."
       footer={<Button title="Manage custom groups" variant="secondary" onPress={openGroups} />}
       onClose={onClose}
     >

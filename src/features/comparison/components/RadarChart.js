@@ -31,7 +31,7 @@ export function RadarChart({ axes, onAxisPress }) {
   });
 
   return (
-    <View onLayout={handleLayout} style={styles.chart}>
+    <View role="group" aria-label="Radar chart" onLayout={handleLayout} style={styles.chart}>
       <RadarPlot axes={axes} width={width} layout={layout} />
       {axes.map((axis, index) => (
         <RadarAxisLabel

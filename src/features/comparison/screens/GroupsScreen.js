@@ -39,7 +39,7 @@ export function GroupsScreen({ navigation }) {
     return groups.length === 0 ? (
       <EmptyState
         icon={GROUP_ICON}
-        title="Your own yardstick"
+        title="No groups yet"
         message="Group any players, such as starters or trialists, and compare each radar against them."
       >
         <Button title="Create a group" icon="plus" onPress={() => openEditor()} />

@@ -10,12 +10,14 @@ import { FieldError } from '../../../components/form/Field';
 import { SaveButton } from '../../../components/form/SaveButton';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
+import { SectionHeading } from '../../../components/SectionHeading';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormSave } from '../../../hooks/useFormSave';
 import { useWriteAction } from '../../../hooks/useWriteAction';
 import { SCREEN_GUTTER, spacing } from '../../../theme';
 import { indexById } from '../../../utils/collections';
+import { formatCount } from '../../../utils/text';
 import {
   useClearPlayerMetricsMutation,
   useGetRadarSettingsQuery,
@@ -64,12 +66,6 @@ function RadarSettingsForm({ settings }) {
 
   const footer = (
     <View style={styles.footer}>
-      <Button
-        title="Choose metrics"
-        icon="plus"
-        variant="dashed"
-        onPress={() => setIsChoosingMetrics(true)}
-      />
       {scope.value && <DefaultPopulationField control={form.control} groups={groups} />}
       {!scope.value && hasOwnMetrics && (
         <Button title="Use the default metrics again" variant="text" onPress={restoreDefault} />
@@ -83,9 +79,17 @@ function RadarSettingsForm({ settings }) {
         {player && (
           <SegmentedControl options={SCOPE_OPTIONS} value={scope.value} onChange={scope.onChange} />
         )}
+        <SectionHeading title={formatCount(metrics.value.length, 'metric')}>
+          <Button
+            title="Choose metrics"
+            icon="plus"
+            variant="text"
+            onPress={() => setIsChoosingMetrics(true)}
+          />
+        </SectionHeading>
         <AppText variant="detail" color="textSecondary">
-          Choose {MIN_AXIS_COUNT} to {MAX_AXIS_COUNT} metrics. Drag the handles to order them,
-          clockwise from the top.
+          Drag the handles to order {MIN_AXIS_COUNT} to {MAX_AXIS_COUNT} axes, clockwise from the
+          top.
         </AppText>
       </View>
       <MetricOrderList
@@ -120,6 +124,6 @@ export function RadarSettingsScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.md, paddingBottom: spacing.md, paddingHorizontal: SCREEN_GUTTER },
-  footer: { gap: spacing.lg },
+  header: { paddingBottom: spacing.md, paddingHorizontal: SCREEN_GUTTER },
+  footer: { paddingTop: spacing.sm },
 });
