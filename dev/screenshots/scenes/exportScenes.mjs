@@ -61,8 +61,8 @@ export const scenes = [
   {
     name: 'export-write-failure',
     async open(preview) {
-      await openExport(preview);
       await preview.injectFailure('fileSystem', 'writeCacheFile');
+      await openExport(preview);
       await preview.press(/^League CSV/);
     },
   },

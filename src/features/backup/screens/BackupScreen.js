@@ -21,19 +21,19 @@ import { useBackupSharing } from '../useBackupSharing';
 function describeStatus({ lastBackupAt, newGameCount }) {
   if (lastBackupAt === null) {
     return {
-      icon: 'shield-alert-outline',
-      title: 'No backup yet',
-      detail: 'If this phone is lost, so is your data',
+      tone: 'warning',
+      title: 'No backup yet.',
+      message: 'If this phone is lost, so is your data.',
     };
   }
-  return {
-    icon: newGameCount === 0 ? 'shield-check-outline' : 'shield-alert-outline',
-    title: `Backed up ${formatTimestamp(lastBackupAt)}`,
-    detail:
-      newGameCount === 0
-        ? 'No games saved since then'
-        : `${formatCount(newGameCount, 'game')} saved since then`,
-  };
+  const title = `Backed up ${formatTimestamp(lastBackupAt)}.`;
+  return newGameCount === 0
+    ? { icon: 'shield-check-outline', title }
+    : {
+        icon: 'shield-alert-outline',
+        title,
+        message: `${formatCount(newGameCount, 'game')} saved since then.`,
+      };
 }
 
 function BackupContent({ status, summary, restorePoints }) {
@@ -41,7 +41,7 @@ function BackupContent({ status, summary, restorePoints }) {
   return (
     <>
       <ScreenScrollView>
-        <SummaryCard {...describeStatus(status)} summary={summary} />
+        <Banner {...describeStatus(status)} />
         {isUnconfirmed && (
           <Banner
             title="Did you save the file?"
@@ -50,9 +50,14 @@ function BackupContent({ status, summary, restorePoints }) {
             <Button title="Yes, I saved it" variant="text" onPress={confirmBackup} />
           </Banner>
         )}
+        <SummaryCard
+          icon="cellphone"
+          title="On this phone"
+          detail="All of it goes into one file"
+          summary={summary}
+        />
         <AppText variant="detail" color="textSecondary">
-          A backup is one file with everything: leagues, games and their edit history, players,
-          assessment results and settings. Anyone who has the file can read it.
+          Edit history, groups and settings are included. Anyone who has the file can read it.
         </AppText>
 
         {restorePoints.length > 0 && <SectionHeading title="Replaced by a restore" />}

@@ -8,6 +8,9 @@ import { FormGuide } from '../../games/components/FormGuide';
 import { DashboardHeader } from './DashboardHeader';
 import { DashboardImpactRow } from './DashboardImpactRow';
 
+// Fits a 320-point screen, and keeps the picture short enough to read in a chat.
+const RADAR_WIDTH = 272;
+
 function Section({ title, children }) {
   return (
     <View>
@@ -60,7 +63,7 @@ export function DashboardCard({ dashboard }) {
           )}
         </Section>
         {radar && (
-          <Section title={`${radar.player.name} vs the roster`}>
+          <Section title={`${radar.player.name} vs the roster, 0–10`}>
             <View style={styles.chart}>
               <RadarChart axes={radar.axes} />
             </View>
@@ -88,7 +91,8 @@ const useStyles = createStyleHook(colors => ({
   accentBar: { backgroundColor: colors.accent, height: 5 },
   content: { gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.md },
   sectionTitle: { marginBottom: 6 },
-  chart: { marginHorizontal: -spacing.sm },
+  // The labels reserve two lines, so the chart brings its own vertical space.
+  chart: { alignSelf: 'center', marginVertical: -spacing.sm, width: RADAR_WIDTH },
   footer: { gap: spacing.sm },
   signature: { alignItems: 'center', flexDirection: 'row', justifyContent: 'space-between' },
 }));

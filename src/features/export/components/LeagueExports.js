@@ -2,12 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Avatar } from '../../../components/Avatar';
 import { RowCard } from '../../../components/Card';
-import { SelectField } from '../../../components/form/SelectField';
+import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { OptionSheet } from '../../../components/overlay/OptionSheet';
+import { SectionHeading } from '../../../components/SectionHeading';
 import { formatCount, joinDetails } from '../../../utils/text';
 import { useBuildLeagueCsvFilesMutation } from '../exportApi';
 import { CsvExportRow } from './CsvExportRow';
+
+function describeLeague({ season, gameCount }) {
+  return joinDetails(season, formatCount(gameCount, 'game'));
+}
 
 /** The choice of one of `leagues`, which is not empty, and the exports of that league. */
 export function LeagueExports({ leagues, initialLeagueId }) {
@@ -20,27 +25,28 @@ export function LeagueExports({ leagues, initialLeagueId }) {
 
   return (
     <>
-      <SelectField
-        label="League"
-        icon={league.sport.icon}
-        text={joinDetails(league.name, league.season)}
-        onPress={() => setIsPickerVisible(true)}
-      />
+      <SectionHeading title="League" />
+      <RowCard>
+        <ListRow
+          label={`League: ${league.name}`}
+          leading={<Avatar icon={league.sport.icon} />}
+          title={league.name}
+          detail={describeLeague(league)}
+          trailing={<Icon name="chevron-down" color="textSecondary" />}
+          onPress={() => setIsPickerVisible(true)}
+        />
+      </RowCard>
       <RowCard>
         <ListRow
           leading={<Avatar icon="image-outline" />}
           title="Dashboard image"
-          detail="The record, top players and a radar, ready for the team chat"
+          detail="A summary for the team chat"
           onPress={() => navigation.navigate('Dashboard', { leagueId: league.id })}
         />
         <CsvExportRow
           icon="table-large"
           title="League CSV"
-          detail={
-            hasGames
-              ? `Two files: ${formatCount(league.gameCount, 'game')}, and each player's stats`
-              : 'Record a game first'
-          }
+          detail={hasGames ? 'Two files: games and player stats' : 'Record a game first'}
           isDisabled={!hasGames}
           buildFiles={() => buildLeagueCsvFiles(league.id).unwrap()}
         />
@@ -48,11 +54,11 @@ export function LeagueExports({ leagues, initialLeagueId }) {
       <OptionSheet
         title="Choose a league"
         isVisible={isPickerVisible}
-        options={leagues.map(({ id, name, season, sport, gameCount }) => ({
-          value: id,
-          label: name,
-          detail: joinDetails(season, formatCount(gameCount, 'game')),
-          icon: sport.icon,
+        options={leagues.map(option => ({
+          value: option.id,
+          label: option.name,
+          detail: describeLeague(option),
+          icon: option.sport.icon,
         }))}
         value={league.id}
         onSelect={setLeagueId}
