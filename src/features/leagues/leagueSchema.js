@@ -5,10 +5,15 @@ export const leagueNameSchema = createNameSchema().required('Enter a name');
 
 export const seasonSchema = createNameSchema();
 
-export const leagueSchema = object({
-  name: leagueNameSchema,
-  season: seasonSchema,
-  sportId: number().nullable().required('Choose a sport'),
-  enabledStatIds: array(number().required()).default([]),
-  customStats: array().default([]),
-});
+/** A league in one of `sports`. Custom stats are validated by their own form. */
+export function createLeagueSchema(sports) {
+  return object({
+    name: leagueNameSchema,
+    season: seasonSchema,
+    sportId: number()
+      .nullable()
+      .test('exists', 'Choose a sport', sportId => sports.some(sport => sport.id === sportId)),
+    enabledStatIds: array(number().required()).default([]),
+    customStats: array().default([]),
+  });
+}

@@ -10,10 +10,8 @@ export function resolveRates(sportKey, enabledStats) {
   const getStatIds = statKeys => statKeys.map(statKey => statIdsByKey.get(statKey));
 
   return getSportTemplate(sportKey)
-    .rates.filter(rate =>
-      [...rate.numeratorKeys, ...rate.denominatorKeys].every(statKey => statIdsByKey.has(statKey)),
-    )
-    .map(({ numeratorKeys, denominatorKeys, qualifyingKeys, ...rate }) => ({
+    .rates.filter(rate => rate.inputKeys.every(statKey => statIdsByKey.has(statKey)))
+    .map(({ inputKeys, numeratorKeys, denominatorKeys, qualifyingKeys, ...rate }) => ({
       ...rate,
       numeratorStatIds: getStatIds(numeratorKeys),
       denominatorStatIds: getStatIds(denominatorKeys),

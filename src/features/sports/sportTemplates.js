@@ -46,6 +46,7 @@ function expandRate(sport, { numerators, denominators, qualifiers = denominators
     higherIsBetter: true,
     denominatorLabel: sport.stats.find(stat => stat.key === denominators[0]).name.toLowerCase(),
     ...rate,
+    inputKeys: getStatKeys([...numerators, ...denominators, ...qualifiers]),
     numeratorKeys: getStatKeys(numerators),
     denominatorKeys: getStatKeys(denominators),
     qualifyingKeys: getStatKeys(qualifiers),

@@ -64,11 +64,7 @@ describe.each(SPORT_TEMPLATES)('$name', ({ icon, positions, stats, rates }) => {
   });
 
   test('computes its rates from stats that exist', () => {
-    const inputKeys = rates.flatMap(rate => [
-      ...rate.numeratorKeys,
-      ...rate.denominatorKeys,
-      ...rate.qualifyingKeys,
-    ]);
+    const inputKeys = rates.flatMap(rate => rate.inputKeys);
 
     expect(stats.map(stat => stat.key)).toEqual(expect.arrayContaining(inputKeys));
   });

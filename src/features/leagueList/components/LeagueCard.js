@@ -1,0 +1,63 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { spacing } from '../../../theme';
+import { formatCount, joinDetails } from '../../../utils/text';
+import { FormGuide } from '../../games/components/FormGuide';
+import { RecordBar } from '../../games/components/RecordBar';
+import { formatRecord } from '../../games/gameRecord';
+import { SportIcon } from '../../sports/components/SportIcon';
+
+function describeRecord({ gameCount, winCount, lossCount, drawCount }) {
+  return gameCount === 0
+    ? 'no games yet'
+    : `${formatCount(gameCount, 'game')}, ${winCount} won, ${lossCount} lost, ${drawCount} drawn`;
+}
+
+/** `league` is an item of selectLeagueSummaries. */
+export function LeagueCard({ league, onPress }) {
+  const { name, season, sport, record, recentResults } = league;
+  const detail = joinDetails(sport.name, season);
+  const hasGames = record.gameCount > 0;
+  return (
+    <Card
+      label={`${name}, ${detail}, ${describeRecord(record)}`}
+      onPress={onPress}
+      style={styles.card}
+    >
+      <View style={styles.identity}>
+        <SportIcon sport={sport} size={52} />
+        <View style={styles.titles}>
+          <AppText variant="subheading" numberOfLines={2}>
+            {name}
+          </AppText>
+          <AppText variant="detail" color="textSecondary" numberOfLines={2}>
+            {detail}
+          </AppText>
+        </View>
+        <Icon name="chevron-right" color="textSecondary" />
+      </View>
+      <View style={styles.results}>
+        <View style={styles.record}>
+          <AppText variant="title" color={hasGames ? 'text' : 'textSecondary'}>
+            {formatRecord(record)}
+          </AppText>
+          <AppText variant="detail" color="textSecondary">
+            {hasGames ? formatCount(record.gameCount, 'game') : 'No games yet'}
+          </AppText>
+        </View>
+        {hasGames && <FormGuide results={recentResults} />}
+      </View>
+      {hasGames && <RecordBar record={record} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 10 },
+  identity: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
+  titles: { flex: 1 },
+  results: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
+  record: { alignItems: 'baseline', columnGap: 6, flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
+});

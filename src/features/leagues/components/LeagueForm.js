@@ -1,0 +1,86 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useNavigation } from '@react-navigation/native';
+import { useForm, useWatch } from 'react-hook-form';
+import { FormScreen } from '../../../components/form/FormScreen';
+import { TextField } from '../../../components/form/TextField';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useFormSave } from '../../../hooks/useFormSave';
+import { buildLeagueChanges } from '../leagueFormValues';
+import { openLeagueDetail, openLeagueList } from '../leagueNavigation';
+import { useSaveLeagueMutation } from '../leaguesApi';
+import { createLeagueSchema } from '../leagueSchema';
+import { LeagueActions } from './LeagueActions';
+import { SportField } from './SportField';
+import { StatSelection } from './StatSelection';
+
+/**
+ * Edits `storedLeague`, or creates a league whose roster is `playerIds`.
+ * `notice` is an element that is shown above the fields. Saving opens the league, or with
+ * `returnsToCaller` goes back.
+ */
+export function LeagueForm({
+  title,
+  sports,
+  defaultValues,
+  storedLeague,
+  playerIds,
+  notice,
+  returnsToCaller,
+}) {
+  const navigation = useNavigation();
+  const [saveLeague] = useSaveLeagueMutation();
+  const form = useForm({ defaultValues, resolver: yupResolver(createLeagueSchema(sports)) });
+  const { control } = form;
+  const sportId = useWatch({ control, name: 'sportId' });
+  const sport = sports.find(({ id }) => id === sportId);
+  const formSave = useFormSave({
+    form,
+    save: values =>
+      saveLeague({ ...buildLeagueChanges(values, sport, storedLeague), playerIds }).unwrap(),
+    onSaved: leagueId =>
+      returnsToCaller ? navigation.goBack() : openLeagueDetail(navigation, leagueId),
+  });
+  const disableGuard = useDiscardGuard(form, formSave);
+
+  function closeDeletedLeague() {
+    disableGuard();
+    openLeagueList(navigation);
+  }
+
+  return (
+    <FormScreen
+      title={title}
+      formSave={formSave}
+      saveLabel={storedLeague ? 'Save league' : 'Create league'}
+    >
+      {notice}
+      <TextField
+        control={control}
+        name="name"
+        label="Name"
+        placeholder="Your team or league"
+        autoCapitalize="words"
+      />
+      <TextField
+        control={control}
+        name="season"
+        label="Season"
+        placeholder="Optional, like Spring or 2026/27"
+      />
+      <SportField
+        form={form}
+        sports={sports}
+        sport={sport}
+        isLocked={storedLeague?.gameCount > 0}
+      />
+      {storedLeague && <LeagueActions league={storedLeague} onDeleted={closeDeletedLeague} />}
+      {sport && (
+        <StatSelection
+          control={control}
+          sport={sport}
+          recordedStatIds={storedLeague?.recordedStatIds}
+        />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,45 @@
+import { RowCard } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { ListRow } from '../../../components/ListRow';
+import { SectionHeading } from '../../../components/SectionHeading';
+import { getSportTemplate } from '../../sports/sportTemplates';
+
+/** Lists the rates of `sport`. Pressing one that lacks inputs passes their ids to `onEnable`. */
+export function RateList({ sport, enabledStatIds, onEnable }) {
+  const { rates } = getSportTemplate(sport.key);
+
+  function renderRate(rate) {
+    const missingStats = sport.stats.filter(
+      stat => rate.inputKeys.includes(stat.key) && !enabledStatIds.includes(stat.id),
+    );
+    if (missingStats.length === 0) {
+      return (
+        <ListRow
+          key={rate.key}
+          title={rate.name}
+          detail="Included"
+          trailing={<Icon name="check" size={24} color="success" />}
+        />
+      );
+    }
+    return (
+      <ListRow
+        key={rate.key}
+        title={rate.name}
+        detail={`Needs ${missingStats.map(stat => stat.name.toLowerCase()).join(', ')}`}
+        label={`Add the stats for ${rate.name}`}
+        trailing={<Icon name="plus-circle-outline" size={24} color="accentText" />}
+        onPress={() => onEnable(missingStats.map(stat => stat.id))}
+      />
+    );
+  }
+
+  return (
+    rates.length > 0 && (
+      <>
+        <SectionHeading title="Worked out for you" />
+        <RowCard>{rates.map(renderRate)}</RowCard>
+      </>
+    )
+  );
+}

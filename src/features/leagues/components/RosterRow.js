@@ -1,0 +1,46 @@
+import { StyleSheet } from 'react-native';
+import { Avatar } from '../../../components/Avatar';
+import { Card } from '../../../components/Card';
+import { ListRow } from '../../../components/ListRow';
+import { Toggle } from '../../../components/Toggle';
+import { spacing } from '../../../theme';
+import { formatCount, joinDetails } from '../../../utils/text';
+import { formatPositions } from '../../players/positions';
+
+function describeStatus({ isPlayerActive, isRosterActive }) {
+  if (!isPlayerActive) {
+    return 'Inactive in all leagues';
+  }
+  return isRosterActive ? null : 'Inactive';
+}
+
+export function RosterRow({ player, onPress, onChangeActive }) {
+  const games = player.gameCount === 0 ? 'No games yet' : formatCount(player.gameCount, 'game');
+  const detail = joinDetails(describeStatus(player) ?? formatPositions(player), games);
+  return (
+    <Card style={styles.card}>
+      <ListRow
+        label={`${player.name}, ${detail}`}
+        title={player.name}
+        titleColor={player.active ? 'text' : 'textSecondary'}
+        detail={detail}
+        leading={<Avatar name={player.name} style={!player.active && styles.inactiveAvatar} />}
+        trailing={null}
+        onPress={onPress}
+        style={styles.fill}
+      />
+      <Toggle label={`${player.name} is active`} isOn={player.active} onChange={onChangeActive} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+  fill: { flex: 1 },
+  inactiveAvatar: { opacity: 0.5 },
+});

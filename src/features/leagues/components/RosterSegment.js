@@ -1,0 +1,132 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { FloatingButton } from '../../../components/FloatingButton';
+import { useConfirm } from '../../../components/overlay/OverlayProvider';
+import { QueryState } from '../../../components/QueryState';
+import { ScreenList, ScreenScrollView } from '../../../components/ScreenContent';
+import { SectionHeading } from '../../../components/SectionHeading';
+import { useWriteAction } from '../../../hooks/useWriteAction';
+import {
+  useGetRosterQuery,
+  useReactivatePlayerMutation,
+  useSetRosterActiveMutation,
+} from '../leaguesApi';
+import { AddPlayersSheet } from './AddPlayersSheet';
+import { RosterPlayerSheet } from './RosterPlayerSheet';
+import { RosterRow } from './RosterRow';
+
+/** Returns `changeActive(player, active)`, which asks before reactivating a player everywhere. */
+function useChangeActive(leagueId) {
+  const confirm = useConfirm();
+  const runWrite = useWriteAction();
+  const [setRosterActive] = useSetRosterActiveMutation();
+  const [reactivatePlayer] = useReactivatePlayerMutation();
+
+  return async function changeActive({ id: playerId, name, isPlayerActive }, active) {
+    if (isPlayerActive) {
+      await runWrite(setRosterActive({ leagueId, playerId, active }));
+      return;
+    }
+    const isConfirmed = await confirm({
+      title: `Make ${name} active again?`,
+      message:
+        'They are marked inactive on their profile, so this also applies to their other leagues.',
+      confirmLabel: 'Make active',
+    });
+    if (isConfirmed) {
+      await runWrite(reactivatePlayer({ leagueId, playerId }));
+    }
+  };
+}
+
+function RosterList({ leagueId, roster, onAdd }) {
+  const navigation = useNavigation();
+  const changeActive = useChangeActive(leagueId);
+  const [selectedPlayer, setSelectedPlayer] = useState(null);
+  const activeCount = roster.filter(player => player.active).length;
+
+  const heading = (
+    <SectionHeading title={`${activeCount} of ${roster.length} active`}>
+      <Button
+        title="Assess"
+        label="Record assessments for this roster"
+        icon="timer-outline"
+        variant="text"
+        onPress={() => navigation.navigate('BatchEntry', { leagueId })}
+      />
+    </SectionHeading>
+  );
+  const hint = (
+    <AppText variant="detail" color="textSecondary" align="center">
+      Inactive players keep their past games and aren’t offered for new ones.
+    </AppText>
+  );
+
+  return (
+    <>
+      <ScreenList
+        hasFloatingButton
+        data={roster}
+        ListHeaderComponent={heading}
+        ListFooterComponent={hint}
+        renderItem={({ item: player }) => (
+          <RosterRow
+            player={player}
+            onPress={() => setSelectedPlayer(player)}
+            onChangeActive={active => changeActive(player, active)}
+          />
+        )}
+      />
+      <FloatingButton title="Add player" onPress={onAdd} />
+      {selectedPlayer && (
+        <RosterPlayerSheet
+          leagueId={leagueId}
+          player={selectedPlayer}
+          onClose={() => setSelectedPlayer(null)}
+        />
+      )}
+    </>
+  );
+}
+
+function EmptyRoster({ onAdd }) {
+  return (
+    <ScreenScrollView>
+      <EmptyState
+        icon="account-multiple-plus-outline"
+        title="Who’s on the team?"
+        message="Type their names, paste a list, or pick players from your other leagues."
+      >
+        <Button title="Add player" icon="plus" onPress={onAdd} />
+      </EmptyState>
+    </ScreenScrollView>
+  );
+}
+
+export function RosterSegment({ league }) {
+  const rosterQuery = useGetRosterQuery(league.id);
+  const [isAdding, setIsAdding] = useState(false);
+  const openSheet = () => setIsAdding(true);
+
+  return (
+    <>
+      <QueryState queries={[rosterQuery]}>
+        {roster =>
+          roster.length === 0 ? (
+            <EmptyRoster onAdd={openSheet} />
+          ) : (
+            <RosterList leagueId={league.id} roster={roster} onAdd={openSheet} />
+          )
+        }
+      </QueryState>
+      <AddPlayersSheet
+        leagueId={league.id}
+        isVisible={isAdding}
+        onClose={() => setIsAdding(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,124 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useNavigation } from '@react-navigation/native';
+import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { FormScreen } from '../../../components/form/FormScreen';
+import { TextField } from '../../../components/form/TextField';
+import { ToggleField } from '../../../components/form/ToggleField';
+import { QueryState } from '../../../components/QueryState';
+import { SectionHeading } from '../../../components/SectionHeading';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useFormSave } from '../../../hooks/useFormSave';
+import { DeleteSportButton } from '../components/DeleteSportButton';
+import { EditableStatList } from '../components/EditableStatList';
+import {
+  useGetCustomSportQuery,
+  useGetSportsQuery,
+  useSaveCustomSportMutation,
+} from '../sportsApi';
+import { createSportSchema } from '../sportSchema';
+
+function createSportValues({ name, scoreUnit, stats }) {
+  return { name, hasScore: scoreUnit !== null, scoreUnit: scoreUnit ?? 'points', stats };
+}
+
+function describeScoring(hasScore, storedSport) {
+  if (storedSport?.hasScoredGames) {
+    return 'Stays on, because games already have scores.';
+  }
+  return hasScore
+    ? 'Turn off if the lower score wins or teams are placed.'
+    : 'You’ll choose win, loss or draw for each game.';
+}
+
+function SportForm({ title, sports, storedSport, initialName = '' }) {
+  const navigation = useNavigation();
+  const [saveSport] = useSaveCustomSportMutation();
+  const form = useForm({
+    defaultValues: createSportValues(
+      storedSport ?? { name: initialName, scoreUnit: 'points', stats: [] },
+    ),
+    resolver: yupResolver(
+      createSportSchema(sports.filter(sport => sport.name !== storedSport?.name)),
+    ),
+  });
+  const { control } = form;
+  const hasScore = useWatch({ control, name: 'hasScore' });
+  const formSave = useFormSave({
+    form,
+    save: ({ name, scoreUnit, stats }) =>
+      saveSport({
+        id: storedSport?.id,
+        name,
+        scoreUnit: hasScore ? scoreUnit : null,
+        stats,
+      }).unwrap(),
+    onSaved: () => navigation.goBack(),
+  });
+  const disableGuard = useDiscardGuard(form, formSave);
+
+  function closeDeletedSport() {
+    disableGuard();
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen title={title} formSave={formSave} saveLabel="Save sport">
+      <TextField control={control} name="name" label="Sport name" placeholder="Walking football" />
+      <ToggleField
+        control={control}
+        name="hasScore"
+        label="The higher score wins"
+        title="The higher score wins"
+        detail={describeScoring(hasScore, storedSport)}
+        isDisabled={storedSport?.hasScoredGames}
+      />
+      {hasScore && (
+        <TextField
+          control={control}
+          name="scoreUnit"
+          label="Score is counted in"
+          hint="Goals, points, runs or sets, for example."
+          autoCapitalize="none"
+        />
+      )}
+      <View style={styles.section}>
+        <SectionHeading title="Stats" />
+        <AppText variant="detail" color="textSecondary">
+          Add what you record for each player. Ticked stats are recommended, so new leagues start
+          with them.
+        </AppText>
+        <EditableStatList
+          control={control}
+          name="stats"
+          flagName="recommended"
+          addLabel="Add a stat"
+          recordedStatIds={storedSport?.recordedStatIds}
+        />
+      </View>
+      {storedSport && <DeleteSportButton sport={storedSport} onDeleted={closeDeletedSport} />}
+    </FormScreen>
+  );
+}
+
+export function SportEditorScreen({ route }) {
+  const { sportId, initialName } = route.params ?? {};
+  const sportsQuery = useGetSportsQuery();
+  const sportQuery = useGetCustomSportQuery(sportId, { skip: !sportId });
+  const title = sportId ? 'Edit sport' : 'New sport';
+  return (
+    <QueryState queries={sportId ? [sportsQuery, sportQuery] : [sportsQuery]} screenTitle={title}>
+      {(sports, storedSport) => (
+        <SportForm
+          title={title}
+          sports={sports}
+          storedSport={storedSport}
+          initialName={initialName}
+        />
+      )}
+    </QueryState>
+  );
+}
+
+const styles = StyleSheet.create({ section: { gap: 10 } });

@@ -1,0 +1,30 @@
+import { screen } from '@testing-library/react-native';
+import { recordGame } from '../../builders/gameBuilders';
+import { createLeague } from '../../builders/leagueBuilders';
+import { createTestServices } from '../../support/createTestServices';
+import { press, renderApp } from '../../support/renderApp';
+
+let services;
+
+beforeEach(async () => {
+  services = await createTestServices();
+});
+
+test('a card shows the sport, season, game count and record', async () => {
+  const league = await createLeague(services);
+  await recordGame(services, { leagueId: league.id, result: 'W' });
+  await recordGame(services, { leagueId: league.id, result: 'D' });
+
+  await renderApp(services);
+
+  const card = await screen.findByRole('button', { name: /^Northside Rovers/ });
+  expect(card).toHaveTextContent(/Soccer · 2026\/27.*1–0–1.*2 games/);
+});
+
+test('the first run leads to restoring a backup', async () => {
+  await renderApp(services);
+
+  await press('Restore a backup');
+
+  expect(await screen.findByRole('heading', { name: /^Back ?up/ })).toBeOnTheScreen();
+});

@@ -1,0 +1,142 @@
+import { screen } from '@testing-library/react-native';
+import { selectPlayers, setPlayerActive } from '../../../src/features/players/playersRepository';
+import { recordGame } from '../../builders/gameBuilders';
+import { createLeague } from '../../builders/leagueBuilders';
+import { createPlayer, createPlayers } from '../../builders/playerBuilders';
+import { createTestServices } from '../../support/createTestServices';
+import { press, renderApp, typeText } from '../../support/renderApp';
+
+let services;
+let leagueId;
+let maya;
+
+beforeEach(async () => {
+  services = await createTestServices();
+  maya = await createPlayer(services, { name: 'Maya Okafor' });
+  leagueId = (await createLeague(services, { playerIds: [maya.id] })).id;
+});
+
+function openRoster() {
+  return renderApp(services, 'LeagueDetail', { leagueId, segment: 'roster' });
+}
+
+function findActiveToggle(name, options) {
+  return screen.findByRole('switch', { name: `${name} is active`, ...options });
+}
+
+async function typeNames(text) {
+  await openRoster();
+  await press('Add player');
+  await typeText('Names', text);
+}
+
+test('a pasted list adds every name', async () => {
+  await typeNames('1. Theo Lind\n2. Priya Shah');
+
+  await press('Add 2 players');
+
+  expect(await screen.findByText('3 of 3 active')).toBeOnTheScreen();
+});
+
+test('an existing player can be picked', async () => {
+  await createPlayer(services, { name: 'Theo Lind' });
+  await openRoster();
+  await press('Add player');
+  await press('Existing', 'tab');
+  await press(/Theo Lind/, 'checkbox');
+
+  await press('Add 1 player');
+
+  expect(await findActiveToggle('Theo Lind')).toBeChecked();
+});
+
+test('a typed name reuses the player who has it', async () => {
+  await createPlayer(services, { name: 'Theo Lind' });
+  await typeNames('theo lind');
+
+  await press('Add 1 player');
+
+  await findActiveToggle('Theo Lind');
+  expect(await selectPlayers(services)).toHaveLength(2);
+});
+
+test('a typed name can be a different person', async () => {
+  await typeNames('Maya Okafor');
+  await press('Maya Okafor is the same person', 'checkbox');
+
+  await press('Add 1 player');
+
+  expect(await screen.findByText('2 of 2 active')).toBeOnTheScreen();
+});
+
+test('a typed name that several players have is not guessed', async () => {
+  await createPlayers(services, ['Sam Lee', 'Sam Lee']);
+  await typeNames('Sam Lee');
+
+  await press('Add 1 player');
+
+  expect(await screen.findByText(/Several players are called Sam Lee/)).toBeOnTheScreen();
+});
+
+test('adding nobody asks for a name', async () => {
+  await typeNames(' ');
+
+  await press('Add to roster');
+
+  expect(await screen.findByText('Enter at least one name')).toBeOnTheScreen();
+});
+
+test('a failed write keeps the typed names', async () => {
+  await typeNames('Theo Lind');
+  services.database.failWrites();
+
+  await press('Add 1 player');
+
+  expect(await screen.findByText("Couldn't save; your entry is kept")).toBeOnTheScreen();
+  expect(screen.getByLabelText('Names')).toHaveDisplayValue('Theo Lind');
+});
+
+test('closing the sheet asks before discarding typed names', async () => {
+  await typeNames('Theo Lind');
+
+  await press('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('the toggle makes a player inactive', async () => {
+  await openRoster();
+
+  await press('Maya Okafor is active', 'switch');
+
+  expect(await screen.findByText('Inactive · No games yet')).toBeOnTheScreen();
+});
+
+test('a player who is inactive in all leagues is reactivated after a question', async () => {
+  await setPlayerActive(services, { playerId: maya.id, active: false });
+  await openRoster();
+
+  await press('Maya Okafor is active', 'switch');
+  await press('Make active');
+
+  expect(await findActiveToggle('Maya Okafor', { checked: true })).toBeOnTheScreen();
+});
+
+test('a player without games can be removed', async () => {
+  await openRoster();
+
+  await press(/^Maya Okafor,/);
+  await press('Remove from roster');
+
+  expect(await screen.findByText('Who’s on the team?')).toBeOnTheScreen();
+});
+
+test('a player with a game is not offered for removal', async () => {
+  await recordGame(services, { leagueId, attendeeIds: [maya.id] });
+  await openRoster();
+
+  await press(/^Maya Okafor,/);
+
+  expect(await screen.findByText('Stays on this roster')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Remove from roster' })).toBeNull();
+});

@@ -1,0 +1,111 @@
+import { screen } from '@testing-library/react-native';
+import { selectSports } from '../../../src/features/sports/sportsRepository';
+import { recordGame } from '../../builders/gameBuilders';
+import { createCustomSport, createLeague, findSport } from '../../builders/leagueBuilders';
+import { createPlayer } from '../../builders/playerBuilders';
+import { createTestServices } from '../../support/createTestServices';
+import { press, renderApp, typeText } from '../../support/renderApp';
+
+let services;
+
+beforeEach(async () => {
+  services = await createTestServices();
+});
+
+async function addStat(name) {
+  await press('Add a stat');
+  await typeText('Stat name', name);
+  await press('Add stat');
+}
+
+test('a sport created from the picker is selected with its recommended stats', async () => {
+  await renderApp(services, 'LeagueEditor');
+  await press('Sport: Choose a sport');
+  await typeText('Search sports', 'Quadball');
+  await press('Create a custom sport');
+  await addStat('Hoops');
+  await addStat('Flag catches');
+  await press('Flag catches', 'checkbox');
+
+  await press('Save sport');
+
+  expect(await screen.findByRole('button', { name: 'Sport: Quadball' })).toBeOnTheScreen();
+  expect(screen.getByRole('checkbox', { name: 'Hoops' })).toBeChecked();
+  expect(screen.getByRole('checkbox', { name: 'Flag catches' })).not.toBeChecked();
+});
+
+test('a sport in which the higher score does not win has no score unit', async () => {
+  await renderApp(services, 'SportEditor');
+  await typeText('Sport name', 'Mini golf');
+  await press('The higher score wins', 'switch');
+
+  await press('Save sport');
+
+  await screen.findByRole('tab', { name: 'Leagues' });
+  expect(await selectSports(services)).toContainEqual(
+    expect.objectContaining({ name: 'Mini golf', scoreUnit: null }),
+  );
+});
+
+test('a sport cannot take the name of another', async () => {
+  await renderApp(services, 'SportEditor');
+  await typeText('Sport name', 'soccer');
+
+  await press('Save sport');
+
+  expect(await screen.findByText('There is already a sport with this name')).toBeOnTheScreen();
+});
+
+test('an edited stat keeps its id and its recommendation', async () => {
+  const sport = await createCustomSport(services);
+  await renderApp(services, 'SportEditor', { sportId: sport.id });
+  await press('Edit Flag catches');
+  await typeText('Stat name', 'Catches');
+  await press('Done');
+
+  await press('Save sport');
+
+  await screen.findByRole('tab', { name: 'Leagues' });
+  const { stats } = await findSport(services, sport.key);
+  expect(stats[1]).toEqual({ ...sport.stats[1], name: 'Catches' });
+});
+
+test('a stat with values offers no deletion', async () => {
+  const sport = await createCustomSport(services);
+  const league = await createLeague(services, { sportKey: sport.key });
+  const player = await createPlayer(services);
+  await recordGame(services, {
+    leagueId: league.id,
+    attendeeIds: [player.id],
+    statValues: [{ playerId: player.id, statId: sport.stats[0].id, value: 1 }],
+  });
+  await renderApp(services, 'SportEditor', { sportId: sport.id });
+
+  await press('Edit Hoops');
+
+  expect(await screen.findByText(/has recorded values/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Delete stat' })).toBeNull();
+});
+
+test('a sport in use names its leagues instead of offering deletion', async () => {
+  const sport = await createCustomSport(services);
+  await createLeague(services, { sportKey: sport.key, name: 'Owls' });
+
+  await renderApp(services, 'SportEditor', { sportId: sport.id });
+
+  expect(await screen.findByText('Used by Owls.')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Delete sport' })).toBeNull();
+});
+
+test('deleting the sport of an unsaved league clears its choice', async () => {
+  await createCustomSport(services);
+  await renderApp(services, 'LeagueEditor');
+  await press('Sport: Choose a sport');
+  await press('Quadball', 'radio');
+  await press('Edit this sport');
+
+  await press('Delete sport');
+  await press('Delete');
+
+  expect(await screen.findByRole('button', { name: 'Sport: Choose a sport' })).toBeOnTheScreen();
+});
