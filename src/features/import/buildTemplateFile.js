@@ -16,19 +16,13 @@ const TEMPLATES = {
   },
 };
 
-/** Returns the headers of the template for `kind`. `league` adds its stats to player stats. */
-export function listTemplateHeaders(kind, league) {
-  const statNames = kind === 'playerStats' ? league?.enabledStats.map(stat => stat.name) : [];
-  return [
-    ...TEMPLATES[kind].fields.map(field => FILE_KINDS[kind].headers[field]),
-    ...(statNames ?? []),
-  ];
-}
-
-/** Returns `{fileName, content}`. It has no example row, which could be imported by accident. */
+/**
+ * Returns `{fileName, content}`. The file has no example row, which could be imported by accident.
+ * With `league`, the player stats template has a column for each of its enabled stats.
+ */
 export function buildTemplateFile(kind, league) {
-  return {
-    fileName: TEMPLATES[kind].fileName,
-    content: formatCsv([listTemplateHeaders(kind, league)]),
-  };
+  const { fileName, fields } = TEMPLATES[kind];
+  const stats = kind === 'playerStats' && league ? league.enabledStats : [];
+  const headers = fields.map(field => FILE_KINDS[kind].headers[field]);
+  return { fileName, content: formatCsv([[...headers, ...stats.map(stat => stat.name)]]) };
 }

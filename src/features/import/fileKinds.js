@@ -7,6 +7,7 @@ const { revision, updatedAt, ...IMPORTED_GAME_HEADERS } = GAME_HEADERS;
 export const FILE_KINDS = {
   games: {
     label: 'Games',
+    description: 'One row for each game',
     icon: 'scoreboard-outline',
     headers: IMPORTED_GAME_HEADERS,
     requiredFields: ['date', 'opponent'],
@@ -14,6 +15,7 @@ export const FILE_KINDS = {
   },
   playerStats: {
     label: 'Player stats',
+    description: 'One row for each player in a game, one column for each stat',
     icon: 'table-account',
     headers: PLAYER_STAT_HEADERS,
     requiredFields: ['player'],
@@ -21,6 +23,7 @@ export const FILE_KINDS = {
   },
   assessments: {
     label: 'Assessments',
+    description: 'One row for each test result',
     icon: 'timer-outline',
     headers: ASSESSMENT_HEADERS,
     requiredFields: ['player', 'date', 'assessment', 'value'],

@@ -1,1 +1,3 @@
-export const importRoutes = [];
+import { ImportScreen } from '../../features/import/screens/ImportScreen';
+
+export const importRoutes = [{ name: 'Import', component: ImportScreen }];

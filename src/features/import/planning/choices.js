@@ -18,3 +18,17 @@ export const NO_CHOICES = {
   /** The `definitionKey` of a new stat or type to `{valueType, higherIsBetter, isScoring}`. */
   definitions: {},
 };
+
+/** Returns `choices` with `entries` merged into its map `mapName`. */
+export function addChoices(choices, mapName, entries) {
+  return { ...choices, [mapName]: { ...choices[mapName], ...entries } };
+}
+
+/** Returns `choices` with the column at `index` as the only one that has the field or stat. */
+export function chooseColumnTarget(choices, index, target) {
+  const isExclusive = target !== CREATE && target !== IGNORE;
+  const otherEntries = Object.entries(choices.columns).filter(
+    ([, otherTarget]) => !isExclusive || otherTarget !== target,
+  );
+  return { ...choices, columns: { ...Object.fromEntries(otherEntries), [index]: target } };
+}

@@ -7,6 +7,7 @@ import { isStatColumn, matchColumns } from './matchColumns';
 import { planAssessments } from './planAssessments';
 import { planGames } from './planGames';
 import { planPlayerStats } from './planPlayerStats';
+import { hasOpenFormat } from './planSummary';
 
 const PLANNERS = { games: planGames, playerStats: planPlayerStats, assessments: planAssessments };
 
@@ -14,6 +15,7 @@ const NUMBER_FIELDS = ['ourScore', 'theirScore', 'value'];
 
 const EMPTY_PLAN = {
   problems: [],
+  hasMissingColumns: false,
   skippedRows: [],
   dateOrder: { value: DAY_FIRST, example: null },
   decimalSeparator: { value: '.', example: null },
@@ -83,18 +85,18 @@ export function planImport({ table, context, choices, clock }) {
   const columns = matchColumns({ table, kind, league, chosenTargets: choices.columns });
   const missingColumns = listMissingColumns(kind, columns);
   if (missingColumns.length > 0) {
-    return { ...EMPTY_PLAN, kind, columns, problems: missingColumns };
+    return { ...EMPTY_PLAN, kind, columns, problems: missingColumns, hasMissingColumns: true };
   }
 
   const { dataRows, skippedRows } = partitionRows(table.rows, kind, createTextGetter(columns));
   const formats = detectFormats(dataRows, { table, columns, choices });
   const plan = { ...EMPTY_PLAN, ...formats, kind, columns, skippedRows };
-  const dateOrder = formats.dateOrder.value;
-  const decimalSeparator = formats.decimalSeparator.value;
-  if (dateOrder === null || decimalSeparator === null) {
+  if (hasOpenFormat(plan)) {
     return plan;
   }
 
+  const dateOrder = formats.dateOrder.value;
+  const decimalSeparator = formats.decimalSeparator.value;
   const reader = createRowReader({ columns, clock, dateOrder, decimalSeparator });
   const rows = dataRows.filter(reader.checkCellCount);
   return {

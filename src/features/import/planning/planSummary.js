@@ -1,4 +1,4 @@
-import { formatCount } from '../../../utils/text';
+import { collapseWhitespace, formatCount, joinDetails } from '../../../utils/text';
 
 const MAX_QUOTED_LENGTH = 40;
 
@@ -10,24 +10,46 @@ export function formatProblemLocation({ rowNumber, header }) {
   return header === undefined ? `Row ${rowNumber}` : `Row ${rowNumber}, ${header}`;
 }
 
-/** Returns the cell's text in quotes, when there is one, followed by the cause. */
-export function formatProblemCause({ text = '', message }) {
-  const characters = [...text.slice(0, 4 * MAX_QUOTED_LENGTH)];
-  const quotedText =
-    characters.length > MAX_QUOTED_LENGTH
-      ? `${characters.slice(0, MAX_QUOTED_LENGTH).join('')}…`
-      : text;
-  const sentence = message.endsWith('?') ? message : `${message}.`;
-  return text === '' ? sentence : `“${quotedText}”: ${sentence}`;
+function abbreviateText(text) {
+  // A code point has at most two code units, so the slice still shows whether text is too long.
+  const characters = [...collapseWhitespace(text).slice(0, 2 * MAX_QUOTED_LENGTH + 1)];
+  const ellipsis = characters.length > MAX_QUOTED_LENGTH ? '…' : '';
+  return characters.slice(0, MAX_QUOTED_LENGTH).join('') + ellipsis;
 }
 
-/** Returns the questions that only the user can answer. */
-export function listQuestions({ dateOrder, decimalSeparator, players, typeMatches }) {
+export function formatSamples(texts) {
+  return texts.length === 0 ? 'Empty' : abbreviateText(joinDetails(...texts));
+}
+
+/** Returns the cell's text in quotes, when there is one, followed by the cause. */
+export function formatProblemCause({ text = '', message }) {
+  const sentence = message.endsWith('?') ? message : `${message}.`;
+  return text === '' ? sentence : `“${abbreviateText(text)}”: ${sentence}`;
+}
+
+export function describeDateQuestion(example) {
+  return `Does the day or the month come first in “${abbreviateText(example)}”?`;
+}
+
+export function describeDecimalQuestion(example) {
+  return `Is “${example}” a decimal number, or one in the thousands?`;
+}
+
+/** Rows are not read until the date order and the decimal separator are known. */
+export function hasOpenFormat({ dateOrder, decimalSeparator }) {
+  return dateOrder.value === null || decimalSeparator.value === null;
+}
+
+/** Returns the new stats or assessment types, which the user confirms. */
+export function listDefinitions({ newStats, newTypes }) {
+  return [...newStats, ...newTypes];
+}
+
+function listQuestions({ dateOrder, decimalSeparator, players, typeMatches }) {
   const isUndecided = match => match.target === null;
   return [
-    dateOrder.value === null && `Does the day or the month come first in “${dateOrder.example}”?`,
-    decimalSeparator.value === null &&
-      `Is “${decimalSeparator.example}” a decimal number, or one in the thousands?`,
+    dateOrder.value === null && describeDateQuestion(dateOrder.example),
+    decimalSeparator.value === null && describeDecimalQuestion(decimalSeparator.example),
     ...players.matches.filter(isUndecided).map(({ name }) => `Which player is “${name}”?`),
     ...typeMatches.filter(isUndecided).map(({ name }) => `In which unit is “${name}” measured?`),
   ].filter(Boolean);

@@ -16,12 +16,12 @@ function mergeFields(game, fields) {
   const changes = [];
   if (fields.date !== game.date) {
     changedFields.date = fields.date;
-    changes.push(`date was ${formatDate(game.date)}`);
+    changes.push(`Date was ${formatDate(game.date)}`);
   }
   for (const field of TEXT_FIELDS) {
     if (fields[field] !== '' && normalizeName(fields[field]) !== normalizeName(game[field])) {
       changedFields[field] = fields[field];
-      changes.push(field === 'opponent' ? `opponent was ${game.opponent}` : `new ${field}`);
+      changes.push(field === 'opponent' ? `Opponent was ${game.opponent}` : `New ${field}`);
     }
   }
   const { ourScore, theirScore, result } = fields;

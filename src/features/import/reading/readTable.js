@@ -87,3 +87,15 @@ export function readTable(text) {
   }
   return { delimiter: headerRow.delimiter, headers, rows };
 }
+
+/** Returns `{table}`, or `{errorMessage}` for text that readTable refuses. */
+export function tryReadTable(text) {
+  try {
+    return { table: readTable(text) };
+  } catch (error) {
+    if (error instanceof UserFacingError) {
+      return { errorMessage: error.message };
+    }
+    throw error;
+  }
+}

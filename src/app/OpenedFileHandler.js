@@ -1,0 +1,53 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { isBackupText } from '../features/backup/isBackupText';
+import { MAX_CSV_SIZE, OVERSIZED_CSV_MESSAGE } from '../features/import/reading/readTable';
+import { useServices } from '../services/ServicesContext';
+
+/** Only its content shows that a file is a backup, which may exceed MAX_CSV_SIZE, up to this. */
+const MAX_OPENED_FILE_SIZE = 256 * 1024 * 1024;
+const CSV_URI_PATTERN = /\.[ct]sv$/i;
+
+const UNREADABLE_FILE_MESSAGE =
+  'Tallyside couldn\'t read this file. In your spreadsheet, save it as "CSV UTF-8" and open it again.';
+
+function createRefusalRoute(errorMessage) {
+  return { name: 'Import', params: { errorMessage } };
+}
+
+async function resolveRoute(fileSystem, uri) {
+  const size = await fileSystem.getFileSize(uri);
+  if (size > (CSV_URI_PATTERN.test(uri) ? MAX_CSV_SIZE : MAX_OPENED_FILE_SIZE)) {
+    return createRefusalRoute(OVERSIZED_CSV_MESSAGE);
+  }
+  const text = await fileSystem.readTextFile(uri);
+  if (isBackupText(text)) {
+    return { name: 'Restore', params: { text } };
+  }
+  return size > MAX_CSV_SIZE
+    ? createRefusalRoute(OVERSIZED_CSV_MESSAGE)
+    : { name: 'Import', params: { text } };
+}
+
+/** Opens Restore or Import for each file that the system opens with the app. Renders nothing. */
+export function OpenedFileHandler() {
+  const { fileSystem, logError } = useServices();
+  const navigation = useNavigation();
+
+  useEffect(() => {
+    async function openFile(uri) {
+      const { name, params } = await resolveRoute(fileSystem, uri).catch(() =>
+        createRefusalRoute(UNREADABLE_FILE_MESSAGE),
+      );
+      // A file that arrives while Import waits for one goes to the league that Import was opened for.
+      const currentRoute = navigation.getCurrentRoute();
+      const leagueId = currentRoute?.name === 'Import' ? currentRoute.params?.leagueId : undefined;
+      // Pushing leaves a form that is open, and its entry, underneath.
+      navigation.dispatch(StackActions.push(name, { ...params, leagueId }));
+      await fileSystem.releaseOpenedFile(uri).catch(logError);
+    }
+    return fileSystem.subscribeToOpenedFiles(openFile);
+  }, [fileSystem, logError, navigation]);
+
+  return null;
+}

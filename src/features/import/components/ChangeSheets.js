@@ -1,0 +1,41 @@
+import { ListRow } from '../../../components/ListRow';
+import { joinDetails } from '../../../utils/text';
+import { describeGame } from '../planning/createGameIndex';
+import { formatSamples } from '../planning/planSummary';
+import { ListSheet } from './ListSheet';
+
+function renderRow({ name, detail }) {
+  return <ListRow title={name} detail={detail} />;
+}
+
+export function RevisedGamesSheet({ plan, onClose }) {
+  return (
+    <ListSheet
+      title="Updated games"
+      subtitle="The earlier version of each stays in its edit history."
+      items={plan.revisedGames.map(game => ({
+        key: game.id,
+        name: `vs ${describeGame(game)}`,
+        detail: joinDetails(...game.changes),
+      }))}
+      renderItem={renderRow}
+      onClose={onClose}
+    />
+  );
+}
+
+export function SkippedRowsSheet({ plan, onClose }) {
+  return (
+    <ListSheet
+      title="Skipped rows"
+      subtitle="Totals, averages and tests without a value are not imported."
+      items={plan.skippedRows.map(({ number, cells }) => ({
+        key: number,
+        name: `Row ${number}`,
+        detail: formatSamples(cells.filter(Boolean)),
+      }))}
+      renderItem={renderRow}
+      onClose={onClose}
+    />
+  );
+}

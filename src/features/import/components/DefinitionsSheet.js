@@ -1,0 +1,86 @@
+import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { ChoiceField } from '../../../components/form/ChoiceField';
+import { ToggleField } from '../../../components/form/ToggleField';
+import { spacing } from '../../../theme';
+import { joinDetails } from '../../../utils/text';
+import { VALUE_TYPE_OPTIONS } from '../../sports/statSchema';
+import { addChoices } from '../planning/choices';
+import { formatSamples, listDefinitions } from '../planning/planSummary';
+import { ListSheet } from './ListSheet';
+
+const ASSESSMENT_VALUE_TYPE_OPTIONS = [
+  { value: 'measurement', label: 'Number' },
+  { value: 'duration', label: 'Minutes and seconds' },
+];
+
+const DIRECTION_OPTIONS = [
+  { value: true, label: 'Higher is better' },
+  { value: false, label: 'Lower is better' },
+];
+
+const STAT_SUBTITLE =
+  'A count adds up, like goals. A measure or time is averaged over the games that have one.';
+
+function DefinitionFields({ control, definition, isStat }) {
+  const { index, name, unit, samples, canBeDuration } = definition;
+  const path = `definitions.${index}`;
+  return (
+    <View role="group" aria-label={name} style={styles.definition}>
+      <AppText variant="subheading">{name}</AppText>
+      <AppText variant="detail" color="textSecondary">
+        {joinDetails(formatSamples(samples), unit)}
+      </AppText>
+      {(isStat || canBeDuration) && (
+        <ChoiceField
+          control={control}
+          name={`${path}.valueType`}
+          options={isStat ? VALUE_TYPE_OPTIONS : ASSESSMENT_VALUE_TYPE_OPTIONS}
+        />
+      )}
+      <ChoiceField control={control} name={`${path}.higherIsBetter`} options={DIRECTION_OPTIONS} />
+      {isStat && (
+        <ToggleField control={control} name={`${path}.isScoring`} title="Counts as scoring" />
+      )}
+    </View>
+  );
+}
+
+/** Confirms the value type, direction and scoring flag of each new stat or assessment type. */
+export function DefinitionsSheet({ plan, choices, onChangeChoices, onClose }) {
+  const isStat = plan.kind === 'playerStats';
+  const definitions = listDefinitions(plan);
+  const form = useForm({
+    defaultValues: {
+      definitions: definitions.map(({ valueType, higherIsBetter, isScoring }) => ({
+        valueType,
+        higherIsBetter,
+        isScoring,
+      })),
+    },
+  });
+
+  function confirmDefinitions() {
+    const values = form.getValues('definitions');
+    const entries = definitions.map(({ definitionKey }, index) => [definitionKey, values[index]]);
+    onChangeChoices(addChoices(choices, 'definitions', Object.fromEntries(entries)));
+    onClose();
+  }
+
+  return (
+    <ListSheet
+      title={isStat ? 'New stats' : 'New assessments'}
+      subtitle={isStat ? STAT_SUBTITLE : 'The direction decides personal bests and radar scores.'}
+      items={definitions.map((item, index) => ({ ...item, key: item.definitionKey, index }))}
+      renderItem={item => (
+        <DefinitionFields control={form.control} definition={item} isStat={isStat} />
+      )}
+      onClose={onClose}
+      footer={<Button title="Confirm" onPress={confirmDefinitions} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ definition: { gap: 2, paddingVertical: spacing.md } });

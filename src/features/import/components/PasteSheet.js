@@ -1,0 +1,40 @@
+import { useForm } from 'react-hook-form';
+import { Button } from '../../../components/Button';
+import { TextField } from '../../../components/form/TextField';
+import { Sheet } from '../../../components/overlay/Sheet';
+import { tryReadTable } from '../reading/readTable';
+
+/** Keeps its text while it is closed. `onSubmit` receives text that holds a table. */
+export function PasteSheet({ isVisible, onClose, onSubmit }) {
+  const form = useForm({ defaultValues: { text: '' } });
+
+  function submitText({ text }) {
+    const { errorMessage } = tryReadTable(text);
+    if (errorMessage) {
+      form.setError('text', { message: errorMessage });
+      return;
+    }
+    onClose();
+    onSubmit(text);
+  }
+
+  return (
+    <Sheet
+      isVisible={isVisible}
+      title="Paste rows"
+      onClose={onClose}
+      footer={<Button title="Check rows" onPress={form.handleSubmit(submitText)} />}
+    >
+      <TextField
+        control={form.control}
+        name="text"
+        label="Spreadsheet rows"
+        hint="Touch and hold the box, then choose Paste."
+        placeholder={'Date, Opponent, Result\n10 Jan 2027, Red Lion, W'}
+        autoCapitalize="none"
+        autoCorrect={false}
+        multiline
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,196 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { selectPersonalBests } from '../../../src/features/assessments/resultsRepository';
+import { selectGames } from '../../../src/features/games/gamesRepository';
+import { selectLeague } from '../../../src/features/leagues/leaguesRepository';
+import { selectRoster } from '../../../src/features/leagues/rosterRepository';
+import { selectPlayers } from '../../../src/features/players/playersRepository';
+import { importLines } from '../../builders/importBuilders';
+import { createLeague } from '../../builders/leagueBuilders';
+import { createPlayer, createPlayers } from '../../builders/playerBuilders';
+import { createTestServices } from '../../support/createTestServices';
+import { press, renderApp, typeText } from '../../support/renderApp';
+
+const GAMES_TEXT = 'Date\tOpponent\tResult\n2027-01-03\tRed Lion\tW';
+
+let services;
+let leagueId;
+
+beforeEach(async () => {
+  services = await createTestServices();
+  leagueId = (await createLeague(services)).id;
+});
+
+function openImport(text) {
+  return renderApp(services, 'Import', { leagueId, text });
+}
+
+async function finishImport() {
+  await press('Import');
+  await screen.findByRole('heading', { name: /imported$/ });
+}
+
+test('pasted rows are imported', async () => {
+  await openImport();
+
+  await press('Paste rows');
+  await typeText('Spreadsheet rows', GAMES_TEXT);
+  await press('Check rows');
+  await finishImport();
+
+  expect(await selectGames(services, leagueId)).toMatchObject([{ opponent: 'Red Lion' }]);
+});
+
+test('pasted text without a table shows an inline error', async () => {
+  await openImport();
+
+  await press('Paste rows');
+  await typeText('Spreadsheet rows', 'hello');
+  await press('Check rows');
+
+  expect(await screen.findByText(/No table was found/)).toBeOnTheScreen();
+});
+
+test("the player stats template is shared with the league's stats as columns", async () => {
+  await openImport();
+
+  await press('Share the Player stats template');
+
+  await waitFor(() => expect(services.share.requests).toHaveLength(1));
+  const [{ uris }] = services.share.requests;
+  expect(services.fileSystem.files.get(uris[0]).content).toContain('Date,Opponent,Player,Goals,');
+});
+
+test('with several leagues, the user chooses the target', async () => {
+  const cup = await createLeague(services, { name: 'Cup run' });
+  await renderApp(services, 'Import', { text: GAMES_TEXT });
+
+  await press(/Cup run/);
+  await finishImport();
+
+  expect(await selectGames(services, cup.id)).toHaveLength(1);
+});
+
+test('a bad row is listed with its number, column and cause, and cannot be imported', async () => {
+  await openImport('Date,Opponent,Our Score,Their Score\n2027-01-03,Red Lion,#DIV/0!,1');
+
+  expect(await screen.findByText('Row 2, Our Score')).toBeOnTheScreen();
+  expect(screen.getByText(/“#DIV\/0!”: Enter a number/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Import' })).toBeNull();
+});
+
+test('ambiguous dates are imported in the order that the user chooses', async () => {
+  await openImport('Date,Opponent,Result\n03/04/2026,Red Lion,W');
+
+  await press(/4 Mar 2026/, 'radio');
+  await finishImport();
+
+  expect(await selectGames(services, leagueId)).toMatchObject([{ date: '2026-03-04' }]);
+});
+
+test('an unknown column can be matched with a required field', async () => {
+  await openImport('Date,Gegner,Result\n2027-01-03,Ajax,W');
+
+  await press('Match the columns');
+  await press('Gegner: Not imported');
+  await press(/^Opponent/, 'radio');
+  await press('Done');
+  await finishImport();
+
+  expect(await selectGames(services, leagueId)).toMatchObject([{ opponent: 'Ajax' }]);
+});
+
+test('a proposed new player can be matched with a stored one', async () => {
+  const player = await createPlayer(services);
+  await openImport('Date,Opponent,Result,Attendees\n2027-01-03,Ajax,W,M. Okafor');
+
+  await press('Players: 1 new');
+  await press('M. Okafor: New player');
+  await press(/^Maya Okafor/, 'radio');
+  await press('Done');
+  await finishImport();
+
+  expect(await selectRoster(services, leagueId)).toMatchObject([{ id: player.id, gameCount: 1 }]);
+});
+
+test('a name that two players share must be matched before the import', async () => {
+  await createPlayers(services, ['Sam Lee', 'Sam Lee']);
+
+  await openImport('Date,Opponent,Result,Attendees\n2027-01-03,Ajax,W,Sam Lee');
+
+  expect(await screen.findByRole('button', { name: 'Match 1 player' })).toBeOnTheScreen();
+});
+
+test('a new stat is stored as the user confirms it', async () => {
+  await importLines(services, GAMES_TEXT, { leagueId });
+  await openImport('Date,Player,Nutmegs\n2027-01-03,Maya,2');
+
+  await press('Confirm 1 new stat');
+  await press('Lower is better', 'radio');
+  await press('Counts as scoring', 'switch');
+  await press('Confirm');
+  await finishImport();
+
+  const { enabledStats } = await selectLeague(services, leagueId);
+  expect(enabledStats.at(-1)).toMatchObject({ higherIsBetter: false, isScoring: true });
+});
+
+test('a result without a unit is stored in the unit that the user chooses', async () => {
+  await openImport('Player,Date,Assessment,Value\nMaya,2027-01-03,Vertical jump,36');
+
+  await press('Match 1 assessment');
+  await press('Vertical jump: Choose');
+  await press(/^Vertical jump \(in\)/, 'radio');
+  await press('Done');
+  await finishImport();
+
+  const [player] = await selectPlayers(services);
+  expect(await selectPersonalBests(services, player.id)).toMatchObject([{ type: { unit: 'in' } }]);
+});
+
+test('a change to a stored game is shown before it is saved', async () => {
+  await importLines(services, GAMES_TEXT, { leagueId });
+  await openImport('Date,Opponent,Our Score,Their Score\n2027-01-03,Red Lion,1,3');
+
+  await press(/^Updated games/);
+
+  expect(await screen.findByText('Win becomes 1–3')).toBeOnTheScreen();
+});
+
+test('a file that was imported before has nothing new', async () => {
+  await importLines(services, GAMES_TEXT, { leagueId });
+
+  await openImport(GAMES_TEXT);
+
+  expect(await screen.findByText(/1 game is already up to date/)).toBeOnTheScreen();
+});
+
+test('the saving stage is shown while the transaction runs', async () => {
+  await openImport(GAMES_TEXT);
+  services.database.executeTransaction = () => new Promise(() => {});
+
+  await press('Import');
+
+  expect(await screen.findByRole('progressbar', { name: 'Saving' })).toBeOnTheScreen();
+});
+
+test("a failed write keeps the user's answers for another attempt", async () => {
+  await openImport('Date,Opponent,Result\n03/04/2026,Red Lion,W');
+  await press(/4 Mar 2026/, 'radio');
+  services.database.failWrites();
+  await press('Import');
+  await screen.findByText(/Couldn't save; nothing was imported/);
+
+  services.database.clearFailures();
+  await finishImport();
+
+  expect(await selectGames(services, leagueId)).toMatchObject([{ date: '2026-03-04' }]);
+});
+
+test('"Import more" returns to the start', async () => {
+  await openImport(GAMES_TEXT);
+  await finishImport();
+
+  await press('Import more');
+
+  expect(await screen.findByRole('button', { name: 'Paste rows' })).toBeOnTheScreen();
+});
