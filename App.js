@@ -4,6 +4,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { ErrorBoundary } from './src/app/ErrorBoundary';
+import { OpenedFileHandler } from './src/app/OpenedFileHandler';
 import { StartupGate } from './src/app/StartupGate';
 import { StoredThemeProvider } from './src/app/StoredThemeProvider';
 import { OverlayHost } from './src/components/overlay/OverlayHost';
@@ -19,7 +20,9 @@ function AppContent({ navigationRef }) {
       <ErrorBoundary>
         <OverlayProvider>
           <OverlayHost>
-            <AppNavigator navigationRef={navigationRef} />
+            <AppNavigator navigationRef={navigationRef}>
+              <OpenedFileHandler />
+            </AppNavigator>
           </OverlayHost>
         </OverlayProvider>
       </ErrorBoundary>
