@@ -67,7 +67,7 @@ export const scenes = [
     },
   },
 
-  { name: 'dashboard', height: 940, open: openDashboard },
+  { name: 'dashboard', height: 980, open: openDashboard },
   { name: 'dashboard-player-picker', open: pressAfter(openDashboard, "Change the radar's player") },
   { name: 'dashboard-golf', open: openScreen('Dashboard', { leagueId: 1 }) },
   {
@@ -87,6 +87,7 @@ export const scenes = [
     open: openScreen('Dashboard', { leagueId: 3 }),
   },
 
+  { name: 'backup-fresh-install', dataset: 'empty', open: openScreen('Backup') },
   { name: 'backup-never', open: openScreen('Backup') },
   {
     name: 'backup-unconfirmed',

@@ -9,12 +9,11 @@ const FORMAT_NAME = 'tallyside-backup';
 export const BACKUP_MIME_TYPE = 'application/json';
 
 export const RefusalMessage = {
-  DAMAGED: 'This backup is damaged: part of it is missing or was changed. Try another backup.',
-  FOREIGN: 'It is not a Tallyside backup, whose name starts with tallyside-backup.',
+  DAMAGED: 'This backup is damaged: part of it is missing or wrong. Try another backup.',
+  FOREIGN: "This isn't a Tallyside backup. Look for a file named tallyside-backup.",
   NEWER:
     'This backup was made by a newer version of Tallyside. Update the app, then open it again.',
-  TRUNCATED:
-    'This backup is incomplete or was cut short. Copy or download it again, then reopen it.',
+  TRUNCATED: 'This backup is incomplete. Copy or download the whole file, then open it again.',
 };
 
 export class InvalidBackupError extends UserFacingError {

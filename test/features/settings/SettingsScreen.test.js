@@ -39,7 +39,7 @@ describe('the Backup row', () => {
   test('shows the time of the last backup', async () => {
     await createBackupText(services);
     await openSettings();
-    expect(await screen.findByText('Last made 11 Jan 2027, 12:00')).toBeOnTheScreen();
+    expect(await screen.findByText('Last backup 11 Jan 2027, 12:00')).toBeOnTheScreen();
   });
 });
 

@@ -5,7 +5,7 @@ import { Card } from '../../../components/Card';
 import { spacing } from '../../../theme';
 
 const STEPS = [
-  'Back up, and save the file somewhere off this phone, such as a cloud drive or an email.',
+  'On the phone that has the data, back up and send the file to a cloud drive or an email.',
   'On the phone that needs the data, open that file and choose Tallyside.',
   'Check what the backup holds, then confirm. You can undo a restore.',
 ];

@@ -16,6 +16,7 @@ import {
 import { RestorePointCard } from '../components/RestorePointCard';
 import { RestoreSteps } from '../components/RestoreSteps';
 import { SummaryCard } from '../components/SummaryCard';
+import { isSummaryEmpty } from '../dataSummary';
 import { useBackupSharing } from '../useBackupSharing';
 
 function describeStatus({ lastBackupAt, newGameCount }) {
@@ -41,7 +42,6 @@ function BackupContent({ status, summary, restorePoints }) {
   return (
     <>
       <ScreenScrollView>
-        <Banner {...describeStatus(status)} />
         {isUnconfirmed && (
           <Banner
             title="Did you save the file?"
@@ -50,6 +50,7 @@ function BackupContent({ status, summary, restorePoints }) {
             <Button title="Yes, I saved it" variant="text" onPress={confirmBackup} />
           </Banner>
         )}
+        {!isUnconfirmed && !isSummaryEmpty(summary) && <Banner {...describeStatus(status)} />}
         <SummaryCard
           icon="cellphone"
           title="On this phone"
@@ -83,7 +84,7 @@ function BackupContent({ status, summary, restorePoints }) {
 export function BackupScreen() {
   const queries = [useGetBackupStatusQuery(), useGetDataSummaryQuery(), useGetRestorePointsQuery()];
   return (
-    <Screen title="Backup">
+    <Screen title="Backup and restore">
       <QueryState queries={queries}>
         {(status, summary, restorePoints) => (
           <BackupContent status={status} summary={summary} restorePoints={restorePoints} />

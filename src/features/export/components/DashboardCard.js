@@ -91,8 +91,7 @@ const useStyles = createStyleHook(colors => ({
   accentBar: { backgroundColor: colors.accent, height: 5 },
   content: { gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.md },
   sectionTitle: { marginBottom: 6 },
-  // The labels reserve two lines, so the chart brings its own vertical space.
-  chart: { alignSelf: 'center', marginVertical: -spacing.sm, width: RADAR_WIDTH },
+  chart: { alignSelf: 'center', width: RADAR_WIDTH },
   footer: { gap: spacing.sm },
   signature: { alignItems: 'center', flexDirection: 'row', justifyContent: 'space-between' },
 }));

@@ -36,7 +36,12 @@ export function DashboardImpactRow({ row }) {
 }
 
 const useStyles = createStyleHook(colors => ({
-  row: { borderTopColor: colors.divider, borderTopWidth: 1, paddingVertical: spacing.xs },
+  row: {
+    borderTopColor: colors.divider,
+    borderTopWidth: 1,
+    paddingBottom: spacing.sm,
+    paddingTop: spacing.xs,
+  },
   figures: { alignItems: 'flex-end', flexDirection: 'row', gap: spacing.sm },
   identity: { flex: 1, gap: 2, paddingTop: 2 },
 }));

@@ -46,7 +46,7 @@ export function LeagueExports({ leagues, initialLeagueId }) {
         <CsvExportRow
           icon="table-large"
           title="League CSV"
-          detail={hasGames ? 'Two files: games and player stats' : 'Record a game first'}
+          detail={hasGames ? 'Games and player stats' : 'Record a game first'}
           isDisabled={!hasGames}
           buildFiles={() => buildLeagueCsvFiles(league.id).unwrap()}
         />

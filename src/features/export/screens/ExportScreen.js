@@ -44,9 +44,7 @@ export function ExportScreen({ navigation, route }) {
             icon="timer-outline"
             title="Assessments CSV"
             detail={
-              resultCount > 0
-                ? `One file: ${formatCount(resultCount, 'result')}`
-                : 'Record an assessment first'
+              resultCount > 0 ? formatCount(resultCount, 'result') : 'Record an assessment first'
             }
             isDisabled={resultCount === 0}
             buildFiles={() => buildAssessmentCsvFiles().unwrap()}

@@ -12,7 +12,7 @@ function describeLastBackup(status) {
     return 'Save or restore everything';
   }
   return status.lastBackupAt
-    ? `Last made ${formatTimestamp(status.lastBackupAt)}`
+    ? `Last backup ${formatTimestamp(status.lastBackupAt)}`
     : 'No backup yet';
 }
 
@@ -28,7 +28,7 @@ export function SettingsScreen() {
         <RowCard>
           <LinkRow
             icon="shield-check-outline"
-            title="Backup"
+            title="Backup and restore"
             detail={describeLastBackup(backupStatus)}
             routeName="Backup"
           />
