@@ -92,7 +92,7 @@ module.exports = {
   extends: ['eslint:recommended', '@react-native'],
   plugins: ['import'],
   env: { es2022: true },
-  ignorePatterns: ['android/', 'build/', 'ios/', 'screenshots/'],
+  ignorePatterns: ['android/', 'build/', 'ios/', '/screenshots/'],
   settings: { 'import/ignore': ['node_modules'] },
   rules: {
     'import/named': 'error',

@@ -9,6 +9,8 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 module.exports = {
+  // Metro uses this package's source; its CommonJS build has worklets from an old Reanimated.
+  moduleNameMapper: { '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src' },
   preset: '@react-native/jest-preset',
   resolver: 'react-native-worklets/jest/resolver.js',
   roots: ['<rootDir>/test'],

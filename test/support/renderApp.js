@@ -24,7 +24,10 @@ export async function renderApp(services, routeName, params) {
 /** Waits for the control with `role` and `name`, and presses it. */
 export async function press(name, role = 'button') {
   const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  // The promise of the handler is not awaited, because it can wait for the answer to a dialog.
+  await act(async () => {
+    fireEvent.press(control);
+  });
 }
 
 /** Waits for the input with `label`, and replaces its text. */

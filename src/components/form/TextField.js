@@ -19,7 +19,7 @@ function InputField({ control, name, label, hint, style, renderInput, children }
   const focusProps = {
     onFocus() {
       setIsFocused(true);
-      fieldRef.current.focus();
+      fieldRef.current?.focus();
     },
     onBlur() {
       setIsFocused(false);
