@@ -59,7 +59,7 @@ export const scenes = [
   },
   {
     name: 'player-profile',
-    height: 1900,
+    height: 2000,
     open: preview => openPlayerRoute(preview, 'PlayerProfile'),
   },
   {

@@ -10,9 +10,9 @@ function describeUnusualResults(unusualResults, players) {
   const lines = unusualResults.map(
     ({ playerId, type, value, latestValue }) =>
       `${playerById.get(playerId).name}, ${type.name}\n` +
-      `${formatResult(value, type)}, after ${formatResult(latestValue, type)} last time`,
+      `${formatResult(value, type)} (was ${formatResult(latestValue, type)})`,
   );
-  return ['Under half or over double the last result:', ...lines].join('\n\n');
+  return ['Under half or over double last time:', ...lines].join('\n\n');
 }
 
 /**

@@ -68,7 +68,7 @@ export const BatchForm = memo(function BatchFormView({ options, initialValues, o
       saveLabel="Save results"
       accessory={
         <>
-          <DraftFailureBanner autosave={autosave} />
+          {!formSave.errorMessage && <DraftFailureBanner autosave={autosave} />}
           {players.length > 0 && types.length > 0 && <MissingResultError control={control} />}
           <NumberGridBar grid={grid} />
         </>

@@ -28,8 +28,8 @@ export function BatchPlayersField({ control, options, selectedPlayers }) {
           : selectedPlayers[0]?.name
       }
       presets={[
-        ...listPlayerPresets(options.rosters, 'trophy-outline'),
         ...listPlayerPresets(options.groups, 'account-multiple-outline'),
+        ...listPlayerPresets(options.rosters, 'trophy-outline'),
       ]}
       createAction={{ title: 'New player', onPress: () => navigation.navigate('PlayerEditor') }}
       renderChecklist={props => <PlayerChecklist players={options.players} {...props} />}

@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Sparkline } from '../../../components/charts/Sparkline';
 import { ListRow } from '../../../components/ListRow';
+import { spacing } from '../../../theme';
 import { formatDate } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 import { formatResult } from '../formatResult';
@@ -11,7 +12,7 @@ const MIN_WIDE_WINDOW_WIDTH = 360;
 
 export function PersonalBestRow({ personalBest, onPress }) {
   const { type, value, date, isNewBest, results } = personalBest;
-  const sparklineWidth = useWindowDimensions().width < MIN_WIDE_WINDOW_WIDTH ? 44 : 76;
+  const sparklineWidth = useWindowDimensions().width < MIN_WIDE_WINDOW_WIDTH ? 40 : 76;
   const detail = joinDetails(formatDate(date), isNewBest && 'new\u00a0best');
   return (
     <ListRow
@@ -27,8 +28,12 @@ export function PersonalBestRow({ personalBest, onPress }) {
         </>
       }
       onPress={onPress}
+      style={styles.row}
     />
   );
 }
 
-const styles = StyleSheet.create({ value: { maxWidth: '40%', minWidth: 72 } });
+const styles = StyleSheet.create({
+  row: { gap: spacing.xs },
+  value: { maxWidth: '40%', minWidth: '27%' },
+});

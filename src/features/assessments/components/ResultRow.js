@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
+import { spacing } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
 import { describeChange, describeCorrections } from '../resultHistory';
 import { ResultValue } from './ResultValue';
@@ -29,4 +30,4 @@ export function ResultRow({ entry, title, onEdit }) {
   );
 }
 
-const styles = StyleSheet.create({ row: { gap: 8 }, value: { maxWidth: '40%' } });
+const styles = StyleSheet.create({ row: { gap: spacing.sm }, value: { maxWidth: '40%' } });

@@ -98,7 +98,7 @@ export function PlayerDirectory({ players, leagues, layout }) {
 }
 
 const styles = StyleSheet.create({
-  toolbar: { gap: spacing.xs, paddingHorizontal: SCREEN_GUTTER, paddingTop: spacing.xs },
+  toolbar: { gap: spacing.xs, paddingHorizontal: SCREEN_GUTTER, paddingVertical: spacing.xs },
   list: { paddingTop: 0 },
   header: { marginBottom: -spacing.sm },
 });

@@ -5,9 +5,9 @@ import { Avatar } from '../../../components/Avatar';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { spacing } from '../../../theme';
+import { formatShortList } from '../../../utils/formatShortList';
 import { formatCount, joinDetails } from '../../../utils/text';
 import { formatAssessmentAge } from '../../assessments/freshness';
-import { formatPositions } from '../../players/positions';
 import { FreshnessLabel } from './FreshnessLabel';
 
 export const PlayerRow = memo(function PlayerRowView({ player, freshness, today, onOpen }) {
@@ -18,7 +18,7 @@ export const PlayerRow = memo(function PlayerRowView({ player, freshness, today,
         titleColor={player.active ? 'text' : 'textSecondary'}
         detail={joinDetails(
           !player.active && 'Inactive',
-          formatPositions(player),
+          formatShortList(player.positions),
           formatCount(player.gameCount, 'game'),
         )}
         leading={<Avatar name={player.name} size={44} />}

@@ -26,7 +26,7 @@ export function PlayerListScreen({ navigation }) {
       {playersQuery.data?.length > 0 && (
         <IconButton {...layoutToggle} onPress={() => setLayout(nextLayout)} />
       )}
-      <IconButton icon="plus" label="New player" variant="primary" onPress={openEditor} />
+      <IconButton icon="plus" label="New player" onPress={openEditor} />
     </>
   );
 

@@ -4,6 +4,25 @@ import { RowCard } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { formatCount, joinDetails } from '../../../utils/text';
+import { useGetLeaguesQuery } from '../../leagues/leaguesApi';
+
+function NoLeagueRow({ playerId }) {
+  const navigation = useNavigation();
+  const { data: allLeagues } = useGetLeaguesQuery();
+  const hasLeague = allLeagues?.length !== 0;
+  return (
+    <ListRow
+      title="Not in a league yet"
+      detail={`${hasLeague ? 'Choose' : 'Create'} a league to record this player's games.`}
+      leading={<Avatar icon="trophy-outline" />}
+      onPress={() =>
+        hasLeague
+          ? navigation.navigate('PlayerEditor', { playerId })
+          : navigation.navigate('LeagueEditor')
+      }
+    />
+  );
+}
 
 export function LeaguesSection({ playerId, leagues }) {
   const navigation = useNavigation();
@@ -11,14 +30,7 @@ export function LeaguesSection({ playerId, leagues }) {
     <>
       <SectionHeading title="Leagues" />
       <RowCard>
-        {leagues.length === 0 && (
-          <ListRow
-            title="Not in a league yet"
-            detail="Put this player on a roster to record their games."
-            leading={<Avatar icon="trophy-outline" />}
-            onPress={() => navigation.navigate('PlayerEditor', { playerId })}
-          />
-        )}
+        {leagues.length === 0 && <NoLeagueRow playerId={playerId} />}
         {leagues.map(league => (
           <ListRow
             key={league.id}

@@ -1,33 +1,31 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Avatar } from '../../../components/Avatar';
+import { formatShortList } from '../../../utils/formatShortList';
 import { joinDetails } from '../../../utils/text';
 import { formatPositions } from '../../players/positions';
 
-function formatLeagueNames([firstLeague, ...otherLeagues]) {
-  return otherLeagues.length > 0
-    ? `${firstLeague.name} +${otherLeagues.length}`
-    : firstLeague?.name;
-}
+const MAX_LARGE_NAME_LENGTH = 24;
 
 export function ProfileHeader({ player, leagues }) {
+  const leagueNames = formatShortList(leagues.map(league => league.name));
   return (
     <View style={styles.header}>
-      <Avatar name={player.name} size={64} />
+      <Avatar name={player.name} size={68} />
       <View style={styles.texts}>
-        <AppText role="heading" variant="title">
+        <AppText
+          role="heading"
+          variant={player.name.length > MAX_LARGE_NAME_LENGTH ? 'subheading' : 'title'}
+        >
           {player.name}
         </AppText>
-        <AppText variant="detail" color="textSecondary">
-          {player.positions.length > 0 && (
-            <>
-              <AppText variant="detailStrong" color="accentText">
-                {formatPositions(player)}
-              </AppText>
-              {' · '}
-            </>
-          )}
-          {joinDetails(player.active ? 'Active' : 'Inactive', formatLeagueNames(leagues))}
+        {player.positions.length > 0 && (
+          <AppText variant="detailStrong" color="accentText">
+            {formatPositions(player)}
+          </AppText>
+        )}
+        <AppText variant="detail" color="textSecondary" numberOfLines={1}>
+          {joinDetails(player.active ? 'Active' : 'Inactive', leagueNames)}
         </AppText>
       </View>
     </View>
@@ -35,6 +33,6 @@ export function ProfileHeader({ player, leagues }) {
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'center', flexDirection: 'row', gap: 14 },
-  texts: { flex: 1, gap: 2 },
+  header: { alignItems: 'center', flexDirection: 'row', gap: 14, marginBottom: 2 },
+  texts: { flex: 1, gap: 1 },
 });
