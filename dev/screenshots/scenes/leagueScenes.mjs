@@ -1,0 +1,169 @@
+const ROVERS_ID = 4;
+
+async function openSportPicker(preview) {
+  await preview.navigate('LeagueEditor');
+  await preview.press('Sport: Choose a sport');
+}
+
+async function chooseSport(preview, name) {
+  await openSportPicker(preview);
+  await preview.typeText('Search sports', name);
+  await preview.press(name, 'radio');
+}
+
+async function addStat(preview, buttonName, statName) {
+  await preview.press(buttonName);
+  await preview.typeText('Stat name', statName);
+  await preview.press('Add stat');
+}
+
+async function fillCustomSport(preview) {
+  await openSportPicker(preview);
+  await preview.press('Create a custom sport');
+  await preview.typeText('Sport name', 'Quadball');
+  await addStat(preview, 'Add a stat', 'Hoops');
+  await addStat(
+    preview,
+    'Add a stat',
+    'Flag catches in the last five minutes of a game that is tied',
+  );
+}
+
+async function openRoster(preview, leagueId = ROVERS_ID) {
+  await preview.navigate('LeagueDetail', { leagueId, segment: 'roster' });
+  await preview.getControl('Add player').waitFor();
+}
+
+async function openAddPlayers(preview) {
+  await openRoster(preview);
+  await preview.press('Add player');
+}
+
+export const scenes = [
+  { name: 'league-list', async open() {} },
+  { name: 'league-list-long-names', dataset: 'longNames', async open() {} },
+  {
+    name: 'league-detail-error',
+    async open(preview) {
+      await preview.injectFailure('database', 'selectRows');
+      await preview.navigate('LeagueDetail', { leagueId: ROVERS_ID });
+      await preview.waitForText("Couldn't load this");
+    },
+  },
+  {
+    name: 'league-new-invalid',
+    dataset: 'empty',
+    async open(preview) {
+      await preview.press('Create your first league');
+      await preview.press('Create league');
+    },
+  },
+  {
+    name: 'league-new-stats',
+    dataset: 'empty',
+    height: 1700,
+    async open(preview) {
+      await chooseSport(preview, 'Cricket');
+      await addStat(preview, 'Add custom stat', 'Dropped catches');
+    },
+  },
+  {
+    name: 'league-new-save-failed',
+    dataset: 'empty',
+    async open(preview) {
+      await chooseSport(preview, 'Golf');
+      await preview.typeText('Name', 'Heathside');
+      await preview.injectFailure('database', 'executeTransaction');
+      await preview.press('Create league');
+    },
+  },
+  {
+    name: 'league-stat-sheet',
+    dataset: 'empty',
+    async open(preview) {
+      await chooseSport(preview, 'Soccer');
+      await addStat(preview, 'Add custom stat', 'Chances created');
+      await preview.press('Edit Chances created');
+    },
+  },
+  {
+    name: 'league-edit',
+    height: 1700,
+    open: preview => preview.navigate('LeagueEditor', { leagueId: ROVERS_ID }),
+  },
+  {
+    name: 'league-delete',
+    dataset: 'longNames',
+    async open(preview) {
+      await preview.navigate('LeagueEditor', { leagueId: 1 });
+      await preview.press('Delete league');
+    },
+  },
+  {
+    name: 'league-next-season',
+    open: preview => preview.navigate('LeagueEditor', { previousLeagueId: ROVERS_ID }),
+  },
+  { name: 'sport-picker', dataset: 'empty', open: openSportPicker },
+  {
+    name: 'sport-picker-no-match',
+    dataset: 'empty',
+    async open(preview) {
+      await openSportPicker(preview);
+      await preview.typeText('Search sports', 'Quadball');
+    },
+  },
+  {
+    name: 'sport-picker-custom',
+    dataset: 'empty',
+    async open(preview) {
+      await fillCustomSport(preview);
+      await preview.press('Save sport');
+      await preview.press('Sport: Quadball');
+    },
+  },
+  { name: 'sport-new', dataset: 'empty', open: fillCustomSport },
+  {
+    name: 'sport-delete',
+    dataset: 'empty',
+    async open(preview) {
+      await fillCustomSport(preview);
+      await preview.press('Save sport');
+      await preview.press('Edit this sport');
+      await preview.press('Delete sport');
+    },
+  },
+  { name: 'roster', open: openRoster },
+  { name: 'roster-long-names', dataset: 'longNames', open: preview => openRoster(preview, 1) },
+  { name: 'roster-empty', dataset: 'longNames', open: preview => openRoster(preview, 3) },
+  {
+    name: 'roster-player',
+    async open(preview) {
+      await openRoster(preview);
+      await preview.press(/^Maya Okafor,/);
+    },
+  },
+  {
+    name: 'roster-reactivate',
+    async open(preview) {
+      await openRoster(preview);
+      await preview.page.mouse.move(160, 400);
+      await preview.page.mouse.wheel(0, 600);
+      await preview.press('Owen Price is active', 'switch');
+    },
+  },
+  {
+    name: 'roster-add-new',
+    async open(preview) {
+      await openAddPlayers(preview);
+      await preview.typeText('Names', 'Ines Duarte\nKofi Asante\nMaya Okafor');
+    },
+  },
+  {
+    name: 'roster-add-existing',
+    async open(preview) {
+      await openAddPlayers(preview);
+      await preview.press('Existing', 'tab');
+      await preview.page.getByRole('checkbox').first().click();
+    },
+  },
+];
