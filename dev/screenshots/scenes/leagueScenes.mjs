@@ -50,6 +50,7 @@ export const scenes = [
       await preview.waitForText("Couldn't load this");
     },
   },
+  { name: 'league-new', dataset: 'empty', open: preview => preview.navigate('LeagueEditor') },
   {
     name: 'league-new-invalid',
     dataset: 'empty',

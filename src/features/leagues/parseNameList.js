@@ -15,7 +15,7 @@ function splitItems(text) {
 }
 
 /**
- * Parses typed or pasted player names, without list markers, blanks and repeats.
+ * Parses typed or pasted player names, without list markers and blanks.
  * Returns `{names}`, or `{error}` with a message for the user.
  */
 export function parseNameList(text) {
@@ -26,8 +26,11 @@ export function parseNameList(text) {
     return { error: `Add at most ${MAX_NAME_COUNT} names at a time` };
   }
 
-  const cleanNames = listedNames.map(name => playerNameSchema.cast(name)).filter(Boolean);
-  const names = [...groupBy(cleanNames, normalizeName).values()].map(([firstName]) => firstName);
+  const names = listedNames.map(name => playerNameSchema.cast(name)).filter(Boolean);
+  const repeatedNames = [...groupBy(names, normalizeName).values()].find(group => group.length > 1);
+  if (repeatedNames) {
+    return { error: `${repeatedNames[0]} is listed twice. Remove one, or add an initial` };
+  }
   const longName = names.find(name => !playerNameSchema.isValidSync(name));
   if (longName) {
     const prefix = [...longName].slice(0, 20).join('');

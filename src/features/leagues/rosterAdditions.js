@@ -23,7 +23,7 @@ export function resolveRosterAdditions({ namesText, selectedIds, distinctNames }
 
   return {
     error: ambiguousName
-      ? `Several players are called ${ambiguousName}. Remove the name and pick one under Existing.`
+      ? `Several players are called ${ambiguousName}. Remove the name, and pick the right one under Existing.`
       : error,
     matchedNames: typedNames.filter(({ matches }) => matches.length > 0),
     newPlayerNames: typedNames.filter(isNew).map(({ name }) => name),

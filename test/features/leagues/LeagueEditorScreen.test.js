@@ -51,6 +51,12 @@ describe('a new league', () => {
     expect(await selectLeagues(services)).toEqual([]);
   });
 
+  test('takes a popular sport without the picker', async () => {
+    await press('Cricket');
+
+    expect(await screen.findByRole('checkbox', { name: 'Wickets' })).toBeChecked();
+  });
+
   test('finds a sport by another of its names', async () => {
     await press(/^Sport:/);
     await typeText('Search sports', 'ping pong');

@@ -8,6 +8,7 @@ test.each([
   ['1998-99', '1999-00'],
   ['Division 2, Winter 2027', 'Division 2, Winter 2028'],
   ['Season 9', 'Season 10'],
+  ['Division 2', ''],
   ['Summer', ''],
   ['', ''],
 ])('"%s" is followed by "%s"', (season, expectedLabel) => {

@@ -9,13 +9,16 @@ test.each([
   ['with bullets', '• Maya Okafor\n- Theo Lind'],
   ['with a comma ending each line', 'Maya Okafor,\nTheo Lind'],
   ['from two spreadsheet columns', 'Maya\tOkafor\nTheo\tLind'],
-  ['with a repeat in another case', 'Maya Okafor\nTheo Lind\nmaya okafor'],
 ])('reads names %s', (_description, text) => {
   expect(parseNameList(text)).toEqual({ names: ['Maya Okafor', 'Theo Lind'] });
 });
 
 test('keeps a comma inside a line of a longer list', () => {
   expect(parseNameList('Okafor, Maya\nLind, Theo').names).toEqual(['Okafor, Maya', 'Lind, Theo']);
+});
+
+test('names a repeat, which may be a second person', () => {
+  expect(parseNameList('Sam\nTheo\nsam').error).toMatch('Sam is listed twice');
 });
 
 test('quotes the name that is too long', () => {

@@ -1,15 +1,18 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
 import { useForm, useWatch } from 'react-hook-form';
+import { RowCard } from '../../../components/Card';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { TextField } from '../../../components/form/TextField';
+import { Icon } from '../../../components/Icon';
+import { ListRow } from '../../../components/ListRow';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormSave } from '../../../hooks/useFormSave';
 import { buildLeagueChanges } from '../leagueFormValues';
 import { openLeagueDetail, openLeagueList } from '../leagueNavigation';
 import { useSaveLeagueMutation } from '../leaguesApi';
 import { createLeagueSchema } from '../leagueSchema';
-import { LeagueActions } from './LeagueActions';
+import { DeleteLeagueButton } from './DeleteLeagueButton';
 import { SportField } from './SportField';
 import { StatSelection } from './StatSelection';
 
@@ -73,7 +76,19 @@ export function LeagueForm({
         sport={sport}
         isLocked={storedLeague?.gameCount > 0}
       />
-      {storedLeague && <LeagueActions league={storedLeague} onDeleted={closeDeletedLeague} />}
+      {storedLeague && (
+        <RowCard>
+          <ListRow
+            label="Start next season"
+            title="Start next season"
+            detail="Same sport, stats and active roster"
+            leading={<Icon name="calendar-arrow-right" color="accentText" />}
+            onPress={() =>
+              navigation.replace('LeagueEditor', { previousLeagueId: storedLeague.id })
+            }
+          />
+        </RowCard>
+      )}
       {sport && (
         <StatSelection
           control={control}
@@ -81,6 +96,7 @@ export function LeagueForm({
           recordedStatIds={storedLeague?.recordedStatIds}
         />
       )}
+      {storedLeague && <DeleteLeagueButton league={storedLeague} onDeleted={closeDeletedLeague} />}
     </FormScreen>
   );
 }

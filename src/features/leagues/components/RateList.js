@@ -4,20 +4,23 @@ import { ListRow } from '../../../components/ListRow';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { getSportTemplate } from '../../sports/sportTemplates';
 
+function listStatNames(stats) {
+  return stats.map(stat => stat.name.toLowerCase()).join(', ');
+}
+
 /** Lists the rates of `sport`. Pressing one that lacks inputs passes their ids to `onEnable`. */
 export function RateList({ sport, enabledStatIds, onEnable }) {
   const { rates } = getSportTemplate(sport.key);
 
   function renderRate(rate) {
-    const missingStats = sport.stats.filter(
-      stat => rate.inputKeys.includes(stat.key) && !enabledStatIds.includes(stat.id),
-    );
+    const inputStats = sport.stats.filter(stat => rate.inputKeys.includes(stat.key));
+    const missingStats = inputStats.filter(stat => !enabledStatIds.includes(stat.id));
     if (missingStats.length === 0) {
       return (
         <ListRow
           key={rate.key}
           title={rate.name}
-          detail="Included"
+          detail={`From ${listStatNames(inputStats)}`}
           trailing={<Icon name="check" size={24} color="success" />}
         />
       );
@@ -26,7 +29,7 @@ export function RateList({ sport, enabledStatIds, onEnable }) {
       <ListRow
         key={rate.key}
         title={rate.name}
-        detail={`Needs ${missingStats.map(stat => stat.name.toLowerCase()).join(', ')}`}
+        detail={`Needs ${listStatNames(missingStats)}`}
         label={`Add the stats for ${rate.name}`}
         trailing={<Icon name="plus-circle-outline" size={24} color="accentText" />}
         onPress={() => onEnable(missingStats.map(stat => stat.id))}

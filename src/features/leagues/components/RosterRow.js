@@ -5,7 +5,6 @@ import { ListRow } from '../../../components/ListRow';
 import { Toggle } from '../../../components/Toggle';
 import { spacing } from '../../../theme';
 import { formatCount, joinDetails } from '../../../utils/text';
-import { formatPositions } from '../../players/positions';
 
 function describeStatus({ isPlayerActive, isRosterActive }) {
   if (!isPlayerActive) {
@@ -16,7 +15,7 @@ function describeStatus({ isPlayerActive, isRosterActive }) {
 
 export function RosterRow({ player, onPress, onChangeActive }) {
   const games = player.gameCount === 0 ? 'No games yet' : formatCount(player.gameCount, 'game');
-  const detail = joinDetails(describeStatus(player) ?? formatPositions(player), games);
+  const detail = joinDetails(describeStatus(player) ?? player.positions[0], games);
   return (
     <Card style={styles.card}>
       <ListRow

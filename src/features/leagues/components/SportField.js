@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { SelectField } from '../../../components/form/SelectField';
+import { PopularSports } from '../../sports/components/PopularSports';
 import { SportPickerSheet } from '../../sports/components/SportPickerSheet';
 import { getRecommendedStatIds } from '../leagueFormValues';
 
@@ -55,6 +56,7 @@ export function SportField({ form, sports, sport, isLocked }) {
         isDisabled={isLocked}
         onPress={() => setIsPickerOpen(true)}
       />
+      {!sport && <PopularSports sports={sports} onSelect={selectSport} />}
       {sport?.isCustom && (
         <Button
           title="Edit this sport"

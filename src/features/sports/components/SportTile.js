@@ -5,11 +5,11 @@ import { Touchable } from '../../../components/Touchable';
 import { createStyleHook, radii, spacing } from '../../../theme';
 import { SportIcon } from './SportIcon';
 
-export function SportTile({ sport, isSelected, onPress }) {
+export function SportTile({ sport, role = 'radio', isSelected, onPress }) {
   const styles = useStyles();
   return (
     <Touchable
-      role="radio"
+      role={role}
       label={sport.name}
       aria-checked={isSelected}
       onPress={onPress}

@@ -100,7 +100,7 @@ export function StatSheet({ stat, otherStats, hasValues, onSubmit, onDelete, onC
         name="isScoring"
         label="Counts as scoring"
         title="Counts as scoring"
-        detail="A player with 1 or more scored in that game."
+        detail="Like goals or points. Shows how often a player scores."
       />
       {hasValues && (
         <Banner message="This stat has recorded values, so it can’t be deleted. Untick it in a league to hide it there." />

@@ -12,7 +12,6 @@ export const targetSports = [
         name: 'Round score',
         valueType: 'measurement',
         recommended: true,
-        isScoring: true,
       },
       { key: 'arrowsShot', code: 'ARR', name: 'Arrows shot', recommended: true },
       { key: 'hits', code: 'HIT', name: 'Hits' },

@@ -1,7 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { RowCard } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
-import { ListRow } from '../../../components/ListRow';
+import { Button } from '../../../components/Button';
 import { useConfirm } from '../../../components/overlay/OverlayProvider';
 import { useWriteAction } from '../../../hooks/useWriteAction';
 import { formatCount } from '../../../utils/text';
@@ -15,9 +12,7 @@ function describeDeletion({ gameCount }) {
   return `${loss} Players and their assessments are kept.`;
 }
 
-/** The actions on a stored league other than editing its fields. */
-export function LeagueActions({ league, onDeleted }) {
-  const navigation = useNavigation();
+export function DeleteLeagueButton({ league, onDeleted }) {
   const confirm = useConfirm();
   const runWrite = useWriteAction();
   const [deleteLeague] = useDeleteLeagueMutation();
@@ -35,21 +30,11 @@ export function LeagueActions({ league, onDeleted }) {
   }
 
   return (
-    <RowCard>
-      <ListRow
-        label="Start next season"
-        title="Start next season"
-        detail="Same sport, stats and active roster"
-        leading={<Icon name="calendar-arrow-right" color="accentText" />}
-        onPress={() => navigation.replace('LeagueEditor', { previousLeagueId: league.id })}
-      />
-      <ListRow
-        title="Delete league"
-        titleColor="error"
-        leading={<Icon name="delete-outline" color="error" />}
-        trailing={null}
-        onPress={confirmDeletion}
-      />
-    </RowCard>
+    <Button
+      title="Delete league"
+      icon="delete-outline"
+      variant="destructive"
+      onPress={confirmDeletion}
+    />
   );
 }
