@@ -18,18 +18,20 @@ const UNTRACKED = { track: false };
 export function useDraftAutosave(form, { key, leagueId, gameId, isPristine }) {
   const { getValues, subscribe } = form;
   const dispatch = useDispatch();
-  const [hasWriteFailed, setHasWriteFailed] = useState(false);
+  const [status, setStatus] = useState('absent');
 
   const autosaver = useMemo(
     () =>
       createAutosaver(async () => {
         const content = getValues();
+        const isDeletion = isPristine?.(content);
         const { error } = await dispatch(
-          isPristine?.(content)
+          isDeletion
             ? deleteDraft.initiate(key, UNTRACKED)
             : saveDraft.initiate({ key, leagueId, gameId, content }, UNTRACKED),
         );
-        setHasWriteFailed(Boolean(error));
+        const successStatus = isDeletion ? 'absent' : 'stored';
+        setStatus(error ? 'failed' : successStatus);
         return !error;
       }),
     [dispatch, gameId, getValues, isPristine, key, leagueId],
@@ -52,5 +54,5 @@ export function useDraftAutosave(form, { key, leagueId, gameId, isPristine }) {
     return autosaver.finishDraft(() => dispatch(deleteDraft.initiate(key, UNTRACKED)));
   }
 
-  return { ...autosaver, discardDraft, hasWriteFailed };
+  return { ...autosaver, discardDraft, hasWriteFailed: status === 'failed', isDraftStored: status === 'stored' };
 }

@@ -1,17 +1,19 @@
 import { baseApi, defineMutation, defineQuery } from '../../store/baseApi';
 import { CacheTag } from '../../store/cacheTags';
+import { selectEditorData } from './editor/editorRepository';
 import { deleteGame, restoreDeletedGame } from './gameDeletion';
-import { saveGame, selectGame, selectGames, selectLastAttendeeIds } from './gamesRepository';
-import { restoreRevision, selectRevision, selectRevisions } from './revisionsRepository';
+import { selectGameDetail } from './gameDetailRepository';
+import { saveGame, selectGames } from './gamesRepository';
+import { restoreRevision, selectRevision } from './revisionsRepository';
 
-const { DRAFTS, GAMES, PLAYERS } = CacheTag;
+const { DRAFTS, GAMES, LEAGUES, PLAYERS, SPORTS } = CacheTag;
 
 export const gamesApi = baseApi.injectEndpoints({
   endpoints: builder => ({
     getGames: defineQuery(builder, selectGames, [GAMES]),
-    getGame: defineQuery(builder, selectGame, [GAMES, PLAYERS]),
-    getLastAttendeeIds: defineQuery(builder, selectLastAttendeeIds, [GAMES]),
-    getRevisions: defineQuery(builder, selectRevisions, [GAMES]),
+    getGameDetail: defineQuery(builder, selectGameDetail, [GAMES, LEAGUES, PLAYERS, SPORTS]),
+    // Omits DRAFTS, so that an autosave does not reload the open editor; see GameEditorScreen.
+    getGameEditorData: defineQuery(builder, selectEditorData, [GAMES, LEAGUES, PLAYERS, SPORTS]),
     getRevision: defineQuery(builder, selectRevision, [GAMES]),
     saveGame: defineMutation(builder, saveGame, [DRAFTS, GAMES, PLAYERS]),
     restoreRevision: defineMutation(builder, restoreRevision, [GAMES, PLAYERS]),
@@ -22,11 +24,10 @@ export const gamesApi = baseApi.injectEndpoints({
 
 export const {
   useDeleteGameMutation,
-  useGetGameQuery,
+  useGetGameDetailQuery,
+  useGetGameEditorDataQuery,
   useGetGamesQuery,
-  useGetLastAttendeeIdsQuery,
   useGetRevisionQuery,
-  useGetRevisionsQuery,
   useRestoreDeletedGameMutation,
   useRestoreRevisionMutation,
   useSaveGameMutation,

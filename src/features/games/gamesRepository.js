@@ -40,16 +40,12 @@ export async function selectGame({ database }, gameId) {
   return { ...game, attendees, attendeeIds: attendees.map(player => player.id), statValues };
 }
 
-/** Returns the attendee ids of the newest game that has any, ignoring `excludedGameId`. */
-export async function selectLastAttendeeIds({ database }, { leagueId, excludedGameId = null }) {
-  const rows = await database.selectRows(
-    `SELECT playerId FROM Attendance WHERE gameId = (
-      SELECT id FROM Game
-      WHERE leagueId = ? AND id IS NOT ? AND EXISTS (SELECT 1 FROM Attendance WHERE gameId = id)
-      ORDER BY date DESC, id DESC LIMIT 1)`,
-    [leagueId, excludedGameId],
+/** Returns the `{id, name}` of those of `playerIds` that exist. */
+export function selectPlayerNames({ database }, playerIds) {
+  return database.selectRows(
+    'SELECT id, name FROM Player WHERE id IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(playerIds)],
   );
-  return rows.map(row => row.playerId);
 }
 
 /**
@@ -57,11 +53,8 @@ export async function selectLastAttendeeIds({ database }, { leagueId, excludedGa
  * a player or stat that has since been deleted; those are omitted. An attendee who has since left
  * the roster rejoins it.
  */
-export async function buildRevisionCommands({ database, clock }, game, league) {
-  const players = await database.selectRows(
-    'SELECT id, name FROM Player WHERE id IN (SELECT value FROM json_each(?))',
-    [JSON.stringify(game.attendeeIds)],
-  );
+export async function buildRevisionCommands(services, game, league) {
+  const players = await selectPlayerNames(services, game.attendeeIds);
   const attendeeIds = players.map(player => player.id);
   const statIds = new Set(league.stats.map(stat => stat.id));
   const statValues = game.statValues.filter(
@@ -76,7 +69,7 @@ export async function buildRevisionCommands({ database, clock }, game, league) {
       games: [{ ...game, ...scores, leagueId: league.id, attendeeIds, statValues }],
       players,
       stats: league.stats,
-      savedAt: clock.getCurrentTime().toISOString(),
+      savedAt: services.clock.getCurrentTime().toISOString(),
     }),
   ];
 }

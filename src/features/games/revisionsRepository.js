@@ -24,10 +24,11 @@ export async function selectRevisions({ database }, gameId) {
   return revisions.map(({ revision, savedAt, changes }) => ({ revision, savedAt, changes }));
 }
 
-/** Returns `{revision, savedAt, changes, snapshot}`, or null. */
+/** Returns `{revision, savedAt, changes, snapshot, isCurrent}`, or null. */
 export async function selectRevision({ database }, { gameId, revision }) {
-  const rows = await selectRevisionRange(database, gameId, [revision - 1, revision]);
-  return rows.find(row => row.revision === revision) ?? null;
+  const rows = await selectRevisionRange(database, gameId, [revision - 1, revision + 1]);
+  const row = rows.find(candidate => candidate.revision === revision);
+  return row ? { ...row, isCurrent: row === rows[0] } : null;
 }
 
 /** Stores the content of `revision` as a new revision, whose number it returns. */

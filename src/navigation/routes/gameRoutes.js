@@ -1,1 +1,9 @@
-export const gameRoutes = [];
+import { GameDetailScreen } from '../../features/games/screens/GameDetailScreen';
+import { GameEditorScreen } from '../../features/games/screens/GameEditorScreen';
+import { GameRevisionScreen } from '../../features/games/screens/GameRevisionScreen';
+
+export const gameRoutes = [
+  { name: 'GameDetail', component: GameDetailScreen, showsTabBar: true },
+  { name: 'GameEditor', component: GameEditorScreen },
+  { name: 'GameRevision', component: GameRevisionScreen },
+];

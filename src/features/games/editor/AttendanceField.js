@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Chip, ChipGroup } from '../../../components/Chip';
+import { SectionHeading } from '../../../components/SectionHeading';
+import { spacing } from '../../../theme';
+import { toggleItem } from '../../../utils/collections';
+import { AddPlayersSheet } from '../../leagues/components/AddPlayersSheet';
+
+/** The checklist of `players` who can attend, with its shortcuts and the late-arrival sheet. */
+export function AttendanceField({ form, leagueId, players, previousAttendeeIds }) {
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const attendeeIds = useWatch({ control: form.control, name: 'attendeeIds' });
+  const playerIds = players.map(player => player.id);
+  const attendeeCount = playerIds.filter(id => attendeeIds.includes(id)).length;
+  const lineupIds = playerIds.filter(id => previousAttendeeIds.includes(id));
+  const isEveryoneChecked = attendeeCount === players.length;
+
+  function setAttendeeIds(ids) {
+    form.setValue('attendeeIds', ids, { shouldDirty: true });
+  }
+
+  function openSheet() {
+    Keyboard.dismiss();
+    setIsSheetVisible(true);
+  }
+
+  return (
+    <View>
+      {players.length === 0 ? (
+        <View style={styles.emptyRoster}>
+          <SectionHeading title="Who played" />
+          <AppText variant="label" color="textSecondary">
+            No one is on the active roster yet. Add your players to track who played and their
+            stats.
+          </AppText>
+          <Button title="Add players" icon="plus" variant="dashed" onPress={openSheet} />
+        </View>
+      ) : (
+        <>
+          <SectionHeading title={`Who played · ${attendeeCount} of ${players.length}`} />
+          <View style={styles.shortcuts}>
+            {lineupIds.length > 0 && (
+              <Button
+                title="Same as last game"
+                icon="history"
+                variant="text"
+                onPress={() => setAttendeeIds(lineupIds)}
+              />
+            )}
+            <Button
+              title={isEveryoneChecked ? 'No one' : 'Everyone'}
+              icon={isEveryoneChecked ? 'close' : 'check-all'}
+              variant="text"
+              onPress={() => setAttendeeIds(isEveryoneChecked ? [] : playerIds)}
+            />
+          </View>
+          <ChipGroup>
+            {players.map(({ id, name, shortName, active }) => (
+              <Chip
+                key={id}
+                role="checkbox"
+                title={active ? shortName : `${shortName} (inactive)`}
+                label={active ? name : `${name} (inactive)`}
+                isSelected={attendeeIds.includes(id)}
+                onPress={() => setAttendeeIds(toggleItem(attendeeIds, id))}
+              />
+            ))}
+            <Chip title="Add player" icon="plus" onPress={openSheet} />
+          </ChipGroup>
+        </>
+      )}
+      <AddPlayersSheet
+        leagueId={leagueId}
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        onAdded={addedIds => setAttendeeIds([...new Set([...attendeeIds, ...addedIds])])}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  emptyRoster: { gap: spacing.md },
+  shortcuts: { columnGap: spacing.xl, flexDirection: 'row', flexWrap: 'wrap' },
+});

@@ -1,0 +1,63 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { DateField } from '../../../components/form/DateField';
+import { TextField } from '../../../components/form/TextField';
+import { NumberGrid } from '../../../components/numberGrid/NumberGrid';
+import { SectionHeading } from '../../../components/SectionHeading';
+import { spacing } from '../../../theme';
+import { listDistinctNames } from './editorSuggestions';
+import { hasScoreUnit } from './gameFormValues';
+import { ResultField } from './ResultField';
+import { ScoreField } from './ScoreField';
+import { SuggestedTextField } from './SuggestedTextField';
+
+function StatsSection({ grid }) {
+  if (grid.columns.length === 0) {
+    return null;
+  }
+  return (
+    <View style={styles.stats}>
+      <SectionHeading title="Stats" />
+      {grid.rows.length === 0 ? (
+        <AppText variant="label" color="textSecondary">
+          Tick who played to enter their stats.
+        </AppText>
+      ) : (
+        <NumberGrid grid={grid} totalsLabel="Team" />
+      )}
+    </View>
+  );
+}
+
+/** Every field of the game. `attendance` is the AttendanceField. */
+export function DetailsView({ form, league, otherGames, grid, attendance }) {
+  const { control } = form;
+  const opponents = useMemo(() => listDistinctNames(otherGames, 'opponent'), [otherGames]);
+  const venues = useMemo(() => listDistinctNames(otherGames, 'venue'), [otherGames]);
+
+  // Focus events bubble: an input outside the grid takes the keyboard, and so hides the grid's bar.
+  return (
+    <>
+      <View onFocus={grid.clearFocus} style={styles.fields}>
+        <SuggestedTextField form={form} name="opponent" label="Opponent" suggestions={opponents} />
+        <DateField control={control} name="date" />
+        <SuggestedTextField
+          form={form}
+          name="venue"
+          label="Venue"
+          placeholder="Optional"
+          suggestions={venues}
+        />
+        {hasScoreUnit(league) ? <ScoreField control={control} /> : <ResultField control={control} />}
+      </View>
+      {attendance}
+      <StatsSection grid={grid} />
+      <View onFocus={grid.clearFocus}>
+        <TextField control={control} name="notes" label="Notes" placeholder="Optional" multiline />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ fields: { gap: spacing.md }, stats: { gap: spacing.sm } });

@@ -1,0 +1,59 @@
+import { indexById } from '../../../utils/collections';
+import { sortByName } from '../../../utils/text';
+import { selectDraft } from '../../drafts/draftsRepository';
+import { selectLeague } from '../../leagues/leaguesRepository';
+import { selectRoster } from '../../leagues/rosterRepository';
+import { selectGame, selectGames, selectPlayerNames } from '../gamesRepository';
+import { getGameDraftKey } from '../getGameDraftKey';
+
+const LAST_SORT_KEY = { date: '9999-12-31', id: 0 };
+
+/** Returns the attendee ids of the latest game with attendance that precedes `game`. */
+async function selectPreviousAttendeeIds({ database }, leagueId, game) {
+  const { date, id } = game ?? LAST_SORT_KEY;
+  const rows = await database.selectRows(
+    `SELECT playerId FROM Attendance WHERE gameId = (
+      SELECT id FROM Game
+      WHERE leagueId = ? AND (date, id) < (?, ?)
+        AND EXISTS (SELECT 1 FROM Attendance WHERE gameId = id)
+      ORDER BY date DESC, id DESC LIMIT 1)`,
+    [leagueId, date, id],
+  );
+  return rows.map(row => row.playerId);
+}
+
+/** Returns the active roster, and the players of `attendeeIds` whatever their status, by name. */
+async function selectOfferedPlayers(services, leagueId, attendeeIds) {
+  const roster = await selectRoster(services, leagueId);
+  const activePlayers = roster.filter(player => player.active);
+  const attendees = await selectPlayerNames(services, attendeeIds);
+  const players = [...attendees, ...activePlayers].map(({ id, name, active = false }) => ({
+    id,
+    name,
+    active,
+  }));
+  return sortByName(indexById(players).values());
+}
+
+/**
+ * Returns `{league, game, draft, otherGames, players, previousAttendeeIds}`, or null if the league
+ * or game has been deleted. `game` is null without a `gameId`.
+ */
+export async function selectEditorData(services, { leagueId, gameId }) {
+  const league = await selectLeague(services, leagueId);
+  const game = gameId ? await selectGame(services, gameId) : null;
+  if (!league || (gameId && !game)) {
+    return null;
+  }
+  const draft = await selectDraft(services, getGameDraftKey({ leagueId, gameId }));
+  const games = await selectGames(services, leagueId);
+  const attendeeIds = [...(game?.attendeeIds ?? []), ...(draft?.content.attendeeIds ?? [])];
+  return {
+    league,
+    game,
+    draft,
+    otherGames: games.filter(({ id }) => id !== gameId),
+    players: await selectOfferedPlayers(services, leagueId, attendeeIds),
+    previousAttendeeIds: await selectPreviousAttendeeIds(services, leagueId, game),
+  };
+}

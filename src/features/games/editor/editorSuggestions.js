@@ -1,0 +1,28 @@
+import { groupBy } from '../../../utils/collections';
+import { normalizeName } from '../../../utils/text';
+
+/** Returns `{name}` for each distinct value of `fieldName` in `games`, in order of appearance. */
+export function listDistinctNames(games, fieldName) {
+  const names = [...new Set(games.map(game => game[fieldName]))].filter(Boolean);
+  return [...groupBy(names, normalizeName).values()].map(([name]) => ({ name }));
+}
+
+export function findDuplicateGame(games, { opponent, date }) {
+  return games.find(
+    game => game.date === date && normalizeName(game.opponent) === normalizeName(opponent),
+  );
+}
+
+function getFirstName(player) {
+  return player.name.split(' ')[0];
+}
+
+/** Adds a `shortName` to each player: the first name, unless another player shares it. */
+export function addShortNames(players) {
+  const playersByFirstName = groupBy(players, player => normalizeName(getFirstName(player)));
+  return players.map(player => {
+    const firstName = getFirstName(player);
+    const isUnique = playersByFirstName.get(normalizeName(firstName)).length === 1;
+    return { ...player, shortName: isUnique ? firstName : player.name };
+  });
+}

@@ -1,0 +1,95 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useConfirm, useToast } from '../../../components/overlay/OverlayProvider';
+import { useFormSave } from '../../../hooks/useFormSave';
+import { useServices } from '../../../services/ServicesContext';
+import { formatDate } from '../../../utils/dates';
+import { DISCARD_DRAFT_DIALOG } from '../../drafts/components/DraftBanner';
+import { useDraftAutosave } from '../../drafts/useDraftAutosave';
+import { useDraftGuard } from '../../drafts/useDraftGuard';
+import { useSaveGameMutation } from '../gamesApi';
+import { getGameDraftKey } from '../getGameDraftKey';
+import { findDuplicateGame } from './editorSuggestions';
+import {
+  areValuesEqual,
+  convertGameToValues,
+  convertValuesToGame,
+  createGameFormSchema,
+  createNewGameValues,
+} from './gameFormValues';
+
+function createDuplicateDialog(duplicate) {
+  return {
+    title: 'Save a second game?',
+    message: `You already have a game vs ${duplicate.opponent} on ${formatDate(duplicate.date)}.`,
+    confirmLabel: 'Save as another game',
+    cancelLabel: 'Keep editing',
+  };
+}
+
+/** The state, draft, validation and save that both views of the game editor share. */
+export function useGameForm({ league, game, draft, otherGames }) {
+  const { clock } = useServices();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const [saveGame] = useSaveGameMutation();
+  const [resumedDraft, setResumedDraft] = useState(draft);
+  const [pristineValues] = useState(() =>
+    game ? convertGameToValues(game, league) : createNewGameValues(clock),
+  );
+  const schema = useMemo(() => createGameFormSchema(league, clock), [clock, league]);
+  const form = useForm({
+    defaultValues: resumedDraft?.content ?? pristineValues,
+    resolver: yupResolver(schema),
+  });
+
+  const draftScope = { leagueId: league.id, gameId: game?.id };
+  const isPristine = useCallback(values => areValuesEqual(values, pristineValues), [pristineValues]);
+  const autosave = useDraftAutosave(form, {
+    ...draftScope,
+    key: getGameDraftKey(draftScope),
+    isPristine,
+  });
+  useDraftGuard(form, autosave);
+
+  const formSave = useFormSave({
+    form,
+    confirmSave(values) {
+      const duplicate = findDuplicateGame(otherGames, values);
+      const wasAlreadyDuplicate = game && findDuplicateGame([game], values);
+      return !duplicate || wasAlreadyDuplicate || confirm(createDuplicateDialog(duplicate));
+    },
+    async save(values) {
+      const { error } = await autosave.finishDraft(() =>
+        saveGame({ ...convertValuesToGame(values, league), id: game?.id }),
+      );
+      if (error) {
+        throw error;
+      }
+    },
+    onSaved() {
+      navigation.goBack();
+      showToast({ message: 'Game saved' });
+    },
+  });
+
+  async function discardResumedDraft() {
+    if (await confirm(DISCARD_DRAFT_DIALOG)) {
+      setResumedDraft(null);
+      form.reset(pristineValues);
+      autosave.flushChanges();
+    }
+  }
+
+  return {
+    form,
+    formSave,
+    autosave,
+    resumedDraft,
+    discardResumedDraft,
+    isValid: () => schema.isValidSync(form.getValues()),
+  };
+}

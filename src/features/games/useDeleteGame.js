@@ -1,0 +1,42 @@
+import { useConfirm, useToast } from '../../components/overlay/OverlayProvider';
+import { useWriteAction } from '../../hooks/useWriteAction';
+import { useDeleteGameMutation, useRestoreDeletedGameMutation } from './gamesApi';
+
+/**
+ * Returns `requestDeletion({id, opponent}, wrapWrite)`, which asks for confirmation, deletes the
+ * game, offers Undo, and resolves to whether it deleted. `wrapWrite` is an editor's `finishDraft`.
+ */
+export function useDeleteGame() {
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const runWrite = useWriteAction();
+  const [deleteGame] = useDeleteGameMutation();
+  const [restoreDeletedGame] = useRestoreDeletedGameMutation();
+
+  async function undoDeletion(deletedRows) {
+    if (await runWrite(restoreDeletedGame(deletedRows))) {
+      showToast({ message: 'Game restored' });
+    }
+  }
+
+  return async function requestDeletion(game, wrapWrite = write => write()) {
+    const isConfirmed = await confirm({
+      title: 'Delete this game?',
+      message: `The game vs ${game.opponent} goes, along with its stats and edit history.`,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) {
+      return false;
+    }
+    const outcome = await wrapWrite(() => deleteGame(game.id));
+    const isDeleted = await runWrite(outcome);
+    if (isDeleted) {
+      showToast({
+        message: 'Game deleted',
+        action: { label: 'Undo', onPress: () => undoDeletion(outcome.data) },
+      });
+    }
+    return isDeleted;
+  };
+}
