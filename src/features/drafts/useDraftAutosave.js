@@ -54,5 +54,10 @@ export function useDraftAutosave(form, { key, leagueId, gameId, isPristine }) {
     return autosaver.finishDraft(() => dispatch(deleteDraft.initiate(key, UNTRACKED)));
   }
 
-  return { ...autosaver, discardDraft, hasWriteFailed: status === 'failed', isDraftStored: status === 'stored' };
+  return {
+    ...autosaver,
+    discardDraft,
+    hasWriteFailed: status === 'failed',
+    isDraftStored: status === 'stored',
+  };
 }

@@ -1,9 +1,6 @@
 import { saveDraft, selectDraft } from '../../../src/features/drafts/draftsRepository';
 import { deleteGame, restoreDeletedGame } from '../../../src/features/games/gameDeletion';
-import {
-  selectGame,
-  selectGames,
-} from '../../../src/features/games/gamesRepository';
+import { selectGame, selectGames } from '../../../src/features/games/gamesRepository';
 import { getGameDraftKey } from '../../../src/features/games/getGameDraftKey';
 import { selectRoster } from '../../../src/features/leagues/rosterRepository';
 import { recordGame } from '../../builders/gameBuilders';

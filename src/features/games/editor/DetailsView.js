@@ -49,7 +49,11 @@ export function DetailsView({ form, league, otherGames, grid, attendance }) {
           placeholder="Optional"
           suggestions={venues}
         />
-        {hasScoreUnit(league) ? <ScoreField control={control} /> : <ResultField control={control} />}
+        {hasScoreUnit(league) ? (
+          <ScoreField control={control} />
+        ) : (
+          <ResultField control={control} />
+        )}
       </View>
       {attendance}
       <StatsSection grid={grid} />

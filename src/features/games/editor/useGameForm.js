@@ -47,7 +47,10 @@ export function useGameForm({ league, game, draft, otherGames }) {
   });
 
   const draftScope = { leagueId: league.id, gameId: game?.id };
-  const isPristine = useCallback(values => areValuesEqual(values, pristineValues), [pristineValues]);
+  const isPristine = useCallback(
+    values => areValuesEqual(values, pristineValues),
+    [pristineValues],
+  );
   const autosave = useDraftAutosave(form, {
     ...draftScope,
     key: getGameDraftKey(draftScope),

@@ -54,7 +54,10 @@ export function GameRevisionScreen({ route }) {
       {data => (
         <Screen
           title={title}
-          subtitle={joinDetails(`Saved ${formatTimestamp(data.savedAt)}`, data.isCurrent && 'current')}
+          subtitle={joinDetails(
+            `Saved ${formatTimestamp(data.savedAt)}`,
+            data.isCurrent && 'current',
+          )}
         >
           <ScreenScrollView>
             {revision > 1 && (

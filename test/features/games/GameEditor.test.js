@@ -1,0 +1,210 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { selectGame, selectGames } from '../../../src/features/games/gamesRepository';
+import { createLeague } from '../../builders/leagueBuilders';
+import { press, renderApp, typeCell, typeText } from '../../support/renderApp';
+import { createSoccerFixture, createStatValue } from './createSoccerFixture';
+import { saveEditor, typeRequiredFields, typeScore } from './editorActions';
+
+let services, league, maya, goals, assists, saveLeagueGame, enableStats;
+
+beforeEach(async () => {
+  ({ services, league, maya, goals, assists, saveLeagueGame, enableStats } =
+    await createSoccerFixture());
+});
+
+function openEditor(params) {
+  return renderApp(services, 'GameEditor', { leagueId: league.id, ...params });
+}
+
+describe('saving', () => {
+  test('stores every field', async () => {
+    await openEditor();
+
+    await typeRequiredFields();
+    await press(/^Date:/);
+    await typeText('Date picker', '2027-01-03');
+    await typeText('Venue', 'Mill Lane');
+    await typeText('Notes', 'Heavy pitch');
+    await press('Maya Okafor', 'checkbox');
+    await typeCell('Maya Okafor', 'Goals', '2');
+    await saveEditor();
+
+    expect(await selectGame(services, 1)).toMatchObject({
+      opponent: 'Harbour Athletic',
+      date: '2027-01-03',
+      venue: 'Mill Lane',
+      ourScore: 3,
+      theirScore: 1,
+      result: 'W',
+      notes: 'Heavy pitch',
+      attendeeIds: [maya.id],
+      statValues: [createStatValue(maya, goals, 2)],
+    });
+  });
+
+  test('stores a chosen result when there is no score', async () => {
+    await openEditor();
+
+    await typeText('Opponent', 'Harbour Athletic');
+    await press('Draw', 'radio');
+    await saveEditor();
+
+    expect(await selectGame(services, 1)).toMatchObject({ ourScore: null, result: 'D' });
+  });
+
+  test('omits the values of an unticked player', async () => {
+    const gameId = await saveLeagueGame({ statValues: [createStatValue(maya, goals, 2)] });
+    await openEditor({ gameId });
+
+    await press('Maya Okafor', 'checkbox');
+    await saveEditor();
+
+    expect((await selectGame(services, gameId)).statValues).toEqual([]);
+  });
+
+  test('keeps the values of a disabled stat', async () => {
+    const statValues = [createStatValue(maya, assists, 2)];
+    const gameId = await saveLeagueGame({ statValues });
+    await enableStats([goals]);
+    await openEditor({ gameId });
+
+    await typeScore('2', '2');
+    await saveEditor();
+
+    expect((await selectGame(services, gameId)).statValues).toEqual(statValues);
+  });
+
+  test('writes once on a double tap', async () => {
+    await openEditor();
+    await typeRequiredFields();
+    const saveButton = screen.getByRole('button', { name: 'Save game' });
+
+    await act(async () => {
+      fireEvent.press(saveButton);
+      fireEvent.press(saveButton);
+    });
+    await screen.findByText('Game saved');
+
+    expect(await selectGames(services, league.id)).toHaveLength(1);
+  });
+
+  test('keeps the entry after a failed write, and stores it on a retry', async () => {
+    await openEditor();
+    await typeRequiredFields();
+    services.database.failWrites();
+
+    await press('Save game');
+    await screen.findByText("Couldn't save; your entry is kept");
+    services.database.clearFailures();
+    await saveEditor();
+
+    expect(await selectGames(services, league.id)).toMatchObject([{ ourScore: 3, theirScore: 1 }]);
+  });
+});
+
+describe('validation', () => {
+  test('a blank form names its missing fields', async () => {
+    await openEditor();
+
+    await press('Save game');
+
+    expect(await screen.findByText('Enter the opponent')).toBeOnTheScreen();
+    expect(screen.getByText('Enter the score or choose a result')).toBeOnTheScreen();
+  });
+
+  test('a fractional score is an error as it is typed', async () => {
+    await openEditor();
+
+    await typeText('Our score', '2.5');
+
+    expect(screen.getByText('Use whole numbers only')).toBeOnTheScreen();
+  });
+
+  test('the error of a lone score goes when that score is cleared', async () => {
+    await openEditor();
+    await typeText('Our score', '2');
+    await press('Save game');
+    await screen.findByText('Enter both scores, or neither');
+
+    await typeText('Our score', '');
+
+    expect(screen.queryByText('Enter both scores, or neither')).toBeNull();
+  });
+
+  test('text in a stat cell blocks the save', async () => {
+    await openEditor();
+    await typeRequiredFields();
+    await press('Everyone');
+    await typeCell('Maya Okafor', 'Goals', 'two');
+
+    await press('Save game');
+
+    expect(screen.getByText('Enter a number, like 4 or 4.5')).toBeOnTheScreen();
+    expect(await selectGames(services, league.id)).toEqual([]);
+  });
+
+  test('more successes than attempts blocks the save', async () => {
+    const hoops = await createLeague(services, {
+      sportKey: 'basketball',
+      playerIds: [maya.id],
+      enabledStatKeys: ['basketball.fieldGoalsMade', 'basketball.fieldGoalsAttempted'],
+    });
+    const [made, attempted] = hoops.enabledStats;
+    await openEditor({ leagueId: hoops.id });
+    await typeRequiredFields();
+    await press('Everyone');
+    await typeCell('Maya Okafor', made.name, '5');
+    await typeCell('Maya Okafor', attempted.name, '3');
+
+    await press('Save game');
+
+    expect(screen.getByText(`${made.name} can't be more than ${attempted.name}`)).toBeOnTheScreen();
+    expect(await selectGames(services, hoops.id)).toEqual([]);
+  });
+
+  test('a sport without a score unit asks only for the result', async () => {
+    const golf = await createLeague(services, { sportKey: 'golf' });
+    await openEditor({ leagueId: golf.id });
+
+    await press('Save game');
+
+    expect(await screen.findByText('Choose a result')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Our score')).toBeNull();
+  });
+});
+
+describe('a second game with the same opponent and date', () => {
+  async function submitDuplicate() {
+    await saveLeagueGame({ opponent: 'harbour  athletic' });
+    await openEditor();
+    await typeRequiredFields();
+    await press('Save game');
+  }
+
+  test('is not saved when the question is declined', async () => {
+    await submitDuplicate();
+
+    await press('Keep editing');
+
+    expect(await selectGames(services, league.id)).toHaveLength(1);
+  });
+
+  test('is saved when the question is confirmed', async () => {
+    await submitDuplicate();
+
+    await press('Save as another game');
+    await screen.findByText('Game saved');
+
+    expect(await selectGames(services, league.id)).toHaveLength(2);
+  });
+
+  test('is edited later without the question', async () => {
+    await saveLeagueGame();
+    const gameId = await saveLeagueGame();
+    await openEditor({ gameId });
+
+    await saveEditor();
+
+    expect((await selectGame(services, gameId)).revision).toBe(2);
+  });
+});

@@ -1,0 +1,186 @@
+import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { selectLeagueDrafts } from '../../../src/features/drafts/draftsRepository';
+import { selectGame, selectGames } from '../../../src/features/games/gamesRepository';
+import { removeFromRoster } from '../../../src/features/leagues/rosterRepository';
+import { deletePlayer, savePlayer } from '../../../src/features/players/playersRepository';
+import { press, renderApp, typeCell, typeText } from '../../support/renderApp';
+import { createSoccerFixture, createStatValue } from './createSoccerFixture';
+import { saveEditor, typeRequiredFields, waitForAutosave } from './editorActions';
+
+let services, league, maya, goals, assists, saveLeagueGame, enableStats;
+
+beforeEach(async () => {
+  ({ services, league, maya, goals, assists, saveLeagueGame, enableStats } =
+    await createSoccerFixture());
+});
+
+function openLeague() {
+  return renderApp(services, 'LeagueDetail', { leagueId: league.id });
+}
+
+async function openEditor() {
+  await openLeague();
+  await press('Record a game');
+}
+
+function selectDrafts() {
+  return selectLeagueDrafts(services, league.id);
+}
+
+/** Leaves a draft in which Maya has 2 goals, and quits the app. */
+async function quitWithDraft() {
+  await openEditor();
+  await typeRequiredFields();
+  await press('Maya Okafor', 'checkbox');
+  await typeCell('Maya Okafor', 'Goals', '2');
+  await waitForAutosave();
+  screen.unmount();
+}
+
+describe('autosave', () => {
+  test('writes nothing for an untouched form', async () => {
+    await openEditor();
+    await screen.findByLabelText('Opponent');
+
+    await waitForAutosave();
+
+    expect(await selectDrafts()).toEqual([]);
+  });
+
+  test('writes when the app goes to the background', async () => {
+    await openEditor();
+    await typeText('Opponent', 'Harb');
+    const [, notifyAppStateChange] = AppState.addEventListener.mock.lastCall;
+
+    await act(async () => notifyAppStateChange('background'));
+
+    expect(await selectDrafts()).toMatchObject([{ content: { opponent: 'Harb' } }]);
+  });
+
+  test('writes when the editor is closed', async () => {
+    await openEditor();
+    await typeText('Opponent', 'Harb');
+
+    await press('Close');
+
+    expect(await screen.findByText('Unfinished game vs Harb')).toBeOnTheScreen();
+  });
+
+  test('deletes the draft when every change is reverted', async () => {
+    await openEditor();
+    await typeText('Opponent', 'Harb');
+    await waitForAutosave();
+
+    await typeText('Opponent', '');
+    await waitForAutosave();
+
+    expect(await selectDrafts()).toEqual([]);
+  });
+
+  test('does not recreate the draft after a save', async () => {
+    await openEditor();
+    await typeRequiredFields();
+    await waitForAutosave();
+    await typeText('Venue', 'Mill Lane');
+
+    await saveEditor();
+    await waitForAutosave();
+
+    expect(await selectDrafts()).toEqual([]);
+  });
+});
+
+describe('a failed draft write', () => {
+  beforeEach(async () => {
+    await openEditor();
+    services.database.failWrites();
+    await typeRequiredFields();
+    await waitForAutosave();
+  });
+
+  test('warns and keeps the entry', () => {
+    expect(screen.getByText("Couldn't keep a draft.")).toBeOnTheScreen();
+    expect(screen.getByLabelText('Opponent')).toHaveDisplayValue('Harbour Athletic');
+  });
+
+  test('makes Close ask first', async () => {
+    await press('Close');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});
+
+describe('a stored draft', () => {
+  beforeEach(quitWithDraft);
+
+  test('is not a game', async () => {
+    expect(await selectGames(services, league.id)).toEqual([]);
+  });
+
+  test('is discarded from the league', async () => {
+    await openLeague();
+
+    await press('Discard');
+    await press('Discard draft');
+
+    expect(await selectDrafts()).toEqual([]);
+  });
+
+  test('is resumed by Record a game, not overwritten', async () => {
+    await openEditor();
+
+    expect(await screen.findByLabelText('Opponent')).toHaveDisplayValue('Harbour Athletic');
+  });
+
+  test('is discarded by Start over', async () => {
+    await openEditor();
+
+    await press('Start over');
+    await press('Discard draft');
+
+    expect(screen.getByLabelText('Opponent')).toHaveDisplayValue('');
+    expect(await selectDrafts()).toEqual([]);
+  });
+
+  test.each([
+    ['a restart', async () => {}],
+    ['its player becoming inactive', () => savePlayer(services, { ...maya, active: false })],
+    [
+      'its player leaving the roster',
+      () => removeFromRoster(services, { leagueId: league.id, playerId: maya.id }),
+    ],
+    ['its stat being disabled', () => enableStats([assists])],
+  ])('keeps its values through %s', async (_description, changeLeague) => {
+    await changeLeague();
+    await openLeague();
+
+    await press('Continue');
+    await saveEditor();
+
+    expect((await selectGame(services, 1)).statValues).toEqual([createStatValue(maya, goals, 2)]);
+  });
+
+  test('is saved without a player who has been deleted', async () => {
+    await deletePlayer(services, maya.id);
+    await openLeague();
+
+    await press('Continue');
+    await saveEditor();
+
+    expect(await selectGame(services, 1)).toMatchObject({ ourScore: 3, attendeeIds: [] });
+  });
+});
+
+test('the draft of an edit is continued from its game', async () => {
+  const gameId = await saveLeagueGame();
+  await renderApp(services, 'GameDetail', { gameId });
+  await press('Edit game');
+  await typeText('Venue', 'Mill Lane');
+  await press('Close');
+
+  await press('Continue');
+  await saveEditor();
+
+  expect(await selectGame(services, gameId)).toMatchObject({ venue: 'Mill Lane', revision: 2 });
+});

@@ -1,0 +1,105 @@
+import { screen } from '@testing-library/react-native';
+import { selectGame } from '../../../src/features/games/gamesRepository';
+import { createLeague } from '../../builders/leagueBuilders';
+import { press, renderApp, typeCell, typeText } from '../../support/renderApp';
+import { createSoccerFixture, createStatValue } from './createSoccerFixture';
+import { saveEditor } from './editorActions';
+
+let services, league, maya, theo, goals, assists;
+
+beforeEach(async () => {
+  ({ services, league, maya, theo, goals, assists } = await createSoccerFixture());
+});
+
+async function openLiveCount(leagueId = league.id) {
+  await renderApp(services, 'GameEditor', { leagueId });
+  await typeText('Opponent', 'Harbour Athletic');
+  await press('Everyone');
+  await press('Count live', 'tab');
+}
+
+test('taps are saved as the score and stats', async () => {
+  await openLiveCount();
+
+  await press('Add one to our score');
+  await press(/^Add one to Goals for Maya/);
+  await press(/^Add one to Goals for Maya/);
+  await press('Assists', 'radio');
+  await press(/^Add one to Assists for Theo/);
+  await saveEditor();
+
+  expect(await selectGame(services, 1)).toMatchObject({
+    ourScore: 1,
+    theirScore: 0,
+    statValues: [createStatValue(maya, goals, 2), createStatValue(theo, assists, 1)],
+  });
+});
+
+test('a tap continues from the value typed in the grid', async () => {
+  await openLiveCount();
+  await press('Details', 'tab');
+  await typeCell('Maya Okafor', 'Goals', '4');
+  await press('Count live', 'tab');
+
+  await press(/^Add one to Goals for Maya/);
+  await press('Details', 'tab');
+
+  expect(screen.getByLabelText('Maya Okafor, Goals: 5')).toBeOnTheScreen();
+});
+
+test('the latest tap is listed first', async () => {
+  await openLiveCount();
+
+  await press(/^Add one to Goals for Maya/);
+  await press(/^Add one to Goals for Theo/);
+
+  expect(screen.getAllByText(/ · Goals$/)[0]).toHaveTextContent('Theo · Goals');
+});
+
+test('Undo returns a first count to blank, not to zero', async () => {
+  await openLiveCount();
+  await press(/^Add one to Goals for Maya/);
+
+  await press('Undo');
+
+  expect(screen.getByLabelText('Add one to Goals for Maya Okafor, now blank')).toBeOnTheScreen();
+});
+
+test('Undo reverts only the latest tap', async () => {
+  await openLiveCount();
+  await press('Add one to our score');
+  await press('Add one to their score');
+
+  await press('Undo');
+
+  expect(screen.getByLabelText('Us: 1')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Harbour Athletic: 0')).toBeOnTheScreen();
+});
+
+test('a score cannot go below zero', async () => {
+  await openLiveCount();
+
+  await press('Add one to our score');
+
+  expect(screen.getByRole('button', { name: 'Subtract one from their score' })).toBeDisabled();
+});
+
+test('saving an invalid game shows the error in Details', async () => {
+  await openLiveCount();
+
+  await press('Save game');
+
+  expect(await screen.findByText('Enter the score or choose a result')).toBeOnTheScreen();
+});
+
+test('a league without count stats says where to enter its values', async () => {
+  const golf = await createLeague(services, {
+    sportKey: 'golf',
+    playerIds: [maya.id],
+    enabledStatKeys: ['golf.strokes'],
+  });
+
+  await openLiveCount(golf.id);
+
+  expect(screen.getByText(/Enter times and measurements in Details/)).toBeOnTheScreen();
+});
