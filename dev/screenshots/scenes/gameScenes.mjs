@@ -1,0 +1,162 @@
+const SAMPLE_LEAGUE_IDS = { golf: 1, basketball: 3, soccer: 4 };
+const LONG_NAME_LEAGUE_IDS = { basketball: 1, crossCountry: 2, empty: 3 };
+const { golf, basketball, soccer } = SAMPLE_LEAGUE_IDS;
+const TALL = 1500;
+
+async function openLastGame(preview, leagueId) {
+  await preview.navigate('LeagueDetail', { leagueId });
+  await preview.page.getByRole('button', { name: /^vs / }).first().click();
+  await preview.waitForText('Edit history');
+}
+
+async function editLastGame(preview, leagueId) {
+  await openLastGame(preview, leagueId);
+  await preview.press('Edit game');
+  await preview.waitForText('Count live');
+}
+
+async function startGame(preview, leagueId) {
+  await preview.navigate('LeagueDetail', { leagueId });
+  await preview.press('Record a game');
+  await preview.waitForText('Count live');
+}
+
+async function startLineup(preview, leagueId) {
+  await startGame(preview, leagueId);
+  await preview.page.getByRole('radio').first().click();
+  await preview.press('Same as last game');
+}
+
+async function countTaps(preview, leagueId) {
+  await startLineup(preview, leagueId);
+  await preview.press('Count live', 'tab');
+  await preview.press('Add one to our score');
+  for (const index of [0, 1, 1]) {
+    await preview.page
+      .getByRole('button', { name: /, now / })
+      .nth(index)
+      .click();
+  }
+}
+
+async function leaveDraft(preview) {
+  await startLineup(preview, soccer);
+  await preview.press('Close');
+  await preview.waitForText('Continue');
+}
+
+async function reviseLastGame(preview) {
+  await editLastGame(preview, soccer);
+  await preview.typeText('Our score', '6');
+  await preview.typeText('Venue', 'Kings Meadow');
+  await preview.press('Everyone');
+  await preview.typeCell('Maya Okafor', 'Goals', '4');
+  await preview.typeCell('Maya Okafor', 'Assists', '2');
+  await preview.press('Save game');
+  await preview.waitForText('Revision 3');
+}
+
+/** Returns a scene's `open`, which runs `openScreen` and then presses each of `buttonNames`. */
+function defineSteps(openScreen, leagueId, ...buttonNames) {
+  return async preview => {
+    await openScreen(preview, leagueId);
+    for (const name of buttonNames) {
+      await preview.press(name);
+    }
+  };
+}
+
+async function openGames(preview, leagueId) {
+  await preview.navigate('LeagueDetail', { leagueId });
+  await preview.waitForText('Record a game');
+}
+
+const longNameScenes = [
+  { name: 'games-list-long', open: defineSteps(openGames, LONG_NAME_LEAGUE_IDS.basketball) },
+  { name: 'games-list-one', open: defineSteps(openGames, LONG_NAME_LEAGUE_IDS.crossCountry) },
+  { name: 'games-list-empty', open: defineSteps(openGames, LONG_NAME_LEAGUE_IDS.empty) },
+  { name: 'games-detail-long', open: defineSteps(openLastGame, LONG_NAME_LEAGUE_IDS.basketball) },
+  {
+    name: 'games-detail-no-score',
+    open: defineSteps(openLastGame, LONG_NAME_LEAGUE_IDS.crossCountry),
+  },
+  {
+    name: 'games-editor-long',
+    height: TALL,
+    open: defineSteps(editLastGame, LONG_NAME_LEAGUE_IDS.basketball),
+  },
+  {
+    name: 'games-editor-errors',
+    height: 1100,
+    open: defineSteps(startGame, LONG_NAME_LEAGUE_IDS.empty, 'Save game'),
+  },
+  { name: 'games-live-long', open: defineSteps(countTaps, LONG_NAME_LEAGUE_IDS.basketball) },
+].map(scene => ({ ...scene, dataset: 'longNames' }));
+
+export const scenes = [
+  ...longNameScenes,
+  { name: 'games-list', open: defineSteps(openGames, soccer) },
+  { name: 'games-draft-offer', open: leaveDraft },
+  { name: 'games-draft-discard', open: defineSteps(leaveDraft, soccer, 'Discard') },
+  { name: 'games-draft-resumed', open: defineSteps(leaveDraft, soccer, 'Continue') },
+  { name: 'games-detail', height: TALL, open: defineSteps(openLastGame, soccer) },
+  { name: 'games-detail-wide', open: defineSteps(openLastGame, basketball) },
+  { name: 'games-delete', open: defineSteps(openLastGame, soccer, 'Delete game') },
+  { name: 'games-delete-undo', open: defineSteps(openLastGame, soccer, 'Delete game', 'Delete') },
+  { name: 'games-revision', open: defineSteps(openLastGame, soccer, /^Revision 1/) },
+  { name: 'games-revision-changes', open: defineSteps(reviseLastGame, soccer, /^Revision 3/) },
+  {
+    name: 'games-revision-restore',
+    open: defineSteps(openLastGame, soccer, /^Revision 1/, 'Restore this revision'),
+  },
+  { name: 'games-editor-new', open: defineSteps(startGame, soccer) },
+  { name: 'games-editor-no-score', height: 1100, open: defineSteps(editLastGame, golf) },
+  {
+    name: 'games-editor-grid',
+    open: defineSteps(startLineup, soccer, /^Maya Okafor, Goals/, 'Add one'),
+  },
+  {
+    name: 'games-editor-attempts',
+    async open(preview) {
+      await editLastGame(preview, basketball);
+      await preview.press(/, Field goals made:/);
+      await preview.typeText(/, Field goals made$/, '40');
+    },
+  },
+  {
+    name: 'games-editor-duplicate',
+    async open(preview) {
+      for (const expectedText of ['Game saved', 'Save a second game?']) {
+        await startLineup(preview, soccer);
+        await preview.press('Win', 'radio');
+        await preview.press('Save game');
+        await preview.waitForText(expectedText);
+      }
+    },
+  },
+  {
+    name: 'games-editor-draft-failure',
+    async open(preview) {
+      await preview.injectFailure('database', 'executeTransaction');
+      await startLineup(preview, soccer);
+      await preview.waitForText("Couldn't keep a draft.");
+    },
+  },
+  {
+    name: 'games-editor-save-failure',
+    async open(preview) {
+      await editLastGame(preview, soccer);
+      await preview.injectFailure('database', 'executeTransaction');
+      await preview.press('Save game');
+    },
+  },
+  { name: 'games-live', open: defineSteps(countTaps, soccer) },
+  { name: 'games-live-many-stats', open: defineSteps(countTaps, basketball) },
+  {
+    name: 'games-live-no-players',
+    async open(preview) {
+      await startGame(preview, soccer);
+      await preview.press('Count live', 'tab');
+    },
+  },
+];
