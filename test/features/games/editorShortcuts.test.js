@@ -97,8 +97,8 @@ test('a late arrival is added and ticked without leaving the editor', async () =
   await press('Maya Okafor', 'checkbox');
 
   await press('Add player');
-  await typeText('NAMES', 'Noah Reed');
-  await press('ADD');
+  await typeText('Names', 'Noah Reed');
+  await press('Add 1 player');
 
   await screen.findByRole('checkbox', { name: 'Noah Reed', checked: true });
   expect(listCheckedPlayers()).toEqual(['Maya Okafor', 'Noah Reed']);
