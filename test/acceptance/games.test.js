@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { savePlayer } from '../../src/features/players/playersRepository';
+import { setPlayerActive } from '../../src/features/players/playersRepository';
 import { createSoccerFixture } from '../features/games/createSoccerFixture';
 import { saveEditor, typeRequiredFields, typeScore } from '../features/games/editorActions';
 import { press, renderApp } from '../support/renderApp';
@@ -39,7 +39,7 @@ test('check 3: changing the score to 1–3 gives a loss and 2 revisions', async 
 
 test('check 4: an inactive player is offered in an old game and not in a new one', async () => {
   const gameId = await saveLeagueGame();
-  await savePlayer(services, { ...theo, active: false });
+  await setPlayerActive(services, { playerId: theo.id, active: false });
   const { navigate } = await renderApp(services, 'GameEditor', { leagueId: league.id, gameId });
 
   expect(await screen.findByRole('checkbox', { name: /Theo Lind/ })).toBeChecked();

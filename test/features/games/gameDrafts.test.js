@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { selectLeagueDrafts } from '../../../src/features/drafts/draftsRepository';
 import { selectGame, selectGames } from '../../../src/features/games/gamesRepository';
 import { removeFromRoster } from '../../../src/features/leagues/rosterRepository';
-import { deletePlayer, savePlayer } from '../../../src/features/players/playersRepository';
+import { deletePlayer, setPlayerActive } from '../../../src/features/players/playersRepository';
 import { press, renderApp, typeCell, typeText } from '../../support/renderApp';
 import { createSoccerFixture, createStatValue } from './createSoccerFixture';
 import { saveEditor, typeRequiredFields, waitForAutosave } from './editorActions';
@@ -145,7 +145,10 @@ describe('a stored draft', () => {
 
   test.each([
     ['a restart', async () => {}],
-    ['its player becoming inactive', () => savePlayer(services, { ...maya, active: false })],
+    [
+      'its player becoming inactive',
+      () => setPlayerActive(services, { playerId: maya.id, active: false }),
+    ],
     [
       'its player leaving the roster',
       () => removeFromRoster(services, { leagueId: league.id, playerId: maya.id }),

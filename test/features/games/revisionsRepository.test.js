@@ -4,7 +4,7 @@ import {
   selectRevision,
   selectRevisions,
 } from '../../../src/features/games/revisionsRepository';
-import { savePlayer } from '../../../src/features/players/playersRepository';
+import { setPlayerActive } from '../../../src/features/players/playersRepository';
 import { createSoccerFixture, createStatValue } from './createSoccerFixture';
 
 let services, maya, theo, goals, saveLeagueGame;
@@ -103,7 +103,7 @@ describe('restoreRevision', () => {
   test('restores a player who has since become inactive', async () => {
     const gameId = await saveLeagueGame({ statValues: [createStatValue(maya, goals, 2)] });
     await saveLeagueGame({ id: gameId, attendeeIds: [theo.id] });
-    await savePlayer(services, { ...maya, active: false });
+    await setPlayerActive(services, { playerId: maya.id, active: false });
 
     await restoreRevision(services, { gameId, revision: 1 });
 
