@@ -1,0 +1,121 @@
+const SOCCER_LEAGUE_ID = 4;
+const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausenbergerdorff-Featherstone';
+
+const GAMES_TEXT = `Date,Opponent,Venue,Our Score,Their Score,Attendees,Weather
+2025-03-02,Red Lion,Mill Lane,3,1,Maya Okafor; Theo Lind; Dev Anand,Sunny
+2025-03-09,Old Foundry,Kings Meadow,0,2,Maya Okafor; P. Shah,Rain
+2025-03-16,Harbour Athletic,Mill Lane,2,2,Theo Lind; Dev Anand,Windy
+Totals,,,5,5`;
+
+const BAD_GAMES_TEXT = `Date,Opponent,Our Score,Their Score,Result
+2025-03-02,Red Lion,#DIV/0!,1,
+2025-03-09,Old Foundry,0,2,W
+2025-02-30,Harbour Athletic,2,2,D`;
+
+const ASSESSMENTS_TEXT = `Player,Date,Assessment,Unit,Value
+Maya Okafor,2025-03-02,Vertical jump,,21
+Theo Lind,2025-03-02,Squat,kg,95
+Theo Lind,2025-03-02,Hill climb,,6:30
+Dev Anand,2025-03-02,Juggling,touches,41`;
+
+function openText(preview, text, leagueId = SOCCER_LEAGUE_ID) {
+  return preview.navigate('Import', { leagueId, text });
+}
+
+/** Opens a player stats file for the league's first game, with two unknown stats. */
+async function openStats(preview, { leagueId = SOCCER_LEAGUE_ID, name = 'Dev Anand' } = {}) {
+  const [{ date }] = await preview.selectRows('SELECT date FROM Game WHERE leagueId = ? LIMIT 1', [
+    leagueId,
+  ]);
+  const longHeader = leagueId === SOCCER_LEAGUE_ID ? 'Distance (km)' : LONG_NAME;
+  const text = `Date,Player,Goals,Nutmegs,${longHeader},Mood
+${date},Maya Okafor,4,2,8.4,Happy
+${date},${name},0,1,7.9,Tired`;
+  await openText(preview, text, leagueId);
+}
+
+/** Returns a scene that opens a file and then presses each of `controlNames`. */
+function defineScene(name, openFile, controlNames = [], options = {}) {
+  return {
+    name: `import-${name}`,
+    ...options,
+    async open(preview) {
+      await openFile(preview);
+      for (const controlName of controlNames) {
+        await preview.press(controlName);
+      }
+      if (options.expectedText) {
+        await preview.waitForText(options.expectedText);
+      }
+    },
+  };
+}
+
+const openStart = preview => preview.navigate('Import');
+const openGames = preview => openText(preview, GAMES_TEXT);
+const openAssessments = preview => openText(preview, ASSESSMENTS_TEXT);
+const openWithoutLeague = preview => preview.navigate('Import', { text: GAMES_TEXT });
+const openLongNames = preview => openStats(preview, { leagueId: 1, name: LONG_NAME });
+const LONG_NAMES = { dataset: 'longNames' };
+
+export const scenes = [
+  defineScene('start', openStart),
+  defineScene('refused', preview => openText(preview, 'Date,Opponent\n')),
+  defineScene('paste', openStart, ['Paste rows']),
+  defineScene('paste-error', openStart, ['Paste rows', 'Check rows']),
+  defineScene('no-league', openWithoutLeague, [], { dataset: 'empty' }),
+  defineScene('league-choice', openWithoutLeague),
+  defineScene('league-sheet', openGames, [/^Import into/]),
+  defineScene('kind-sheet', openGames, [/^These rows are/]),
+  defineScene('review-games', openGames),
+  defineScene('review-stats', openStats),
+  defineScene('review-assessments', openAssessments),
+  defineScene('review-long-names', openLongNames, [], LONG_NAMES),
+  defineScene('problems', preview => openText(preview, BAD_GAMES_TEXT)),
+  defineScene('missing-column', preview => openText(preview, 'Datum,Gegner\n2025-03-02,Ajax')),
+  defineScene('questions', preview =>
+    openText(preview, 'Date,Opponent,Us,Them\n03/04/2025,Red Lion,"1,250",980'),
+  ),
+  defineScene('columns', openStats, [/^Columns/]),
+  defineScene('columns-long-names', openLongNames, [/^Columns/], LONG_NAMES),
+  defineScene('column-target', openStats, [/^Columns/, /^Nutmegs/]),
+  defineScene('players', openGames, [/^Players:/]),
+  defineScene('player-target', openGames, [/^Players:/, /^P\. Shah/]),
+  defineScene('types', openAssessments, [/^Assessments:/]),
+  defineScene('type-target', openAssessments, [/^Assessments:/, /^Vertical jump/]),
+  defineScene('new-stats', openStats, [/^New stats/]),
+  defineScene('new-assessments', openAssessments, [/^New assessments/]),
+  defineScene('updated-games', openStats, [/^Updated games/]),
+  defineScene('skipped-rows', openGames, [/^Skipped rows/]),
+  defineScene('done', openGames, ['Import'], { expectedText: 'Games imported' }),
+  {
+    name: 'import-nothing-new',
+    async open(preview) {
+      await openGames(preview);
+      await preview.press('Import');
+      await preview.press('Import more');
+      await openGames(preview);
+      await preview.waitForText('Nothing new.');
+    },
+  },
+  {
+    name: 'import-saving',
+    async open(preview) {
+      await openGames(preview);
+      await preview.page.evaluate(() => {
+        window.preview.services.database.executeTransaction = () => new Promise(() => {});
+      });
+      await preview.press('Import');
+      await preview.getControl('Saving', 'progressbar').waitFor();
+    },
+  },
+  {
+    name: 'import-failed',
+    async open(preview) {
+      await openGames(preview);
+      await preview.injectFailure('database', 'executeTransaction');
+      await preview.press('Import');
+      await preview.waitForText("Couldn't save");
+    },
+  },
+];
