@@ -10,7 +10,9 @@ Totals,,,5,5`;
 const BAD_GAMES_TEXT = `Date,Opponent,Our Score,Their Score,Result
 2025-03-02,Red Lion,#DIV/0!,1,
 2025-03-09,Old Foundry,0,2,W
-2025-02-30,Harbour Athletic,2,2,D`;
+2025-02-30,Harbour Athletic,2,2,D
+2025-03-23,,1,0,W
+2025-03-30,Eastgate,4,,W`;
 
 const ASSESSMENTS_TEXT = `Player,Date,Assessment,Unit,Value
 Maya Okafor,2025-03-02,Vertical jump,,21
@@ -41,6 +43,7 @@ function defineScene(name, openFile, controlNames = [], options = {}) {
     ...options,
     async open(preview) {
       await openFile(preview);
+      await preview.waitForText(/Paste rows|These rows are/);
       for (const controlName of controlNames) {
         await preview.press(controlName);
       }
@@ -72,6 +75,7 @@ export const scenes = [
   defineScene('review-assessments', openAssessments),
   defineScene('review-long-names', openLongNames, [], LONG_NAMES),
   defineScene('problems', preview => openText(preview, BAD_GAMES_TEXT)),
+  defineScene('problem-sheet', preview => openText(preview, BAD_GAMES_TEXT), ['See more problems']),
   defineScene('missing-column', preview => openText(preview, 'Datum,Gegner\n2025-03-02,Ajax')),
   defineScene('questions', preview =>
     openText(preview, 'Date,Opponent,Us,Them\n03/04/2025,Red Lion,"1,250",980'),

@@ -50,21 +50,20 @@ function selectGamesWithSnapshots(database, leagueId) {
   );
 }
 
-/** Includes values from before a correction, so that an old file does not bring a mistake back. */
+/**
+ * Maps each player id to a JSON list of `[typeId, date, value]`, to be parsed only for the players
+ * of a file. Values from before a correction count, so an old file does not bring a mistake back.
+ */
 async function selectKnownResults(database) {
-  const [{ json }] = await database.selectRows(
-    `SELECT json_group_array(json_array(playerId, typeId, date, value)) AS json FROM (
+  const rows = await database.selectRows(
+    `SELECT playerId, json_group_array(json_array(typeId, date, value)) AS json FROM (
       SELECT playerId, typeId, date, value FROM AssessmentResult
       UNION ALL
       SELECT playerId, typeId, previousDate, previousValue
-      FROM ResultCorrection JOIN AssessmentResult ON AssessmentResult.id = resultId)`,
+      FROM ResultCorrection JOIN AssessmentResult ON AssessmentResult.id = resultId)
+    GROUP BY playerId`,
   );
-  return JSON.parse(json).map(([playerId, typeId, date, value]) => ({
-    playerId,
-    typeId,
-    date,
-    value,
-  }));
+  return Object.fromEntries(rows.map(({ playerId, json }) => [playerId, json]));
 }
 
 /** Returns the stored data that a file of `kind` is matched with; null if the league is missing. */
@@ -83,7 +82,7 @@ export async function selectImportContext(services, { kind, leagueId }) {
     aliases: await database.selectRows('SELECT sourceId, nameKey, playerId FROM PlayerAlias'),
     games: league ? await selectGamesWithSnapshots(database, league.id) : [],
     types: league ? [] : await selectTypeDefinitions(services),
-    results: league ? [] : await selectKnownResults(database),
+    resultJsonByPlayerId: league ? {} : await selectKnownResults(database),
   };
 }
 

@@ -50,6 +50,19 @@ test('pasted text without a table shows an inline error', async () => {
   expect(await screen.findByText(/No table was found/)).toBeOnTheScreen();
 });
 
+test('pasted rows with a problem are kept for correction', async () => {
+  const text = 'Date,Opponent,Result\nsoon,Red Lion,W';
+  await openImport();
+  await press('Paste rows');
+  await typeText('Spreadsheet rows', text);
+  await press('Check rows');
+
+  await press('Start over');
+  await press('Paste rows');
+
+  expect(await screen.findByLabelText('Spreadsheet rows')).toHaveDisplayValue(text);
+});
+
 test("the player stats template is shared with the league's stats as columns", async () => {
   await openImport();
 
@@ -68,6 +81,19 @@ test('with several leagues, the user chooses the target', async () => {
   await finishImport();
 
   expect(await selectGames(services, cup.id)).toHaveLength(1);
+});
+
+test('a league that is created for the rows becomes the target', async () => {
+  await createLeague(services, { name: 'Cup run' });
+  await renderApp(services, 'Import', { text: GAMES_TEXT });
+
+  await press('New league');
+  await typeText('Name', 'Summer sevens');
+  await press('Sport: Choose a sport');
+  await press('Basketball', 'radio');
+  await press('Create league');
+
+  expect(await screen.findByRole('button', { name: /into: Summer sevens/ })).toBeOnTheScreen();
 });
 
 test('a bad row is listed with its number, column and cause, and cannot be imported', async () => {

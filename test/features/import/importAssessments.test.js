@@ -1,4 +1,7 @@
-import { selectPersonalBests } from '../../../src/features/assessments/resultsRepository';
+import {
+  correctResult,
+  selectPersonalBests,
+} from '../../../src/features/assessments/resultsRepository';
 import { selectPlayer, selectPlayers } from '../../../src/features/players/playersRepository';
 import { findAssessmentType } from '../../builders/assessmentBuilders';
 import { importLines, planLines } from '../../builders/importBuilders';
@@ -87,6 +90,20 @@ test('a longer version of a file adds only its new rows', async () => {
   expect(await importResults(['Squat,kg,,80', 'Squat,kg,,85'])).toEqual([
     { count: 1, label: 'new result' },
   ]);
+});
+
+test('a file does not bring back a value that has since been corrected', async () => {
+  await importResults(['Squat,kg,,800']);
+  const [{ resultId, date }] = await listBests();
+  await correctResult(services, { resultId, date, value: 80 });
+
+  expect(await importResults(['Squat,kg,,800'])).toEqual([]);
+});
+
+test('positions can be separated by commas', async () => {
+  await importLines(services, [`${HEADER},Positions`, 'Maya,2027-01-03,Squat,kg,,80,"QB, WR"']);
+
+  expect(await selectPlayers(services)).toMatchObject([{ positions: ['QB', 'WR'] }]);
 });
 
 test.each([

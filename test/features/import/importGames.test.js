@@ -54,6 +54,12 @@ test('attendees join the roster', async () => {
   ]);
 });
 
+test('attendees separated by commas do not become one player', async () => {
+  await expect(
+    importGames(['Date,Opponent,Result,Attendees', '2027-01-10,Red Lion,W,"Maya, Theo"']),
+  ).rejects.toThrow('Put a semicolon after each name');
+});
+
 test('a sport without a score takes the stated result and no score', async () => {
   leagueId = (await createLeague(services, { sportKey: 'golf' })).id;
 

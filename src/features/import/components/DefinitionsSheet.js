@@ -5,7 +5,6 @@ import { Button } from '../../../components/Button';
 import { ChoiceField } from '../../../components/form/ChoiceField';
 import { ToggleField } from '../../../components/form/ToggleField';
 import { spacing } from '../../../theme';
-import { joinDetails } from '../../../utils/text';
 import { VALUE_TYPE_OPTIONS } from '../../sports/statSchema';
 import { addChoices } from '../planning/choices';
 import { formatSamples, listDefinitions } from '../planning/planSummary';
@@ -31,7 +30,7 @@ function DefinitionFields({ control, definition, isStat }) {
     <View role="group" aria-label={name} style={styles.definition}>
       <AppText variant="subheading">{name}</AppText>
       <AppText variant="detail" color="textSecondary">
-        {joinDetails(formatSamples(samples), unit)}
+        {`In your rows: ${formatSamples(samples)} ${unit ?? ''}`}
       </AppText>
       {(isStat || canBeDuration) && (
         <ChoiceField

@@ -40,13 +40,10 @@ function listDateOptions(example, now) {
 }
 
 function listDecimalOptions(example) {
-  return [
-    ['.', 'A point marks decimals'],
-    [',', 'A comma marks decimals'],
-  ].map(([separator, detail]) => ({
+  return ['.', ','].map(separator => ({
     value: separator,
     title: String(Number(normalizeNumberCell(example, separator))),
-    detail,
+    detail: example.includes(separator) ? 'A decimal number' : 'In the thousands',
   }));
 }
 

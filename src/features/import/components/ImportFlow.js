@@ -36,7 +36,10 @@ export function ImportFlow({ table, leagues, initialLeagueId, onStartOver }) {
   const contextQuery = useGetImportContextQuery(
     isLeagueMissing || stage || changes ? skipToken : { kind, leagueId },
   );
-  const startOver = () => onStartOver(leagueId ?? initialLeagueId);
+
+  function startOver() {
+    onStartOver({ nextLeagueId: leagueId ?? initialLeagueId, isImported: Boolean(changes) });
+  }
 
   if (changes) {
     return <ImportResult {...{ kind, league, changes }} onImportMore={startOver} />;

@@ -3,6 +3,7 @@ import { BottomBar } from '../../../components/BottomBar';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ScreenScrollView } from '../../../components/ScreenContent';
+import { openLeagueDetail } from '../../leagues/leagueNavigation';
 import { ChangeSummary } from './ChangeSummary';
 
 const NEXT_STEP_MESSAGES = {
@@ -22,7 +23,7 @@ export function ImportResult({ kind, league, changes, onImportMore }) {
 
   function showImportedData() {
     if (league) {
-      navigation.replace('LeagueDetail', { leagueId: league.id });
+      openLeagueDetail(navigation, league.id);
     } else {
       navigation.popTo('Tabs', { screen: 'PlayersTab' });
     }

@@ -13,7 +13,7 @@ import { useImportPlan } from '../useImportPlan';
 import { ChangeSummary } from './ChangeSummary';
 import { FormatQuestions } from './FormatQuestions';
 import { ImportProgress } from './ImportProgress';
-import { ProblemBanner, ProblemList } from './ProblemList';
+import { ProblemList } from './ProblemList';
 import { listReviewSections, SECTION_SHEETS } from './reviewSections';
 
 function PlanOutcome({ plan }) {
@@ -21,7 +21,7 @@ function PlanOutcome({ plan }) {
     return null;
   }
   if (plan.problems.length > 0) {
-    return <ProblemBanner problemCount={plan.problems.length} />;
+    return <ProblemList problems={plan.problems} />;
   }
   const changes = listChanges(plan);
   return changes.length > 0 ? (
@@ -41,7 +41,7 @@ function getNextStep(plan, sections, { openSection, onImport, onStartOver }) {
     return { title: openStep.requiredAction, onPress: () => openSection(openStep.key) };
   }
   if (plan.problems.length > 0 || listChanges(plan).length === 0) {
-    return { title: 'Bring in other rows', onPress: onStartOver };
+    return { title: 'Start over', onPress: onStartOver };
   }
   return { title: 'Import', icon: 'database-import-outline', onPress: onImport };
 }
@@ -65,7 +65,6 @@ export function ImportReview({ table, context, choices, errorMessage, children, 
         {children}
         <FormatQuestions {...{ plan, choices, onChangeChoices }} />
         <PlanOutcome plan={plan} />
-        {plan.problems.length > 0 && <ProblemList problems={plan.problems} />}
         <SectionHeading title="How it was matched" />
         <RowCard>
           {sections.map(({ key, icon, title, detail, requiredAction }) => (

@@ -36,7 +36,7 @@ function RouteCard({ icon, title, steps }) {
 }
 
 /** Explains the two ways to bring rows in. `errorMessage` says why the last file was refused. */
-export function ImportStart({ leagueId, errorMessage, onPaste }) {
+export function ImportStart({ leagueId, errorMessage, pasteForm, onPaste }) {
   const [isPasteVisible, setIsPasteVisible] = useState(false);
   return (
     <>
@@ -66,6 +66,7 @@ export function ImportStart({ leagueId, errorMessage, onPaste }) {
         <Button title="Paste rows" icon="content-paste" onPress={() => setIsPasteVisible(true)} />
       </BottomBar>
       <PasteSheet
+        form={pasteForm}
         isVisible={isPasteVisible}
         onClose={() => setIsPasteVisible(false)}
         onSubmit={onPaste}

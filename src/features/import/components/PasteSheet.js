@@ -1,12 +1,12 @@
-import { useForm } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { Button } from '../../../components/Button';
 import { TextField } from '../../../components/form/TextField';
 import { Sheet } from '../../../components/overlay/Sheet';
 import { tryReadTable } from '../reading/readTable';
 
-/** Keeps its text while it is closed. `onSubmit` receives text that holds a table. */
-export function PasteSheet({ isVisible, onClose, onSubmit }) {
-  const form = useForm({ defaultValues: { text: '' } });
+/** `form` has the field `text`. `onSubmit` receives text that holds a table. */
+export function PasteSheet({ form, isVisible, onClose, onSubmit }) {
+  const hasText = useWatch({ control: form.control, name: 'text' }) !== '';
 
   function submitText({ text }) {
     const { errorMessage } = tryReadTable(text);
@@ -35,6 +35,7 @@ export function PasteSheet({ isVisible, onClose, onSubmit }) {
         autoCorrect={false}
         multiline
       />
+      {hasText && <Button title="Clear" variant="text" onPress={() => form.reset()} />}
     </Sheet>
   );
 }

@@ -1,16 +1,26 @@
 import { useState } from 'react';
-import { formatDate, formatIsoDate } from '../../../utils/dates';
+import { formatTimestamp } from '../../../utils/dates';
 import { joinDetails, normalizeSearchText, sortByName } from '../../../utils/text';
 import { addChoices, CREATE } from '../planning/choices';
 import { MatchSheet } from './MatchSheet';
 
 const CREATE_OPTION = { key: CREATE, name: 'New player' };
 
-/** The details are what tells two players of one name apart. */
-function createPlayerOption({ id, name, positions, isOnRoster, createdAt }) {
-  const addedText = `Added ${formatDate(formatIsoDate(new Date(createdAt)))}`;
-  const detail = joinDetails(isOnRoster && 'On this roster', positions.join(', '), addedText);
-  return { key: id, name, detail };
+function createPlayerOption({ id, name, positions, isOnRoster }) {
+  return {
+    key: id,
+    name,
+    detail: joinDetails(isOnRoster && 'On this roster', positions.join(', ')),
+  };
+}
+
+/** The date of creation helps to tell two players of one name apart. */
+function createNamesakeOption(player) {
+  const option = createPlayerOption(player);
+  return {
+    ...option,
+    detail: joinDetails(option.detail, `Added ${formatTimestamp(player.createdAt)}`),
+  };
 }
 
 /** Returns the match's namesakes, a new player, the roster, the file's new players, and the rest. */
@@ -22,7 +32,7 @@ function listTargetOptions(match, matches, players) {
     .filter(({ key, target }) => target === CREATE && key !== match.key)
     .map(({ key, name }) => ({ key, name, detail: 'New in these rows' }));
   return [
-    ...namesakes.map(createPlayerOption),
+    ...namesakes.map(createNamesakeOption),
     CREATE_OPTION,
     ...others.filter(player => player.isOnRoster).map(createPlayerOption),
     ...newPlayerOptions,

@@ -9,10 +9,13 @@ function getResultKey({ playerId, typeId, date, value }) {
 }
 
 /** Removes one of `results` for each equal stored one, so two equal attempts in a file stay two. */
-function omitStoredResults(results, storedResults) {
+function omitStoredResults(results, resultJsonByPlayerId) {
   const countByKey = new Map();
-  for (const key of storedResults.map(getResultKey)) {
-    countByKey.set(key, (countByKey.get(key) ?? 0) + 1);
+  for (const playerId of new Set(results.map(result => result.playerId))) {
+    for (const [typeId, date, value] of JSON.parse(resultJsonByPlayerId[playerId] ?? '[]')) {
+      const key = getResultKey({ playerId, typeId, date, value });
+      countByKey.set(key, (countByKey.get(key) ?? 0) + 1);
+    }
   }
   return results.filter(result => {
     const key = getResultKey(result);
@@ -77,7 +80,7 @@ export function planAssessments({ rows, reader, context, choices }) {
       };
     })
     .filter(({ value }) => typeof value === 'number');
-  const newResults = omitStoredResults(results, context.results);
+  const newResults = omitStoredResults(results, context.resultJsonByPlayerId);
 
   return {
     players,

@@ -1,9 +1,9 @@
 import { normalizeName } from '../../../utils/text';
-import { parseList } from '../../export/csvLayouts';
 import { formatScore, RESULT_LABELS } from '../../games/gameRecord';
 import { createGameSchema, parseGameFields } from '../../games/gameSchema';
 import { playerNameSchema } from '../../players/playerSchema';
 import { createSchemaParser, memoizeByText, validateInput } from '../reading/createRowReader';
+import { isCommaSeparated, parseListCell } from '../reading/listCells';
 import { createPlayerReference } from './matchPlayers';
 
 const RESULT_PATTERNS = {
@@ -25,12 +25,14 @@ function createAttendeesParser() {
   const parseAttendee = memoizeByText(text => {
     const [, nameText = text, playerIdText = ''] = IDENTIFIED_ATTENDEE_PATTERN.exec(text) ?? [];
     const { value, error } = parseName(nameText);
-    return error
-      ? { error: `${error} for each name, and put semicolons between names` }
-      : { value: createPlayerReference(value, playerIdText) };
+    return error ? { error } : { value: createPlayerReference(value, playerIdText) };
   });
   return function parseAttendees(text) {
-    const attendees = parseList(text).map(parseAttendee);
+    // "Lee, Sam" is one player or two.
+    if (isCommaSeparated(text)) {
+      return { error: 'Put a semicolon after each name, not a comma' };
+    }
+    const attendees = parseListCell(text).map(parseAttendee);
     return attendees.find(({ error }) => error) ?? { value: attendees.map(({ value }) => value) };
   };
 }

@@ -1,9 +1,9 @@
 import { normalizeName } from '../../../utils/text';
 import { typeNameSchema, unitSchema } from '../../assessments/assessmentTypeSchema';
 import { CATEGORY_KEYS } from '../../assessments/categories';
-import { parseList } from '../../export/csvLayouts';
 import { positionSchema } from '../../players/playerSchema';
 import { createSchemaParser, memoizeByText, validateInput } from '../reading/createRowReader';
+import { isCommaSeparated, parseListCell } from '../reading/listCells';
 import { createPlayerReader } from './createPlayerReader';
 
 /** A category only groups a new type, so an unknown one is as good as none. */
@@ -20,7 +20,8 @@ function parseDirection(text) {
 }
 
 function parsePositions(text) {
-  const positions = [...new Set(parseList(text))].map(item => validateInput(positionSchema, item));
+  const items = parseListCell(isCommaSeparated(text) ? text.replaceAll(',', ';') : text);
+  const positions = [...new Set(items)].map(item => validateInput(positionSchema, item));
   return positions.find(({ error }) => error) ?? { value: positions.map(({ value }) => value) };
 }
 

@@ -1,5 +1,5 @@
 import { useDeferredValue, useMemo, useState } from 'react';
-import { IconButton } from '../../../components/IconButton';
+import { useForm } from 'react-hook-form';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { useGetLeaguesQuery } from '../../leagues/leaguesApi';
@@ -12,6 +12,8 @@ import { tryReadTable } from '../reading/readTable';
 export function ImportScreen({ navigation, route }) {
   const { leagueId, text: openedText = null, errorMessage } = route.params ?? {};
   const leaguesQuery = useGetLeaguesQuery();
+  // The form outlives the review, so that rows with a problem can be corrected where they were typed.
+  const pasteForm = useForm({ defaultValues: { text: '' } });
   const [pastedText, setPastedText] = useState(null);
   const text = pastedText ?? openedText;
   // Deferred, so that progress is drawn before a large file is parsed.
@@ -21,7 +23,10 @@ export function ImportScreen({ navigation, route }) {
     [deferredText],
   );
 
-  function startOver(nextLeagueId) {
+  function startOver({ nextLeagueId, isImported }) {
+    if (isImported) {
+      pasteForm.reset();
+    }
     setPastedText(null);
     navigation.setParams({ leagueId: nextLeagueId, text: null, errorMessage: undefined });
   }
@@ -35,6 +40,7 @@ export function ImportScreen({ navigation, route }) {
         <ImportStart
           leagueId={leagueId}
           errorMessage={content.errorMessage ?? errorMessage}
+          pasteForm={pasteForm}
           onPaste={setPastedText}
         />
       );
@@ -54,15 +60,7 @@ export function ImportScreen({ navigation, route }) {
   }
 
   return (
-    <Screen
-      title="Import"
-      subtitle="Games, player stats and assessments"
-      actions={
-        content.table && (
-          <IconButton icon="restart" label="Start over" onPress={() => startOver(leagueId)} />
-        )
-      }
-    >
+    <Screen title="Import" subtitle="From a spreadsheet">
       {renderBody()}
     </Screen>
   );
