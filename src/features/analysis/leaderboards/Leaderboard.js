@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { ScreenList } from '../../../components/ScreenContent';
@@ -14,9 +13,17 @@ import { useTableColumns } from './tableLayout';
 import { TableRow } from './TableRow';
 
 /** A podium and a sortable table. `caption` goes above them and `notices` below. */
-export function Leaderboard({ board, caption, hasScoringStat, notices, onOpenPlayer }) {
+export function Leaderboard({
+  board,
+  selectedSort,
+  caption,
+  hasScoringStat,
+  notices,
+  onSort,
+  onOpenPlayer,
+}) {
   const defaultColumn = getDefaultColumn(board);
-  const [sort, setSort] = useState(createBestFirstSort(defaultColumn));
+  const sort = selectedSort ?? createBestFirstSort(defaultColumn);
   const columns = useTableColumns(board);
   const rows = sortRows(board, sort);
 
@@ -24,7 +31,7 @@ export function Leaderboard({ board, caption, hasScoringStat, notices, onOpenPla
     <View style={styles.header}>
       {caption && <SectionHeading title={caption} />}
       <Podium entries={buildPodium(board)} column={defaultColumn} onOpenPlayer={onOpenPlayer} />
-      <TableHeader columns={columns} sort={sort} onSort={setSort} />
+      <TableHeader columns={columns} sort={sort} onSort={onSort} />
     </View>
   );
   const footer = (

@@ -16,9 +16,11 @@ export function LeaderboardContent({
   leaderboards,
   boardKey,
   filters,
+  selectedSort,
   games,
   gaps,
   onSelectBoard,
+  onSort,
   onClearFilters,
 }) {
   const navigation = useNavigation();
@@ -62,6 +64,8 @@ export function LeaderboardContent({
     <Leaderboard
       key={board.key}
       board={board}
+      selectedSort={selectedSort}
+      onSort={onSort}
       caption={hasFilters(filters) ? describeFilters(filters) : null}
       hasScoringStat={leaderboards.hasScoringStat}
       notices={<GapBanners gaps={listBoardGaps(gaps, board, rangeGames)} games={games} />}

@@ -40,6 +40,7 @@ export function LeaderboardsView({ league, analysis: { leaderboards }, games, ga
   const [selectedKey, setSelectedKey] = useState(
     (boards.find(board => board.stat?.isScoring) ?? boards[0])?.key,
   );
+  const [selectedSort, setSelectedSort] = useState(null);
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
   const [isFilterSheetVisible, setIsFilterSheetVisible] = useState(false);
   const { recentGameCount } = filters;
@@ -48,6 +49,11 @@ export function LeaderboardsView({ league, analysis: { leaderboards }, games, ga
   );
   // The selected stat can be disabled while this view is open.
   const boardKey = (boards.find(board => board.key === selectedKey) ?? OVERVIEW_OPTION).key;
+
+  function selectBoard(key) {
+    setSelectedKey(key);
+    setSelectedSort(null);
+  }
 
   if (boards.length === 0) {
     return <NoStatsState league={league} />;
@@ -62,7 +68,7 @@ export function LeaderboardsView({ league, analysis: { leaderboards }, games, ga
           <BoardChips
             options={[OVERVIEW_OPTION, ...boards]}
             selectedKey={boardKey}
-            onSelect={setSelectedKey}
+            onSelect={selectBoard}
           />
         </View>
         <IconButton
@@ -79,9 +85,11 @@ export function LeaderboardsView({ league, analysis: { leaderboards }, games, ga
             leaderboards={filterLeaderboards(rangeLeaderboards, filters)}
             boardKey={boardKey}
             filters={filters}
+            selectedSort={selectedSort}
             games={games}
             gaps={gaps}
-            onSelectBoard={setSelectedKey}
+            onSelectBoard={selectBoard}
+            onSort={setSelectedSort}
             onClearFilters={() => setFilters(DEFAULT_FILTERS)}
           />
         )}

@@ -53,6 +53,15 @@ function selectRateExclusions(database, scope, { numeratorStatIds, qualifyingSta
   );
 }
 
+/** True when a qualifying stat has no blank at all, so that no game needs to be examined. */
+function doesEveryGameQualify(rate, statBoards) {
+  return statBoards.some(
+    ({ stat, rows }) =>
+      rate.qualifyingStatIds.includes(stat.id) &&
+      rows.every(row => row.recordedCount === row.player.gameCount),
+  );
+}
+
 /**
  * Returns `{players, hasScoringStat, boards}` for the games in `scope`. There is one board for each
  * enabled stat and rate of `league`, with one unranked row for each of `participants`, in order.
@@ -73,9 +82,12 @@ export async function selectLeaderboards({ database }, league, scope, participan
     buildStatBoard(stat, players, totalsByStatId.get(stat.id) ?? []),
   );
   const rateBoards = await Promise.all(
-    league.rates.map(async rate =>
-      buildRateBoard(rate, players, statBoards, await selectRateExclusions(database, scope, rate)),
-    ),
+    league.rates.map(async rate => {
+      const exclusions = doesEveryGameQualify(rate, statBoards)
+        ? []
+        : await selectRateExclusions(database, scope, rate);
+      return buildRateBoard(rate, players, statBoards, exclusions);
+    }),
   );
   return { players, hasScoringStat, boards: [...statBoards, ...rateBoards] };
 }

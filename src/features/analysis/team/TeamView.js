@@ -3,16 +3,16 @@ import { SectionHeading } from '../../../components/SectionHeading';
 import { Note } from '../components/Note';
 import { GapBanners } from '../dataQuality/GapBanners';
 import { computeTeamSummary } from './computeTeamSummary';
-import { RecordCard } from './RecordCard';
 import { RecordList } from './RecordList';
 import { ScoresCard } from './ScoresCard';
 import { StreaksCard } from './StreaksCard';
+import { WinRateCard } from './WinRateCard';
 
 export function TeamView({ league, games, gaps }) {
   const summary = computeTeamSummary(games);
   return (
     <ScreenScrollView>
-      <RecordCard summary={summary} />
+      <WinRateCard summary={summary} />
       <SectionHeading title="Form and streaks" />
       <StreaksCard streaks={summary.streaks} games={games} />
       {summary.scores && (

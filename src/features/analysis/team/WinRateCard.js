@@ -5,7 +5,7 @@ import { spacing } from '../../../theme';
 import { WarningNotes } from '../components/Note';
 import { RateRow } from '../components/RateRow';
 
-export function RecordCard({ summary: { record, winRate, warnings } }) {
+export function WinRateCard({ summary: { record, winRate, warnings } }) {
   return (
     <Card style={styles.card}>
       <StatStrip
