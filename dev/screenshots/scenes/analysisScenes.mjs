@@ -93,6 +93,11 @@ export const scenes = [
   },
   { name: 'analysis-player', height: 1900, open: createOpener(soccer, 'Impact', /^Maya Okafor/) },
   {
+    name: 'analysis-player-golf',
+    height: 1500,
+    open: createBoardOpener(golf, 'Strokes', /^1st place/),
+  },
+  {
     name: 'analysis-player-long-names',
     ...LONG_NAMES,
     height: 1500,

@@ -15,7 +15,7 @@ export const WARNING_TEXTS = {
 
 export const ASSOCIATION_NOTICE = {
   title: 'Associations, not causes.',
-  message: 'Opponents, teammates and substitutions also affect results.',
+  message: 'Opponents, teammates and substitutions affect results.',
 };
 
 /** Returns the warnings, none or one, for a win rate that is based on `gameCount` games. */

@@ -55,7 +55,7 @@ test('each recorded stat has a chart', async () => {
 
   await press('Assists', 'radio');
 
-  expect(screen.getByRole('img', { name: /^Assists by game\. Best 3/ })).toBeOnTheScreen();
+  expect(screen.getByRole('img', { name: /^Assists by game\. Highest 3/ })).toBeOnTheScreen();
 });
 
 test('the game log opens a game', async () => {

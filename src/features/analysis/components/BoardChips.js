@@ -1,37 +1,31 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Chip, ChipRow } from '../../../components/Chip';
+import { useLayoutWidth } from '../../../hooks/useLayoutWidth';
 
-// The space left of the selected chip, which keeps its predecessor within reach.
-const SCROLL_MARGIN = 120;
-
-/** Selects one of `options`, each `{key, name}`, and scrolls the selected chip into view. */
+/** Selects one of `options`, each `{key, name}`, and keeps the selected chip centred. */
 export function BoardChips({ options, selectedKey, onSelect }) {
   const rowRef = useRef(null);
-  const offsetsByKey = useRef(new Map());
+  const [rowWidth, handleRowLayout] = useLayoutWidth(0);
+  const [centersByKey, setCentersByKey] = useState({});
+  const selectedCenter = centersByKey[selectedKey] ?? 0;
 
-  function scrollToChip(key) {
-    const offset = offsetsByKey.current.get(key) ?? 0;
-    rowRef.current?.scrollTo({ x: Math.max(offset - SCROLL_MARGIN, 0), animated: false });
+  useEffect(() => {
+    rowRef.current.scrollTo({ x: Math.max(selectedCenter - rowWidth / 2, 0), animated: false });
+  }, [selectedCenter, rowWidth]);
+
+  function storeCenter(key, { x, width }) {
+    setCentersByKey(centers => ({ ...centers, [key]: x + width / 2 }));
   }
-
-  function storeOffset(key, { nativeEvent }) {
-    offsetsByKey.current.set(key, nativeEvent.layout.x);
-    if (key === selectedKey) {
-      scrollToChip(key);
-    }
-  }
-
-  useEffect(() => scrollToChip(selectedKey), [selectedKey]);
 
   return (
-    <ChipRow ref={rowRef}>
+    <ChipRow ref={rowRef} onLayout={handleRowLayout}>
       {options.map(({ key, name }) => (
         <Chip
           key={key}
           role="radio"
           title={name}
           isSelected={key === selectedKey}
-          onLayout={event => storeOffset(key, event)}
+          onLayout={event => storeCenter(key, event.nativeEvent.layout)}
           onPress={() => onSelect(key)}
         />
       ))}

@@ -46,10 +46,10 @@ const useStyles = createStyleHook(colors => ({
     marginHorizontal: DOT_SIZE / 2,
   },
   band: {
-    backgroundColor: colors.accent,
+    backgroundColor: colors.accentText,
     borderRadius: radii.pill,
     height: 6,
-    opacity: 0.5,
+    opacity: 0.45,
     position: 'absolute',
   },
   dot: {

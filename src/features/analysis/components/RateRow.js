@@ -4,31 +4,46 @@ import { MAX_FONT_SCALE, spacing } from '../../../theme';
 import { formatEstimate, formatInterval } from '../intervalFormatting';
 import { IntervalBar } from './IntervalBar';
 
-/** One line of a label, a drawn rate, its value and its bounds. Stacked rows align in columns. */
+// Below this window width, at the default text size, the bar is too short between the texts.
+const MINIMUM_INLINE_WIDTH = 360;
+
+/** A label, a drawn rate, its value and its bounds. Consecutive rows align in columns. */
 export function RateRow({ label, interval, isMuted }) {
-  const scale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const { width, fontScale } = useWindowDimensions();
+  const scale = Math.min(fontScale, MAX_FONT_SCALE);
+  const isInline = width / scale >= MINIMUM_INLINE_WIDTH;
+  const bar = <IntervalBar interval={interval} isMuted={isMuted} />;
   return (
-    <View style={styles.row}>
-      <AppText variant="detail" color="textSecondary" style={{ width: 80 * scale }}>
-        {label}
-      </AppText>
-      <IntervalBar interval={interval} isMuted={isMuted} />
-      <AppText variant="labelStrong" align="right" isTabular style={{ width: 38 * scale }}>
-        {formatEstimate(interval)}
-      </AppText>
-      <AppText
-        variant="caption"
-        color="textSecondary"
-        align="right"
-        isTabular
-        style={{ width: 54 * scale }}
-      >
-        {interval && formatInterval(interval)}
-      </AppText>
+    <View>
+      <View style={styles.line}>
+        <AppText
+          variant="detail"
+          color="textSecondary"
+          style={isInline ? { width: 84 * scale } : styles.fill}
+        >
+          {label}
+        </AppText>
+        {isInline && bar}
+        <AppText variant="labelStrong" align="right" isTabular style={{ width: 40 * scale }}>
+          {formatEstimate(interval)}
+        </AppText>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          align="right"
+          isTabular
+          style={{ width: 54 * scale }}
+        >
+          {interval && formatInterval(interval)}
+        </AppText>
+      </View>
+      {!isInline && <View style={styles.barLine}>{bar}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs },
+  line: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs },
+  barLine: { flexDirection: 'row', paddingVertical: spacing.xs },
+  fill: { flex: 1 },
 });

@@ -67,7 +67,7 @@ export function Leaderboard({
 }
 
 const styles = StyleSheet.create({
-  list: { gap: 0, paddingTop: spacing.xs },
+  list: { gap: 0, paddingTop: spacing.sm },
   header: { gap: spacing.md },
   footer: { gap: spacing.sm, paddingTop: spacing.md },
 });

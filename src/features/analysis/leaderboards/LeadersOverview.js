@@ -17,11 +17,16 @@ function describeValue(board, column, leader) {
   return joinDetails(`${direction} ${measure}`, column.isSmallSample?.(leader) && 'small sample');
 }
 
+/** A player with only blanks can lead a count in which fewer is better. */
+function formatLeadingValue(column, leader) {
+  return leader.recordedCount === 0 ? 'None' : column.formatValue(leader);
+}
+
 function LeaderTile({ board, onPress }) {
   const leaders = listLeaders(board);
   const column = getDefaultColumn(board);
   const [leader] = leaders;
-  const valueText = leader ? column.formatValue(leader) : BLANK_TEXT;
+  const valueText = leader ? formatLeadingValue(column, leader) : BLANK_TEXT;
   const name = leader ? formatLeaderNames(leaders) : 'No leader yet';
   return (
     <Card label={`${board.name}: ${name}, ${valueText}`} onPress={onPress} style={styles.tile}>

@@ -69,7 +69,7 @@ export function Podium({ entries, ...entryProps }) {
 
 const useStyles = createStyleHook(colors => ({
   podium: { alignItems: 'flex-end', flexDirection: 'row', justifyContent: 'center' },
-  entry: { alignItems: 'center', paddingHorizontal: 2, width: '33.3%' },
+  entry: { alignItems: 'center', paddingHorizontal: spacing.xs, width: '33.3%' },
   ring: { borderRadius: radii.pill, borderWidth: 2.5, padding: 3 },
   medal: {
     alignItems: 'center',

@@ -37,14 +37,14 @@ function ColumnHeading({ column, sort, onSort, align, style }) {
 export function TableHeader({ columns, ...sortProps }) {
   const tableStyles = useTableStyles();
   return (
-    <View style={[tableStyles.row, tableStyles.firstRow]}>
+    <View style={[tableStyles.row, tableStyles.firstRow, tableStyles.line]}>
       <ColumnHeading column={PLAYER_COLUMN} style={tableStyles.playerCell} {...sortProps} />
       {columns.map(column => (
         <ColumnHeading
           key={column.key}
           column={column}
           align="right"
-          style={[tableStyles.valueCell, styles.valueHeading, { minWidth: column.minWidth }]}
+          style={[styles.valueHeading, column.style]}
           {...sortProps}
         />
       ))}

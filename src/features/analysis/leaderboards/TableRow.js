@@ -7,12 +7,14 @@ import { joinDetails } from '../../../utils/text';
 import { formatGameCounts } from './boardFormatting';
 import { useTableStyles } from './tableLayout';
 
+const RANK_WIDTH = 22;
+
 function buildLabel(row, columns, detail) {
   return [
     row.player.name,
     row.rank !== null && formatOrdinal(row.rank),
     ...columns.map(column =>
-      joinDetails(`${column.label} ${column.formatValue(row)}`, column.formatDetail?.(row)),
+      joinDetails(`${column.label} ${column.formatValue(row)}`, column.formatInterval?.(row)),
     ),
     detail,
     row.isSmallSample && 'Small sample',
@@ -21,22 +23,7 @@ function buildLabel(row, columns, detail) {
     .join(', ');
 }
 
-function ValueCell({ row, column, isSorted }) {
-  const detail = column.formatDetail?.(row);
-  return (
-    <View style={[useTableStyles().valueCell, { minWidth: column.minWidth }]}>
-      <AppText variant={isSorted ? 'labelStrong' : 'label'} isTabular>
-        {column.formatValue(row)}
-      </AppText>
-      {detail && (
-        <AppText variant="caption" color="textSecondary" isTabular>
-          {detail}
-        </AppText>
-      )}
-    </View>
-  );
-}
-
+/** The rank, name and values, above a line with the games and the last column's interval. */
 export function TableRow({ row, columns, sortedColumnKey, isLast, onPress }) {
   const tableStyles = useTableStyles();
   const { player, rank } = row;
@@ -51,43 +38,52 @@ export function TableRow({ row, columns, sortedColumnKey, isLast, onPress }) {
       onPress={onPress}
       style={[tableStyles.row, styles.row, isLast && tableStyles.lastRow]}
     >
-      <View style={tableStyles.playerCell}>
-        <AppText
-          variant="detailStrong"
-          color={rank === 1 ? 'accentText' : 'textSecondary'}
-          isTabular
-          style={styles.rank}
-        >
-          {rank}
-        </AppText>
-        <View style={styles.identity}>
-          <AppText variant="labelStrong" numberOfLines={2}>
+      <View style={tableStyles.line}>
+        <View style={tableStyles.playerCell}>
+          <AppText
+            variant="detailStrong"
+            color={rank === 1 ? 'accentText' : 'textSecondary'}
+            isTabular
+            style={styles.rank}
+          >
+            {rank}
+          </AppText>
+          <AppText variant="labelStrong" numberOfLines={2} style={styles.name}>
             {player.name}
           </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {detail}
+        </View>
+        {columns.map(column => (
+          <AppText
+            key={column.key}
+            variant={column.key === sortedColumnKey ? 'bodyStrong' : 'label'}
+            align="right"
+            isTabular
+            style={column.style}
+          >
+            {column.formatValue(row)}
           </AppText>
+        ))}
+      </View>
+      <View style={tableStyles.line}>
+        <AppText variant="caption" color="textSecondary" style={styles.detail}>
+          {detail}
           {row.isSmallSample && (
             <AppText variant="caption" color="warning">
-              Small sample
+              {' · Small\u00a0sample'}
             </AppText>
           )}
-        </View>
+        </AppText>
+        <AppText variant="caption" color="textSecondary" isTabular>
+          {columns.at(-1).formatInterval?.(row)}
+        </AppText>
       </View>
-      {columns.map(column => (
-        <ValueCell
-          key={column.key}
-          row={row}
-          column={column}
-          isSorted={column.key === sortedColumnKey}
-        />
-      ))}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 54, paddingVertical: spacing.sm },
-  rank: { minWidth: 20 },
-  identity: { flex: 1 },
+  row: { paddingVertical: spacing.sm },
+  rank: { minWidth: RANK_WIDTH },
+  name: { flexShrink: 1 },
+  detail: { flex: 1, marginLeft: RANK_WIDTH },
 });

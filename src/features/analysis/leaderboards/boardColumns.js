@@ -14,7 +14,7 @@ import { MINIMUM_AVERAGE_GAME_COUNT } from './buildBoards';
  * - getValue(row) is the sort value, and higherIsBetter gives its direction.
  * - isRanked is false when the value says how much someone played, not how well.
  * - isSmallSample(row), if present, is true for the rows that sort after the others.
- * - formatValue(row) and the optional formatDetail(row) are the two lines of a cell.
+ * - formatValue(row) is the cell's text. The last column can also have formatInterval(row).
  */
 
 const SCORING_COLUMN = {
@@ -25,7 +25,7 @@ const SCORING_COLUMN = {
   getValue: row => row.player.scoringLikelihood.estimate,
   isSmallSample: row => row.player.gameCount < MINIMUM_AVERAGE_GAME_COUNT,
   formatValue: row => formatEstimate(row.player.scoringLikelihood),
-  formatDetail: row => formatInterval(row.player.scoringLikelihood),
+  formatInterval: row => formatInterval(row.player.scoringLikelihood),
 };
 
 function listStatColumns({ valueType, higherIsBetter }) {
@@ -70,7 +70,7 @@ function listRateColumns(rate) {
       getValue: row => row.value,
       isSmallSample: row => row.isSmallSample,
       formatValue: row => formatRate(row.value, rate),
-      formatDetail: row => row.interval && formatRateInterval(row.interval, rate),
+      formatInterval: row => row.interval && formatRateInterval(row.interval, rate),
     },
   ];
 }

@@ -46,7 +46,7 @@ export function formatGameCounts({ player, recordedCount }) {
   );
 }
 
-/** Returns the name of a sole leader, or "3 players" for a tie. */
+/** Returns the name of a sole leader, or "3 tied" for a tie. */
 export function formatLeaderNames(rows) {
-  return rows.length === 1 ? rows[0].player.name : formatCount(rows.length, 'player');
+  return rows.length === 1 ? rows[0].player.name : `${rows.length} tied`;
 }

@@ -34,7 +34,7 @@ export function GameLogRow({ game, stats, onPress }) {
       {recordedStats.length > 0 && (
         <View style={styles.values}>
           {recordedStats.map(stat => (
-            <Badge key={stat.id} text={`${formatStatValue(stat)} ${stat.code}`} color="text" />
+            <Badge key={stat.id} text={`${stat.code}: ${formatStatValue(stat)}`} color="text" />
           ))}
         </View>
       )}
@@ -44,5 +44,5 @@ export function GameLogRow({ game, stats, onPress }) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.xs },
-  values: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingBottom: 10 },
+  values: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingBottom: 10, paddingLeft: 48 },
 });

@@ -8,30 +8,37 @@ import { spacing } from '../../../theme';
 import { formatValue } from '../../../utils/numberFormatting';
 import { formatCount, joinDetails } from '../../../utils/text';
 import { BoardChips } from '../components/BoardChips';
+import { GameBarChart } from '../components/GameBarChart';
 
 function StatChart({ stat, games }) {
   const points = games
-    .filter(game => stat.id in game.values)
-    .map(game => ({ date: game.date, value: game.values[stat.id] }))
+    .map(game => ({ date: game.date, value: game.values[stat.id] ?? null }))
     .reverse();
-  const values = points.map(point => point.value);
+  const recordedPoints = points.filter(point => point.value !== null);
+  const values = recordedPoints.map(point => point.value);
   const formatTick = value => formatValue(value, stat.valueType);
   const caption = joinDetails(
-    `Best ${formatTick(stat.higherIsBetter ? Math.max(...values) : Math.min(...values))}`,
-    `latest ${formatTick(values.at(-1))}`,
-    `recorded in ${points.length} of ${formatCount(games.length, 'game')}`,
+    stat.higherIsBetter
+      ? `Highest ${formatTick(Math.max(...values))}`
+      : `Lowest ${formatTick(Math.min(...values))}`,
+    `recorded in ${values.length} of ${formatCount(games.length, 'game')}`,
   );
+  const label = `${stat.name} by game. ${caption}`;
+  // A line would hide the blanks of a count, such as the games without a goal.
   return (
     <Card style={styles.card}>
       <AppText variant="detail" color="textSecondary">
         {caption}
       </AppText>
-      <LineChart
-        label={`${stat.name} by game. ${caption}`}
-        series={[{ points }]}
-        formatTick={formatTick}
-        startsAtZero={stat.valueType === 'count'}
-      />
+      {stat.valueType === 'count' ? (
+        <GameBarChart
+          label={label}
+          dates={points.map(point => point.date)}
+          values={points.map(point => point.value)}
+        />
+      ) : (
+        <LineChart label={label} series={[{ points: recordedPoints }]} formatTick={formatTick} />
+      )}
     </Card>
   );
 }

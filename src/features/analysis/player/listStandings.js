@@ -67,12 +67,13 @@ export function listStandings(boards, playerId) {
   return boards.filter(hasValues).map(board => {
     const row = board.rows.find(({ player }) => player.id === playerId);
     const { valueText, detail } = describeRow(board, row);
+    const isBlankAtBottom = row.recordedCount === 0 && board.higherIsBetter;
     return {
       key: board.key,
       name: board.name,
       valueText,
       detail: joinDetails(detail, row.isSmallSample && row.recordedCount > 0 && 'small sample'),
-      rankText: describeRank(board, playerId),
+      rankText: isBlankAtBottom ? null : describeRank(board, playerId),
     };
   });
 }

@@ -1,14 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
-import { LineChart } from '../../../components/charts/LineChart';
 import { StatStrip } from '../../../components/StatStrip';
 import { spacing } from '../../../theme';
 import { formatNumber } from '../../../utils/numberFormatting';
 import { formatCount } from '../../../utils/text';
-
-function buildSeries(games, fieldName, color) {
-  return { color, points: games.map(game => ({ date: game.date, value: game[fieldName] })) };
-}
+import { GameBarChart } from '../components/GameBarChart';
 
 export function ScoresCard({
   scores: { games, totalFor, totalAgainst, averageFor, averageAgainst },
@@ -19,17 +15,15 @@ export function ScoresCard({
     <Card style={styles.card}>
       <StatStrip
         items={[
-          { label: `For · ${forText}`, value: totalFor, color: 'accentText' },
-          { label: `Against · ${againstText}`, value: totalAgainst, color: 'secondSeries' },
+          { label: `For (above)\n${forText}`, value: totalFor, color: 'accentText' },
+          { label: `Against (below)\n${againstText}`, value: totalAgainst, color: 'secondSeries' },
         ]}
       />
-      <LineChart
+      <GameBarChart
         label={`Scores in ${formatCount(games.length, 'game')}: ${forText} for, ${againstText} against`}
-        series={[
-          buildSeries(games, 'theirScore', 'secondSeries'),
-          buildSeries(games, 'ourScore', 'accentText'),
-        ]}
-        startsAtZero
+        dates={games.map(game => game.date)}
+        values={games.map(game => game.ourScore)}
+        opposingValues={games.map(game => game.theirScore)}
       />
     </Card>
   );
