@@ -12,7 +12,7 @@ function ScreenFrame({ header, actions, children }) {
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <View style={styles.header}>
         {header}
-        <View style={styles.actions}>{actions}</View>
+        {actions ? <View style={styles.actions}>{actions}</View> : null}
       </View>
       {children}
     </View>

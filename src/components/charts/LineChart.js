@@ -4,24 +4,12 @@ import { useLayoutWidth } from '../../hooks/useLayoutWidth';
 import { spacing, useAppTheme } from '../../theme';
 import { formatDate, getDayNumber } from '../../utils/dates';
 import { formatNumber } from '../../utils/numberFormatting';
-import { AppText } from '../AppText';
+import { AxisLabels } from './AxisLabels';
 import { createScale, formatSvgPoints } from './createScale';
 
 // Half the height of an axis label, which centres each label on its grid line.
 const INSET = 8;
 const MAX_MARKED_POINT_COUNT = 40;
-
-function AxisLabels({ texts, style }) {
-  return (
-    <View style={[style, texts.length === 1 && styles.centered]}>
-      {texts.map(text => (
-        <AppText key={text} variant="caption" color="textSecondary" isTabular>
-          {text}
-        </AppText>
-      ))}
-    </View>
-  );
-}
 
 function SeriesLine({ coordinates, color }) {
   return (
@@ -99,5 +87,4 @@ const styles = StyleSheet.create({
   plot: { flex: 1, gap: spacing.xs, overflow: 'hidden' },
   valueAxis: { alignItems: 'flex-end', justifyContent: 'space-between' },
   dateAxis: { flexDirection: 'row', justifyContent: 'space-between' },
-  centered: { justifyContent: 'center' },
 });
