@@ -35,7 +35,7 @@ test('games before the first appearance are counted', async () => {
     ...buildGames('L', {}),
   ]);
 
-  expect(screen.getByText(/^2 of the games without came before/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Of the games without, 2 came before/)).toBeOnTheScreen();
 });
 
 test('a count with blanks has both averages', async () => {

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
-import { AppText } from '../../../components/AppText';
+import { AxisLabels } from '../../../components/charts/AxisLabels';
 import { useLayoutWidth } from '../../../hooks/useLayoutWidth';
 import { spacing, useAppTheme } from '../../../theme';
 import { formatDate } from '../../../utils/dates';
@@ -22,18 +22,6 @@ function buildBarPath(values, { slotWidth, baselineY, unitHeight }, direction) {
         : `M${(index + 0.5) * slotWidth} ${baselineY}v${direction * Math.max(value * unitHeight, ZERO_BAR_HEIGHT)}`,
     )
     .join('');
-}
-
-function AxisLabels({ texts, style }) {
-  return (
-    <View style={style}>
-      {texts.map((text, index) => (
-        <AppText key={index} variant="caption" color="textSecondary" isTabular>
-          {text}
-        </AppText>
-      ))}
-    </View>
-  );
 }
 
 /**

@@ -30,9 +30,12 @@ function ChoiceSection({ title, values, selectedValue, formatValue, onSelect }) 
 export function FilterSheet({ filters, positions, onChange, onClose }) {
   const footer = (
     <>
-      {hasFilters(filters) && (
-        <Button variant="text" title="Clear filters" onPress={() => onChange(DEFAULT_FILTERS)} />
-      )}
+      <Button
+        variant="text"
+        title="Clear filters"
+        isDisabled={!hasFilters(filters)}
+        onPress={() => onChange(DEFAULT_FILTERS)}
+      />
       <Button title="Done" onPress={onClose} />
     </>
   );

@@ -14,8 +14,18 @@ import { NoAttendanceState } from '../components/NoAttendanceState';
 import { DEFAULT_FILTERS, filterLeaderboards, hasFilters, listPositions } from './filters';
 import { FilterSheet } from './FilterSheet';
 import { LeaderboardContent } from './LeaderboardContent';
+import { hasValues } from './rankBoard';
 
 const OVERVIEW_OPTION = { key: 'overview', name: 'Leaders' };
+
+/** Prefers a sport's headline stat, such as runs or race time, to one such as at bats. */
+function findInitialBoard(boards) {
+  const recordedBoards = boards.filter(board => board.stat && hasValues(board));
+  const headlineBoard = recordedBoards.find(
+    ({ stat }) => stat.isScoring || stat.valueType !== 'count',
+  );
+  return headlineBoard ?? recordedBoards[0] ?? boards[0];
+}
 
 function NoStatsState({ league }) {
   const navigation = useNavigation();
@@ -37,9 +47,7 @@ function NoStatsState({ league }) {
 
 export function LeaderboardsView({ league, analysis: { leaderboards }, games, gaps }) {
   const { boards, players } = leaderboards;
-  const [selectedKey, setSelectedKey] = useState(
-    (boards.find(board => board.stat?.isScoring) ?? boards[0])?.key,
-  );
+  const [selectedKey, setSelectedKey] = useState(() => findInitialBoard(boards)?.key);
   const [selectedSort, setSelectedSort] = useState(null);
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
   const [isFilterSheetVisible, setIsFilterSheetVisible] = useState(false);
@@ -97,7 +105,7 @@ export function LeaderboardsView({ league, analysis: { leaderboards }, games, ga
       {isFilterSheetVisible && (
         <FilterSheet
           filters={filters}
-          positions={listPositions(players)}
+          positions={listPositions(players, league.sport)}
           onChange={setFilters}
           onClose={() => setIsFilterSheetVisible(false)}
         />

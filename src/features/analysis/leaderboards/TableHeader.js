@@ -5,6 +5,7 @@ import { Touchable } from '../../../components/Touchable';
 import { createBestFirstSort, PLAYER_COLUMN_KEY } from './rankBoard';
 import { useTableStyles } from './tableLayout';
 
+// higherIsBetter is false so that the first press sorts from A to Z.
 const PLAYER_COLUMN = { key: PLAYER_COLUMN_KEY, label: 'Player', higherIsBetter: false };
 
 function ColumnHeading({ column, sort, onSort, align, style }) {

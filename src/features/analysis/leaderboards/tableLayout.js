@@ -6,23 +6,33 @@ import { listColumns } from './boardColumns';
 const VALUE_CHARACTER_WIDTH = 9.5;
 const HEADING_CHARACTER_WIDTH = 6.5;
 const SORT_ICON_WIDTH = 13;
-// Spare width is shared in proportion to this and to the other columns' minimum widths.
-const PLAYER_COLUMN_WEIGHT = 112;
+const PREFERRED_PLAYER_COLUMN_WIDTH = 130;
+const MAXIMUM_HEADING_LINE_LENGTH = 12;
 
-function estimateColumnWidth(column, rows) {
-  return Math.max(
-    ...column.label.split(' ').map(word => word.length * HEADING_CHARACTER_WIDTH + SORT_ICON_WIDTH),
-    ...rows.map(row => column.formatValue(row).length * VALUE_CHARACTER_WIDTH),
+function estimateHeadingWidth(characterCount) {
+  return characterCount * HEADING_CHARACTER_WIDTH + SORT_ICON_WIDTH;
+}
+
+/** A column never breaks a value or a word. Spare width is shared by preferred width. */
+function buildColumnStyle(column, rows, scale) {
+  const minWidth = Math.max(
+    MIN_TOUCH_SIZE,
+    ...column.label.split(' ').map(word => estimateHeadingWidth(word.length) * scale),
+    ...rows.map(row => column.formatValue(row).length * VALUE_CHARACTER_WIDTH * scale),
   );
+  const headingWidth = estimateHeadingWidth(
+    Math.min(column.label.length, MAXIMUM_HEADING_LINE_LENGTH),
+  );
+  return { flex: Math.max(minWidth, headingWidth), minWidth };
 }
 
 /** Returns the board's columns, each with the `style` that aligns it across virtualised rows. */
 export function useTableColumns(board) {
   const scale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-  return listColumns(board).map(column => {
-    const minWidth = Math.max(MIN_TOUCH_SIZE, estimateColumnWidth(column, board.rows) * scale);
-    return { ...column, style: { flex: minWidth, minWidth } };
-  });
+  return listColumns(board).map(column => ({
+    ...column,
+    style: buildColumnStyle(column, board.rows, scale),
+  }));
 }
 
 /** The header and the rows are separate list items that together draw one card. */
@@ -37,5 +47,5 @@ export const useTableStyles = createStyleHook(colors => ({
   firstRow: { borderTopLeftRadius: radii.lg, borderTopRightRadius: radii.lg, borderTopWidth: 1 },
   lastRow: { borderBottomLeftRadius: radii.lg, borderBottomRightRadius: radii.lg },
   line: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs },
-  playerCell: { alignItems: 'center', flex: PLAYER_COLUMN_WEIGHT, flexDirection: 'row' },
+  playerCell: { alignItems: 'center', flex: PREFERRED_PLAYER_COLUMN_WIDTH, flexDirection: 'row' },
 }));

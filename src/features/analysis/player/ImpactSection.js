@@ -25,7 +25,7 @@ export function ImpactSection({ row, earlierGameCount }) {
         {earlierGameCount > 0 && (
           <Note
             icon="calendar-start-outline"
-            text={`${earlierGameCount} of the games without came before this player’s first appearance.`}
+            text={`Of the games without, ${earlierGameCount} came before this player’s first appearance.`}
           />
         )}
       </Card>

@@ -78,7 +78,7 @@ export function RecordList({ title, groups }) {
       </RowCard>
       {visibleGroups.some(hasInsufficientData) && (
         <Note
-          text={`${WARNING_TEXTS[Warning.INSUFFICIENT_DATA]} where there are fewer than ${MINIMUM_MEANINGFUL_GAME_COUNT}, so those have no win rate.`}
+          text={`No win rate below ${MINIMUM_MEANINGFUL_GAME_COUNT} games. ${WARNING_TEXTS[Warning.INSUFFICIENT_DATA]}.`}
         />
       )}
       {openGroup && (
