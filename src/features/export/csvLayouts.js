@@ -59,10 +59,10 @@ export function unescapeFormula(cellText) {
   return cellText.replace(ESCAPED_FORMULA_PATTERN, '');
 }
 
-/** Joins `items` with "; ". An item with a semicolon or a leading quote is quoted as in CSV. */
+/** Joins `items` with "; ". One with a semicolon, comma or leading quote is quoted. */
 export function formatList(items) {
   return items
-    .map(item => (/;|^"/.test(item) ? `"${item.replaceAll('"', '""')}"` : item))
+    .map(item => (/[;,]|^"/.test(item) ? `"${item.replaceAll('"', '""')}"` : item))
     .join('; ');
 }
 

@@ -62,6 +62,10 @@ describe('lists', () => {
     expect(formatList(['Maya', 'Theo'])).toBe('Maya; Theo');
   });
 
+  test('an item with a comma is quoted, so it is not mistaken for two', () => {
+    expect(formatList(['Lee, Sam'])).toBe('"Lee, Sam"');
+  });
+
   test('a typed list loses its padding and empty items', () => {
     expect(parseList(' Maya ;Theo;; ')).toEqual(['Maya', 'Theo']);
   });
