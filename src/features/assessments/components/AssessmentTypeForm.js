@@ -12,9 +12,13 @@ import { useFormSave } from '../../../hooks/useFormSave';
 import { useWriteAction } from '../../../hooks/useWriteAction';
 import { formatCount } from '../../../utils/text';
 import { useDeleteCustomTypeMutation, useSaveCustomTypeMutation } from '../assessmentsApi';
-import { assessmentTypeSchema } from '../assessmentTypeSchema';
+import {
+  assessmentTypeSchema,
+  DIRECTION_OPTIONS,
+  VALUE_TYPE_OPTIONS,
+} from '../assessmentTypeSchema';
 import { CATEGORIES } from '../categories';
-import { formatDirection, formatTypeLabel } from '../formatResult';
+import { formatTypeLabel } from '../formatResult';
 
 const NEW_TYPE = {
   name: '',
@@ -25,16 +29,6 @@ const NEW_TYPE = {
 };
 
 const CATEGORY_OPTIONS = CATEGORIES.map(({ key, label }) => ({ value: key, label }));
-
-const VALUE_TYPE_OPTIONS = [
-  { value: 'measurement', label: 'A number' },
-  { value: 'duration', label: 'Minutes and seconds' },
-];
-
-const DIRECTION_OPTIONS = [true, false].map(higherIsBetter => ({
-  value: higherIsBetter,
-  label: formatDirection({ higherIsBetter }),
-}));
 
 function UnitFields({ control }) {
   const valueType = useWatch({ control, name: 'valueType' });

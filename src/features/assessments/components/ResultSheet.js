@@ -6,8 +6,8 @@ import { SaveButton } from '../../../components/form/SaveButton';
 import { NumberField } from '../../../components/form/TextField';
 import { useConfirm, useToast } from '../../../components/overlay/OverlayProvider';
 import { Sheet } from '../../../components/overlay/Sheet';
-import { DISCARD_DIALOG } from '../../../hooks/useDiscardGuard';
 import { useFormSave } from '../../../hooks/useFormSave';
+import { useSheetDiscardGuard } from '../../../hooks/useSheetDiscardGuard';
 import { useWriteAction } from '../../../hooks/useWriteAction';
 import { useServices } from '../../../services/ServicesContext';
 import { formatDate } from '../../../utils/dates';
@@ -31,19 +31,13 @@ export function ResultSheet({ entry, onClose }) {
     defaultValues: { date: entry.date, valueText: formatValueInput(entry.value, valueType) },
     resolver: yupResolver(createResultSchema({ clock, valueType })),
   });
-  const { isDirty } = form.formState;
   const formSave = useFormSave({
     form,
     save: ({ date, valueText }) =>
       correctResult({ resultId, date, value: parseValue(valueText, valueType).value }).unwrap(),
     onSaved: onClose,
   });
-
-  async function confirmClose() {
-    if (!isDirty || (await confirm(DISCARD_DIALOG))) {
-      onClose();
-    }
-  }
+  const confirmClose = useSheetDiscardGuard(form, onClose);
 
   async function confirmDeletion() {
     const isConfirmed = await confirm({
