@@ -1,0 +1,50 @@
+import { screen } from '@testing-library/react-native';
+import { createPlayers } from '../builders/playerBuilders';
+import { createTestServices } from '../support/createTestServices';
+import { press, renderApp, typeCell, typeText } from '../support/renderApp';
+
+const NAMES = ['Amir', 'Chloe', 'Noah'];
+const SPRINT = '20 m sprint (s)';
+const JUMP = 'Vertical jump (cm)';
+
+let services;
+
+/** Saves a batch of 3 players and 2 assessments in which Noah's jump is blank. */
+beforeEach(async () => {
+  services = await createTestServices();
+  await createPlayers(services, NAMES);
+  await renderApp(services);
+  await press('Players', 'tab');
+  await press('Testing day');
+  await press(/^Date:/);
+  await typeText('Date picker', '2027-01-09');
+  await press(/^Players:/);
+  await press('Select all');
+  await press('Done');
+  await press(/^Assessments:/);
+  await press(SPRINT, 'checkbox');
+  await press(JUMP, 'checkbox');
+  await press('Done');
+  await typeCell('Amir', SPRINT, '3.1');
+  await typeCell('Amir', JUMP, '52');
+  await typeCell('Chloe', SPRINT, '3,25');
+  await typeCell('Chloe', JUMP, '48');
+  await typeCell('Noah', SPRINT, '3.4');
+  await press('Save results');
+  await screen.findByText('5 results saved');
+});
+
+test('a batch with one blank cell saves five results', async () => {
+  const results = await services.database.selectRows(
+    'SELECT value FROM AssessmentResult ORDER BY id',
+  );
+  expect(results.map(result => result.value)).toEqual([3.1, 52, 3.25, 48, 3.4]);
+});
+
+test("the batch date shows in each player's history", async () => {
+  for (const name of NAMES) {
+    await press(name);
+    expect(await screen.findByText('Sat 9 Jan 2027')).toBeOnTheScreen();
+    await press('Back');
+  }
+});

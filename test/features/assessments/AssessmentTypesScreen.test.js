@@ -1,0 +1,59 @@
+import { screen } from '@testing-library/react-native';
+import { selectAssessmentTypes } from '../../../src/features/assessments/assessmentTypesRepository';
+import { createCustomType, recordResult } from '../../builders/assessmentBuilders';
+import { createPlayer } from '../../builders/playerBuilders';
+import { createTestServices } from '../../support/createTestServices';
+import { press, renderApp, typeText } from '../../support/renderApp';
+
+let services;
+
+async function selectCustomTypes() {
+  return (await selectAssessmentTypes(services)).filter(type => type.isCustom);
+}
+
+async function openEditor(buttonName) {
+  await renderApp(services, 'AssessmentTypes');
+  await press(buttonName);
+}
+
+beforeEach(async () => {
+  services = await createTestServices();
+});
+
+test('a new type is listed with its unit, category and direction', async () => {
+  await openEditor('New assessment');
+  await typeText('Name', 'Dribble slalom');
+  await typeText('Unit', 's');
+  await press('Agility', 'radio');
+  await press('Lower is better', 'radio');
+  await press('Save assessment');
+  expect(await screen.findByRole('button', { name: 'Dribble slalom (s)' })).toHaveTextContent(
+    /Agility · Lower is better/,
+  );
+});
+
+test('a timed type is stored in seconds', async () => {
+  await openEditor('New assessment');
+  await typeText('Name', '2 km row');
+  await press('Minutes and seconds', 'radio');
+  await press('Save assessment');
+  await screen.findByText('2 km row (min:sec)');
+  expect(await selectCustomTypes()).toMatchObject([{ valueType: 'duration', unit: 's' }]);
+});
+
+test('a type with a result has no unit field', async () => {
+  const { id: typeId } = await createCustomType(services);
+  await recordResult(services, { playerId: (await createPlayer(services)).id, typeId, value: 40 });
+  await openEditor('Juggling (touches)');
+  await screen.findByText(/already has 1 result/);
+  expect(screen.queryByLabelText('Unit')).toBeNull();
+});
+
+test('a type without results can be deleted', async () => {
+  await createCustomType(services);
+  await openEditor('Juggling (touches)');
+  await press('Delete assessment');
+  await press('Delete');
+  await screen.findByText('Assessment types');
+  expect(await selectCustomTypes()).toEqual([]);
+});

@@ -1,0 +1,140 @@
+import { screen } from '@testing-library/react-native';
+import { MAX_BATCH_PLAYER_COUNT } from '../../../src/features/assessments/batchForm';
+import { saveGroup } from '../../../src/features/comparison/groupsRepository';
+import { findAssessmentType, recordResult } from '../../builders/assessmentBuilders';
+import { createLeague } from '../../builders/leagueBuilders';
+import { createPlayer, createPlayers } from '../../builders/playerBuilders';
+import { createTestServices } from '../../support/createTestServices';
+import { press, renderApp, typeCell } from '../../support/renderApp';
+import { enterJump, JUMP, selectStoredValues, toggleTypes } from './batchSteps';
+
+const MILE = '1-mile run (min:sec)';
+
+let services;
+let playerId;
+
+const openBatch = (params = { playerIds: [playerId] }) => renderApp(services, 'BatchEntry', params);
+const findButton = name => screen.findByRole('button', { name });
+
+async function saveResults() {
+  await press('Save results');
+  await screen.findByText(/results? saved$/);
+}
+
+beforeEach(async () => {
+  services = await createTestServices();
+  ({ id: playerId } = await createPlayer(services));
+});
+
+describe('choosing players', () => {
+  test('one tap selects a roster', async () => {
+    const { id: teammateId } = await createPlayer(services, { name: 'Amir' });
+    await createLeague(services, { playerIds: [playerId, teammateId] });
+    await openBatch({});
+    await press(/^Northside Rovers/, 'checkbox');
+    expect(await findButton('Players: 2 players')).toBeOnTheScreen();
+  });
+
+  test('one tap selects a group', async () => {
+    await saveGroup(services, { name: 'Keepers', playerIds: [playerId] });
+    await openBatch({});
+    await press('Keepers', 'checkbox');
+    expect(await findButton('Players: Maya Okafor')).toBeOnTheScreen();
+  });
+
+  test('leagueId preselects its roster', async () => {
+    const league = await createLeague(services, { playerIds: [playerId] });
+    await openBatch({ leagueId: league.id });
+    expect(await findButton('Players: Maya Okafor')).toBeOnTheScreen();
+  });
+
+  test('a selection above the limit is refused', async () => {
+    const names = Array.from({ length: MAX_BATCH_PLAYER_COUNT + 1 }, (_, index) => `P${index}`);
+    await openBatch({ playerIds: (await createPlayers(services, names)).map(({ id }) => id) });
+    await press('Save results');
+    expect(await screen.findByText('Choose at most 100 players at a time')).toBeOnTheScreen();
+  });
+});
+
+describe('saving', () => {
+  beforeEach(() => openBatch());
+
+  test('zero is a result', async () => {
+    await enterJump('0');
+    await saveResults();
+    expect(await selectStoredValues(services)).toEqual([0]);
+  });
+
+  test('minutes and seconds are stored as seconds', async () => {
+    await toggleTypes(MILE);
+    await typeCell('Maya Okafor', MILE, '6:30');
+    await saveResults();
+    expect(await selectStoredValues(services)).toEqual([390]);
+  });
+
+  test('a grid without results is refused', async () => {
+    await toggleTypes(JUMP);
+    await press('Save results');
+    expect(await screen.findByText('Enter at least one result')).toBeOnTheScreen();
+  });
+
+  test('text in a cell is an inline error, and nothing is saved', async () => {
+    await enterJump('abc');
+    await press('Save results');
+    await screen.findByText('Enter a number, like 4 or 4.5');
+    expect(await selectStoredValues(services)).toEqual([]);
+  });
+
+  test('a failed save keeps the cells for a retry', async () => {
+    await enterJump('52');
+    services.database.failWrites();
+    await press('Save results');
+    await screen.findByText("Couldn't save; your entry is kept");
+    services.database.clearFailures();
+    await saveResults();
+    expect(await selectStoredValues(services)).toEqual([52]);
+  });
+
+  test('a result of a deselected assessment is not dropped without a question', async () => {
+    await enterJump('52');
+    await toggleTypes(JUMP, MILE);
+    await typeCell('Maya Okafor', MILE, '6:30');
+    await press('Save results');
+    expect(await screen.findByText('Leave out 1 result?')).toBeOnTheScreen();
+  });
+});
+
+describe('after an earlier jump of 50 cm', () => {
+  beforeEach(async () => {
+    const { id: typeId } = await findAssessmentType(services, 'verticalJumpCm');
+    await recordResult(services, { playerId, typeId, value: 50, date: '2026-12-01' });
+    await openBatch();
+  });
+
+  test('one tap repeats the assessments of the last batch', async () => {
+    await press('Same as last time', 'checkbox');
+    expect(await findButton('Assessments: Vertical jump')).toBeOnTheScreen();
+  });
+
+  test('a higher jump is reported as a new personal best', async () => {
+    await enterJump('54');
+    await saveResults();
+    expect(screen.getByText('Vertical jump · 4 cm better')).toBeOnTheScreen();
+  });
+
+  test('declining the second look saves nothing', async () => {
+    await enterJump('540');
+    await press('Save results');
+    await screen.findByText(/540 cm \(was 50 cm\)/);
+    await press('Check again');
+    expect(await selectStoredValues(services)).toEqual([50]);
+  });
+
+  test('confirming the second look saves the value', async () => {
+    await enterJump('20');
+    await press('Save results');
+    await press('Save anyway');
+    await screen.findByText('1 result saved');
+    expect(await selectStoredValues(services)).toEqual([50, 20]);
+  });
+});

@@ -1,0 +1,73 @@
+import { screen } from '@testing-library/react-native';
+import { recordGame } from '../../builders/gameBuilders';
+import { createLeague } from '../../builders/leagueBuilders';
+import { createPlayers } from '../../builders/playerBuilders';
+import { createTestServices } from '../../support/createTestServices';
+import { press, renderApp, typeText } from '../../support/renderApp';
+
+let services;
+
+async function openPlayersTab() {
+  await renderApp(services);
+  await press('Players', 'tab');
+}
+
+async function findListedNames() {
+  const names = await screen.findAllByText(/^(Amir|Chloé)$/);
+  return names.map(name => name.props.children);
+}
+
+beforeEach(async () => {
+  services = await createTestServices();
+});
+
+test('a player added from the empty state is listed', async () => {
+  await openPlayersTab();
+  await press('Add a player');
+  await typeText('Name', 'Amir');
+  await press('Save player');
+  expect(await findListedNames()).toEqual(['Amir']);
+});
+
+describe('with two players, of whom one has a game', () => {
+  beforeEach(async () => {
+    const [, { id }] = await createPlayers(services, ['Amir', 'Chloé']);
+    const league = await createLeague(services, { playerIds: [id] });
+    await recordGame(services, { leagueId: league.id, attendeeIds: [id] });
+    await openPlayersTab();
+  });
+
+  test('search ignores case and accents', async () => {
+    await typeText('Search players', 'CHLOE');
+    expect(await findListedNames()).toEqual(['Chloé']);
+  });
+
+  test('the league filter keeps its roster', async () => {
+    await press('League: Any');
+    await press('Northside Rovers', 'radio');
+    expect(await findListedNames()).toEqual(['Chloé']);
+  });
+
+  test('the no-match state clears the search and the filters', async () => {
+    await typeText('Search players', 'Amir');
+    await press('Sport: Any');
+    await press('Soccer', 'radio');
+    await press('Show everyone');
+    expect(await findListedNames()).toEqual(['Amir', 'Chloé']);
+  });
+
+  test('sorting by games played puts the most games first', async () => {
+    await press('Sort by: Name');
+    await press('Games played', 'radio');
+    await screen.findByRole('button', { name: 'Sort by: Games played' });
+    expect(await findListedNames()).toEqual(['Chloé', 'Amir']);
+  });
+
+  test('the card layout is kept after a restart', async () => {
+    await press('Show as cards');
+    await screen.findByRole('button', { name: 'Show as a list' });
+    screen.unmount();
+    await openPlayersTab();
+    expect(await screen.findAllByText('Never assessed')).toHaveLength(2);
+  });
+});

@@ -1,0 +1,78 @@
+import { screen } from '@testing-library/react-native';
+import { selectPlayer } from '../../../src/features/players/playersRepository';
+import { findAssessmentType, recordResult } from '../../builders/assessmentBuilders';
+import { recordGame } from '../../builders/gameBuilders';
+import { createLeague } from '../../builders/leagueBuilders';
+import { createPlayer } from '../../builders/playerBuilders';
+import { createTestServices } from '../../support/createTestServices';
+import { press, renderApp } from '../../support/renderApp';
+
+let services;
+let playerId;
+
+const openProfile = () => renderApp(services, 'PlayerProfile', { playerId });
+
+beforeEach(async () => {
+  services = await createTestServices();
+  ({ id: playerId } = await createPlayer(services));
+});
+
+describe('a player with two sprint results', () => {
+  beforeEach(async () => {
+    const { id: typeId } = await findAssessmentType(services, 'sprint20m');
+    await recordResult(services, { playerId, typeId, value: 3.2, date: '2026-12-01' });
+    await recordResult(services, { playerId, typeId, value: 3.04, date: '2027-01-05' });
+    await openProfile();
+  });
+
+  test('the personal best opens the chart of its metric', async () => {
+    await press(/^20 m sprint, best 3.04 s, 5 Jan 2027/);
+    expect(
+      await screen.findByRole('img', { name: '20 m sprint over time, from 3.2 s to 3.04 s' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('the full history has the earlier date', async () => {
+    await press('Full history');
+    expect(await screen.findByText('Tue 1 Dec 2026')).toBeOnTheScreen();
+  });
+
+  test('"Record assessments" preselects the player', async () => {
+    await press('Record assessments');
+    expect(await screen.findByRole('button', { name: 'Players: Maya Okafor' })).toBeOnTheScreen();
+  });
+
+  test('the deletion dialog names the number of results', async () => {
+    await press('Delete player');
+    expect(await screen.findByText(/also deletes 2 assessment results/)).toBeOnTheScreen();
+  });
+
+  test('confirming deletes the player', async () => {
+    await press('Delete player');
+    await press('Delete');
+    await screen.findByText('Player deleted');
+    expect(await selectPlayer(services, playerId)).toBeNull();
+  });
+});
+
+describe('a player with a game', () => {
+  beforeEach(async () => {
+    const league = await createLeague(services, { playerIds: [playerId] });
+    await recordGame(services, { leagueId: league.id, attendeeIds: [playerId] });
+    await openProfile();
+  });
+
+  test('the league is listed with the number of games', async () => {
+    expect(await screen.findByText('Soccer · 2026/27 · 1 game')).toBeOnTheScreen();
+  });
+
+  test('"Mark inactive" replaces deletion', async () => {
+    await screen.findByRole('button', { name: 'Mark inactive' });
+    expect(screen.queryByRole('button', { name: 'Delete player' })).toBeNull();
+  });
+
+  test('"Mark inactive" clears the active flag', async () => {
+    await press('Mark inactive');
+    expect(await screen.findByText('Inactive · Northside Rovers')).toBeOnTheScreen();
+  });
+});
