@@ -39,7 +39,7 @@ export function computeRadarLayout({ axisCount, width, labelHeight, minLabelWidt
   // `top` is relative to the center of the grid.
   function computeLabelBox({ x, y }) {
     if (x === 0) {
-      const halfWidth = horizontalReaches[0] * radius + LABEL_GAP;
+      const halfWidth = horizontalReaches[0] * radius;
       return {
         side: y < 0 ? 'top' : 'bottom',
         left: centerX - halfWidth,

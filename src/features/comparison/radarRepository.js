@@ -29,7 +29,7 @@ async function selectAxisScores(services, { type, memberIds, player, otherPlayer
 
 /**
  * Returns `{player, otherPlayer, population, axes}`, or null when there is no player `playerId`.
- * An axis has its `type` and `label`, the population's `values`, `median`, `best` and `worst`,
+ * An axis has its `type` and `label`, the population's `values`, `median` and `best`,
  * and the player's `standing` (see computeStanding).
  *
  * @param population `{kind, leagueId?, groupId?}`, used as given instead of the stored choice.

@@ -17,13 +17,13 @@ export const ScoreStatus = {
   NO_DATA: 'noData',
 };
 
-/** Returns the `median`, `best` and `worst` of `values`, each null when there is no value. */
+/** Returns the `median` and `best` of `values`, each null when there is no value. */
 export function summarizeValues(values, { higherIsBetter }) {
   if (values.length === 0) {
-    return { median: null, best: null, worst: null };
+    return { median: null, best: null };
   }
-  const [worst, best] = higherIsBetter ? [min(values), max(values)] : [max(values), min(values)];
-  return { median: roundValue(median(values)), best, worst };
+  const best = higherIsBetter ? max(values) : min(values);
+  return { median: roundValue(median(values)), best };
 }
 
 /**

@@ -5,6 +5,7 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Sheet } from '../../../components/overlay/Sheet';
+import { MIN_PERCENTILE_VALUE_COUNT } from '../../../statistics/percentileScore';
 import { spacing } from '../../../theme';
 import { formatDate } from '../../../utils/dates';
 import { formatCount, joinDetails } from '../../../utils/text';
@@ -21,7 +22,7 @@ function explainStatus({ standing, values }, player) {
     case ScoreStatus.NO_POPULATION:
       return 'Nobody in this group has a result, so the axis is drawn at 0.';
     default:
-      return `This group has only ${formatCount(values.length, 'result')}, so the score is a rough guide. It takes 3 to rank players.`;
+      return `This group has only ${formatCount(values.length, 'result')}, so the score is a rough guide. A fair score takes ${MIN_PERCENTILE_VALUE_COUNT} or more.`;
   }
 }
 

@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
     paddingVertical: spacing.sm,
   },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });

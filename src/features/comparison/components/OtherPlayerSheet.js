@@ -12,11 +12,10 @@ import { SearchField } from '../../../components/SearchField';
 import { filterByName, joinDetails } from '../../../utils/text';
 import { useGetPlayersQuery } from '../../players/playersApi';
 import { formatPositions } from '../../players/positions';
+import { listMembersFirst } from '../listMembersFirst';
 
 function CandidateList({ candidates, radar: { population, otherPlayer }, onSelect }) {
   const [searchText, setSearchText] = useState('');
-  const memberIds = new Set(population.memberIds);
-  const matches = filterByName(candidates, searchText);
 
   function renderCandidate({ item: player }) {
     return (
@@ -27,7 +26,7 @@ function CandidateList({ candidates, radar: { population, otherPlayer }, onSelec
         detail={joinDetails(
           formatPositions(player),
           !player.active && 'Inactive',
-          !memberIds.has(player.id) && 'Outside this group',
+          !population.memberIds.includes(player.id) && 'Outside this group',
         )}
         leading={<Avatar name={player.name} />}
         isChecked={player.id === otherPlayer?.id}
@@ -40,10 +39,7 @@ function CandidateList({ candidates, radar: { population, otherPlayer }, onSelec
     <>
       <SearchField label="Search players" value={searchText} onChangeText={setSearchText} />
       <FlatList
-        data={[
-          ...matches.filter(player => memberIds.has(player.id)),
-          ...matches.filter(player => !memberIds.has(player.id)),
-        ]}
+        data={listMembersFirst(filterByName(candidates, searchText), population.memberIds)}
         renderItem={renderCandidate}
         keyboardShouldPersistTaps="handled"
         ItemSeparatorComponent={Divider}

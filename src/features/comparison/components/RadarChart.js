@@ -11,6 +11,7 @@ import { listSeries } from './series';
 // A name of two lines over a score, or over the two lines of "No one to compare with".
 const SCORE_LABEL_SIZE = { width: 66, height: 53 };
 const STATUS_LABEL_SIZE = { width: 78, height: 64 };
+const LABEL_WIDTH_FRACTION = 0.22;
 
 /**
  * Draws the `axes` of selectRadar, 3 to 10 of them, across the width of its parent. With
@@ -27,7 +28,7 @@ export function RadarChart({ axes, onAxisPress }) {
     axisCount: axes.length,
     width,
     labelHeight: labelSize.height * fontScale,
-    minLabelWidth: labelSize.width * fontScale,
+    minLabelWidth: Math.max(labelSize.width * fontScale, width * LABEL_WIDTH_FRACTION),
   });
 
   return (

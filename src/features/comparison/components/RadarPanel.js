@@ -5,11 +5,19 @@ import { IconButton } from '../../../components/IconButton';
 import { spacing } from '../../../theme';
 import { PopulationPicker } from './PopulationPicker';
 import { RadarChart } from './RadarChart';
+import { listSeries } from './series';
 
-function getCaption({ axes }) {
-  return axes.some(axis => axis.standing.value !== null)
-    ? '10 is the best in this group, and the dashed ring is the middle. Tap a metric for details.'
-    : 'No results for these metrics yet. Record assessments to fill in the radar.';
+function getCaption({ axes, otherPlayer }) {
+  const standings = axes.flatMap(listSeries).map(series => series.standing);
+  if (standings.every(standing => standing.value === null)) {
+    return 'No results for these metrics yet. Record assessments to fill in the radar.';
+  }
+  if (standings.every(standing => standing.score === null)) {
+    return 'Nobody in this group has these results yet. Choose another group to compare against.';
+  }
+  const hasDash = otherPlayer !== null && standings.some(standing => standing.score === null);
+  const hint = hasDash ? 'A dash means no data.' : 'Tap a metric for details.';
+  return `10 is the best in this group, and the dashed ring is the middle. ${hint}`;
 }
 
 /** The content of a radar card: the population picker, the settings button and the chart. */
@@ -38,5 +46,5 @@ export function RadarPanel({ radar, onAxisPress }) {
 const styles = StyleSheet.create({
   header: { alignItems: 'flex-start', flexDirection: 'row', gap: spacing.sm },
   picker: { flex: 1 },
-  chart: { marginBottom: spacing.xs, marginHorizontal: -spacing.sm },
+  chart: { marginHorizontal: -spacing.sm, marginVertical: spacing.xs },
 });

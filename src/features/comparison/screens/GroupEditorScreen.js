@@ -20,6 +20,7 @@ import { PlayerChecklist } from '../../players/components/PlayerChecklist';
 import { useGetPlayersQuery } from '../../players/playersApi';
 import { useDeleteGroupMutation, useGetGroupsQuery, useSaveGroupMutation } from '../comparisonApi';
 import { groupSchema } from '../groupSchema';
+import { listMembersFirst } from '../listMembersFirst';
 
 const NEW_GROUP = { name: '', playerIds: [] };
 
@@ -65,9 +66,14 @@ function GroupForm({ title, storedGroup = NEW_GROUP, players }) {
     >
       <Screen isClosable title={title} actions={deleteButton}>
         <View style={styles.content}>
-          <TextField control={form.control} name="name" label="Group name" placeholder="Starters" />
+          <TextField
+            control={form.control}
+            name="name"
+            label="Group name"
+            placeholder="Such as Starters"
+          />
           <PlayerChecklist
-            players={players}
+            players={listMembersFirst(players, group.playerIds)}
             selectedIds={members.value}
             onChange={members.onChange}
           />

@@ -63,7 +63,7 @@ function Ranking({ ranking: { player, otherPlayer, population, axis, rows } }) {
       <EmptyState
         icon="podium"
         title="No results yet"
-        message={`Nobody in this group has a result for ${axis.label}.`}
+        message="Nobody in this group has a result for this metric."
       >
         <Button
           title="Record assessments"
