@@ -1,0 +1,39 @@
+import assert from 'node:assert/strict';
+import { testPreview } from './testPreview.mjs';
+
+async function readAxisNames({ page }) {
+  const axes = page.getByRole('group', { name: 'Radar chart' }).getByRole('button');
+  await axes.first().waitFor();
+  return axes.evaluateAll(elements => elements.map(element => element.ariaLabel.split(':')[0]));
+}
+
+async function dragHandle(preview, sourceName, targetName) {
+  const { mouse } = preview.page;
+  const target = await preview.getControl(targetName).boundingBox();
+  await preview.getControl(sourceName).hover();
+  await mouse.down();
+  await mouse.move(target.x + target.width / 2, target.y + target.height / 2, { steps: 30 });
+  await mouse.up();
+}
+
+testPreview(
+  '9. a dragged axis order redraws the radar and survives a reload',
+  {},
+  async preview => {
+    const expectedNames = ['Vertical jump', 'Squat', '20 m sprint', 'Beep test', 'Pro agility'];
+    const playerId = await preview.findId('Player', 'Maya Okafor');
+    await preview.navigate('PlayerProfile', { playerId });
+    await preview.press('Radar settings');
+    await preview.press('Remove Push-ups');
+
+    await dragHandle(preview, 'Reorder 20 m sprint, 1 of 5', 'Reorder Squat, 3 of 5');
+    await preview.getControl('Reorder 20 m sprint, 3 of 5').waitFor();
+    await preview.press('Save radar');
+
+    await preview.getControl(/^Push-ups: /).waitFor({ state: 'detached' });
+    assert.deepEqual(await readAxisNames(preview), expectedNames);
+    await preview.reload();
+    await preview.navigate('PlayerProfile', { playerId });
+    assert.deepEqual(await readAxisNames(preview), expectedNames);
+  },
+);

@@ -1,0 +1,105 @@
+import { screen } from '@testing-library/react-native';
+import { createGroup, recordValues } from '../../builders/comparisonBuilders';
+import { createLeague } from '../../builders/leagueBuilders';
+import { createPlayer, createPlayers } from '../../builders/playerBuilders';
+import { createTestServices } from '../../support/createTestServices';
+import { press, renderApp, typeText } from '../../support/renderApp';
+
+let services;
+
+beforeEach(async () => {
+  services = await createTestServices();
+});
+
+function findButton(name) {
+  return screen.findByRole('button', { name });
+}
+
+async function findCandidateNames() {
+  return (await screen.findAllByRole('radio')).map(radio => radio.props.accessibilityLabel);
+}
+
+describe('with a roster and one player outside it', () => {
+  let players;
+  let sprint;
+
+  beforeEach(async () => {
+    players = await createPlayers(services, ['Ana', 'Ben', 'Cleo', 'Dev', 'Zoë']);
+    const playerIds = [players[0], ...players.slice(2)].map(player => player.id);
+    await createLeague(services, { playerIds });
+    sprint = await recordValues(services, 'sprint20m', players, [3, 3.1, 3.2, 3.4, null]);
+  });
+
+  function openCompare() {
+    return renderApp(services, 'Compare', { playerId: players[0].id });
+  }
+
+  test('members are offered first as the second player', async () => {
+    await openCompare();
+
+    expect(await findCandidateNames()).toEqual(['Cleo', 'Dev', 'Zoë', 'Ben']);
+  });
+
+  test('the second player can be found by search', async () => {
+    await openCompare();
+
+    await typeText('Search players', 'zoe');
+
+    expect(await findCandidateNames()).toEqual(['Zoë']);
+  });
+
+  test('an axis shows the scores of both players', async () => {
+    await openCompare();
+
+    await press('Cleo', 'radio');
+
+    expect(
+      await findButton('20 m sprint: 10.0 out of 10, against 5.0 out of 10'),
+    ).toBeOnTheScreen();
+  });
+
+  test('a metric shows both values, and the rank that a non-member would have', async () => {
+    await openCompare();
+
+    await press('Ben', 'radio');
+
+    expect(
+      await findButton('20 m sprint ranking. Ana: 3 s, 1st of 3. Ben: 3.1 s, Would be 2nd of 4'),
+    ).toBeOnTheScreen();
+  });
+
+  test('a metric opens its ranking within the population', async () => {
+    await openCompare();
+    await press('Ben', 'radio');
+
+    await press(/^20 m sprint ranking/);
+
+    const rows = await screen.findAllByRole('button', { name: /, (11 Jan 2027|No data)$/ });
+    expect(rows.map(row => row.props.accessibilityLabel)).toEqual([
+      '1st, Ana, 3 s, 11 Jan 2027',
+      '2nd, Cleo, 3.2 s, 11 Jan 2027',
+      '3rd, Dev, 3.4 s, 11 Jan 2027',
+      'Zoë, No data',
+    ]);
+  });
+
+  test('a ranking without results offers to record them', async () => {
+    const groupId = await createGroup(services, { players: [players[4]] });
+
+    await renderApp(services, 'MetricRanking', {
+      playerId: players[0].id,
+      typeId: sprint.id,
+      population: { kind: 'group', groupId },
+    });
+
+    expect(await findButton('Record assessments')).toBeOnTheScreen();
+  });
+});
+
+test('the only player is told to add another', async () => {
+  const player = await createPlayer(services);
+
+  await renderApp(services, 'Compare', { playerId: player.id });
+
+  expect(await screen.findByText('It takes two players to compare.')).toBeOnTheScreen();
+});

@@ -1,0 +1,79 @@
+import { screen } from '@testing-library/react-native';
+import { savePopulation } from '../../../src/features/comparison/radarConfigRepository';
+import { createGroup } from '../../builders/comparisonBuilders';
+import { createPlayers } from '../../builders/playerBuilders';
+import { createTestServices } from '../../support/createTestServices';
+import { press, renderApp, typeText } from '../../support/renderApp';
+
+let services;
+let ana;
+
+beforeEach(async () => {
+  services = await createTestServices();
+  [ana] = await createPlayers(services, ['Ana', 'Ben', 'Cleo']);
+});
+
+async function openStarters() {
+  await createGroup(services, { name: 'Starters', players: [ana] });
+  await renderApp(services, 'Groups');
+  await press('Starters, 1 player');
+}
+
+test('a new group is listed with its size', async () => {
+  await renderApp(services, 'Groups');
+  await press('Create a group');
+  await typeText('Group name', ' Trialists ');
+  await press('Ana', 'checkbox');
+  await press('Cleo', 'checkbox');
+
+  await press('Save group');
+
+  expect(await screen.findByRole('button', { name: 'Trialists, 2 players' })).toBeOnTheScreen();
+});
+
+test('a renamed group keeps its members', async () => {
+  await openStarters();
+  await typeText('Group name', 'First team');
+
+  await press('Save group');
+
+  expect(await screen.findByRole('button', { name: 'First team, 1 player' })).toBeOnTheScreen();
+});
+
+test('a blank name gets an inline error', async () => {
+  await openStarters();
+  await typeText('Group name', '  ');
+
+  await press('Save group');
+
+  expect(await screen.findByText('Enter a name for the group')).toBeOnTheScreen();
+});
+
+test('a failed save keeps the entry', async () => {
+  await openStarters();
+  await press('Ben', 'checkbox');
+  services.database.failWrites();
+
+  await press('Save group');
+
+  expect(await screen.findByText("Couldn't save; your entry is kept")).toBeOnTheScreen();
+  expect(screen.getByRole('checkbox', { name: 'Ben' })).toBeChecked();
+});
+
+test('a radar switches to all players when its group is deleted', async () => {
+  const groupId = await createGroup(services, { name: 'Starters', players: [ana] });
+  await savePopulation(services, { playerId: ana.id, population: { kind: 'group', groupId } });
+  await renderApp(services, 'PlayerProfile', { playerId: ana.id });
+  await press(/^Compare against: Starters/);
+  await press('Manage custom groups');
+  await press('Starters, 1 player');
+
+  await press('Delete group');
+  await press('Delete');
+  await screen.findByText('No groups yet');
+  await press('Back');
+
+  expect(
+    await screen.findByRole('button', { name: 'Compare against: All players · 3 players' }),
+  ).toBeOnTheScreen();
+});

@@ -1,0 +1,135 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { saveRadarSettings } from '../../../src/features/comparison/radarConfigRepository';
+import { selectRadar } from '../../../src/features/comparison/radarRepository';
+import { createLeague } from '../../builders/leagueBuilders';
+import { createPlayers } from '../../builders/playerBuilders';
+import { createTestServices } from '../../support/createTestServices';
+import { press, renderApp } from '../../support/renderApp';
+
+const INITIAL_LABELS = ['10 m sprint', 'Vertical jump', 'Squat'];
+
+let services;
+let ana;
+let ben;
+
+beforeEach(async () => {
+  services = await createTestServices();
+  [ana, ben] = await createPlayers(services, ['Ana', 'Ben']);
+});
+
+function openSettings() {
+  return renderApp(services, 'RadarSettings', { playerId: ana.id });
+}
+
+async function addPlank() {
+  await press('Choose metrics');
+  await press('Plank (min:sec)', 'checkbox');
+  await press('Done');
+}
+
+async function selectAxisLabels(player) {
+  const { axes } = await selectRadar(services, { playerId: player.id });
+  return axes.map(axis => axis.label);
+}
+
+function findHandle(label) {
+  return screen.findByRole('button', { name: new RegExp(`^Reorder ${label}`) });
+}
+
+test('an added metric becomes the last axis of this player only', async () => {
+  await openSettings();
+  await addPlank();
+
+  await press('Save radar');
+
+  expect(await selectAxisLabels(ana)).toEqual([...INITIAL_LABELS, 'Plank']);
+  expect(await selectAxisLabels(ben)).toEqual(INITIAL_LABELS);
+});
+
+test('settings saved as the default apply to other players', async () => {
+  await openSettings();
+  await addPlank();
+  await press('Default for all', 'tab');
+
+  await press('Save radar');
+
+  expect(await selectAxisLabels(ben)).toEqual([...INITIAL_LABELS, 'Plank']);
+});
+
+test('the default population can be changed without a player', async () => {
+  await createLeague(services, { playerIds: [ben.id] });
+  await renderApp(services, 'RadarSettings');
+  await press('Compare against: Current roster');
+  await press(/^Same sport/, 'radio');
+
+  await press('Save radar');
+
+  expect((await selectRadar(services, { playerId: ben.id })).population.kind).toBe('sport');
+});
+
+test('the move-up action moves a metric before its predecessor', async () => {
+  await openSettings();
+  const handle = await findHandle('Squat');
+
+  await act(async () =>
+    fireEvent(handle, 'accessibilityAction', { nativeEvent: { actionName: 'moveUp' } }),
+  );
+
+  expect(await findHandle('Squat')).toHaveAccessibleName('Reorder Squat, 2 of 3');
+});
+
+test('the first metric has no move-up action', async () => {
+  await openSettings();
+
+  expect(await findHandle('10 m sprint')).toHaveProp('accessibilityActions', [
+    { name: 'moveDown', label: 'Move down' },
+  ]);
+});
+
+test('fewer than three metrics cannot be saved', async () => {
+  await openSettings();
+  await press('Remove Squat');
+
+  await press('Save radar');
+
+  expect(await screen.findByText('Choose at least 3 metrics')).toBeOnTheScreen();
+});
+
+test('an eleventh metric cannot be chosen', async () => {
+  const typeIds = Array.from({ length: 10 }, (_, index) => index + 1);
+  await saveRadarSettings(services, { isDefault: true, typeIds });
+  await openSettings();
+
+  await press('Choose metrics');
+
+  expect(await screen.findByRole('checkbox', { name: 'Plank (min:sec)' })).toBeDisabled();
+});
+
+test("a player's own metrics can give way to the default", async () => {
+  await saveRadarSettings(services, { playerId: ana.id, isDefault: false, typeIds: [4, 5, 6] });
+  await openSettings();
+
+  await press('Use the default metrics again');
+
+  expect(await selectAxisLabels(ana)).toEqual(INITIAL_LABELS);
+});
+
+test('a failed save keeps the entry', async () => {
+  await openSettings();
+  await addPlank();
+  services.database.failWrites();
+
+  await press('Save radar');
+
+  expect(await screen.findByText("Couldn't save; your entry is kept")).toBeOnTheScreen();
+  expect(await findHandle('Plank')).toBeOnTheScreen();
+});
+
+test('closing with a change asks before discarding it', async () => {
+  await openSettings();
+  await addPlank();
+
+  await press('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
