@@ -106,6 +106,14 @@ export const scenes = [
   },
   { name: 'sport-picker', dataset: 'empty', open: openSportPicker },
   {
+    name: 'sport-picker-search',
+    dataset: 'empty',
+    async open(preview) {
+      await openSportPicker(preview);
+      await preview.typeText('Search sports', 'ball');
+    },
+  },
+  {
     name: 'sport-picker-no-match',
     dataset: 'empty',
     async open(preview) {

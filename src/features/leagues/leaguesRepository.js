@@ -96,7 +96,7 @@ async function assertSportIsAllowed(services, leagueId, sportId) {
     throw new UserFacingError('This league has been deleted.');
   }
   if (league.gameCount > 0 && league.sport.id !== sportId) {
-    throw new UserFacingError('The sport can’t change once a league has games.');
+    throw new UserFacingError("The sport can't change once a league has games.");
   }
 }
 
@@ -148,6 +148,8 @@ export async function saveLeague(
 /** Deletes a league with its games, roster entries and own stats. Its players are kept. */
 export async function deleteLeague({ database }, leagueId) {
   await database.executeTransaction([
+    // Deleting the values in primary key order is faster than cascading from each game.
+    { sql: 'DELETE FROM StatEntry WHERE leagueId = ?', params: [leagueId] },
     { sql: 'DELETE FROM League WHERE id = ?', params: [leagueId] },
   ]);
 }

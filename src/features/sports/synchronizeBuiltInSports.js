@@ -1,6 +1,7 @@
 import { createIdGenerator } from '../../database/createIdGenerator';
-import { buildSportInsertCommand, buildStatInsertCommand } from './sportsRepository';
+import { buildSportInsertCommand } from './sportsRepository';
 import { SPORT_TEMPLATES } from './sportTemplates';
+import { buildStatInsertCommand } from './statRows';
 
 /**
  * Gives each of `expectedRows` the id of the stored row with its key, or a new id.

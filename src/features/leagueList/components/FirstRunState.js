@@ -20,12 +20,12 @@ export function FirstRunState({ onCreate, onRestore }) {
       <EmptyState
         illustration={illustration}
         title="Every game counts"
-        message="Keep your team’s games, stats and fitness tests in one place, for any sport."
+        message="Keep your team's games, stats and fitness tests in one place, for any sport."
       >
         <Button title="Create your first league" icon="plus" onPress={onCreate} />
         <View style={styles.promise}>
           <Icon name="lock-outline" size={16} color="textSecondary" />
-          <AppText variant="detail" color="textSecondary" style={styles.promiseText}>
+          <AppText variant="caption" color="textSecondary" style={styles.promiseText}>
             No account. Everything stays on this phone.
           </AppText>
         </View>

@@ -1,7 +1,7 @@
 import { Button } from '../../../components/Button';
 import { useConfirm } from '../../../components/overlay/OverlayProvider';
 import { useWriteAction } from '../../../hooks/useWriteAction';
-import { formatCount } from '../../../utils/text';
+import { joinDetails, formatCount } from '../../../utils/text';
 import { useDeleteLeagueMutation } from '../leaguesApi';
 
 function describeDeletion({ gameCount }) {
@@ -19,7 +19,7 @@ export function DeleteLeagueButton({ league, onDeleted }) {
 
   async function confirmDeletion() {
     const isConfirmed = await confirm({
-      title: `Delete ${league.name}?`,
+      title: `Delete ${joinDetails(league.name, league.season)}?`,
       message: describeDeletion(league),
       confirmLabel: 'Delete',
       isDestructive: true,

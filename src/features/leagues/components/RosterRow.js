@@ -4,7 +4,7 @@ import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { Toggle } from '../../../components/Toggle';
 import { spacing } from '../../../theme';
-import { formatCount, joinDetails } from '../../../utils/text';
+import { normalizeName, formatCount, joinDetails } from '../../../utils/text';
 
 function describeStatus({ isPlayerActive, isRosterActive }) {
   if (!isPlayerActive) {
@@ -13,9 +13,17 @@ function describeStatus({ isPlayerActive, isRosterActive }) {
   return isRosterActive ? null : 'Inactive';
 }
 
-export function RosterRow({ player, onPress, onChangeActive }) {
+/** A player of several sports has positions in each; this prefers one that `sport` lists. */
+function getMainPosition({ positions }, sport) {
+  const sportPositions = sport.positions.map(normalizeName);
+  return (
+    positions.find(position => sportPositions.includes(normalizeName(position))) ?? positions[0]
+  );
+}
+
+export function RosterRow({ player, sport, onPress, onChangeActive }) {
   const games = player.gameCount === 0 ? 'No games yet' : formatCount(player.gameCount, 'game');
-  const detail = joinDetails(describeStatus(player) ?? player.positions[0], games);
+  const detail = joinDetails(describeStatus(player) ?? getMainPosition(player, sport), games);
   return (
     <Card style={styles.card}>
       <ListRow

@@ -42,7 +42,8 @@ function useChangeActive(leagueId) {
   };
 }
 
-function RosterList({ leagueId, roster, onAdd }) {
+function RosterList({ league, roster, onAdd }) {
+  const leagueId = league.id;
   const navigation = useNavigation();
   const changeActive = useChangeActive(leagueId);
   const [selectedPlayer, setSelectedPlayer] = useState(null);
@@ -61,7 +62,7 @@ function RosterList({ leagueId, roster, onAdd }) {
   );
   const hint = (
     <AppText variant="detail" color="textSecondary" align="center">
-      Inactive players keep their past games and aren’t offered for new ones.
+      Inactive players keep their past games and aren't offered for new ones.
     </AppText>
   );
 
@@ -75,6 +76,7 @@ function RosterList({ leagueId, roster, onAdd }) {
         renderItem={({ item: player }) => (
           <RosterRow
             player={player}
+            sport={league.sport}
             onPress={() => setSelectedPlayer(player)}
             onChangeActive={active => changeActive(player, active)}
           />
@@ -97,7 +99,7 @@ function EmptyRoster({ onAdd }) {
     <ScreenScrollView>
       <EmptyState
         icon="account-multiple-plus-outline"
-        title="Who’s on the team?"
+        title="Who's on the team?"
         message="Type their names, paste a list, or pick players from your other leagues."
       >
         <Button title="Add player" icon="plus" onPress={onAdd} />
@@ -118,7 +120,7 @@ export function RosterSegment({ league }) {
           roster.length === 0 ? (
             <EmptyRoster onAdd={openSheet} />
           ) : (
-            <RosterList leagueId={league.id} roster={roster} onAdd={openSheet} />
+            <RosterList league={league} roster={roster} onAdd={openSheet} />
           )
         }
       </QueryState>
