@@ -2,6 +2,7 @@ import {
   correctResult,
   selectPersonalBests,
 } from '../../../src/features/assessments/resultsRepository';
+import { CREATE } from '../../../src/features/import/planning/choices';
 import { selectPlayer, selectPlayers } from '../../../src/features/players/playersRepository';
 import { findAssessmentType } from '../../builders/assessmentBuilders';
 import { importLines, planLines } from '../../builders/importBuilders';
@@ -51,6 +52,14 @@ test('a result without a unit is stored as the type that the user chooses', asyn
   await importResults(['Vertical jump,,,36'], { types: { [typeMatches[0].key]: type.id } });
 
   expect(await listBests()).toMatchObject([{ typeId: type.id }]);
+});
+
+test('a new duration never duplicates a stored type', async () => {
+  const { typeMatches } = await planLines(services, [HEADER, 'Maya,2027-01-03,Plank,,,1:30']);
+
+  await expect(
+    importResults(['Plank,,,1:30'], { types: { [typeMatches[0].key]: CREATE } }),
+  ).rejects.toThrow('There is already such an assessment in seconds');
 });
 
 test('a new type takes its direction from the file', async () => {

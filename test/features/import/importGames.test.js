@@ -98,6 +98,12 @@ test('a missing required column is named', async () => {
   expect(listBlockers(plan)).toEqual([expect.stringContaining('matched with Opponent')]);
 });
 
+test('a file without a result or both scores lacks a column', async () => {
+  await expect(importGames(['Date,Opponent,Score', '2027-01-10,A,3-1'])).rejects.toThrow(
+    'No column is matched with Result, or with both scores',
+  );
+});
+
 test('a column with an unknown header is imported once the user matches it', async () => {
   await importGames(['Date,Gegner,Result', '2027-01-10,Ajax,W'], { columns: { 1: 'opponent' } });
 

@@ -40,6 +40,10 @@ test('spellings that differ by case create one player, in mixed case', async () 
   expect(await selectPlayers(services)).toMatchObject([{ name: 'Maya Okafor' }]);
 });
 
+test('spellings that differ by apostrophe are one player', async () => {
+  expect(await listMatches(buildLines(",Sam O'Brien", ',Sam O’Brien'))).toHaveLength(1);
+});
+
 test("a file's Player ID never matches a player by row id", async () => {
   const player = await createPlayer(services);
 

@@ -5,6 +5,7 @@ import { Button } from '../../../components/Button';
 import { ChoiceField } from '../../../components/form/ChoiceField';
 import { ToggleField } from '../../../components/form/ToggleField';
 import { spacing } from '../../../theme';
+import { getValueSuffix } from '../../assessments/formatResult';
 import { VALUE_TYPE_OPTIONS } from '../../sports/statSchema';
 import { addChoices } from '../planning/choices';
 import { formatSamples, listDefinitions } from '../planning/planSummary';
@@ -24,13 +25,14 @@ const STAT_SUBTITLE =
   'A count adds up, like goals. A measure or time is averaged over the games that have one.';
 
 function DefinitionFields({ control, definition, isStat }) {
-  const { index, name, unit, samples, canBeDuration } = definition;
+  const { index, name, samples, canBeDuration } = definition;
+  const suffix = isStat ? '' : getValueSuffix(definition);
   const path = `definitions.${index}`;
   return (
     <View role="group" aria-label={name} style={styles.definition}>
       <AppText variant="subheading">{name}</AppText>
       <AppText variant="detail" color="textSecondary">
-        {`In your rows: ${formatSamples(samples)} ${unit ?? ''}`}
+        {`In your rows: ${formatSamples(samples)} ${suffix}`}
       </AppText>
       {(isStat || canBeDuration) && (
         <ChoiceField

@@ -30,7 +30,7 @@ export function PasteSheet({ form, isVisible, onClose, onSubmit }) {
         name="text"
         label="Spreadsheet rows"
         hint="Touch and hold the box, then choose Paste."
-        placeholder={'Date, Opponent, Result\n10 Jan 2027, Red Lion, W'}
+        placeholder={'For example:\nDate, Opponent, Result\n10 Jan 2027, Red Lion, W'}
         autoCapitalize="none"
         autoCorrect={false}
         multiline

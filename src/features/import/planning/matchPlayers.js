@@ -3,13 +3,18 @@ import { normalizeName, normalizeSearchText } from '../../../utils/text';
 import { formatPlayerId } from '../../export/exportedIds';
 import { CREATE } from './choices';
 
+/** A phone's keyboard types a curly apostrophe where a computer's types a straight one. */
+function getNameKey(name) {
+  return normalizeName(name).replaceAll('’', "'");
+}
+
 function getAliasKey({ sourceId, nameKey }) {
   return `${sourceId}\n${nameKey}`;
 }
 
 /** Describes a player as a file names them. `sourceId` is the file's Player ID, or blank. */
 export function createPlayerReference(name, playerIdText) {
-  const identity = { sourceId: playerIdText.toLowerCase(), nameKey: normalizeName(name) };
+  const identity = { sourceId: playerIdText.toLowerCase(), nameKey: getNameKey(name) };
   return { ...identity, name, key: getAliasKey(identity) };
 }
 
@@ -37,7 +42,7 @@ function createTargetDetector(references, { players, aliases, league }) {
   const playerByExportedId = new Map(
     players.map(player => [formatPlayerId(player).toLowerCase(), player]),
   );
-  const playersByNameKey = groupBy(players, player => normalizeName(player.name));
+  const playersByNameKey = groupBy(players, player => getNameKey(player.name));
   const playersBySearchKey = groupBy(players, player => normalizeSearchText(player.name));
   const playerById = indexById(players);
   const playerByAliasKey = new Map(
@@ -47,7 +52,7 @@ function createTargetDetector(references, { players, aliases, league }) {
 
   function findByPlayerId({ key, sourceId, nameKey }) {
     const exportedPlayer = playerByExportedId.get(sourceId);
-    if (exportedPlayer && normalizeName(exportedPlayer.name) === nameKey) {
+    if (exportedPlayer && getNameKey(exportedPlayer.name) === nameKey) {
       return exportedPlayer;
     }
     return sourceId === '' ? undefined : playerByAliasKey.get(key);
@@ -59,7 +64,7 @@ function createTargetDetector(references, { players, aliases, league }) {
       aliasedPlayer && (!league || aliasedPlayer.isOnRoster)
         ? [aliasedPlayer]
         : (playersBySearchKey.get(normalizeSearchText(name)) ?? []).filter(
-            player => !fileNameKeys.has(normalizeName(player.name)),
+            player => !fileNameKeys.has(getNameKey(player.name)),
           );
     return playersByNameKey.get(nameKey) ?? listOtherSpellings();
   }
@@ -87,7 +92,7 @@ function createTargetDetector(references, { players, aliases, league }) {
 
 /** An alias is needed unless the player's name or exported ID already leads to the player. */
 function needsAlias({ sourceId, nameKey, player }) {
-  const isOtherName = nameKey !== normalizeName(player.name);
+  const isOtherName = nameKey !== getNameKey(player.name);
   const isOwnId = !player.isNew && sourceId === formatPlayerId(player).toLowerCase();
   return isOtherName || (sourceId !== '' && !isOwnId);
 }

@@ -65,7 +65,8 @@ function defineType(resultRows, { id, definitionKey, definition }) {
 
 /**
  * Matches the assessments that `resultRows` name with stored types, by name and unit. Each of
- * `matches` has a `target` (a type id, CREATE, or null until the user decides) and a `type`.
+ * `matches` has a `target` (a type id, CREATE, or null until the user decides) and a `type`,
+ * which is provisional in the last case.
  */
 export function matchTypes(resultRows, { types, nextIds }, choices) {
   const rowsBySpelling = groupBy(resultRows, ({ name, unit }) => `${name}\n${unit}`);
@@ -74,20 +75,18 @@ export function matchTypes(resultRows, { types, nextIds }, choices) {
     const target = detectTarget(firstRow, types);
     return typeof target === 'number' ? `type ${target}` : `type ${getLooseIdentity(firstRow)}`;
   });
-  const newTypes = [];
 
-  const matches = [...spellingsByKey].map(([key, spellings]) => {
+  const matches = [...spellingsByKey].map(([key, spellings], index) => {
     const rows = spellings.flat();
     const [{ name, unit }] = rows;
     const detectedTarget = detectTarget({ name, unit }, types);
     const target = choices.types[key] ?? detectedTarget;
-    let type = types.find(({ id }) => id === target);
-    if (!type) {
-      const id = nextIds.type + newTypes.length;
-      type = defineType(rows, { id, definitionKey: key, definition: choices.definitions[key] });
-      newTypes.push(type);
-    }
+    const definition = choices.definitions[key];
+    const type =
+      types.find(({ id }) => id === target) ??
+      defineType(rows, { id: nextIds.type + index, definitionKey: key, definition });
     return { key, name, unit, target, type, rows, canCreate: typeof detectedTarget !== 'number' };
   });
+  const newTypes = matches.filter(({ target }) => target === CREATE).map(({ type }) => type);
   return { matches, newTypes };
 }

@@ -1,4 +1,5 @@
 import { DURATION_UNIT } from '../../assessments/assessmentTypeSchema';
+import { getTypeIdentity } from '../../assessments/assessmentTypesRepository';
 import { formatDirection, formatTypeLabel } from '../../assessments/formatResult';
 import { matchPlayers } from './matchPlayers';
 import { matchTypes } from './matchTypes';
@@ -39,6 +40,15 @@ function checkDirection({ type, rows }, reader) {
   }
 }
 
+/** A type without a unit that is confirmed as a duration takes the unit of durations. */
+function checkUniqueness({ type, rows }, otherTypes, reader) {
+  const isDuplicate = other => other !== type && getTypeIdentity(other) === getTypeIdentity(type);
+  if (type.isNew && type.unit !== rows[0].unit && otherTypes.some(isDuplicate)) {
+    const message = 'There is already such an assessment in seconds. Enter s as its unit';
+    reader.reportField(rows[0].row, 'assessment', message);
+  }
+}
+
 /** Returns the first positions that the file gives for each player who has none. */
 function listPositionUpdates(resultRows, players) {
   const positionsByPlayerId = new Map();
@@ -59,9 +69,11 @@ export function planAssessments({ rows, reader, context, choices }) {
     context,
     choices.players,
   );
+  const allTypes = [...context.types, ...newTypes];
   const typeByRow = new Map();
   for (const match of typeMatches) {
     checkDirection(match, reader);
+    checkUniqueness(match, allTypes, reader);
     match.rows.forEach(resultRow => typeByRow.set(resultRow, match.type));
   }
 

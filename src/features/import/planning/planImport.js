@@ -41,6 +41,13 @@ function listMissingColumns(kind, columns) {
   if (kind === 'playerStats' && !hasField('gameId') && !hasField('date')) {
     missingHeaders.push(`${headers.date} or ${headers.gameId}`);
   }
+  if (
+    kind === 'games' &&
+    !hasField('result') &&
+    !(hasField('ourScore') && hasField('theirScore'))
+  ) {
+    missingHeaders.push(`${headers.result}, or with both scores`);
+  }
   return missingHeaders.map(header => ({
     message: `No column is matched with ${header}. Match one, or add it to the file`,
   }));

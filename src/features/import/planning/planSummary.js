@@ -1,4 +1,5 @@
 import { collapseWhitespace, formatCount, joinDetails } from '../../../utils/text';
+import { CREATE } from './choices';
 
 const MAX_QUOTED_LENGTH = 40;
 
@@ -73,7 +74,7 @@ export function listChanges(plan) {
     [plan.sourceIds.length, 'new Game ID'],
     [valueCount, 'stat value'],
     [plan.newResults.length, 'new result'],
-    [newPlayerIds.size, 'new player'],
+    [plan.players.matches.filter(({ target }) => target === CREATE).length, 'new player'],
     [plan.positionUpdates.filter(({ id }) => !newPlayerIds.has(id)).length, 'player position'],
     [plan.newStats.length, 'new stat'],
     [plan.newTypes.length, 'new assessment'],
