@@ -10,13 +10,14 @@ import { CELL_GAP, getCellWidth, HEADER_HEIGHT, ROW_HEIGHT } from './gridMetrics
 
 export const RowNames = memo(function RowNamesView({
   rows,
+  width,
   focusedRowId,
   totalsLabel,
   stickyStyle,
 }) {
   const styles = useStyles();
   return (
-    <View style={styles.names}>
+    <View style={{ width }}>
       <Animated.View style={[styles.header, stickyStyle]} />
       {rows.map(row => (
         <View key={row.id} style={styles.name}>
@@ -98,7 +99,6 @@ const useStyles = createStyleHook(colors => ({
     height: HEADER_HEIGHT,
     zIndex: 1,
   },
-  names: { width: '33%' },
   name: {
     height: ROW_HEIGHT,
     justifyContent: 'center',

@@ -1,15 +1,19 @@
 import { useEffect, useImperativeHandle, useRef } from 'react';
 import { useController } from 'react-hook-form';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useLayoutWidth } from '../../hooks/useLayoutWidth';
+import { SCREEN_GUTTER, spacing } from '../../theme';
 import { getCellKey } from '../../utils/gridTexts';
 import { Card } from '../Card';
 import { CellEditor } from './CellEditor';
 import { ColumnHeadings, ColumnTotals, RowNames } from './GridHeadings';
-import { CELL_GAP, getCellWidth, getColumnOffset, ROW_HEIGHT } from './gridMetrics';
+import { CELL_GAP, getCellWidth, getColumnOffset, getNamesWidth, ROW_HEIGHT } from './gridMetrics';
 import { GridRow } from './GridRow';
 import { useGridTexts } from './useNumberGrid';
 import { useStickyHeaderStyle } from './useStickyHeaderStyle';
+
+// The card's left padding and both of its borders.
+const CARD_INSET = 16;
 
 /** Returns the props of a horizontal ScrollView that keeps the focused column visible. */
 function useColumnScrollProps({ columns, focusedCell, focusRequest }) {
@@ -58,14 +62,18 @@ export function NumberGrid({ grid, totalsLabel }) {
   const { rows, columns, focusedCell, focusCell } = grid;
   const { texts, errors } = useGridTexts(grid);
   const containerRef = useRef(null);
+  const [cardWidth, handleCardLayout] = useLayoutWidth(
+    useWindowDimensions().width - 2 * SCREEN_GUTTER,
+  );
   const stickyStyle = useStickyHeaderStyle(containerRef, (rows.length - 1) * ROW_HEIGHT);
   const scrollProps = useColumnScrollProps(grid);
   useFocusOnError(grid, errors);
 
   return (
-    <Card ref={containerRef} collapsable={false} style={styles.card}>
+    <Card ref={containerRef} collapsable={false} onLayout={handleCardLayout} style={styles.card}>
       <RowNames
         rows={rows}
+        width={getNamesWidth(columns, cardWidth - CARD_INSET)}
         focusedRowId={focusedCell?.row.id}
         totalsLabel={totalsLabel}
         stickyStyle={stickyStyle}
