@@ -89,3 +89,20 @@ testPreview('half a game survives a reload and is saved with the rest', {}, asyn
   });
   assert.deepEqual(await preview.selectRows('SELECT key FROM Draft'), []);
 });
+
+testPreview('saving scrolls to an invalid field that is out of view', {}, async preview => {
+  await openSoccerLeague(preview);
+  await preview.press('Record a game');
+  await preview.press('Win', 'radio');
+  await preview.press('Everyone');
+  await preview.typeText('Notes', 'Heavy pitch');
+
+  await preview.press('Save game');
+
+  const error = await preview.page.getByText('Enter the opponent').elementHandle();
+  const isInView = await preview.page.waitForFunction(element => {
+    const { x, y } = element.getBoundingClientRect();
+    return document.elementFromPoint(x + 2, y + 2) === element;
+  }, error);
+  assert.equal(await isInView.jsonValue(), true);
+});

@@ -8,22 +8,27 @@ export function createAutosaver(writeDraft) {
   let timerId = null;
   let hasUnwrittenChange = false;
   let isSuspended = false;
+  let lastWrite = Promise.resolve(true);
 
   function cancelTimer() {
     clearTimeout(timerId);
     timerId = null;
   }
 
-  /** Writes any unwritten change now. Resolves to false if that write fails. */
-  async function flushChanges() {
-    cancelTimer();
-    if (isSuspended || !hasUnwrittenChange) {
-      return true;
-    }
+  async function writeChanges() {
     hasUnwrittenChange = false;
     const isWritten = await writeDraft();
     hasUnwrittenChange ||= !isWritten;
     return isWritten;
+  }
+
+  /** Writes any unwritten change now. Resolves to whether the latest write succeeded. */
+  function flushChanges() {
+    cancelTimer();
+    if (hasUnwrittenChange && !isSuspended) {
+      lastWrite = writeChanges();
+    }
+    return lastWrite;
   }
 
   function recordChange() {

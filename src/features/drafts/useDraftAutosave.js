@@ -50,13 +50,8 @@ export function useDraftAutosave(form, { key, leagueId, gameId, isPristine }) {
     };
   }, [autosaver, subscribe]);
 
-  function discardDraft() {
-    return autosaver.finishDraft(() => dispatch(deleteDraft.initiate(key, UNTRACKED)));
-  }
-
   return {
     ...autosaver,
-    discardDraft,
     hasWriteFailed: status === 'failed',
     isDraftStored: status === 'stored',
   };

@@ -54,3 +54,11 @@ test('a pending change is written after a failed save', async () => {
 
   expect(writeDraft).toHaveBeenCalledTimes(1);
 });
+
+test('a flush reports the failure of a write that is still running', async () => {
+  writeDraft.mockResolvedValueOnce(false);
+  autosaver.recordChange();
+  jest.advanceTimersByTime(AUTOSAVE_DELAY_MS);
+
+  expect(await autosaver.flushChanges()).toBe(false);
+});

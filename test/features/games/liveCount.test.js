@@ -103,3 +103,13 @@ test('a league without count stats says where to enter its values', async () => 
 
   expect(screen.getByText(/Enter times and measurements in Details/)).toBeOnTheScreen();
 });
+
+test('without attendance it asks who played before it counts', async () => {
+  await renderApp(services, 'GameEditor', { leagueId: league.id });
+  await press('Count live', 'tab');
+
+  await press('Theo Lind', 'checkbox');
+  await press('Start counting');
+
+  expect(screen.getByLabelText(/^Add one to Goals/)).toHaveTextContent(/^Theo/);
+});

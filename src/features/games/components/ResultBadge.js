@@ -9,6 +9,13 @@ const RESULT_COLORS = {
   D: { fill: 'muted', content: 'textSecondary' },
 };
 
+function getLetterVariant(size) {
+  if (size >= 48) {
+    return 'heading';
+  }
+  return size >= 32 ? 'bodyStrong' : 'captionStrong';
+}
+
 export function ResultBadge({ result, size = 36 }) {
   const { colors } = useAppTheme();
   const { fill, content } = RESULT_COLORS[result];
@@ -20,11 +27,7 @@ export function ResultBadge({ result, size = 36 }) {
       aria-label={RESULT_LABELS[result]}
       style={[styles.disc, appearance, { height: size, width: size }]}
     >
-      <AppText
-        variant={size < 32 ? 'captionStrong' : 'labelStrong'}
-        color={content}
-        allowFontScaling={false}
-      >
+      <AppText variant={getLetterVariant(size)} color={content} allowFontScaling={false}>
         {result}
       </AppText>
     </View>

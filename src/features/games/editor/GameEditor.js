@@ -1,53 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
 import { FormScreen } from '../../../components/form/FormScreen';
-import { IconButton } from '../../../components/IconButton';
 import { NumberGridBar } from '../../../components/numberGrid/NumberGridBar';
 import { useNumberGrid } from '../../../components/numberGrid/useNumberGrid';
-import { SegmentedControl } from '../../../components/SegmentedControl';
-import { SCREEN_GUTTER, spacing } from '../../../theme';
-import { formatTimestamp } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 import { DraftFailureBanner } from '../../drafts/components/DraftFailureBanner';
 import { LiveCountView } from '../liveCount/LiveCountView';
 import { RecentTaps } from '../liveCount/RecentTaps';
 import { useLiveCount } from '../liveCount/useLiveCount';
-import { useDeleteGame } from '../useDeleteGame';
 import { AttendanceField } from './AttendanceField';
+import { DeleteGameButton } from './DeleteGameButton';
 import { DetailsView } from './DetailsView';
 import { addShortNames } from './editorSuggestions';
 import { findProportionErrors } from './findProportionErrors';
+import { ResumedDraftNotice } from './ResumedDraftNotice';
 import { useGameForm } from './useGameForm';
-
-const VIEW_OPTIONS = [
-  { value: 'details', label: 'Details' },
-  { value: 'live', label: 'Count live' },
-];
-
-function DeleteButton({ game, autosave }) {
-  const navigation = useNavigation();
-  const requestDeletion = useDeleteGame();
-
-  async function deleteGame() {
-    if (await requestDeletion(game, autosave.finishDraft)) {
-      navigation.goBack();
-    }
-  }
-
-  return <IconButton icon="delete-outline" label="Delete game" onPress={deleteGame} />;
-}
-
-function ResumedDraftBanner({ draft, onDiscard }) {
-  return (
-    <Banner icon="pencil-outline" message={`Your draft from ${formatTimestamp(draft.savedAt)}.`}>
-      <Button title="Start over" variant="text" onPress={onDiscard} style={styles.startOver} />
-    </Banner>
-  );
-}
+import { ViewSwitch } from './ViewSwitch';
 
 /** `data` is the result of selectEditorData. */
 export function GameEditor({ data }) {
@@ -101,14 +69,10 @@ export function GameEditor({ data }) {
       key={view}
       title={game ? 'Edit game' : 'Record a game'}
       subtitle={joinDetails(league.name, autosave.isDraftStored && 'draft kept')}
-      actions={game && <DeleteButton game={game} autosave={autosave} />}
+      actions={game && <DeleteGameButton game={game} autosave={autosave} />}
       formSave={{ ...formSave, submit: submitForm }}
       saveLabel="Save game"
-      toolbar={
-        <View style={styles.toolbar}>
-          <SegmentedControl options={VIEW_OPTIONS} value={view} onChange={changeView} />
-        </View>
-      }
+      toolbar={<ViewSwitch view={view} onChange={changeView} />}
       accessory={
         <>
           {!formSave.errorMessage && <DraftFailureBanner autosave={autosave} />}
@@ -127,7 +91,7 @@ export function GameEditor({ data }) {
       ) : (
         <>
           {resumedDraft && (
-            <ResumedDraftBanner draft={resumedDraft} onDiscard={discardResumedDraft} />
+            <ResumedDraftNotice draft={resumedDraft} onDiscard={discardResumedDraft} />
           )}
           <DetailsView
             form={form}
@@ -141,8 +105,3 @@ export function GameEditor({ data }) {
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  toolbar: { paddingBottom: spacing.xs, paddingHorizontal: SCREEN_GUTTER },
-  startOver: { alignSelf: 'flex-end', marginVertical: -spacing.sm },
-});

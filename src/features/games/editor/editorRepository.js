@@ -6,6 +6,7 @@ import { selectRoster } from '../../leagues/rosterRepository';
 import { selectGame, selectGames, selectPlayerNames } from '../gamesRepository';
 import { getGameDraftKey } from '../getGameDraftKey';
 
+// A new game sorts after every stored one.
 const LAST_SORT_KEY = { date: '9999-12-31', id: 0 };
 
 /** Returns the attendee ids of the latest game with attendance that precedes `game`. */

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { spacing } from '../../../theme';
 import { hasScoreUnit } from '../editor/gameFormValues';
@@ -9,35 +10,43 @@ import { PlayerKeys } from './PlayerKeys';
 import { ScoreSteppers } from './ScoreSteppers';
 import { StatKeys } from './StatKeys';
 
-function Hint({ children }) {
-  return (
-    <AppText variant="label" color="textSecondary">
-      {children}
-    </AppText>
-  );
-}
-
-function TapPad({ control, league, attendees, onCount }) {
-  const stats = league.enabledStats.filter(stat => stat.valueType === 'count');
+/** The keys and `attendance` alternate, so that ticking a player never moves the next target. */
+function TapPad({ control, stats, attendees, attendance, onCount }) {
   const [selectedStat, setSelectedStat] = useState(stats.find(stat => stat.isScoring) ?? stats[0]);
-  if (stats.length === 0) {
-    return <Hint>This league has no stats to count. Enter times and measurements in Details.</Hint>;
-  }
-  if (attendees.length === 0) {
-    return <Hint>Tick who is playing. Then tap a stat and a player to count it.</Hint>;
+  const [isChoosingPlayers, setIsChoosingPlayers] = useState(attendees.length === 0);
+
+  if (isChoosingPlayers) {
+    return (
+      <>
+        {attendance}
+        <Button
+          title="Start counting"
+          icon="gesture-tap"
+          variant="secondary"
+          isDisabled={attendees.length === 0}
+          onPress={() => setIsChoosingPlayers(false)}
+        />
+      </>
+    );
   }
   return (
     <View style={styles.pad}>
       <StatKeys stats={stats} selectedStat={selectedStat} onSelect={setSelectedStat} />
       <SectionHeading title={`${selectedStat.name} · tap a player`} />
       <PlayerKeys control={control} players={attendees} stat={selectedStat} onCount={onCount} />
+      <Button
+        title="Change who played"
+        icon="account-edit-outline"
+        variant="text"
+        onPress={() => setIsChoosingPlayers(true)}
+      />
     </View>
   );
 }
 
-/** The game form as a tap pad. `attendance` is the AttendanceField, for a late arrival. */
-export function LiveCountView({ form, league, attendees, liveCount, attendance }) {
-  const { control } = form;
+/** The game form as a tap pad. `attendance` is the AttendanceField. */
+export function LiveCountView({ form: { control }, league, attendees, liveCount, attendance }) {
+  const countStats = league.enabledStats.filter(stat => stat.valueType === 'count');
   return (
     <>
       {hasScoreUnit(league) ? (
@@ -45,13 +54,19 @@ export function LiveCountView({ form, league, attendees, liveCount, attendance }
       ) : (
         <ResultField control={control} />
       )}
-      <TapPad
-        control={control}
-        league={league}
-        attendees={attendees}
-        onCount={liveCount.countStat}
-      />
-      {attendance}
+      {countStats.length > 0 ? (
+        <TapPad
+          control={control}
+          stats={countStats}
+          attendees={attendees}
+          attendance={attendance}
+          onCount={liveCount.countStat}
+        />
+      ) : (
+        <AppText variant="label" color="textSecondary">
+          This league has no stats to count. Enter times and measurements in Details.
+        </AppText>
+      )}
     </>
   );
 }
