@@ -88,6 +88,11 @@ export const scenes = [
   },
 
   { name: 'backup-fresh-install', dataset: 'empty', open: openScreen('Backup') },
+  {
+    name: 'backup-reminder',
+    dataset: 'usual',
+    open: preview => preview.waitForText(/aren't backed up/),
+  },
   { name: 'backup-never', open: openScreen('Backup') },
   {
     name: 'backup-unconfirmed',
@@ -104,6 +109,14 @@ export const scenes = [
   { name: 'backup-delete-dialog', open: pressAfter(openBackupAfterRestore, /^Delete the data/) },
 
   { name: 'restore', open: openRestore },
+  {
+    name: 'restore-check-failure',
+    async open(preview) {
+      const text = await makeBackup(preview);
+      await preview.injectFailure('database', 'executeTransaction');
+      await preview.navigate('Restore', { text });
+    },
+  },
   { name: 'restore-dialog', open: pressAfter(openRestore, 'Restore backup') },
   {
     name: 'restore-refused',

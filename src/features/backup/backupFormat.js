@@ -31,12 +31,13 @@ function buildTableExpression({ name, columns }) {
 
 /** Returns an SQL expression for the text of a backup. Its one parameter is the creation time. */
 export function buildBackupExpression(tableLayouts) {
+  const tableNames = tableLayouts.map(({ name }) => `'${name}'`).join(', ');
   return `json_object(
     'format', '${FORMAT_NAME}',
     'schemaVersion', (SELECT version FROM SchemaVersion),
     'createdAt', ?,
     'lastIds', json((SELECT json_group_array(json_object('name', name, 'id', seq))
-      FROM sqlite_sequence WHERE name IN (${tableLayouts.map(({ name }) => `'${name}'`).join(', ')}))),
+      FROM sqlite_sequence WHERE name IN (${tableNames}))),
     'tables', json_array(${tableLayouts.map(buildTableExpression).join(', ')}))`;
 }
 

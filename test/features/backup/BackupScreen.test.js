@@ -1,0 +1,106 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { selectBackupStatus } from '../../../src/features/backup/backupRepository';
+import { restoreBackup } from '../../../src/features/backup/restoreRepository';
+import { SHARE_FAILED_MESSAGE } from '../../../src/features/export/useShareFiles';
+import { createPopulatedBackupText, populateDatabase } from '../../builders/backupBuilders';
+import { recordGame } from '../../builders/gameBuilders';
+import { createLeague } from '../../builders/leagueBuilders';
+import { createTestServices } from '../../support/createTestServices';
+import { press, renderApp } from '../../support/renderApp';
+import { waitForShareRequest } from '../../support/waitForShareRequest';
+
+const BACKED_UP_TEXT = /^Backed up 11 Jan 2027, 12:00/;
+
+let services;
+
+beforeEach(async () => {
+  services = await createTestServices();
+});
+
+describe('Back up now', () => {
+  async function startBackup() {
+    await createLeague(services);
+    await renderApp(services, 'Backup');
+    await press('Back up now');
+  }
+
+  test('shares one JSON file', async () => {
+    await startBackup();
+    expect(await waitForShareRequest(services)).toEqual({
+      mimeType: 'application/json',
+      uris: ['file:///cache/tallyside-backup-2027-01-11.json'],
+    });
+  });
+
+  test('records the time once the file is shared', async () => {
+    await startBackup();
+    expect(await screen.findByText(BACKED_UP_TEXT)).toBeOnTheScreen();
+  });
+
+  test('records nothing when the share sheet is dismissed', async () => {
+    services.share.cancelShares();
+    await startBackup();
+    await screen.findByText(/^Did you save the file/);
+    expect(await selectBackupStatus(services)).toMatchObject({ lastBackupAt: null });
+  });
+
+  test('records a share reported as dismissed when the user confirms it', async () => {
+    services.share.cancelShares();
+    await startBackup();
+    await press('Yes, I saved it');
+    expect(await screen.findByText(BACKED_UP_TEXT)).toBeOnTheScreen();
+  });
+
+  test('records nothing when the file cannot be written', async () => {
+    services.fileSystem.failWrites();
+    await startBackup();
+    await screen.findByText(SHARE_FAILED_MESSAGE);
+    expect(await selectBackupStatus(services)).toMatchObject({ lastBackupAt: null });
+  });
+});
+
+describe('after a restore', () => {
+  beforeEach(async () => {
+    await populateDatabase(services, { name: 'Rovers' });
+    await restoreBackup(services, await createPopulatedBackupText({ name: 'Harriers' }));
+    await renderApp(services, 'Backup');
+  });
+
+  test('Undo restore brings the earlier league back to the Leagues tab', async () => {
+    await press('Undo restore');
+    await press('Bring data back');
+    expect(await screen.findByText('Rovers')).toBeOnTheScreen();
+  });
+
+  test('the replaced data can be deleted', async () => {
+    await press(/^Delete the data replaced/);
+    await press('Delete');
+    await waitFor(() => expect(screen.queryByText('Undo restore')).not.toBeOnTheScreen());
+  });
+});
+
+describe('the reminder on the Leagues tab', () => {
+  const REMINDER_TEXT = /^10 games aren't backed up/;
+
+  beforeEach(async () => {
+    const league = await createLeague(services);
+    for (let index = 0; index < 10; index += 1) {
+      await recordGame(services, { leagueId: league.id });
+    }
+    await renderApp(services);
+    await screen.findByText(REMINDER_TEXT);
+  });
+
+  test('can be dismissed', async () => {
+    await press('Not now');
+    await waitFor(() => expect(screen.queryByText(REMINDER_TEXT)).not.toBeOnTheScreen());
+  });
+
+  test('leads to a backup, which ends it', async () => {
+    await press('Back up');
+    await press('Back up now');
+    await screen.findByText(BACKED_UP_TEXT);
+    await press('Back');
+    expect(screen.queryByText(REMINDER_TEXT, { includeHiddenElements: true })).toBeNull();
+  });
+});
