@@ -16,7 +16,17 @@ import { createPlayers } from '../../builders/playerBuilders';
 import { createTestServices } from '../../support/createTestServices';
 import { dumpTables } from '../../support/dumpTables';
 
-const NAMES = ['Sam Lee', 'Sam Lee', '"Ace", Jr; II', '=SUM(A1)', "'+1", '⚽ Zoë', 'Totals', '23'];
+const NAMES = [
+  'Sam Lee',
+  'Sam Lee',
+  '"Ace", Jr; II',
+  '=SUM(A1)',
+  "'+1",
+  '⚽ Zoë',
+  'Totals',
+  '23',
+  'Lee, Sam',
+];
 const NOTES = ['', 'Line one\nLine "two", ⚽', '=SUM(A1)', '- late start'];
 const RUN_OPTIONS = { numRuns: 25 };
 

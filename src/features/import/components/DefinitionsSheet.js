@@ -5,21 +5,15 @@ import { Button } from '../../../components/Button';
 import { ChoiceField } from '../../../components/form/ChoiceField';
 import { ToggleField } from '../../../components/form/ToggleField';
 import { spacing } from '../../../theme';
+import {
+  DIRECTION_OPTIONS,
+  VALUE_TYPE_OPTIONS as ASSESSMENT_VALUE_TYPE_OPTIONS,
+} from '../../assessments/assessmentTypeSchema';
 import { getValueSuffix } from '../../assessments/formatResult';
 import { VALUE_TYPE_OPTIONS } from '../../sports/statSchema';
 import { addChoices } from '../planning/choices';
 import { formatSamples, listDefinitions } from '../planning/planSummary';
 import { ListSheet } from './ListSheet';
-
-const ASSESSMENT_VALUE_TYPE_OPTIONS = [
-  { value: 'measurement', label: 'Number' },
-  { value: 'duration', label: 'Minutes and seconds' },
-];
-
-const DIRECTION_OPTIONS = [
-  { value: true, label: 'Higher is better' },
-  { value: false, label: 'Lower is better' },
-];
 
 const STAT_SUBTITLE =
   'A count adds up, like goals. A measure or time is averaged over the games that have one.';
