@@ -1,10 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
 import { QueryState } from '../../../components/QueryState';
-import { ScreenScrollView } from '../../../components/ScreenContent';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { SCREEN_GUTTER, spacing } from '../../../theme';
 import { useGetGamesQuery } from '../../games/gamesApi';
@@ -13,30 +9,13 @@ import { ImpactView } from '../impact/ImpactView';
 import { LeaderboardsView } from '../leaderboards/LeaderboardsView';
 import { TeamView } from '../team/TeamView';
 import { AssociationBanner } from './AssociationBanner';
+import { GameEditorEmptyState } from './emptyStates';
 
 const VIEW_OPTIONS = [
   { value: 'impact', label: 'Impact', component: ImpactView },
   { value: 'leaderboards', label: 'Leaderboards', component: LeaderboardsView },
   { value: 'team', label: 'Team', component: TeamView },
 ];
-
-function NoGamesState({ league }) {
-  const navigation = useNavigation();
-  return (
-    <ScreenScrollView>
-      <EmptyState
-        icon="chart-box-outline"
-        title="Nothing to analyse yet"
-        message="Win rates, leaderboards and team form appear after your first game."
-      >
-        <Button
-          title="Record a game"
-          onPress={() => navigation.navigate('GameEditor', { leagueId: league.id })}
-        />
-      </EmptyState>
-    </ScreenScrollView>
-  );
-}
 
 function AnalysisViews(props) {
   const [viewName, setViewName] = useState('impact');
@@ -65,7 +44,12 @@ export function AnalysisSegment({ league }) {
       <QueryState queries={queries}>
         {(analysis, games, gaps) =>
           games.length === 0 ? (
-            <NoGamesState league={league} />
+            <GameEditorEmptyState
+              league={league}
+              icon="chart-box-outline"
+              title="Nothing to analyse yet"
+              message="Win rates, leaderboards and team form appear after your first game."
+            />
           ) : (
             <AnalysisViews league={league} analysis={analysis} games={games} gaps={gaps} />
           )

@@ -8,7 +8,7 @@ import { ScreenList } from '../../../components/ScreenContent';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { spacing } from '../../../theme';
 import { sortByName } from '../../../utils/text';
-import { NoAttendanceState } from '../components/NoAttendanceState';
+import { NoAttendanceState } from '../components/emptyStates';
 import { GapType } from '../dataQuality/findDataGaps';
 import { GapBanners } from '../dataQuality/GapBanners';
 import { summarizeImpact } from './describeImpact';

@@ -1,8 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
-import { ScreenScrollView } from '../../../components/ScreenContent';
-import { EditLatestGameButton } from '../components/NoAttendanceState';
+import { ActionEmptyState, GameEditorEmptyState } from '../components/emptyStates';
 import { listBoardGaps } from '../dataQuality/findDataGaps';
 import { GapBanners } from '../dataQuality/GapBanners';
 import { describeFilters, hasFilters } from './filters';
@@ -27,27 +24,26 @@ export function LeaderboardContent({
   const board = leaderboards.boards.find(({ key }) => key === boardKey);
   const hasContent = board ? hasValues(board) : leaderboards.players.length > 0;
 
+  if (!hasContent && hasFilters(filters)) {
+    return (
+      <ActionEmptyState
+        icon="filter-remove-outline"
+        title="Nothing matches these filters"
+        message={describeFilters(filters)}
+        actionTitle="Clear filters"
+        onAction={onClearFilters}
+      />
+    );
+  }
   if (!hasContent) {
     return (
-      <ScreenScrollView>
-        {hasFilters(filters) ? (
-          <EmptyState
-            icon="filter-remove-outline"
-            title="Nothing matches these filters"
-            message={describeFilters(filters)}
-          >
-            <Button title="Clear filters" onPress={onClearFilters} />
-          </EmptyState>
-        ) : (
-          <EmptyState
-            icon="podium"
-            title={`${board.name}: nothing recorded yet`}
-            message="Enter each player’s stats in a game to start this leaderboard."
-          >
-            <EditLatestGameButton league={league} games={games} />
-          </EmptyState>
-        )}
-      </ScreenScrollView>
+      <GameEditorEmptyState
+        league={league}
+        games={games}
+        icon="podium"
+        title="Nothing recorded yet"
+        message={`Enter “${board.name}” in a game to start this leaderboard.`}
+      />
     );
   }
   if (!board) {

@@ -2,15 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { QueryState } from '../../../components/QueryState';
-import { ScreenScrollView } from '../../../components/ScreenContent';
 import { SCREEN_GUTTER } from '../../../theme';
 import { useGetRecentLeaderboardsQuery } from '../analysisApi';
 import { BoardChips } from '../components/BoardChips';
-import { NoAttendanceState } from '../components/NoAttendanceState';
+import { ActionEmptyState, NoAttendanceState } from '../components/emptyStates';
 import { DEFAULT_FILTERS, filterLeaderboards, hasFilters, listPositions } from './filters';
 import { FilterSheet } from './FilterSheet';
 import { LeaderboardContent } from './LeaderboardContent';
@@ -30,18 +27,13 @@ function findInitialBoard(boards) {
 function NoStatsState({ league }) {
   const navigation = useNavigation();
   return (
-    <ScreenScrollView>
-      <EmptyState
-        icon="podium"
-        title="No stats are switched on"
-        message="Every stat that this league tracks gets a leaderboard."
-      >
-        <Button
-          title="Choose stats"
-          onPress={() => navigation.navigate('LeagueEditor', { leagueId: league.id })}
-        />
-      </EmptyState>
-    </ScreenScrollView>
+    <ActionEmptyState
+      icon="podium"
+      title="No stats are switched on"
+      message="Every stat that this league tracks gets a leaderboard."
+      actionTitle="Choose stats"
+      onAction={() => navigation.navigate('LeagueEditor', { leagueId: league.id })}
+    />
   );
 }
 

@@ -84,6 +84,6 @@ export function TableRow({ row, columns, sortedColumnKey, isLast, onPress }) {
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.sm },
   rank: { minWidth: RANK_WIDTH },
-  name: { flexShrink: 1 },
+  name: { flex: 1 },
   detail: { flex: 1, marginLeft: RANK_WIDTH },
 });

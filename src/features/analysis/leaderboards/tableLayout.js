@@ -6,7 +6,7 @@ import { listColumns } from './boardColumns';
 const VALUE_CHARACTER_WIDTH = 9.5;
 const HEADING_CHARACTER_WIDTH = 6.5;
 const SORT_ICON_WIDTH = 13;
-const PREFERRED_PLAYER_COLUMN_WIDTH = 130;
+const PREFERRED_PLAYER_COLUMN_WIDTH = 145;
 const MAXIMUM_HEADING_LINE_LENGTH = 12;
 
 function estimateHeadingWidth(characterCount) {
@@ -23,7 +23,7 @@ function buildColumnStyle(column, rows, scale) {
   const headingWidth = estimateHeadingWidth(
     Math.min(column.label.length, MAXIMUM_HEADING_LINE_LENGTH),
   );
-  return { flex: Math.max(minWidth, headingWidth), minWidth };
+  return { flex: Math.max(minWidth + spacing.sm, headingWidth), minWidth };
 }
 
 /** Returns the board's columns, each with the `style` that aligns it across virtualised rows. */

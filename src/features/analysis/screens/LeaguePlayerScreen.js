@@ -1,37 +1,19 @@
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
-import { ScreenList, ScreenScrollView } from '../../../components/ScreenContent';
+import { ScreenList } from '../../../components/ScreenContent';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { joinDetails } from '../../../utils/text';
 import { useGetLeagueQuery } from '../../leagues/leaguesApi';
 import { useGetPlayerQuery } from '../../players/playersApi';
 import { useGetGameLogQuery, useGetLeagueAnalysisQuery } from '../analysisApi';
+import { GameEditorEmptyState } from '../components/emptyStates';
 import { GameLogRow } from '../player/GameLogRow';
 import { ImpactSection } from '../player/ImpactSection';
 import { StandingsSection } from '../player/StandingsSection';
 import { StatChartSection } from '../player/StatChartSection';
 import { SummaryCard } from '../player/SummaryCard';
-
-function NoGamesState({ league, player, navigation }) {
-  return (
-    <ScreenScrollView>
-      <EmptyState
-        icon="calendar-blank-outline"
-        title="No games in this league yet"
-        message={`Tick ${player.name} in a game’s attendance to see win rates, totals and ranks.`}
-      >
-        <Button
-          title="Record a game"
-          onPress={() => navigation.navigate('GameEditor', { leagueId: league.id })}
-        />
-      </EmptyState>
-    </ScreenScrollView>
-  );
-}
 
 function PlayerAnalysis({ league, impactRow, leaderboards, gameLog, statKey, navigation }) {
   const { playerId } = impactRow;
@@ -95,7 +77,12 @@ export function LeaguePlayerScreen({ navigation, route }) {
             navigation={navigation}
           />
         ) : (
-          <NoGamesState league={league} player={player} navigation={navigation} />
+          <GameEditorEmptyState
+            league={league}
+            icon="calendar-blank-outline"
+            title="No games in this league yet"
+            message={`Tick ${player.name} in a game’s attendance to see win rates, totals and ranks.`}
+          />
         )}
       </Screen>
     );
