@@ -107,7 +107,7 @@ test('a stat with no value has an empty state', async () => {
 
   await press('Assists', 'radio');
 
-  expect(screen.getByText(/^Enter “Assists” in a game/)).toBeOnTheScreen();
+  expect(screen.getByText(/^“Assists” needs stats/)).toBeOnTheScreen();
 });
 
 test('a league with no enabled stat offers to choose some', async () => {

@@ -9,7 +9,7 @@ import { buildPodium } from './leaders';
 import { Podium } from './Podium';
 import { createBestFirstSort, sortRows } from './rankBoard';
 import { TableHeader } from './TableHeader';
-import { useTableColumns } from './tableLayout';
+import { useTableLayout } from './tableLayout';
 import { TableRow } from './TableRow';
 
 /** A podium and a sortable table. `caption` goes above them and `notices` below. */
@@ -24,7 +24,7 @@ export function Leaderboard({
 }) {
   const defaultColumn = getDefaultColumn(board);
   const sort = selectedSort ?? createBestFirstSort(defaultColumn);
-  const columns = useTableColumns(board);
+  const { columns, isStacked } = useTableLayout(board);
   const rows = sortRows(board, sort);
 
   const header = (
@@ -58,6 +58,7 @@ export function Leaderboard({
           row={item}
           columns={columns}
           sortedColumnKey={sort.columnKey}
+          isStacked={isStacked}
           isLast={index === rows.length - 1}
           onPress={() => onOpenPlayer(item.player.id)}
         />

@@ -42,7 +42,7 @@ export function LeaderboardContent({
         games={games}
         icon="podium"
         title="Nothing recorded yet"
-        message={`Enter “${board.name}” in a game to start this leaderboard.`}
+        message={`“${board.name}” needs stats from at least one game.`}
       />
     );
   }

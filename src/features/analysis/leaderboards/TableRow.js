@@ -23,8 +23,26 @@ function buildLabel(row, columns, detail) {
     .join(', ');
 }
 
+function RankAndName({ row: { rank, player } }) {
+  return (
+    <View style={styles.identity}>
+      <AppText
+        variant="detailStrong"
+        color={rank === 1 ? 'accentText' : 'textSecondary'}
+        isTabular
+        style={styles.rank}
+      >
+        {rank}
+      </AppText>
+      <AppText variant="labelStrong" numberOfLines={2} style={styles.name}>
+        {player.name}
+      </AppText>
+    </View>
+  );
+}
+
 /** The rank, name and values, above a line with the games and the last column's interval. */
-export function TableRow({ row, columns, sortedColumnKey, isLast, onPress }) {
+export function TableRow({ row, columns, sortedColumnKey, isStacked, isLast, onPress }) {
   const tableStyles = useTableStyles();
   const { player, rank } = row;
   const isNotRecorded = rank === null && row.recordedCount === 0;
@@ -38,20 +56,9 @@ export function TableRow({ row, columns, sortedColumnKey, isLast, onPress }) {
       onPress={onPress}
       style={[tableStyles.row, styles.row, isLast && tableStyles.lastRow]}
     >
+      {isStacked && <RankAndName row={row} />}
       <View style={tableStyles.line}>
-        <View style={tableStyles.playerCell}>
-          <AppText
-            variant="detailStrong"
-            color={rank === 1 ? 'accentText' : 'textSecondary'}
-            isTabular
-            style={styles.rank}
-          >
-            {rank}
-          </AppText>
-          <AppText variant="labelStrong" numberOfLines={2} style={styles.name}>
-            {player.name}
-          </AppText>
-        </View>
+        <View style={tableStyles.playerCell}>{!isStacked && <RankAndName row={row} />}</View>
         {columns.map(column => (
           <AppText
             key={column.key}
@@ -84,6 +91,7 @@ export function TableRow({ row, columns, sortedColumnKey, isLast, onPress }) {
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.sm },
   rank: { minWidth: RANK_WIDTH },
-  name: { flex: 1 },
+  identity: { alignItems: 'center', flexDirection: 'row', width: '100%' },
+  name: { flex: 1, minWidth: 0 },
   detail: { flex: 1, marginLeft: RANK_WIDTH },
 });
