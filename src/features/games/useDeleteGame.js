@@ -22,7 +22,7 @@ export function useDeleteGame() {
   return async function requestDeletion(game, wrapWrite = write => write()) {
     const isConfirmed = await confirm({
       title: 'Delete this game?',
-      message: `The game vs ${game.opponent} goes, along with its stats and edit history.`,
+      message: `This removes the game vs ${game.opponent}, its stats and its edit history.`,
       confirmLabel: 'Delete',
       isDestructive: true,
     });

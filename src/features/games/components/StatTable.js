@@ -81,7 +81,7 @@ export function StatTable({ snapshot: { attendees, stats } }) {
         </ScrollView>
       </Card>
       <AppText variant="caption" color="textSecondary">
-        {joinDetails(...stats.map(stat => `${stat.code}\u00a0${stat.name}`))}
+        {joinDetails(...stats.map(stat => `${stat.code}:\u00a0${stat.name}`))}
       </AppText>
     </>
   );
