@@ -5,7 +5,7 @@ import { findAssessmentType, recordResult } from '../../builders/assessmentBuild
 import { createLeague } from '../../builders/leagueBuilders';
 import { createPlayer, createPlayers } from '../../builders/playerBuilders';
 import { createTestServices } from '../../support/createTestServices';
-import { press, renderApp, typeCell } from '../../support/renderApp';
+import { press, renderApp, typeCell, typeText } from '../../support/renderApp';
 import { enterJump, JUMP, selectStoredValues, toggleTypes } from './batchSteps';
 
 const MILE = '1-mile run (min:sec)';
@@ -46,6 +46,23 @@ describe('choosing players', () => {
     const league = await createLeague(services, { playerIds: [playerId] });
     await openBatch({ leagueId: league.id });
     expect(await findButton('Players: Maya Okafor')).toBeOnTheScreen();
+  });
+
+  test('"Select all" applies to the players that match the search', async () => {
+    await createPlayer(services, { name: 'Amir' });
+    await openBatch({});
+    await press(/^Players:/);
+    await typeText('Search players', 'maya');
+    await press('Select all');
+    await press('Done');
+    expect(await findButton('Players: Maya Okafor')).toBeOnTheScreen();
+  });
+
+  test('positions tell apart two players with one name', async () => {
+    const { id: otherId } = await createPlayer(services, { positions: ['Setter'] });
+    await openBatch({ playerIds: [playerId, otherId] });
+    await toggleTypes(JUMP);
+    expect(screen.getByText('Maya Okafor · Setter')).toBeOnTheScreen();
   });
 
   test('a selection above the limit is refused', async () => {

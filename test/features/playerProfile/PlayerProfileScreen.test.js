@@ -66,6 +66,11 @@ describe('a player with a game', () => {
     expect(await screen.findByText('Soccer · 2026/27 · 1 game')).toBeOnTheScreen();
   });
 
+  test("the league opens the player's page in it", async () => {
+    await press('Soccer · 2026/27 · 1 game');
+    expect(await screen.findByRole('heading', { name: /with and without/i })).toBeOnTheScreen();
+  });
+
   test('"Mark inactive" replaces deletion', async () => {
     await screen.findByRole('button', { name: 'Mark inactive' });
     expect(screen.queryByRole('button', { name: 'Delete player' })).toBeNull();

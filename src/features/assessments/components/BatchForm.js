@@ -15,6 +15,7 @@ import {
   BATCH_DRAFT_KEY,
   buildBatch,
   createBatchSchema,
+  createPlayerRows,
   listBatchPlayers,
   listBatchTypes,
 } from '../batchForm';
@@ -42,8 +43,9 @@ export const BatchForm = memo(function BatchFormView({ options, initialValues, o
   const [playerIds, typeIds] = useWatch({ control, name: ['playerIds', 'typeIds'] });
   const players = useMemo(() => listBatchPlayers(playerIds, options), [playerIds, options]);
   const types = useMemo(() => listBatchTypes(typeIds, options), [typeIds, options]);
+  const rows = useMemo(() => createPlayerRows(players), [players]);
   const columns = useMemo(() => types.map(createColumn), [types]);
-  const grid = useNumberGrid({ form, name: 'texts', rows: players, columns });
+  const grid = useNumberGrid({ form, name: 'texts', rows, columns });
 
   const autosave = useDraftAutosave(form, { key: BATCH_DRAFT_KEY });
   useDraftGuard(form, autosave);
