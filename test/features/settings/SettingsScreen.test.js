@@ -15,6 +15,20 @@ async function openSettings() {
   await press('Settings', 'tab');
 }
 
+test.each([
+  'Backup and restore',
+  'Export',
+  'Import',
+  'Assessment types',
+  'Groups',
+  'Default radar',
+  'How these numbers work',
+])('the row "%s" opens a screen', async rowTitle => {
+  await openSettings();
+  await press(new RegExp(`^${rowTitle}`));
+  expect(await screen.findByRole('button', { name: /^(Back|Close)$/ })).toBeOnTheScreen();
+});
+
 describe('the theme', () => {
   test('follows the system at first', async () => {
     await openSettings();
