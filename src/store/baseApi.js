@@ -10,7 +10,8 @@ export const baseApi = createApi({
 
 async function runOperation(operation, services, argument) {
   try {
-    return { data: (await operation(services, argument)) ?? null };
+    // Immer deep-freezes what it stores, unless the outermost object is already frozen.
+    return { data: Object.freeze((await operation(services, argument)) ?? null) };
   } catch (error) {
     if (error instanceof UserFacingError) {
       return { error: { userMessage: error.message } };

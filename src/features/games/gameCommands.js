@@ -57,8 +57,8 @@ export function buildGameCommands({ games, players, stats, savedAt }) {
       rows,
       UPSERT_CLAUSE,
     ),
+    // This cascades to the stat values.
     { sql: 'DELETE FROM Attendance WHERE gameId = ?', paramRows: revisedIdRows },
-    { sql: 'DELETE FROM StatEntry WHERE gameId = ?', paramRows: revisedIdRows },
     {
       sql: 'INSERT INTO Attendance (leagueId, playerId, gameId) VALUES (?, ?, ?)',
       paramRows: attendanceRows,

@@ -149,7 +149,10 @@ export async function saveLeague(
 export async function deleteLeague({ database }, leagueId) {
   await database.executeTransaction([
     // Deleting the values in primary key order is faster than cascading from each game.
-    { sql: 'DELETE FROM StatEntry WHERE leagueId = ?', params: [leagueId] },
+    {
+      sql: 'DELETE FROM StatEntry WHERE statId IN (SELECT id FROM StatDef) AND leagueId = ?',
+      params: [leagueId],
+    },
     { sql: 'DELETE FROM League WHERE id = ?', params: [leagueId] },
   ]);
 }

@@ -32,12 +32,13 @@ export const gameTables = [
   `CREATE TABLE StatEntry (
     leagueId INTEGER NOT NULL,
     statId INTEGER NOT NULL REFERENCES StatDef,
-    playerId INTEGER NOT NULL REFERENCES Player,
-    gameId INTEGER NOT NULL REFERENCES Game ON DELETE CASCADE,
+    playerId INTEGER NOT NULL,
+    gameId INTEGER NOT NULL,
     value REAL NOT NULL CHECK (value >= 0),
-    PRIMARY KEY (leagueId, statId, playerId, gameId)
+    PRIMARY KEY (statId, leagueId, playerId, gameId),
+    FOREIGN KEY (leagueId, playerId, gameId) REFERENCES Attendance ON DELETE CASCADE
   ) STRICT, WITHOUT ROWID`,
-  'CREATE INDEX StatEntryByGame ON StatEntry (gameId)',
+  'CREATE INDEX StatEntryByGame ON StatEntry (gameId, playerId)',
 
   // Every revision has a row, the current one included.
   `CREATE TABLE GameRevision (

@@ -8,7 +8,7 @@ function buildPlaceholders(values) {
 function selectStatTotals(database, scope, statIds) {
   return database.selectRows(
     `SELECT statId, playerId, SUM(value) AS total, COUNT(*) AS recordedCount
-     FROM StatEntry
+     FROM ${scope.statEntryTable}
      WHERE ${scope.condition} AND statId IN (${buildPlaceholders(statIds)})
      GROUP BY statId, playerId`,
     [...scope.params, ...statIds],
@@ -20,7 +20,7 @@ function selectStatTotals(database, scope, statIds) {
  * `statIds`. With the ORDER BY, SQLite merges the primary key ranges instead of seeking each row.
  */
 function buildMissingValueQuery(scope, statIds, minimumValue) {
-  const exceptClause = `EXCEPT SELECT playerId, gameId FROM StatEntry
+  const exceptClause = `EXCEPT SELECT playerId, gameId FROM ${scope.statEntryTable}
     WHERE ${scope.condition} AND statId = ? AND value >= ?`;
   return {
     sql: `SELECT playerId, gameId FROM Attendance WHERE ${scope.condition}
