@@ -1,5 +1,5 @@
 // Usage: npm run screenshots [-- NAME_PATTERN]
-// Writes one picture per scene to screenshots/, with both themes at both widths side by side.
+// Writes one picture per scene to screenshots/, with its VARIANTS side by side.
 // Exits with status 1 if a scene fails, logs a warning or has an accessibility defect.
 import { mkdirSync, readdirSync } from 'node:fs';
 import { launchChromium } from '../browser/launchChromium.mjs';
@@ -15,6 +15,8 @@ const VARIANTS = [
   { colorScheme: 'light', width: 390, height: 844 },
   { colorScheme: 'light', width: 320, height: 640 },
   { colorScheme: 'dark', width: 320, height: 640 },
+  // Scaling cannot be undone, so this variant is last.
+  { colorScheme: 'dark', width: 390, height: 844, textScale: 1.3 },
 ];
 
 /** Each file in scenes/ exports `scenes`, a list of `{name, dataset, height, open(preview)}`. */
@@ -26,8 +28,22 @@ async function loadScenes(namePattern) {
   return modules.flatMap(({ scenes }) => scenes).filter(({ name }) => namePattern.test(name));
 }
 
+/** Runs in the page. Approximates the phone's text size setting, which a browser lacks. */
+function scaleText(factor) {
+  const sizes = [...document.querySelectorAll('[dir=auto], [dir=auto] span, input, textarea')]
+    .filter(element => !element.closest('[aria-hidden=true]'))
+    .map(element => {
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      return { element, fontSize, lineHeight };
+    });
+  for (const { element, fontSize, lineHeight } of sizes) {
+    element.style.fontSize = `${parseFloat(fontSize) * factor}px`;
+    element.style.lineHeight = `${parseFloat(lineHeight) * factor}px`;
+  }
+}
+
 async function writeContactSheet(browser, images, path) {
-  const page = await browser.newPage({ viewport: { width: 1480, height: 100 } });
+  const page = await browser.newPage({ viewport: { width: 1882, height: 100 } });
   const imageTags = images.map(
     image => `<img src="data:image/png;base64,${image.toString('base64')}">`,
   );
@@ -46,9 +62,12 @@ async function captureScene(browser, url, scene) {
     await scene.open(preview);
     const images = [];
     const defects = [];
-    for (const { colorScheme, width, height } of VARIANTS) {
+    for (const { colorScheme, width, height, textScale } of VARIANTS) {
       await page.emulateMedia({ colorScheme });
       await page.setViewportSize({ width, height: scene.height ?? height });
+      if (textScale) {
+        await page.evaluate(scaleText, textScale);
+      }
       await page.waitForTimeout(SETTLE_TIME_MS);
       images.push(await page.screenshot());
       defects.push(...(await auditPage(page)));
