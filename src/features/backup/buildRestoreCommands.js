@@ -32,12 +32,26 @@ function buildMigrationCommands(migrations) {
 }
 
 /**
+ * Wraps `commands`, which replay every migration, so that the restore points survive them. Their
+ * rows wait in another table, and the migrations find no RestorePoint, as on a new install.
+ */
+function preserveRestorePoints(commands) {
+  return [
+    { sql: 'CREATE TABLE RestorePointCopy AS SELECT * FROM RestorePoint' },
+    { sql: 'DROP TABLE RestorePoint' },
+    ...commands,
+    { sql: 'INSERT INTO RestorePoint SELECT * FROM RestorePointCopy' },
+    { sql: 'DROP TABLE RestorePointCopy' },
+  ];
+}
+
+/**
  * Builds the commands that replace the current tables with `backup`. They recreate the schema of
  * the backup's version, insert its rows and apply the later `migrations`, so an old backup is
  * upgraded exactly as an old database is. No id in `backup` or `currentLastIds` is reused.
  */
 export function buildRestoreCommands({ backup, currentLastIds, migrations, tableLayouts }) {
-  return [
+  return preserveRestorePoints([
     ...tableLayouts.toReversed().map(({ name }) => ({ sql: `DROP TABLE "${name}"` })),
     { sql: 'DROP TABLE SchemaVersion' },
     ...buildMigrationCommands(migrations.slice(0, backup.schemaVersion)),
@@ -46,5 +60,5 @@ export function buildRestoreCommands({ backup, currentLastIds, migrations, table
     ...buildMigrationCommands(migrations.slice(backup.schemaVersion)),
     ...buildLastIdCommands(currentLastIds),
     { sql: 'UPDATE SchemaVersion SET version = ?', params: [migrations.length] },
-  ];
+  ]);
 }

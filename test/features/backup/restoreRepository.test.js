@@ -189,6 +189,14 @@ describe('restore points', () => {
     expect(await selectPlayerNames()).toEqual(['Theo']);
   });
 
+  test('restore points survive a later migration that changes their table', async () => {
+    const laterMigrations = [...MIGRATIONS, ['ALTER TABLE RestorePoint ADD label TEXT']];
+    await restoreBackup(services, backupText);
+    await runMigrations(services.database, laterMigrations);
+    await restoreBackup(services, backupText, laterMigrations);
+    expect(await selectRestorePoints(services)).toHaveLength(2);
+  });
+
   test('a backup does not contain replaced data', async () => {
     await createPlayer(services, { name: 'Theo' });
     await restoreBackup(services, backupText);

@@ -1,7 +1,6 @@
 export const backupTables = [
-  // One row per restore: a backup of the data that it replaced. summary is a JSON object of row
-  // counts. A restore keeps this table while it replays the migrations, hence IF NOT EXISTS.
-  `CREATE TABLE IF NOT EXISTS RestorePoint (
+  // One row per restore: a backup of the data that it replaced. summary is a JSON object of counts.
+  `CREATE TABLE RestorePoint (
     id INTEGER PRIMARY KEY AUTOINCREMENT,
     replacedAt TEXT NOT NULL,
     summary TEXT NOT NULL CHECK (json_valid(summary)),
