@@ -4,12 +4,14 @@ import { isBackupText } from '../features/backup/isBackupText';
 import { MAX_CSV_SIZE, OVERSIZED_CSV_MESSAGE } from '../features/import/reading/readTable';
 import { useServices } from '../services/ServicesContext';
 
-/** Only its content shows that a file is a backup, which may exceed MAX_CSV_SIZE, up to this. */
+/** A backup may exceed MAX_CSV_SIZE, and only reading a file shows that it is one. */
 const MAX_OPENED_FILE_SIZE = 256 * 1024 * 1024;
 const CSV_URI_PATTERN = /\.[ct]sv$/i;
 
+const OVERSIZED_FILE_MESSAGE =
+  'This file is too large. Tallyside opens a backup of up to 256 MB, or a CSV file of up to 20 MB.';
 const UNREADABLE_FILE_MESSAGE =
-  'Tallyside couldn\'t read this file. In your spreadsheet, save it as "CSV UTF-8" and open it again.';
+  'Tallyside couldn’t read this file. If it is a spreadsheet, save it as “CSV UTF-8”. If it is a backup, download it again.';
 
 function createRefusalRoute(errorMessage) {
   return { name: 'Import', params: { errorMessage } };
@@ -17,8 +19,11 @@ function createRefusalRoute(errorMessage) {
 
 async function resolveRoute(fileSystem, uri) {
   const size = await fileSystem.getFileSize(uri);
-  if (size > (CSV_URI_PATTERN.test(uri) ? MAX_CSV_SIZE : MAX_OPENED_FILE_SIZE)) {
+  if (size > MAX_CSV_SIZE && CSV_URI_PATTERN.test(uri)) {
     return createRefusalRoute(OVERSIZED_CSV_MESSAGE);
+  }
+  if (size > MAX_OPENED_FILE_SIZE) {
+    return createRefusalRoute(OVERSIZED_FILE_MESSAGE);
   }
   const text = await fileSystem.readTextFile(uri);
   if (isBackupText(text)) {

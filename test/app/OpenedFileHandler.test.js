@@ -56,7 +56,7 @@ test('a file too large for a backup is refused without being read', async () => 
 
   await openFile(GAMES_TEXT, { size: 2 ** 30 });
 
-  await screen.findByText(/over 20 MB/);
+  await screen.findByText(/a backup of up to 256 MB/);
   expect(readTextFile).not.toHaveBeenCalled();
 });
 
@@ -66,7 +66,7 @@ test('an unreadable file is refused with the way to save it', async () => {
 
   await openFile(GAMES_TEXT);
 
-  expect(await screen.findByText(/couldn't read this file.*CSV UTF-8/)).toBeOnTheScreen();
+  expect(await screen.findByText(/couldn’t read this file.*CSV UTF-8/)).toBeOnTheScreen();
 });
 
 test('an opened file is released', async () => {
