@@ -2,16 +2,19 @@ import { readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { prepareDatabase } from '../../src/app/prepareDatabase';
 import { DAY_FIRST, MONTH_FIRST } from '../../src/features/import/reading/dateCells';
+import { BY_RESULT, OURS_FIRST, THEIRS_FIRST } from '../../src/features/import/reading/scoreCells';
 import { UserFacingError } from '../../src/utils/UserFacingError';
 import { createNodeServices } from '../services/createNodeServices';
 import { createReport } from './createReport';
 
-const USAGE = `Usage: npm run --silent report -- FILE... [options]
-  --scoring NAMES    Comma-separated stats that count as scoring
-  --date-order dmy|mdy   Order of ambiguous dates such as 03/04/2026
-  --decimal-separator .|,   Decimal separator of ambiguous numbers such as 1,500`;
-
 const DATE_ORDERS = { dmy: DAY_FIRST, mdy: MONTH_FIRST };
+const SCORE_ORDERS = [OURS_FIRST, THEIRS_FIRST, BY_RESULT];
+
+const USAGE = `Usage: npm run --silent report -- FILE... [options]
+  --scoring NAMES            Comma-separated stats that count as scoring
+  --date-order dmy|mdy       Order of ambiguous dates such as 03/04/2026
+  --decimal-separator .|,    Decimal separator of ambiguous numbers such as 1,500
+  --score-order ${SCORE_ORDERS.join('|')}    Order of ambiguous scores such as 3-1`;
 
 function parseArguments() {
   const { values, positionals } = parseArgs({
@@ -20,19 +23,22 @@ function parseArguments() {
       scoring: { type: 'string', default: '' },
       'date-order': { type: 'string' },
       'decimal-separator': { type: 'string' },
+      'score-order': { type: 'string' },
     },
   });
   const { scoring, 'date-order': dateOrder, 'decimal-separator': decimalSeparator } = values;
+  const scoreOrder = values['score-order'];
   const areOptionsValid =
     [undefined, ...Object.keys(DATE_ORDERS)].includes(dateOrder) &&
-    [undefined, '.', ','].includes(decimalSeparator);
+    [undefined, '.', ','].includes(decimalSeparator) &&
+    [undefined, ...SCORE_ORDERS].includes(scoreOrder);
   if (positionals.length === 0 || !areOptionsValid) {
     throw new UserFacingError(USAGE);
   }
   return {
     paths: positionals,
     scoringNames: scoring.split(',').filter(Boolean),
-    formats: { dateOrder: DATE_ORDERS[dateOrder], decimalSeparator },
+    formats: { dateOrder: DATE_ORDERS[dateOrder], decimalSeparator, scoreOrder },
   };
 }
 

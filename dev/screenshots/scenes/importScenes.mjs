@@ -80,6 +80,9 @@ export const scenes = [
   defineScene('questions', preview =>
     openText(preview, 'Date,Opponent,Us,Them\n03/04/2025,Red Lion,"1,250",980'),
   ),
+  defineScene('score-question', preview =>
+    openText(preview, 'Date,Opponent,Score\n2025-03-02,Red Lion,3-1'),
+  ),
   defineScene('columns', openStats, [/^Columns/]),
   defineScene('columns-long-names', openLongNames, [/^Columns/], LONG_NAMES),
   defineScene('column-target', openStats, [/^Columns/, /^Nutmegs/]),

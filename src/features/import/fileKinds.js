@@ -3,13 +3,22 @@ import { ASSESSMENT_HEADERS, GAME_HEADERS, PLAYER_STAT_HEADERS } from '../export
 // Revision and Updated At describe the exporting phone's history, and are never imported.
 const { revision, updatedAt, ...IMPORTED_GAME_HEADERS } = GAME_HEADERS;
 
-/** `headers` maps each field that can be imported to its exported header. */
+/**
+ * `headers` maps each field that can be imported to its usual header. `synonyms` are the headers
+ * that mean a field in this kind only: in player stats, "GA" or "Score" is a stat.
+ */
 export const FILE_KINDS = {
   games: {
     label: 'Games',
     description: 'One row for each game',
     icon: 'scoreboard-outline',
-    headers: IMPORTED_GAME_HEADERS,
+    headers: { ...IMPORTED_GAME_HEADERS, score: 'Score' },
+    synonyms: {
+      opponent: ['Against'],
+      ourScore: ['For', 'F', 'GF', 'PF', 'Goals For', 'Points For', 'Runs For'],
+      theirScore: ['Against', 'A', 'GA', 'PA', 'Goals Against', 'Points Against', 'Runs Against'],
+      score: ['Final Score', 'Full Time', 'FT'],
+    },
     requiredFields: ['date', 'opponent'],
     needsLeague: true,
   },
@@ -18,14 +27,16 @@ export const FILE_KINDS = {
     description: 'One row for each player in a game, one column for each stat',
     icon: 'table-account',
     headers: PLAYER_STAT_HEADERS,
+    synonyms: {},
     requiredFields: ['player'],
     needsLeague: true,
   },
   assessments: {
     label: 'Assessments',
-    description: 'One row for each test result',
+    description: 'One row for each result',
     icon: 'timer-outline',
     headers: ASSESSMENT_HEADERS,
+    synonyms: { value: ['Result', 'Score'] },
     requiredFields: ['player', 'date', 'assessment', 'value'],
     needsLeague: false,
   },
@@ -35,12 +46,12 @@ const HEADER_SYNONYMS = {
   gameId: ['Game', 'Game No', 'Game Number', 'Match ID'],
   date: ['Game Date', 'Match Date', 'Test Date'],
   opponent: ['Opponents', 'Opposition', 'Opp', 'Vs', 'Versus'],
-  venue: ['Location', 'Ground'],
+  venue: ['Location', 'Ground', 'Pitch'],
   ourScore: ['Us', 'Score For', 'Team Score'],
   theirScore: ['Them', 'Score Against', 'Opponent Score', 'Opp Score'],
-  result: ['Outcome', 'W/L', 'W/L/D', 'W/L/T'],
+  result: ['Outcome', 'W/L', 'W/L/D', 'W/D/L', 'W/L/T'],
   notes: ['Note', 'Comment', 'Comments'],
-  attendees: ['Players', 'Lineup'],
+  attendees: ['Players', 'Lineup', 'Squad', 'Who Played'],
   player: ['Name', 'Player Name', 'Full Name', 'Athlete'],
   positions: ['Position', 'Pos'],
   assessment: ['Test', 'Exercise'],

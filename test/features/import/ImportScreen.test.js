@@ -113,6 +113,15 @@ test('ambiguous dates are imported in the order that the user chooses', async ()
   expect(await selectGames(services, leagueId)).toMatchObject([{ date: '2026-03-04' }]);
 });
 
+test('a combined score is imported in the order that the user chooses', async () => {
+  await openImport('Date,Opponent,Score\n2027-01-03,Red Lion,3-1');
+
+  await press(/^Theirs, in every row/, 'radio');
+  await finishImport();
+
+  expect(await selectGames(services, leagueId)).toMatchObject([{ ourScore: 1, theirScore: 3 }]);
+});
+
 test('an unknown column can be matched with a required field', async () => {
   await openImport('Date,Gegner,Result\n2027-01-03,Ajax,W');
 

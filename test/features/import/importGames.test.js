@@ -73,7 +73,7 @@ test.each([
   ['2027-01-10,B,#DIV/0!,3,', 'Row 3, Our Score: “#DIV/0!”: Enter a number'],
   ['2027-01-10,B,1,,', 'Row 3, Their Score: Enter both scores, or neither.'],
   ['2027-01-10,B,,,', 'Row 3, Result: Enter the score or choose a result.'],
-  ['2027-01-10,B,,,Postponed', 'Row 3, Result: “Postponed”: Enter W, L or D.'],
+  ['2027-01-10,B,,,Close', 'Row 3, Result: “Close”: Enter W, L or D.'],
   ['2027-01-10,,1,0,', 'Row 3, Opponent: Enter the opponent.'],
   ['2027-01-13,B,1,0,', 'Row 3, Date: “2027-01-13”: Choose a date no later than tomorrow.'],
   ['2027-01-10,B, FC,1,0,W', 'Row 3: “W”: This is beyond the last column.'],
@@ -99,8 +99,8 @@ test('a missing required column is named', async () => {
 });
 
 test('a file without a result or both scores lacks a column', async () => {
-  await expect(importGames(['Date,Opponent,Score', '2027-01-10,A,3-1'])).rejects.toThrow(
-    'No column is matched with Result, or with both scores',
+  await expect(importGames(['Date,Opponent,Our Score', '2027-01-10,A,3'])).rejects.toThrow(
+    'No column is matched with Result or Score',
   );
 });
 
@@ -127,6 +127,26 @@ test('a totals row is not a game', async () => {
 
   expect(await listGames()).toHaveLength(1);
 });
+
+test.each([
+  '2027-01-03,B,,,Postponed',
+  '2027-01-03,B,P,P,',
+  '2027-01-03,BYE,,,',
+  '2027-02-07,B,,,',
+])('the unplayed game %j is skipped', async line => {
+  const plan = await planLines(services, [HEADER, '2027-01-10,A,1,0,', line], { leagueId });
+
+  expect(plan).toMatchObject({ problems: [], skippedRows: [{ number: 3 }] });
+});
+
+test.each(['Date,Opponent,For,Against', 'Date,Against,GF,GA'])(
+  'the header %j names the opponent and both scores',
+  async header => {
+    await importGames([header, '2027-01-10,Ajax,3,1']);
+
+    expect(await listGames()).toMatchObject([{ opponent: 'Ajax', ourScore: 3, theirScore: 1 }]);
+  },
+);
 
 test('a file with two leagues is refused', async () => {
   await expect(

@@ -28,7 +28,7 @@ export function SkippedRowsSheet({ plan, onClose }) {
   return (
     <ListSheet
       title="Skipped rows"
-      subtitle="Totals, averages and tests without a value are not imported."
+      subtitle="Totals, games that weren’t played and assessments without a value are not imported."
       items={plan.skippedRows.map(({ number, cells }) => ({
         key: number,
         name: `Row ${number}`,

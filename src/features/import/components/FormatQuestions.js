@@ -5,9 +5,10 @@ import { CheckRow } from '../../../components/CheckRow';
 import { useServices } from '../../../services/ServicesContext';
 import { spacing } from '../../../theme';
 import { formatDate } from '../../../utils/dates';
-import { describeDateQuestion, describeDecimalQuestion } from '../planning/planSummary';
+import { FORMAT_QUESTIONS } from '../planning/planSummary';
 import { DAY_FIRST, MONTH_FIRST, parseDateCell } from '../reading/dateCells';
 import { normalizeNumberCell } from '../reading/numberCells';
+import { BY_RESULT, OURS_FIRST, THEIRS_FIRST } from '../reading/scoreCells';
 
 function QuestionCard({ question, options, value, onChange }) {
   return (
@@ -47,30 +48,38 @@ function listDecimalOptions(example) {
   }));
 }
 
-/** Asks about each format that the file leaves open, showing both readings of one of its cells. */
+function listScoreOptions([first, second]) {
+  return [
+    { value: OURS_FIRST, title: 'Ours, in every row', detail: `Us ${first}, them ${second}` },
+    { value: THEIRS_FIRST, title: 'Theirs, in every row', detail: `Us ${second}, them ${first}` },
+    {
+      value: BY_RESULT,
+      title: 'The home team’s, or the winner’s',
+      detail: 'Each row needs a W or an L',
+    },
+  ];
+}
+
+const OPTION_LISTERS = {
+  dateOrder: listDateOptions,
+  decimalSeparator: listDecimalOptions,
+  scoreOrder: listScoreOptions,
+};
+
+/** Asks about each format that the file leaves open, showing the readings of one of its cells. */
 export function FormatQuestions({ plan, choices, onChangeChoices }) {
   const { clock } = useServices();
-  const { dateOrder, decimalSeparator } = plan;
-  return (
-    <>
-      {dateOrder.example !== null && (
-        <QuestionCard
-          question={describeDateQuestion(dateOrder.example)}
-          options={listDateOptions(dateOrder.example, clock.getCurrentTime())}
-          value={choices.dateOrder}
-          onChange={value => onChangeChoices({ ...choices, dateOrder: value })}
-        />
-      )}
-      {decimalSeparator.example !== null && (
-        <QuestionCard
-          question={describeDecimalQuestion(decimalSeparator.example)}
-          options={listDecimalOptions(decimalSeparator.example)}
-          value={choices.decimalSeparator}
-          onChange={value => onChangeChoices({ ...choices, decimalSeparator: value })}
-        />
-      )}
-    </>
-  );
+  return Object.entries(plan.formats)
+    .filter(([, { example }]) => example !== null)
+    .map(([name, { example }]) => (
+      <QuestionCard
+        key={name}
+        question={FORMAT_QUESTIONS[name](example)}
+        options={OPTION_LISTERS[name](example, clock.getCurrentTime())}
+        value={choices[name]}
+        onChange={value => onChangeChoices({ ...choices, [name]: value })}
+      />
+    ));
 }
 
 const styles = StyleSheet.create({ card: { gap: spacing.xs, paddingBottom: spacing.xs } });

@@ -86,7 +86,7 @@ export function listReviewSections(plan, choices) {
       icon: 'table-row-remove',
       title: 'Skipped rows',
       itemCount: skippedRows.length,
-      detail: `${formatCount(skippedRows.length, 'row')} with totals or no value`,
+      detail: `${formatCount(skippedRows.length, 'row')} with totals or no result`,
     },
   ].filter(section => section.itemCount > 0);
 }

@@ -5,8 +5,8 @@ export const CREATE = 'create';
 export const IGNORE = 'ignore';
 
 /**
- * What the user has decided; anything absent is detected. Besides these maps it may hold `kind`,
- * `dateOrder` and `decimalSeparator`.
+ * What the user has decided; anything absent is detected. Besides these maps it may hold
+ * `dateOrder`, `decimalSeparator` and `scoreOrder`.
  */
 export const NO_CHOICES = {
   /** Column index to a field name, a stat id, CREATE or IGNORE. */

@@ -4,7 +4,7 @@ import { isBlankNumber } from '../reading/numberCells';
 import { CREATE, IGNORE } from './choices';
 
 const SAMPLE_COUNT = 3;
-const SCORE_FIELDS = ['ourScore', 'theirScore'];
+const SCORE_FIELDS = ['ourScore', 'theirScore', 'score'];
 const NUMBER_LIKE_PATTERN = /^[#\d.,-]/;
 const ROW_LABEL_PATTERN = /^(#|no\.?|number|jersey|shirt|row|id)$/i;
 
@@ -50,6 +50,10 @@ function listMatchRules(kind, league) {
       ),
     matchStats('name', normalizeName),
     header => fields.filter(field => field === findField(header)),
+    header =>
+      fields.filter(field =>
+        FILE_KINDS[kind].synonyms[field]?.map(normalizeHeader).includes(normalizeHeader(header)),
+      ),
     matchStats('name', normalizeHeader),
     matchStats('code', normalizeName),
   ];

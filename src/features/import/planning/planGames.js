@@ -25,9 +25,13 @@ function needsSourceId(game, gameId, league) {
   );
 }
 
-export function planGames({ rows, reader, context, choices, clock }) {
+export function planGames({ rows, formats, reader, context, choices, clock }) {
   const { league, nextIds } = context;
-  const gameRows = readGameRows(rows, reader, { league, clock });
+  const gameRows = readGameRows(rows, reader, {
+    league,
+    clock,
+    scoreOrder: formats.scoreOrder.value,
+  });
   const gameByRow = matchGameRows(gameRows, createGameIndex(context.games, league), reader);
   const players = matchPlayers(
     gameRows.flatMap(({ attendees }) => attendees),

@@ -1,9 +1,10 @@
 import { FILE_KINDS } from '../fileKinds';
 import { createRowReader, createTextGetter } from '../reading/createRowReader';
-import { DAY_FIRST, detectDateOrder } from '../reading/dateCells';
 import { isSummaryRow } from '../reading/isSummaryRow';
-import { detectDecimalSeparator, isBlankNumber } from '../reading/numberCells';
-import { isStatColumn, matchColumns } from './matchColumns';
+import { isUnplayedGame } from '../reading/isUnplayedGame';
+import { isBlankNumber } from '../reading/numberCells';
+import { detectFormats } from './detectFormats';
+import { matchColumns } from './matchColumns';
 import { planAssessments } from './planAssessments';
 import { planGames } from './planGames';
 import { planPlayerStats } from './planPlayerStats';
@@ -11,14 +12,11 @@ import { hasOpenFormat } from './planSummary';
 
 const PLANNERS = { games: planGames, playerStats: planPlayerStats, assessments: planAssessments };
 
-const NUMBER_FIELDS = ['ourScore', 'theirScore', 'value'];
-
 const EMPTY_PLAN = {
   problems: [],
   hasMissingColumns: false,
   skippedRows: [],
-  dateOrder: { value: DAY_FIRST, example: null },
-  decimalSeparator: { value: '.', example: null },
+  formats: {},
   players: { matches: [], newPlayers: [], aliases: [] },
   positionUpdates: [],
   newGames: [],
@@ -41,43 +39,23 @@ function listMissingColumns(kind, columns) {
   if (kind === 'playerStats' && !hasField('gameId') && !hasField('date')) {
     missingHeaders.push(`${headers.date} or ${headers.gameId}`);
   }
-  if (
-    kind === 'games' &&
-    !hasField('result') &&
-    !(hasField('ourScore') && hasField('theirScore'))
-  ) {
-    missingHeaders.push(`${headers.result}, or with both scores`);
+  const hasScores = hasField('score') || (hasField('ourScore') && hasField('theirScore'));
+  if (kind === 'games' && !hasField('result') && !hasScores) {
+    missingHeaders.push(`${headers.result} or ${headers.score}`);
   }
   return missingHeaders.map(header => ({
     message: `No column is matched with ${header}. Match one, or add it to the file`,
   }));
 }
 
-/** Separates the rows to import from totals rows and assessments without a value. */
-function partitionRows(rows, kind, getText) {
-  const dataRows = [];
-  const skippedRows = [];
-  for (const row of rows) {
-    const isSkipped =
-      isSummaryRow(row, kind, field => getText(row, field)) ||
-      (kind === 'assessments' && isBlankNumber(getText(row, 'value')));
-    (isSkipped ? skippedRows : dataRows).push(row);
+/** Tells whether a row describes an assessment or a game that did not take place. */
+function lacksOutcome(row, { kind, reader, dateOrder, clock }) {
+  if (kind === 'assessments') {
+    return isBlankNumber(reader.getText(row, 'value'));
   }
-  return { dataRows, skippedRows };
-}
-
-/** Returns `dateOrder` and `decimalSeparator`; a `value` stays null until the user has chosen. */
-function detectFormats(rows, { table, columns, choices }) {
-  const listTexts = isIncluded =>
-    columns.filter(isIncluded).flatMap(({ index }) => rows.map(({ cells }) => cells[index] ?? ''));
-  const dateOrder = detectDateOrder(listTexts(({ target }) => target === 'date'));
-  const decimalSeparator = detectDecimalSeparator(
-    listTexts(column => isStatColumn(column) || NUMBER_FIELDS.includes(column.target)),
-    table.delimiter,
+  return (
+    kind === 'games' && isUnplayedGame(field => reader.getText(row, field), { dateOrder, clock })
   );
-  dateOrder.value ??= choices.dateOrder ?? null;
-  decimalSeparator.value ??= choices.decimalSeparator ?? null;
-  return { dateOrder, decimalSeparator };
 }
 
 /**
@@ -95,9 +73,10 @@ export function planImport({ table, context, choices, clock }) {
     return { ...EMPTY_PLAN, kind, columns, problems: missingColumns, hasMissingColumns: true };
   }
 
-  const { dataRows, skippedRows } = partitionRows(table.rows, kind, createTextGetter(columns));
-  const formats = detectFormats(dataRows, { table, columns, choices });
-  const plan = { ...EMPTY_PLAN, ...formats, kind, columns, skippedRows };
+  const getText = createTextGetter(columns);
+  const dataRows = table.rows.filter(row => !isSummaryRow(row, kind, getText));
+  const formats = detectFormats(dataRows, { table, columns, context, choices });
+  const plan = { ...EMPTY_PLAN, kind, columns, formats };
   if (hasOpenFormat(plan)) {
     return plan;
   }
@@ -105,10 +84,14 @@ export function planImport({ table, context, choices, clock }) {
   const dateOrder = formats.dateOrder.value;
   const decimalSeparator = formats.decimalSeparator.value;
   const reader = createRowReader({ columns, clock, dateOrder, decimalSeparator });
-  const rows = dataRows.filter(reader.checkCellCount);
+  const keptRows = new Set(
+    dataRows.filter(row => !lacksOutcome(row, { kind, reader, dateOrder, clock })),
+  );
+  const rows = [...keptRows].filter(reader.checkCellCount);
   return {
     ...plan,
-    ...PLANNERS[kind]({ rows, columns, reader, context, choices, clock }),
+    ...PLANNERS[kind]({ rows, columns, formats, reader, context, choices, clock }),
+    skippedRows: table.rows.filter(row => !keptRows.has(row)),
     problems: reader.problems.sort((left, right) => (left.rowNumber ?? 0) - (right.rowNumber ?? 0)),
   };
 }

@@ -28,17 +28,16 @@ export function formatProblemCause({ text = '', message }) {
   return text === '' ? sentence : `“${abbreviateText(text)}”: ${sentence}`;
 }
 
-export function describeDateQuestion(example) {
-  return `Does the day or the month come first in “${abbreviateText(example)}”?`;
-}
+/** Maps the name of each format to a function from its `example` to the question about it. */
+export const FORMAT_QUESTIONS = {
+  dateOrder: text => `Does the day or the month come first in “${abbreviateText(text)}”?`,
+  decimalSeparator: text => `Is “${text}” a decimal number, or one in the thousands?`,
+  scoreOrder: pair => `Whose score comes first in “${pair.join('–')}”?`,
+};
 
-export function describeDecimalQuestion(example) {
-  return `Is “${example}” a decimal number, or one in the thousands?`;
-}
-
-/** Rows are not read until the date order and the decimal separator are known. */
-export function hasOpenFormat({ dateOrder, decimalSeparator }) {
-  return dateOrder.value === null || decimalSeparator.value === null;
+/** Rows are not read until every format is known. */
+export function hasOpenFormat({ formats }) {
+  return Object.values(formats).some(format => format.value === null);
 }
 
 /** Returns the new stats or assessment types, which the user confirms. */
@@ -46,14 +45,15 @@ export function listDefinitions({ newStats, newTypes }) {
   return [...newStats, ...newTypes];
 }
 
-function listQuestions({ dateOrder, decimalSeparator, players, typeMatches }) {
+function listQuestions({ formats, players, typeMatches }) {
   const isUndecided = match => match.target === null;
   return [
-    dateOrder.value === null && describeDateQuestion(dateOrder.example),
-    decimalSeparator.value === null && describeDecimalQuestion(decimalSeparator.example),
+    ...Object.entries(formats)
+      .filter(([, { value }]) => value === null)
+      .map(([name, { example }]) => FORMAT_QUESTIONS[name](example)),
     ...players.matches.filter(isUndecided).map(({ name }) => `Which player is “${name}”?`),
     ...typeMatches.filter(isUndecided).map(({ name }) => `In which unit is “${name}” measured?`),
-  ].filter(Boolean);
+  ];
 }
 
 /** Returns one message for each problem and open question. A plan without any can be written. */

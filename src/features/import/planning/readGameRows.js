@@ -5,20 +5,10 @@ import { playerNameSchema } from '../../players/playerSchema';
 import { createSchemaParser, memoizeByText, validateInput } from '../reading/createRowReader';
 import { isCommaSeparated, parseListCell } from '../reading/listCells';
 import { createPlayerReference } from './matchPlayers';
-
-const RESULT_PATTERNS = {
-  W: /^(w|win|won)$/i,
-  L: /^(l|loss|lost|lose)$/i,
-  D: /^(d|draw|drawn|drew|t|tie|tied)$/i,
-};
+import { readOutcome } from './readOutcome';
 
 // Export appends the Player ID to a name that two players share.
 const IDENTIFIED_ATTENDEE_PATTERN = /^(.+) \[(P\d+-[0-9a-z]+)\]$/i;
-
-function parseResult(text) {
-  const value = Object.keys(RESULT_PATTERNS).find(result => RESULT_PATTERNS[result].test(text));
-  return value || text === '' ? { value: value ?? '' } : { error: 'Enter W, L or D' };
-}
 
 function createAttendeesParser() {
   const parseName = createSchemaParser(playerNameSchema);
@@ -37,27 +27,25 @@ function createAttendeesParser() {
   };
 }
 
-function readGameFields(row, reader, schema) {
+function readGameFields(row, reader, { schema, scoreOrder }) {
   const date = reader.readDate(row);
-  const statedResult = reader.readField(row, 'result', parseResult);
-  if (date === undefined || statedResult === undefined) {
+  const outcome = readOutcome(row, reader, scoreOrder);
+  if (date === undefined || outcome === undefined) {
     return undefined;
   }
   const { value, error, path } = validateInput(schema, {
+    ...outcome,
     date,
-    result: statedResult,
     opponent: reader.getText(row, 'opponent'),
     venue: reader.getText(row, 'venue'),
     notes: reader.getText(row, 'notes'),
-    ourScore: reader.getNumberText(row, 'ourScore'),
-    theirScore: reader.getNumberText(row, 'theirScore'),
   });
   if (error) {
     reader.reportField(row, path, error);
     return undefined;
   }
   const fields = parseGameFields(value);
-  if (statedResult !== '' && statedResult !== fields.result) {
+  if (outcome.result !== '' && outcome.result !== fields.result) {
     const resultLabel = RESULT_LABELS[fields.result].toLowerCase();
     reader.reportField(row, 'result', `The score ${formatScore(fields)} is a ${resultLabel}`);
   }
@@ -78,7 +66,7 @@ function checkSingleLeague(rows, reader) {
 }
 
 /** Returns `{row, gameId, fields, attendees}` for each valid row, checked as the game editor does. */
-export function readGameRows(rows, reader, { league, clock }) {
+export function readGameRows(rows, reader, { league, clock, scoreOrder }) {
   const schema = createGameSchema({ clock, hasScores: league.sport.scoreUnit !== null });
   const parseAttendees = createAttendeesParser();
   checkSingleLeague(rows, reader);
@@ -86,7 +74,7 @@ export function readGameRows(rows, reader, { league, clock }) {
     .map(row => ({
       row,
       gameId: reader.getText(row, 'gameId'),
-      fields: readGameFields(row, reader, schema),
+      fields: readGameFields(row, reader, { schema, scoreOrder }),
       attendees: reader.readField(row, 'attendees', parseAttendees),
     }))
     .filter(({ fields, attendees }) => fields && attendees);

@@ -4,6 +4,8 @@ import { parseValue } from '../../../utils/numberParsing';
 import { parseDateCell } from './dateCells';
 import { normalizeNumberCell } from './numberCells';
 
+const COMBINED_FIELDS = { ourScore: 'score', theirScore: 'score', result: 'score' };
+
 /** A column repeats few distinct texts, and validating one costs far more than looking it up. */
 export function memoizeByText(parseText) {
   const resultByText = new Map();
@@ -72,6 +74,12 @@ export function createRowReader({ columns, clock, dateOrder, decimalSeparator })
     problems.push({ rowNumber: row.number, header: column?.label, text, message });
   }
 
+  /** A score or result may have been read from the column that combines them. */
+  function reportField(row, field, message) {
+    const column = columnByField.get(field) ?? columnByField.get(COMBINED_FIELDS[field]);
+    reportCell(row, column, message);
+  }
+
   function readCell(row, column, parseText) {
     const { value, error } = parseText(row.cells[column?.index] ?? '');
     if (error) {
@@ -102,7 +110,7 @@ export function createRowReader({ columns, clock, dateOrder, decimalSeparator })
     getText,
     getColumn: field => columnByField.get(field),
     getNumberText: (row, field) => normalizeNumberCell(getText(row, field), decimalSeparator),
-    reportField: (row, field, message) => reportCell(row, columnByField.get(field), message),
+    reportField,
     readField: (row, field, parseText) => readCell(row, columnByField.get(field), parseText),
     readDate: row => readCell(row, columnByField.get('date'), parseDate),
     readValue: (row, column, valueType) => readCell(row, column, valueParsers[valueType]),
