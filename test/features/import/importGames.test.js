@@ -54,7 +54,19 @@ test('attendees join the roster', async () => {
   ]);
 });
 
-test('attendees separated by commas do not become one player', async () => {
+test('a cell with three names shows that commas separate the attendees', async () => {
+  await importGames([
+    'Date,Opponent,Result,Attendees',
+    '2027-01-03,Ajax,W,"Dev, Maya, Theo"',
+    '2027-01-10,Red Lion,W,"Maya, Theo"',
+  ]);
+
+  expect((await selectRoster(services, leagueId)).map(player => player.gameCount)).toEqual([
+    1, 2, 2,
+  ]);
+});
+
+test('attendees with a single comma, which may be one name, are reported', async () => {
   await expect(
     importGames(['Date,Opponent,Result,Attendees', '2027-01-10,Red Lion,W,"Maya, Theo"']),
   ).rejects.toThrow('Put a semicolon after each name');

@@ -3,14 +3,15 @@ import { formatScore, RESULT_LABELS } from '../../games/gameRecord';
 import { createGameSchema, parseGameFields } from '../../games/gameSchema';
 import { playerNameSchema } from '../../players/playerSchema';
 import { createSchemaParser, memoizeByText, validateInput } from '../reading/createRowReader';
-import { isCommaSeparated, parseListCell } from '../reading/listCells';
+import { areNamesCommaSeparated, isCommaSeparated, parseListCell } from '../reading/listCells';
 import { createPlayerReference } from './matchPlayers';
 import { readOutcome } from './readOutcome';
 
 // Export appends the Player ID to a name that two players share.
 const IDENTIFIED_ATTENDEE_PATTERN = /^(.+) \[(P\d+-[0-9a-z]+)\]$/i;
 
-function createAttendeesParser() {
+function createAttendeesParser(columnTexts) {
+  const areCommasAllowed = areNamesCommaSeparated(columnTexts);
   const parseName = createSchemaParser(playerNameSchema);
   const parseAttendee = memoizeByText(text => {
     const [, nameText = text, playerIdText = ''] = IDENTIFIED_ATTENDEE_PATTERN.exec(text) ?? [];
@@ -18,8 +19,7 @@ function createAttendeesParser() {
     return error ? { error } : { value: createPlayerReference(value, playerIdText) };
   });
   return function parseAttendees(text) {
-    // "Lee, Sam" is one player or two.
-    if (isCommaSeparated(text)) {
+    if (isCommaSeparated(text) && !areCommasAllowed) {
       return { error: 'Put a semicolon after each name, not a comma' };
     }
     const attendees = parseListCell(text).map(parseAttendee);
@@ -68,7 +68,7 @@ function checkSingleLeague(rows, reader) {
 /** Returns `{row, gameId, fields, attendees}` for each valid row, checked as the game editor does. */
 export function readGameRows(rows, reader, { league, clock, scoreOrder }) {
   const schema = createGameSchema({ clock, hasScores: league.sport.scoreUnit !== null });
-  const parseAttendees = createAttendeesParser();
+  const parseAttendees = createAttendeesParser(rows.map(row => reader.getText(row, 'attendees')));
   checkSingleLeague(rows, reader);
   return rows
     .map(row => ({

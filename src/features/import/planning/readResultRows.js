@@ -3,7 +3,7 @@ import { typeNameSchema, unitSchema } from '../../assessments/assessmentTypeSche
 import { CATEGORY_KEYS } from '../../assessments/categories';
 import { positionSchema } from '../../players/playerSchema';
 import { createSchemaParser, memoizeByText, validateInput } from '../reading/createRowReader';
-import { isCommaSeparated, parseListCell } from '../reading/listCells';
+import { parseListCell } from '../reading/listCells';
 import { createPlayerReader } from './createPlayerReader';
 
 /** A category only groups a new type, so an unknown one is as good as none. */
@@ -20,7 +20,7 @@ function parseDirection(text) {
 }
 
 function parsePositions(text) {
-  const items = parseListCell(isCommaSeparated(text) ? text.replaceAll(',', ';') : text);
+  const items = parseListCell(text);
   const positions = [...new Set(items)].map(item => validateInput(positionSchema, item));
   return positions.find(({ error }) => error) ?? { value: positions.map(({ value }) => value) };
 }
