@@ -1,3 +1,4 @@
+import { BUILT_IN_TYPES } from '../assessments/builtInTypes';
 import { ASSESSMENT_HEADERS, GAME_HEADERS, PLAYER_STAT_HEADERS } from '../export/csvLayouts';
 
 // Revision and Updated At describe the exporting phone's history, and are never imported.
@@ -33,7 +34,7 @@ export const FILE_KINDS = {
   },
   assessments: {
     label: 'Assessments',
-    description: 'One row for each result',
+    description: 'One row for each result, or one column for each assessment',
     icon: 'timer-outline',
     headers: ASSESSMENT_HEADERS,
     synonyms: { value: ['Result', 'Score'] },
@@ -78,11 +79,20 @@ export function findField(header) {
   return FIELD_BY_HEADER_KEY.get(normalizeHeader(header));
 }
 
+const BUILT_IN_TYPE_KEYS = new Set(BUILT_IN_TYPES.map(type => normalizeHeader(type.name)));
+
+/** Tells whether `header` is the name of a built-in assessment, with or without a unit after it. */
+function isAssessmentHeader(header) {
+  return BUILT_IN_TYPE_KEYS.has(normalizeHeader(header.split(/[([]/)[0]));
+}
+
 /** Returns the key in FILE_KINDS that `headers` suggest. */
 export function detectFileKind(headers) {
   const fields = new Set(headers.map(findField));
   const hasGameReference = fields.has('gameId') || fields.has('opponent');
-  if (!hasGameReference && (fields.has('assessment') || fields.has('value'))) {
+  const hasResults =
+    fields.has('assessment') || fields.has('value') || headers.some(isAssessmentHeader);
+  if (!hasGameReference && hasResults) {
     return 'assessments';
   }
   return fields.has('player') ? 'playerStats' : 'games';

@@ -125,3 +125,41 @@ test.each([
 
   expect((await selectPlayer(services, player.id)).positions).toEqual(expectedPositions);
 });
+
+test('a Result column holds the values', async () => {
+  await importLines(services, ['Name,Date,Test,Unit,Result', 'Maya,2027-01-03,Squat,kg,95']);
+
+  expect(await listBests()).toMatchObject([{ type: { key: 'squatKg' }, value: 95 }]);
+});
+
+describe('a file with one column for each assessment', () => {
+  const WIDE_HEADER = 'Name,Age,Date,Vertical jump (in),1-mile run [mm:ss]';
+
+  test('takes each name and unit from the header', async () => {
+    await importLines(services, [WIDE_HEADER, 'Maya,24,2027-01-03,21,6:40']);
+
+    const bests = await listBests();
+    expect(Object.fromEntries(bests.map(({ type, value }) => [type.key, value]))).toEqual({
+      verticalJumpIn: 21,
+      run1Mile: 400,
+    });
+  });
+
+  test('stores nothing for a blank cell', async () => {
+    const lines = [WIDE_HEADER, 'Maya,24,2027-01-03,21,', 'Theo,25,2027-01-03,-,6:05'];
+
+    expect((await planLines(services, lines)).newResults).toHaveLength(2);
+  });
+
+  test('reports a bad cell under its own header', async () => {
+    await expect(
+      importLines(services, [WIDE_HEADER, 'Maya,24,2027-01-03,#REF!,6:40']),
+    ).rejects.toThrow('Row 2, Vertical jump (in): “#REF!”');
+  });
+
+  test('asks for the unit that a header lacks', async () => {
+    await expect(importLines(services, ['Name,Date,Squat', 'Maya,2027-01-03,95'])).rejects.toThrow(
+      'In which unit is “Squat” measured?',
+    );
+  });
+});

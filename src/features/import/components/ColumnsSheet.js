@@ -1,5 +1,5 @@
 import { FILE_KINDS } from '../fileKinds';
-import { chooseColumnTarget, CREATE, IGNORE } from '../planning/choices';
+import { chooseColumnTarget, CREATE, IGNORE, RESULTS } from '../planning/choices';
 import { listFields } from '../planning/matchColumns';
 import { formatSamples } from '../planning/planSummary';
 import { MatchSheet } from './MatchSheet';
@@ -12,8 +12,12 @@ function listTargetOptions({ kind, league }) {
     detail: requiredFields.includes(field) ? 'Required' : undefined,
   }));
   const ignoreOption = { key: IGNORE, name: 'Not imported' };
-  if (kind !== 'playerStats') {
+  if (kind === 'games') {
     return [ignoreOption, ...fieldOptions];
+  }
+  if (kind === 'assessments') {
+    const detail = 'The column’s name is the assessment';
+    return [ignoreOption, { key: RESULTS, name: 'Results', detail }, ...fieldOptions];
   }
   const statOptions = league.stats.map(({ id, name, code }) => ({ key: id, name, detail: code }));
   return [ignoreOption, { key: CREATE, name: 'New stat' }, ...fieldOptions, ...statOptions];

@@ -1,6 +1,9 @@
 /** The target of a column, player or assessment for which a new record is created. */
 export const CREATE = 'create';
 
+/** The target of a column that holds the results of the assessment that its header names. */
+export const RESULTS = 'results';
+
 /** The target of a column that is not imported. */
 export const IGNORE = 'ignore';
 
@@ -9,7 +12,7 @@ export const IGNORE = 'ignore';
  * `dateOrder`, `decimalSeparator` and `scoreOrder`.
  */
 export const NO_CHOICES = {
-  /** Column index to a field name, a stat id, CREATE or IGNORE. */
+  /** Column index to a field name, a stat id, CREATE, RESULTS or IGNORE. */
   columns: {},
   /** Player match key to a player id, CREATE, or the key of another player match. */
   players: {},
@@ -26,7 +29,7 @@ export function addChoices(choices, mapName, entries) {
 
 /** Returns `choices` with the column at `index` as the only one that has the field or stat. */
 export function chooseColumnTarget(choices, index, target) {
-  const isExclusive = target !== CREATE && target !== IGNORE;
+  const isExclusive = ![CREATE, RESULTS, IGNORE].includes(target);
   const otherEntries = Object.entries(choices.columns).filter(
     ([, otherTarget]) => !isExclusive || otherTarget !== target,
   );

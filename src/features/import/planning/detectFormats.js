@@ -2,9 +2,13 @@ import { createTextGetter } from '../reading/createRowReader';
 import { detectDateOrder } from '../reading/dateCells';
 import { detectDecimalSeparator } from '../reading/numberCells';
 import { detectScoreOrder, mergeOutcomes, parseOutcomeCell } from '../reading/scoreCells';
-import { isStatColumn, listFields } from './matchColumns';
+import { isResultsColumn, isStatColumn, listFields } from './matchColumns';
 
 const NUMBER_FIELDS = ['ourScore', 'theirScore', 'value'];
+
+function isNumberColumn(column) {
+  return isStatColumn(column) || isResultsColumn(column) || NUMBER_FIELDS.includes(column.target);
+}
 
 function listOutcomes(rows, getText) {
   return rows
@@ -22,7 +26,7 @@ export function detectFormats(rows, { table, columns, context, choices }) {
   const getText = createTextGetter(columns);
   const hasScores = listFields(context.kind, context.league).includes('score');
   const numberTexts = columns
-    .filter(column => isStatColumn(column) || NUMBER_FIELDS.includes(column.target))
+    .filter(isNumberColumn)
     .flatMap(({ index }) => rows.map(({ cells }) => cells[index] ?? ''));
   const formats = {
     dateOrder: detectDateOrder(rows.map(row => getText(row, 'date'))),

@@ -1,12 +1,12 @@
 import { normalizeName } from '../../../utils/text';
 import { FILE_KINDS, findField, normalizeHeader } from '../fileKinds';
 import { isBlankNumber } from '../reading/numberCells';
-import { CREATE, IGNORE } from './choices';
+import { CREATE, IGNORE, RESULTS } from './choices';
 
 const SAMPLE_COUNT = 3;
 const SCORE_FIELDS = ['ourScore', 'theirScore', 'score'];
 const NUMBER_LIKE_PATTERN = /^[#\d.,-]/;
-const ROW_LABEL_PATTERN = /^(#|no\.?|number|jersey|shirt|row|id)$/i;
+const ROW_LABEL_PATTERN = /^(#|no\.?|number|jersey|shirt|row|id|age|dob)$/i;
 
 /** Returns the fields that a column can be matched with. */
 export function listFields(kind, league) {
@@ -26,7 +26,7 @@ function listSamples(rows, index) {
   return samples;
 }
 
-function canBecomeStat({ header, index }, rows) {
+function isUnknownNumberColumn({ header, index }, rows) {
   const isNumberLike = ({ cells }) =>
     NUMBER_LIKE_PATTERN.test(cells[index] ?? '') && !isBlankNumber(cells[index]);
   return (
@@ -35,6 +35,14 @@ function canBecomeStat({ header, index }, rows) {
     !ROW_LABEL_PATTERN.test(header) &&
     rows.some(isNumberLike)
   );
+}
+
+/** Returns the target for an unmatched column of numbers, or null when `kind` has no use for one. */
+function getNumberColumnTarget(kind, usedTargets) {
+  if (kind === 'assessments') {
+    return usedTargets.has('assessment') || usedTargets.has('value') ? null : RESULTS;
+  }
+  return kind === 'playerStats' ? CREATE : null;
 }
 
 /** Returns the rules that propose targets for a header, the most certain rule first. */
@@ -61,7 +69,7 @@ function listMatchRules(kind, league) {
 
 /**
  * Returns `{index, header, label, samples, target}` for each column. `target` is a field name, a
- * stat id, CREATE (a new stat) or IGNORE. No field or stat is the target of two columns.
+ * stat id, CREATE (a new stat), RESULTS or IGNORE. No field or stat is the target of two columns.
  */
 export function matchColumns({ table, kind, league, chosenTargets }) {
   const columns = table.headers.map((header, index) => ({
@@ -79,12 +87,18 @@ export function matchColumns({ table, kind, league, chosenTargets }) {
       usedTargets.add(column.target);
     }
   }
+  const numberTarget = getNumberColumnTarget(kind, usedTargets);
   for (const column of columns) {
-    column.target ??= kind === 'playerStats' && canBecomeStat(column, table.rows) ? CREATE : IGNORE;
+    column.target ??=
+      numberTarget && isUnknownNumberColumn(column, table.rows) ? numberTarget : IGNORE;
   }
   return columns;
 }
 
 export function isStatColumn({ target }) {
   return target === CREATE || typeof target === 'number';
+}
+
+export function isResultsColumn({ target }) {
+  return target === RESULTS;
 }

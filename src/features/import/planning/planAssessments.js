@@ -61,8 +61,8 @@ function listPositionUpdates(resultRows, players) {
   return [...positionsByPlayerId].map(([id, positions]) => ({ id, positions }));
 }
 
-export function planAssessments({ rows, reader, context, choices }) {
-  const resultRows = readResultRows(rows, reader);
+export function planAssessments({ rows, columns, reader, context, choices }) {
+  const resultRows = readResultRows(rows, columns, reader);
   const { matches: typeMatches, newTypes } = matchTypes(resultRows, context, choices);
   const players = matchPlayers(
     resultRows.map(({ reference }) => reference),
@@ -77,17 +77,16 @@ export function planAssessments({ rows, reader, context, choices }) {
     match.rows.forEach(resultRow => typeByRow.set(resultRow, match.type));
   }
 
-  const valueColumn = reader.getColumn('value');
   const results = resultRows
     .map(resultRow => {
-      const { row, reference, date, batchId } = resultRow;
+      const { row, column, reference, date, batchId } = resultRow;
       const type = typeByRow.get(resultRow);
       const valueType = type.unit === DURATION_UNIT ? 'duration' : type.valueType;
       return {
         playerId: players.getPlayer(reference).id,
         typeId: type.id,
         date,
-        value: reader.readValue(row, valueColumn, valueType),
+        value: reader.readValue(row, column, valueType),
         batchId: batchId || `${date}-${context.nextIds.result}`,
       };
     })

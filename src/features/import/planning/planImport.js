@@ -2,13 +2,13 @@ import { FILE_KINDS } from '../fileKinds';
 import { createRowReader, createTextGetter } from '../reading/createRowReader';
 import { isSummaryRow } from '../reading/isSummaryRow';
 import { isUnplayedGame } from '../reading/isUnplayedGame';
-import { isBlankNumber } from '../reading/numberCells';
 import { detectFormats } from './detectFormats';
-import { matchColumns } from './matchColumns';
+import { isResultsColumn, matchColumns } from './matchColumns';
 import { planAssessments } from './planAssessments';
 import { planGames } from './planGames';
 import { planPlayerStats } from './planPlayerStats';
 import { hasOpenFormat } from './planSummary';
+import { listValueColumns } from './readResultRows';
 
 const PLANNERS = { games: planGames, playerStats: planPlayerStats, assessments: planAssessments };
 
@@ -33,8 +33,10 @@ const EMPTY_PLAN = {
 function listMissingColumns(kind, columns) {
   const { headers, requiredFields } = FILE_KINDS[kind];
   const hasField = field => columns.some(column => column.target === field);
+  // A column of results names its assessment and holds the values.
+  const impliedFields = columns.some(isResultsColumn) ? ['assessment', 'value'] : [];
   const missingHeaders = requiredFields
-    .filter(field => !hasField(field))
+    .filter(field => !hasField(field) && !impliedFields.includes(field))
     .map(field => headers[field]);
   if (kind === 'playerStats' && !hasField('gameId') && !hasField('date')) {
     missingHeaders.push(`${headers.date} or ${headers.gameId}`);
@@ -49,9 +51,9 @@ function listMissingColumns(kind, columns) {
 }
 
 /** Tells whether a row describes an assessment or a game that did not take place. */
-function lacksOutcome(row, { kind, reader, dateOrder, clock }) {
+function lacksOutcome(row, { kind, columns, reader, dateOrder, clock }) {
   if (kind === 'assessments') {
-    return isBlankNumber(reader.getText(row, 'value'));
+    return listValueColumns(row, columns).length === 0;
   }
   return (
     kind === 'games' && isUnplayedGame(field => reader.getText(row, field), { dateOrder, clock })
@@ -85,7 +87,7 @@ export function planImport({ table, context, choices, clock }) {
   const decimalSeparator = formats.decimalSeparator.value;
   const reader = createRowReader({ columns, clock, dateOrder, decimalSeparator });
   const keptRows = new Set(
-    dataRows.filter(row => !lacksOutcome(row, { kind, reader, dateOrder, clock })),
+    dataRows.filter(row => !lacksOutcome(row, { kind, columns, reader, dateOrder, clock })),
   );
   const rows = [...keptRows].filter(reader.checkCellCount);
   return {
