@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { savePopulation } from '../../../src/features/comparison/radarConfigRepository';
 import { createGroup, recordValues } from '../../builders/comparisonBuilders';
 import { createLeague } from '../../builders/leagueBuilders';
 import { createPlayer, createPlayers } from '../../builders/playerBuilders';
@@ -32,6 +33,12 @@ describe('with a roster and one player outside it', () => {
 
   function openCompare() {
     return renderApp(services, 'Compare', { playerId: players[0].id });
+  }
+
+  async function compareAgainstGroup(members) {
+    const groupId = await createGroup(services, { players: members });
+    const population = { kind: 'group', groupId };
+    await savePopulation(services, { playerId: players[0].id, population });
   }
 
   test('members are offered first as the second player', async () => {
@@ -84,15 +91,30 @@ describe('with a roster and one player outside it', () => {
   });
 
   test('a ranking without results offers to record them', async () => {
-    const groupId = await createGroup(services, { players: [players[4]] });
+    await compareAgainstGroup([players[4]]);
 
-    await renderApp(services, 'MetricRanking', {
-      playerId: players[0].id,
-      typeId: sprint.id,
-      population: { kind: 'group', groupId },
-    });
+    await renderApp(services, 'MetricRanking', { playerId: players[0].id, typeId: sprint.id });
 
     expect(await findButton('Record assessments')).toBeOnTheScreen();
+  });
+
+  test('an open ranking switches to all players when its group is deleted', async () => {
+    await compareAgainstGroup(players.slice(0, 2));
+    await renderApp(services, 'PlayerProfile', { playerId: players[0].id });
+    await press(/^20 m sprint: /);
+    await press('See full ranking');
+    await press(/^1st, Ana/);
+    await press(/^Compare against: /);
+    await press('Manage custom groups');
+    await press('Starters, 2 players');
+
+    await press('Delete group');
+    await press('Delete');
+    await screen.findByText('No groups yet');
+    await press('Back');
+    await press('Back');
+
+    expect(await findButton(/^4th, Dev/)).toBeOnTheScreen();
   });
 });
 
