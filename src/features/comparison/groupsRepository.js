@@ -1,7 +1,6 @@
 import { buildInsertCommand } from '../../database/buildInsertCommand';
 import { createIdGenerator } from '../../database/createIdGenerator';
-import { normalizeName, sortByName } from '../../utils/text';
-import { UserFacingError } from '../../utils/UserFacingError';
+import { sortByName } from '../../utils/text';
 
 /** Returns `{id, name, playerIds}` for every custom group, by name. */
 export async function selectGroups({ database }) {
@@ -15,11 +14,6 @@ export async function selectGroups({ database }) {
 
 /** Creates a group, or replaces the name and members of group `id`. Returns its id. */
 export async function saveGroup({ database }, { id, name, playerIds }) {
-  const groups = await database.selectRows('SELECT id, name FROM CustomGroup');
-  if (groups.some(group => group.id !== id && normalizeName(group.name) === normalizeName(name))) {
-    throw new UserFacingError('Another group already has this name');
-  }
-
   const groupId = id ?? (await createIdGenerator(database, 'CustomGroup'))();
   await database.executeTransaction([
     buildInsertCommand(

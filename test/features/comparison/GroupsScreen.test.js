@@ -49,6 +49,25 @@ test('a blank name gets an inline error', async () => {
   expect(await screen.findByText('Enter a name for the group')).toBeOnTheScreen();
 });
 
+test('the name of another group gets an inline error, whatever its case', async () => {
+  await createGroup(services, { name: 'Élite' });
+  await openStarters();
+  await typeText('Group name', 'éLITE');
+
+  await press('Save group');
+
+  expect(await screen.findByText('There is already a group with this name')).toBeOnTheScreen();
+});
+
+test('a group can be saved under its own name', async () => {
+  await openStarters();
+  await press('Ben', 'checkbox');
+
+  await press('Save group');
+
+  expect(await screen.findByRole('button', { name: 'Starters, 2 players' })).toBeOnTheScreen();
+});
+
 test('a failed save keeps the entry', async () => {
   await openStarters();
   await press('Ben', 'checkbox');

@@ -19,12 +19,12 @@ import { SCREEN_GUTTER, spacing } from '../../../theme';
 import { PlayerChecklist } from '../../players/components/PlayerChecklist';
 import { useGetPlayersQuery } from '../../players/playersApi';
 import { useDeleteGroupMutation, useGetGroupsQuery, useSaveGroupMutation } from '../comparisonApi';
-import { groupSchema } from '../groupSchema';
+import { createGroupSchema } from '../groupSchema';
 import { listMembersFirst } from '../listMembersFirst';
 
 const NEW_GROUP = { name: '', playerIds: [] };
 
-function GroupForm({ title, storedGroup = NEW_GROUP, players }) {
+function GroupForm({ title, groupId, groups, players }) {
   const navigation = useNavigation();
   const bottomInset = useBottomInset();
   const confirm = useConfirm();
@@ -32,8 +32,9 @@ function GroupForm({ title, storedGroup = NEW_GROUP, players }) {
   const [saveGroup] = useSaveGroupMutation();
   const [deleteGroup] = useDeleteGroupMutation();
   // The form outlives the stored group while the screen closes after a deletion.
-  const [group] = useState(storedGroup);
-  const form = useForm({ defaultValues: group, resolver: yupResolver(groupSchema) });
+  const [group] = useState(groups.find(({ id }) => id === groupId) ?? NEW_GROUP);
+  const schema = createGroupSchema(groups.filter(({ id }) => id !== groupId));
+  const form = useForm({ defaultValues: group, resolver: yupResolver(schema) });
   const { field: members } = useController({ control: form.control, name: 'playerIds' });
   const formSave = useFormSave({
     form,
@@ -92,11 +93,7 @@ export function GroupEditorScreen({ route }) {
   return (
     <QueryState queries={[useGetGroupsQuery(), useGetPlayersQuery()]} screenTitle={title}>
       {(groups, players) => (
-        <GroupForm
-          title={title}
-          storedGroup={groups.find(({ id }) => id === groupId)}
-          players={players}
-        />
+        <GroupForm title={title} groupId={groupId} groups={groups} players={players} />
       )}
     </QueryState>
   );
