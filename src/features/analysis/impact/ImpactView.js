@@ -61,7 +61,7 @@ export function ImpactView({ league, analysis: { impact }, games, gaps }) {
       <ScreenList
         data={sortOption.sortRows(impact)}
         keyExtractor={row => String(row.playerId)}
-        initialNumToRender={5}
+        initialNumToRender={3}
         ListHeaderComponent={header}
         contentContainerStyle={styles.list}
         renderItem={({ item }) => (

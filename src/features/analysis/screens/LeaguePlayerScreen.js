@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { QueryState } from '../../../components/QueryState';
@@ -18,19 +19,25 @@ import { SummaryCard } from '../player/SummaryCard';
 function PlayerAnalysis({ league, impactRow, leaderboards, gameLog, statKey, navigation }) {
   const { playerId } = impactRow;
   const { games, earlierGameCount } = gameLog;
+  // The first render has only the sections that are visible without scrolling.
+  const isFullyRendered = useDeferredValue(true, false);
   const header = (
     <View style={styles.header}>
       <SummaryCard player={leaderboards.players.find(({ id }) => id === playerId)} />
       <ImpactSection row={impactRow} earlierGameCount={earlierGameCount} />
-      <StandingsSection boards={leaderboards.boards} playerId={playerId} />
-      <StatChartSection stats={league.enabledStats} games={games} initialStatKey={statKey} />
-      <SectionHeading title="Game log" />
+      {isFullyRendered && (
+        <>
+          <StandingsSection boards={leaderboards.boards} playerId={playerId} />
+          <StatChartSection stats={league.enabledStats} games={games} initialStatKey={statKey} />
+          <SectionHeading title="Game log" />
+        </>
+      )}
     </View>
   );
   return (
     <ScreenList
-      data={games}
-      initialNumToRender={4}
+      data={isFullyRendered ? games : []}
+      initialNumToRender={3}
       ListHeaderComponent={header}
       renderItem={({ item }) => (
         <GameLogRow
