@@ -14,7 +14,7 @@ export function formatScore({ score }) {
 }
 
 /** Returns "2nd of 7". `standing` must have a rank. */
-export function formatRank({ rank, rankedCount }) {
+function formatRank({ rank, rankedCount }) {
   return `${formatOrdinal(rank)} of ${rankedCount}`;
 }
 

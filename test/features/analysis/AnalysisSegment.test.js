@@ -91,6 +91,12 @@ describe('team', () => {
     expect(screen.getAllByText('Low confidence: few games')[0]).toBeOnTheScreen();
   });
 
+  test('a win rate that includes draws says how they count', async () => {
+    await openSeason(buildGames('WD', { Maya: {} }), 'Team');
+
+    expect(screen.getByText('A draw counts as half a win.')).toBeOnTheScreen();
+  });
+
   test('an opponent met fewer than 5 times has a record and no win rate', async () => {
     await openSeason(buildGames('WWL', { Maya: {} }), 'Team');
 

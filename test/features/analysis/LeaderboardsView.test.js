@@ -75,7 +75,31 @@ test('golf lists the lowest average first and a player without rounds last', asy
 test('a league with no scoring stat says why there is no scoring likelihood', async () => {
   await openLeaderboards([{ Maya: { assists: 1 } }], { enabledStatKeys: ['soccer.assists'] });
 
-  expect(screen.getByText(/^Scoring likelihood: – None of this league’s stats/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/^No scoring likelihood\. None of this league’s stats/),
+  ).toBeOnTheScreen();
+});
+
+test('scoring likelihood names the stats that count as scoring', async () => {
+  await openLeaderboards(SOCCER_LINEUPS);
+
+  expect(screen.getByText(/the share of games with at least 1 in Goals\./)).toBeOnTheScreen();
+});
+
+test('a rate gives its formula', async () => {
+  await openLeaderboards([{ Maya: { runsConceded: 20, ballsBowled: 24 } }], {
+    sportKey: 'cricket',
+  });
+
+  await press('Economy', 'radio');
+
+  expect(screen.getByText(/^ECON is 6 × runs conceded ÷ balls bowled,/)).toBeOnTheScreen();
+});
+
+test('a lower-is-better board says so above its rows', async () => {
+  await openLeaderboards([{ Maya: { strokes: 90 } }], { sportKey: 'golf' });
+
+  expect(screen.getByRole('heading', { name: 'Lower is better' })).toBeOnTheScreen();
 });
 
 test('pressing a heading sorts by its column', async () => {

@@ -58,6 +58,18 @@ test('each recorded stat has a chart', async () => {
   expect(screen.getByRole('img', { name: /^Assists by game\. Highest 3/ })).toBeOnTheScreen();
 });
 
+test('the chart of a fault count gives its highest game, since blank games had none', async () => {
+  await openMaya(buildLineupGames([{ Maya: { yellowCards: 1 } }, { Maya: {} }]));
+
+  expect(screen.getByText('Highest 1 · recorded in 1 of 2 games')).toBeOnTheScreen();
+});
+
+test('scoring likelihood is explained as a number of games', async () => {
+  await openMaya(SCORING_GAMES);
+
+  expect(screen.getByText('Scored in 2 of 3 games (95% CI 21–94%).')).toBeOnTheScreen();
+});
+
 test('the game log opens a game', async () => {
   await openMaya(SCORING_GAMES);
 

@@ -19,12 +19,12 @@ export function RateRow({ label, interval, isMuted }) {
         <AppText
           variant="detail"
           color="textSecondary"
-          style={isInline ? { width: 84 * scale } : styles.fill}
+          style={isInline ? { minWidth: 84 * scale } : styles.fill}
         >
           {label}
         </AppText>
         {isInline && bar}
-        <AppText variant="labelStrong" align="right" isTabular style={{ width: 40 * scale }}>
+        <AppText variant="labelStrong" align="right" isTabular style={{ minWidth: 40 * scale }}>
           {formatEstimate(interval)}
         </AppText>
         <AppText
@@ -32,7 +32,7 @@ export function RateRow({ label, interval, isMuted }) {
           color="textSecondary"
           align="right"
           isTabular
-          style={{ width: 54 * scale }}
+          style={{ minWidth: 54 * scale }}
         >
           {interval && formatInterval(interval)}
         </AppText>

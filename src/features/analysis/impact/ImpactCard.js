@@ -12,7 +12,7 @@ function buildLabel(row) {
   const { name, active, difference, warnings } = row;
   const differenceText =
     difference &&
-    `Difference ${formatPoints(difference.estimate)} points, ${formatDifferenceInterval(difference)}.`;
+    `Difference ${formatPoints(difference.estimate)} percentage points, ${formatDifferenceInterval(difference)}.`;
   return [
     active ? `${name}.` : `${name}, inactive.`,
     describeImpact(row),

@@ -22,7 +22,7 @@ export function ImpactDifference({ row }) {
         <AppText variant="heading" color={getDifferenceColor(row)}>
           {formatPoints(row.difference.estimate)}
         </AppText>{' '}
-        points
+        % points
       </AppText>
       <AppText variant="caption" color="textSecondary">
         {formatDifferenceInterval(row.difference)}

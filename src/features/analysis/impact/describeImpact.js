@@ -11,10 +11,10 @@ function describeRates({ name, gameCountWith, gameCountWithout, winRateWith, win
 
 function describeEvidence({ difference, isSignificant }) {
   if (difference === null) {
-    return `A comparison needs at least ${MINIMUM_MEANINGFUL_GAME_COUNT} games on each side.`;
+    return `A comparison needs at least ${MINIMUM_MEANINGFUL_GAME_COUNT} games with and ${MINIMUM_MEANINGFUL_GAME_COUNT} without.`;
   }
   if (isSignificant) {
-    return 'That gap is too large to put down to chance, but it does not show what caused it.';
+    return 'That gap is unlikely to be chance, but it does not show what caused it.';
   }
   return formatPoints(difference.estimate) === '0'
     ? 'So far the results are the same either way.'

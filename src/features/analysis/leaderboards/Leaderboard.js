@@ -12,12 +12,12 @@ import { TableHeader } from './TableHeader';
 import { useTableLayout } from './tableLayout';
 import { TableRow } from './TableRow';
 
-/** A podium and a sortable table. `caption` goes above them and `notices` below. */
+/** A podium and a sortable table. `caption` goes above them; `notices` and notes on `stats` below. */
 export function Leaderboard({
   board,
   selectedSort,
   caption,
-  hasScoringStat,
+  stats,
   notices,
   onSort,
   onOpenPlayer,
@@ -29,7 +29,7 @@ export function Leaderboard({
 
   const header = (
     <View style={styles.header}>
-      {caption && <SectionHeading title={caption} />}
+      {caption !== '' && <SectionHeading title={caption} />}
       <Podium entries={buildPodium(board)} column={defaultColumn} onOpenPlayer={onOpenPlayer} />
       <TableHeader columns={columns} sort={sort} onSort={onSort} />
     </View>
@@ -37,7 +37,7 @@ export function Leaderboard({
   const footer = (
     <View style={styles.footer}>
       {notices}
-      {listBoardNotes(board, hasScoringStat).map(({ term, text }) => (
+      {listBoardNotes(board, stats).map(({ term, text }) => (
         <AppText key={term} variant="detail" color="textSecondary">
           <AppText variant="detailStrong">{term}</AppText> {text}
         </AppText>
@@ -49,7 +49,7 @@ export function Leaderboard({
     <ScreenList
       data={rows}
       keyExtractor={row => String(row.player.id)}
-      initialNumToRender={8}
+      initialNumToRender={6}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       contentContainerStyle={styles.list}

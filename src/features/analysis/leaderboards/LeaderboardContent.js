@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { joinDetails } from '../../../utils/text';
 import { ActionEmptyState, GameEditorEmptyState } from '../components/emptyStates';
 import { listBoardGaps } from '../dataQuality/findDataGaps';
 import { GapBanners } from '../dataQuality/GapBanners';
@@ -62,8 +63,11 @@ export function LeaderboardContent({
       board={board}
       selectedSort={selectedSort}
       onSort={onSort}
-      caption={hasFilters(filters) ? describeFilters(filters) : null}
-      hasScoringStat={leaderboards.hasScoringStat}
+      caption={joinDetails(
+        hasFilters(filters) && describeFilters(filters),
+        !board.higherIsBetter && 'Lower is better',
+      )}
+      stats={league.enabledStats}
       notices={<GapBanners gaps={listBoardGaps(gaps, board, rangeGames)} games={games} />}
       onOpenPlayer={playerId =>
         navigation.navigate('LeaguePlayer', { leagueId: league.id, playerId, statKey: board.key })

@@ -90,7 +90,7 @@ export function TableRow({ row, columns, sortedColumnKey, isStacked, isLast, onP
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.sm },
-  rank: { minWidth: RANK_WIDTH },
+  rank: { minWidth: RANK_WIDTH, paddingRight: spacing.xs },
   identity: { alignItems: 'center', flexDirection: 'row', width: '100%' },
   name: { flex: 1, minWidth: 0 },
   detail: { flex: 1, marginLeft: RANK_WIDTH },

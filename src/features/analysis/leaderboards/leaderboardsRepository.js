@@ -63,15 +63,16 @@ function doesEveryGameQualify(rate, statBoards) {
 }
 
 /**
- * Returns `{players, hasScoringStat, boards}` for the games in `scope`. There is one board for each
+ * Returns `{players, boards}` for the games in `scope`. There is one board for each
  * enabled stat and rate of `league`, with one unranked row for each of `participants`, in order.
  */
 export async function selectLeaderboards({ database }, league, scope, participants) {
   const scoringStatIds = league.enabledStats.filter(stat => stat.isScoring).map(stat => stat.id);
-  const hasScoringStat = scoringStatIds.length > 0;
   const players = withScoringLikelihood(
     participants,
-    hasScoringStat ? await selectScorelessGameCounts(database, scope, scoringStatIds) : null,
+    scoringStatIds.length > 0
+      ? await selectScorelessGameCounts(database, scope, scoringStatIds)
+      : null,
   );
   const enabledStatIds = league.enabledStats.map(stat => stat.id);
   const totalsByStatId = groupBy(
@@ -89,5 +90,5 @@ export async function selectLeaderboards({ database }, league, scope, participan
       return buildRateBoard(rate, players, statBoards, exclusions);
     }),
   );
-  return { players, hasScoringStat, boards: [...statBoards, ...rateBoards] };
+  return { players, boards: [...statBoards, ...rateBoards] };
 }

@@ -17,8 +17,10 @@ function StatChart({ stat, games }) {
   const recordedPoints = points.filter(point => point.value !== null);
   const values = recordedPoints.map(point => point.value);
   const formatTick = value => formatValue(value, stat.valueType);
+  const isCount = stat.valueType === 'count';
+  // The lowest recorded count would ignore the blank games, which count as none.
   const caption = joinDetails(
-    stat.higherIsBetter
+    stat.higherIsBetter || isCount
       ? `Highest ${formatTick(Math.max(...values))}`
       : `Lowest ${formatTick(Math.min(...values))}`,
     `recorded in ${values.length} of ${formatCount(games.length, 'game')}`,
@@ -30,7 +32,7 @@ function StatChart({ stat, games }) {
       <AppText variant="detail" color="textSecondary">
         {caption}
       </AppText>
-      {stat.valueType === 'count' ? (
+      {isCount ? (
         <GameBarChart
           label={label}
           dates={points.map(point => point.date)}

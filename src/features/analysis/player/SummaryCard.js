@@ -2,10 +2,16 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
 import { StatStrip } from '../../../components/StatStrip';
 import { spacing } from '../../../theme';
+import { formatCount } from '../../../utils/text';
 import { formatRecord } from '../../games/gameRecord';
 import { Note } from '../components/Note';
 import { formatEstimate, formatInterval } from '../intervalFormatting';
 import { NO_SCORING_STAT_TEXT } from '../leaderboards/describeBoard';
+
+function describeScoring({ gameCount, scoringLikelihood }) {
+  const scoringGameCount = Math.round(scoringLikelihood.estimate * gameCount);
+  return `Scored in ${scoringGameCount} of ${formatCount(gameCount, 'game')} (95% CI ${formatInterval(scoringLikelihood)}).`;
+}
 
 export function SummaryCard({ player }) {
   const { gameCount, winCount, drawCount, scoringLikelihood } = player;
@@ -20,13 +26,7 @@ export function SummaryCard({ player }) {
           { label: 'Scores in', value: formatEstimate(scoringLikelihood), color: 'accentText' },
         ]}
       />
-      <Note
-        text={
-          scoringLikelihood
-            ? `The 95% interval for scoring in a game is ${formatInterval(scoringLikelihood)}.`
-            : NO_SCORING_STAT_TEXT
-        }
-      />
+      <Note text={scoringLikelihood ? describeScoring(player) : NO_SCORING_STAT_TEXT} />
       {!player.active && (
         <Note icon="pause-circle-outline" text="Inactive. Past games still count." />
       )}

@@ -51,15 +51,15 @@ function describeRow(board, row) {
   return isCountBoard(board) ? describeCount(row) : describeMeasurement(row, board.stat);
 }
 
-/** "2nd of 14", "Joint 2nd of 14", or null for a player without a rank. */
+/** "2nd of 14", "Tied 2nd of 14", or null for a player without a rank. */
 function describeRank(board, playerId) {
   const rankedRows = rankRows(board);
   const rank = rankedRows.find(row => row.player.id === playerId)?.rank;
   if (rank === undefined) {
     return null;
   }
-  const isShared = rankedRows.filter(row => row.rank === rank).length > 1;
-  return `${isShared ? 'Joint ' : ''}${formatOrdinal(rank)} of ${rankedRows.length}`;
+  const isTied = rankedRows.filter(row => row.rank === rank).length > 1;
+  return `${isTied ? 'Tied ' : ''}${formatOrdinal(rank)} of ${rankedRows.length}`;
 }
 
 /** Describes one player's value and rank on each of `boards` on which anyone has a value. */
@@ -72,7 +72,11 @@ export function listStandings(boards, playerId) {
       key: board.key,
       name: board.name,
       valueText,
-      detail: joinDetails(detail, row.isSmallSample && row.recordedCount > 0 && 'small sample'),
+      detail: joinDetails(
+        detail,
+        !board.higherIsBetter && 'lower is better',
+        row.isSmallSample && row.recordedCount > 0 && 'small sample',
+      ),
       rankText: isBlankAtBottom ? null : describeRank(board, playerId),
     };
   });

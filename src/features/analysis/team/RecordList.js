@@ -23,7 +23,8 @@ function describeGroup(group) {
   const { record, winRate } = group;
   return joinDetails(
     formatCount(record.gameCount, 'game'),
-    !hasInsufficientData(group) && `${formatEstimate(winRate)} (${formatInterval(winRate)})`,
+    !hasInsufficientData(group) &&
+      `win rate ${formatEstimate(winRate)} (${formatInterval(winRate)})`,
   );
 }
 

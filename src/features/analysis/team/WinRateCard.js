@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { Card, Divider } from '../../../components/Card';
 import { StatStrip } from '../../../components/StatStrip';
 import { spacing } from '../../../theme';
-import { WarningNotes } from '../components/Note';
+import { Note, WarningNotes } from '../components/Note';
 import { RateRow } from '../components/RateRow';
 
 export function WinRateCard({ summary: { record, winRate, warnings } }) {
@@ -18,6 +18,7 @@ export function WinRateCard({ summary: { record, winRate, warnings } }) {
       />
       <Divider />
       <RateRow label="Win rate" interval={winRate} />
+      {record.drawCount > 0 && <Note text="A draw counts as half a win." />}
       <WarningNotes warnings={warnings} />
     </Card>
   );

@@ -24,7 +24,7 @@ export function PopulationSummary({ axis }) {
       <StatStrip
         valueVariant="bodyStrong"
         items={[
-          { label: 'Tested', value: values.length },
+          { label: 'Assessed', value: values.length },
           { label: 'Median', value: formatResult(median, type) },
           { label: 'Best', value: formatResult(best, type) },
         ]}

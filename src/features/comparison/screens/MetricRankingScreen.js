@@ -42,7 +42,7 @@ function RankingHeader({ axis, comparedSeries }) {
         <Banner
           tone="warning"
           title="Too few results to compare."
-          message="Test more of this group for a meaningful ranking."
+          message="Assess more of this group for a meaningful ranking."
         />
       )}
       <SectionHeading title={joinDetails('Latest', formatDirection(axis.type))} />
