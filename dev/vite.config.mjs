@@ -45,6 +45,7 @@ export default defineConfig(({ mode }) => ({
   },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions: EXTENSIONS },
   optimizeDeps: {
+    entries: ['index.html', 'services/databaseWorker.js'],
     rolldownOptions: {
       plugins: [babelPlugin],
       moduleTypes: { '.js': 'jsx' },
@@ -54,6 +55,7 @@ export default defineConfig(({ mode }) => ({
   build: {
     outDir: `${PROJECT_ROOT}build/preview`,
     emptyOutDir: true,
+    minify: mode === 'production',
     chunkSizeWarningLimit: 5000,
     rolldownOptions: { moduleTypes: { '.js': 'jsx' } },
   },

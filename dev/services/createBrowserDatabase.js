@@ -1,37 +1,11 @@
-import { get, set } from 'idb-keyval';
-import initSqlJs from 'sql.js';
-import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
-import { prepareDatabase } from '../../src/app/prepareDatabase';
-import { systemClock } from '../../src/services/systemClock';
-import { DATASET_SEEDERS } from '../datasets';
-import { createSqlJsDatabase } from './createSqlJsDatabase';
+import { wrap } from 'comlink';
 
-const STORAGE_KEY = 'tallyside.sqlite';
-
-function loadSqlJs() {
-  return initSqlJs({ locateFile: () => wasmUrl });
-}
-
-async function createDatasetBytes(datasetName) {
-  const seedDataset = DATASET_SEEDERS[datasetName];
-  if (!seedDataset) {
-    throw new Error(`data must be one of ${Object.keys(DATASET_SEEDERS)}, not ${datasetName}`);
-  }
-  const services = { clock: systemClock, database: createSqlJsDatabase({ loadSqlJs }) };
-  await prepareDatabase(services);
-  await seedDataset(services);
-  return services.database.exportBytes();
-}
-
-/** SQLite saved to IndexedDB. A `datasetName` replaces the saved data; the first visit is "sample". */
+/** SQLite saved to IndexedDB. As on the phone, statements run off the JavaScript thread. */
 export async function createBrowserDatabase(datasetName) {
-  if (datasetName !== null || (await get(STORAGE_KEY)) === undefined) {
-    await set(STORAGE_KEY, await createDatasetBytes(datasetName ?? 'sample'));
-  }
-  const database = createSqlJsDatabase({
-    loadSqlJs,
-    loadBytes: () => get(STORAGE_KEY),
-    onCommit: () => set(STORAGE_KEY, database.exportBytes()),
-  });
-  return database;
+  const worker = wrap(
+    new Worker(new URL('./databaseWorker.js', import.meta.url), { type: 'module' }),
+  );
+  await worker.loadDataset(datasetName);
+  const { executeTransaction, openDatabase, selectRows } = worker;
+  return { executeTransaction, openDatabase, selectRows };
 }

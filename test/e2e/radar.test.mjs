@@ -30,6 +30,7 @@ testPreview(
     await preview.getControl('Reorder 20 m sprint, 3 of 5').waitFor();
     await preview.press('Save radar');
 
+    await preview.getControl('Radar settings').waitFor();
     await preview.getControl(/^Push-ups: /).waitFor({ state: 'detached' });
     assert.deepEqual(await readAxisNames(preview), expectedNames);
     await preview.reload();
