@@ -1,7 +1,7 @@
 import { prepareDatabase } from '../../src/app/prepareDatabase';
 import { MIGRATIONS } from '../../src/database/migrations';
 import { MigrationError } from '../../src/database/runMigrations';
-import { populateDatabase } from '../builders/backupBuilders';
+import { populateDatabase } from '../builders/populateDatabase';
 import { INJECTED_FAILURE } from '../fakes/createFakeDatabase';
 import { createTestServices, createUnopenedServices } from '../support/createTestServices';
 import { createTestStore, listMutationNames } from '../support/createTestStore';

@@ -7,7 +7,8 @@ import {
 } from '../../../src/features/backup/backupFormat';
 import { restoreBackup, validateBackup } from '../../../src/features/backup/restoreRepository';
 import { selectLeagues } from '../../../src/features/leagues/leaguesRepository';
-import { createPopulatedBackupText, populateDatabase } from '../../builders/backupBuilders';
+import { createPopulatedBackupText } from '../../builders/backupBuilders';
+import { populateDatabase } from '../../builders/populateDatabase';
 import { createTestServices } from '../../support/createTestServices';
 import { dumpTables } from '../../support/dumpTables';
 

@@ -15,10 +15,10 @@ import {
   createBackupText,
   createPopulatedBackupText,
   dumpUserTables,
-  populateDatabase,
 } from '../../builders/backupBuilders';
 import { findSport } from '../../builders/leagueBuilders';
 import { createPlayer, createPlayers } from '../../builders/playerBuilders';
+import { populateDatabase } from '../../builders/populateDatabase';
 import { INJECTED_FAILURE } from '../../fakes/createFakeDatabase';
 import { createTestServices } from '../../support/createTestServices';
 import { dumpTables } from '../../support/dumpTables';
