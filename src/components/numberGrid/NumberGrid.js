@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle, useRef } from 'react';
+import { useDeferredValue, useEffect, useImperativeHandle, useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useLayoutWidth } from '../../hooks/useLayoutWidth';
@@ -54,12 +54,34 @@ function useFocusOnError({ control, name, rows, columns, focusCell }, errors) {
   }));
 }
 
+/** Added rows mount in a background render, so a full box score does not delay the screen. */
+function GridRows({ grid: { rows, columns, focusCell }, texts, errors }) {
+  const mountedRowCount = useDeferredValue(rows.length, 0);
+  return (
+    <View style={{ height: rows.length * ROW_HEIGHT }}>
+      {rows.slice(0, mountedRowCount).map(row => {
+        const cellKeys = columns.map(column => getCellKey(row.id, column.id));
+        return (
+          <GridRow
+            key={row.id}
+            row={row}
+            columns={columns}
+            texts={cellKeys.map(key => texts[key] ?? '')}
+            errors={cellKeys.map(key => errors[key])}
+            onFocusCell={focusCell}
+          />
+        );
+      })}
+    </View>
+  );
+}
+
 /**
  * Number cells for a FormScreen: names stay at the left, columns scroll, and headings stay on top.
  * `grid` comes from useNumberGrid. With `totalsLabel`, a row of column totals follows.
  */
 export function NumberGrid({ grid, totalsLabel }) {
-  const { rows, columns, focusedCell, focusCell } = grid;
+  const { rows, columns, focusedCell } = grid;
   const { texts, errors } = useGridTexts(grid);
   const containerRef = useRef(null);
   const [cardWidth, handleCardLayout] = useLayoutWidth(
@@ -85,19 +107,7 @@ export function NumberGrid({ grid, totalsLabel }) {
             focusedColumnId={focusedCell?.column.id}
             stickyStyle={stickyStyle}
           />
-          {rows.map(row => {
-            const cellKeys = columns.map(column => getCellKey(row.id, column.id));
-            return (
-              <GridRow
-                key={row.id}
-                row={row}
-                columns={columns}
-                texts={cellKeys.map(key => texts[key] ?? '')}
-                errors={cellKeys.map(key => errors[key])}
-                onFocusCell={focusCell}
-              />
-            );
-          })}
+          <GridRows grid={grid} texts={texts} errors={errors} />
           {totalsLabel && <ColumnTotals rows={rows} columns={columns} texts={texts} />}
           {focusedCell && (
             <CellEditor
