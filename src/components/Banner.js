@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { radii, spacing, useAppTheme } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -20,6 +21,7 @@ export function Banner({ tone = 'info', icon, title, message, onPress, children 
   const { colors } = useAppTheme();
   const { color, fill, border, icon: toneIcon } = TONES[tone];
   const Container = onPress ? Touchable : View;
+  useAnnouncement(tone === 'error' ? message : null);
   return (
     <Container
       role={tone === 'error' ? 'alert' : undefined}

@@ -24,6 +24,7 @@ export function NumberInput({
   text,
   onChangeText,
   isTextSelected,
+  autoFocus,
   ...props
 }) {
   const secondsRef = useRef(null);
@@ -51,6 +52,7 @@ export function NumberInput({
     <View style={styles.row}>
       <AppTextInput
         ref={ref}
+        autoFocus={autoFocus}
         label={isDuration ? `${label}, minutes` : label}
         placeholder={isDuration ? 'min' : undefined}
         value={firstText}

@@ -1,6 +1,8 @@
 const collator = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' });
 
-export const compareText = collator.compare;
+export function compareText(left, right) {
+  return collator.compare(left, right);
+}
 
 export function sortByName(items) {
   return [...items].sort((left, right) => compareText(left.name, right.name));

@@ -1,11 +1,13 @@
 import { useImperativeHandle, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { useFormScroll } from './FormScrollView';
 
 export function FieldError({ message }) {
+  useAnnouncement(message);
   return message ? (
     <View role="alert" style={styles.error}>
       <Icon name="alert-circle-outline" size={16} color="error" />

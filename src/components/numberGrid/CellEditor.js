@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 import { createStyleHook, radii } from '../../theme';
 import { useFormScroll } from '../form/FormScrollView';
 import { NumberInput } from '../NumberInput';
@@ -24,6 +24,10 @@ export function CellEditor({ grid, text, hasError }) {
   const { key, row, column, rowIndex, columnIndex } = focusedCell;
 
   useEffect(() => {
+    // Android's Back button hides the keyboard but leaves the input focused.
+    if (Platform.OS === 'android' && !Keyboard.isVisible()) {
+      inputRef.current.blur();
+    }
     inputRef.current.focus();
     revealView(containerRef, HEADER_HEIGHT + CELL_GAP);
   }, [focusRequest, revealView]);
@@ -46,11 +50,14 @@ export function CellEditor({ grid, text, hasError }) {
     >
       <NumberInput
         ref={inputRef}
+        // On Android, focus() opens no keyboard before the input is attached to the window.
+        autoFocus
         label={`${row.name}, ${column.name}`}
         valueType={column.valueType}
         text={text}
         isTextSelected={editedRequest !== focusRequest}
         onChangeText={changeText}
+        onPressIn={() => setEditedRequest(focusRequest)}
         onSubmitEditing={() => focusNextCell(grid, 'right')}
         submitBehavior="submit"
       />

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { BackHandler, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStyleHook, radii, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -27,6 +28,7 @@ export function ConfirmDialog({
   onAnswer,
 }) {
   const styles = useStyles();
+  useAnnouncement(title);
   useCancelOnBackPress(onAnswer);
   return (
     <View style={[StyleSheet.absoluteFill, styles.scrim]}>

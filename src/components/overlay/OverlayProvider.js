@@ -1,5 +1,5 @@
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
 
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 8000;
@@ -17,7 +17,6 @@ export function OverlayProvider({ children }) {
     if (toast === null) {
       return undefined;
     }
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const duration = toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS;
     const timer = setTimeout(() => setToast(null), duration);
     return () => clearTimeout(timer);

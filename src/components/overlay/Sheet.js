@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useContext } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -45,7 +46,7 @@ function SheetPanel({ title, subtitle, onClose, hasList, footer, children }) {
 
 function OpenSheet(props) {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const { dialog } = useContext(OverlayStateContext);
   return (
     <Modal
@@ -64,6 +65,7 @@ function OpenSheet(props) {
         />
         <KeyboardAvoidingView
           behavior="padding"
+          keyboardVerticalOffset={-bottom}
           style={[styles.container, { paddingTop: top + spacing.xxl }]}
         >
           <SheetPanel {...props} />
@@ -79,7 +81,9 @@ function OpenSheet(props) {
  * while another closes, so change a sheet's content, or render the second inside the first.
  */
 export function Sheet({ isVisible = true, ...props }) {
-  return isVisible ? <OpenSheet {...props} /> : null;
+  // A native modal would outlive its screen when an opened file pushes another one.
+  const isScreenFocused = useIsFocused();
+  return isVisible && isScreenFocused ? <OpenSheet {...props} /> : null;
 }
 
 const useStyles = createStyleHook(colors => ({

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStyleHook, radii, SCREEN_GUTTER, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -12,6 +13,7 @@ const BOTTOM_OFFSET = 140;
 export function Toast({ message, isError, action, onHide }) {
   const styles = useStyles();
   const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  useAnnouncement(message);
 
   function runAction() {
     onHide();

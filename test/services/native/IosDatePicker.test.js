@@ -1,3 +1,4 @@
+import { NavigationContext } from '@react-navigation/native';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { OverlayProvider } from '../../../src/components/overlay/OverlayProvider';
 import { IosDatePicker } from '../../../src/services/native/IosDatePicker';
@@ -6,16 +7,20 @@ import { ThemeProvider } from '../../../src/theme';
 const onSelect = jest.fn();
 const onDismiss = jest.fn();
 
+const focusedNavigation = { isFocused: () => true, addListener: () => () => {} };
+
 function renderPicker(scheme) {
   render(
     <ThemeProvider scheme={scheme}>
       <OverlayProvider>
-        <IosDatePicker
-          value="2027-01-01"
-          maximumDate="2027-01-12"
-          onSelect={onSelect}
-          onDismiss={onDismiss}
-        />
+        <NavigationContext value={focusedNavigation}>
+          <IosDatePicker
+            value="2027-01-01"
+            maximumDate="2027-01-12"
+            onSelect={onSelect}
+            onDismiss={onDismiss}
+          />
+        </NavigationContext>
       </OverlayProvider>
     </ThemeProvider>,
   );
