@@ -32,6 +32,7 @@ export const READ_ONLY_MUTATIONS = [
 
 /** Each is a mutation's name and a function that prepares its argument in a populated database. */
 export const WRITE_CASES = [
+  ['addPlayers', () => ['Noah', 'Mei']],
   ['addToRoster', () => ({ leagueId: id, newPlayerNames: ['Noah', 'Mei'] })],
   ['clearPlayerMetrics', () => id],
   ['correctResult', () => ({ resultId: id, date: '2027-01-02', value: 9 })],

@@ -77,6 +77,13 @@ export const scenes = [
       await preview.press('Delete player');
     },
   },
+  {
+    name: 'players-new-list',
+    async open(preview) {
+      await preview.navigate('NewPlayers');
+      await preview.typeText('Names', `Ana Costa\nBen Adeyemi\n${PLAYER_NAME}\nCara Doyle`);
+    },
+  },
   { name: 'player-editor', open: preview => openPlayerRoute(preview, 'PlayerEditor') },
   {
     name: 'player-editor-duplicate-name',

@@ -1,6 +1,7 @@
 import { baseApi, defineMutation, defineQuery } from '../../store/baseApi';
 import { CacheTag } from '../../store/cacheTags';
 import {
+  addPlayers,
   deletePlayer,
   savePlayer,
   selectPlayer,
@@ -14,6 +15,7 @@ export const playersApi = baseApi.injectEndpoints({
   endpoints: builder => ({
     getPlayers: defineQuery(builder, selectPlayers, [PLAYERS]),
     getPlayer: defineQuery(builder, selectPlayer, [PLAYERS, ASSESSMENTS, GAMES]),
+    addPlayers: defineMutation(builder, addPlayers, [PLAYERS]),
     savePlayer: defineMutation(builder, savePlayer, [PLAYERS]),
     setPlayerActive: defineMutation(builder, setPlayerActive, [PLAYERS]),
     deletePlayer: defineMutation(builder, deletePlayer, [PLAYERS, ASSESSMENTS, COMPARISON]),
@@ -21,6 +23,7 @@ export const playersApi = baseApi.injectEndpoints({
 });
 
 export const {
+  useAddPlayersMutation,
   useDeletePlayerMutation,
   useGetPlayerQuery,
   useGetPlayersQuery,

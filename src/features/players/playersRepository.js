@@ -81,6 +81,15 @@ export async function savePlayer({ database, clock }, { id, leagueIds, ...fields
   return playerId;
 }
 
+/** Inserts an active player for each of `names`, and returns their ids. */
+export async function addPlayers({ database, clock }, names) {
+  const generateId = await createIdGenerator(database, 'Player');
+  const createdAt = clock.getCurrentTime().toISOString();
+  const players = names.map(name => ({ id: generateId(), name, createdAt }));
+  await database.executeTransaction([buildPlayerInsertCommand(players)]);
+  return players.map(player => player.id);
+}
+
 export async function setPlayerActive({ database }, { playerId, active }) {
   await database.executeTransaction([
     { sql: 'UPDATE Player SET active = ? WHERE id = ?', params: [active, playerId] },

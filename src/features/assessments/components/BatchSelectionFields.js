@@ -31,7 +31,7 @@ export function BatchPlayersField({ control, options, selectedPlayers }) {
         ...listPlayerPresets(options.groups, 'account-multiple-outline'),
         ...listPlayerPresets(options.rosters, 'trophy-outline'),
       ]}
-      createAction={{ title: 'New player', onPress: () => navigation.navigate('PlayerEditor') }}
+      createAction={{ title: 'New players', onPress: () => navigation.navigate('NewPlayers') }}
       renderChecklist={props => <PlayerChecklist players={options.players} {...props} />}
     />
   );

@@ -65,11 +65,7 @@ function BatchEntry({ options, draft, continuesDraft, playerIds, leagueId }) {
         title="No players yet"
         message="Add the players you tested first."
       >
-        <Button
-          icon="plus"
-          title="Add a player"
-          onPress={() => navigation.navigate('PlayerEditor')}
-        />
+        <Button icon="plus" title="Add players" onPress={() => navigation.navigate('NewPlayers')} />
       </Prompt>
     );
   }

@@ -45,6 +45,12 @@ export function PlayerListScreen({ navigation }) {
               >
                 <Button icon="plus" title="Add a player" onPress={openEditor} />
                 <Button
+                  variant="secondary"
+                  icon="format-list-bulleted"
+                  title="Add a list of names"
+                  onPress={() => navigation.navigate('NewPlayers')}
+                />
+                <Button
                   variant="text"
                   title="Import results from a spreadsheet"
                   onPress={() => navigation.navigate('Import')}

@@ -1,6 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
 import { useForm, useWatch } from 'react-hook-form';
+import { Button } from '../../../components/Button';
 import { RowCard } from '../../../components/Card';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { TextField } from '../../../components/form/TextField';
@@ -51,6 +52,15 @@ export function PlayerForm({ leagues, player = NEW_PLAYER, playerLeagues = [] })
       title={id ? 'Edit player' : 'New player'}
       formSave={formSave}
       saveLabel="Save player"
+      actions={
+        !id && (
+          <Button
+            variant="text"
+            title="Add a list"
+            onPress={() => navigation.replace('NewPlayers')}
+          />
+        )
+      }
     >
       <TextField
         control={control}

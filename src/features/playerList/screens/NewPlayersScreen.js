@@ -1,0 +1,74 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useNavigation } from '@react-navigation/native';
+import { useForm, useWatch } from 'react-hook-form';
+import { Banner } from '../../../components/Banner';
+import { FormScreen } from '../../../components/form/FormScreen';
+import { TextField } from '../../../components/form/TextField';
+import { useToast } from '../../../components/overlay/OverlayProvider';
+import { QueryState } from '../../../components/QueryState';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useFormSave } from '../../../hooks/useFormSave';
+import { formatCount } from '../../../utils/text';
+import { useAddPlayersMutation, useGetPlayersQuery } from '../../players/playersApi';
+import { createNewPlayersSchema, partitionNames } from '../newPlayersSchema';
+
+const SCREEN_TITLE = 'New players';
+
+function NewPlayersForm({ players }) {
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const [addPlayers] = useAddPlayersMutation();
+  const form = useForm({
+    defaultValues: { namesText: '' },
+    resolver: yupResolver(createNewPlayersSchema(players)),
+  });
+  const namesText = useWatch({ control: form.control, name: 'namesText' });
+  const { existingNames, newNames } = partitionNames(namesText, players);
+  const formSave = useFormSave({
+    form,
+    save: () => addPlayers(newNames).unwrap(),
+    onSaved(playerIds) {
+      showToast({ message: `${formatCount(playerIds.length, 'player')} added` });
+      navigation.goBack();
+    },
+  });
+  useDiscardGuard(form, formSave);
+
+  return (
+    <FormScreen
+      title={SCREEN_TITLE}
+      formSave={formSave}
+      saveLabel={
+        newNames.length > 0 ? `Add ${formatCount(newNames.length, 'player')}` : 'Add players'
+      }
+    >
+      <TextField
+        control={form.control}
+        name="namesText"
+        label="Names"
+        hint="One per line. You can paste a whole team sheet."
+        multiline
+        autoCapitalize="words"
+        autoCorrect={false}
+        autoFocus
+      />
+      {existingNames.length > 0 && !formSave.isSaved() && (
+        <Banner
+          tone="warning"
+          title={`Already in Players: ${existingNames.join(', ')}.`}
+          message="They won’t be added again. For a different person, add an initial."
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+/** Creates a player for each typed or pasted name. */
+export function NewPlayersScreen() {
+  const playersQuery = useGetPlayersQuery();
+  return (
+    <QueryState queries={[playersQuery]} screenTitle={SCREEN_TITLE}>
+      {players => <NewPlayersForm players={players} />}
+    </QueryState>
+  );
+}
