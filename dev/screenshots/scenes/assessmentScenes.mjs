@@ -49,6 +49,7 @@ async function saveCustomType(preview) {
   await preview.press('New assessment');
   await preview.typeText('Name', 'Juggling');
   await preview.typeText('Unit', 'touches');
+  await preview.press('Higher is better', 'radio');
   await preview.press('Save assessment');
 }
 

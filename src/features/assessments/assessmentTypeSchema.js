@@ -32,5 +32,5 @@ export const assessmentTypeSchema = object({
     is: 'duration',
     then: schema => schema.transform(() => DURATION_UNIT),
   }),
-  higherIsBetter: boolean().required(),
+  higherIsBetter: boolean().required('Choose which way is better'),
 });

@@ -36,9 +36,17 @@ test('a timed type is stored in seconds', async () => {
   await openEditor('New assessment');
   await typeText('Name', '2 km row');
   await press('Minutes and seconds', 'radio');
+  await press('Lower is better', 'radio');
   await press('Save assessment');
   await screen.findByText('2 km row (min:sec)');
   expect(await selectCustomTypes()).toMatchObject([{ valueType: 'duration', unit: 's' }]);
+});
+
+test('a new type is refused until its direction is chosen', async () => {
+  await openEditor('New assessment');
+  await typeText('Name', '2 km row');
+  await press('Save assessment');
+  expect(await screen.findByText('Choose which way is better')).toBeOnTheScreen();
 });
 
 test('a type with a result has no unit field', async () => {

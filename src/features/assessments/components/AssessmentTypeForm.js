@@ -25,7 +25,7 @@ const NEW_TYPE = {
   category: 'custom',
   valueType: 'measurement',
   unit: '',
-  higherIsBetter: true,
+  higherIsBetter: null,
 };
 
 const CATEGORY_OPTIONS = CATEGORIES.map(({ key, label }) => ({ value: key, label }));
