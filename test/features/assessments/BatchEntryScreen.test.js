@@ -42,6 +42,23 @@ describe('choosing players', () => {
     expect(await findButton('Players: Maya Okafor')).toBeOnTheScreen();
   });
 
+  test('"Everyone" selects the active players', async () => {
+    await createPlayer(services, { name: 'Amir' });
+    await createPlayer(services, { name: 'Noah', active: false });
+    await openBatch({});
+    await press('Everyone', 'checkbox');
+    expect(await findButton('Players: 2 players')).toBeOnTheScreen();
+  });
+
+  test('players created from the batch join the selection', async () => {
+    await openBatch();
+    await press(/^Players:/);
+    await press('New players');
+    await typeText('Names', 'Amir\nNoah');
+    await press('Add 2 players');
+    expect(await findButton('Players: 3 players')).toBeOnTheScreen();
+  });
+
   test('leagueId preselects its roster', async () => {
     const league = await createLeague(services, { playerIds: [playerId] });
     await openBatch({ leagueId: league.id });
@@ -71,6 +88,16 @@ describe('choosing players', () => {
     await press('Save results');
     expect(await screen.findByText('Choose at most 100 players at a time')).toBeOnTheScreen();
   });
+});
+
+test('an assessment created from the batch is selected', async () => {
+  await openBatch();
+  await press(/^Assessments:/);
+  await press('New assessment');
+  await typeText('Name', 'Juggling');
+  await press('Higher is better', 'radio');
+  await press('Save assessment');
+  expect(await findButton('Assessments: Juggling')).toBeOnTheScreen();
 });
 
 describe('saving', () => {

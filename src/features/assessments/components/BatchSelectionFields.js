@@ -1,16 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatCount } from '../../../utils/text';
 import { PlayerChecklist } from '../../players/components/PlayerChecklist';
+import { MAX_BATCH_PLAYER_COUNT } from '../batchForm';
 import { SelectionField } from './SelectionField';
 import { TypeChecklist } from './TypeChecklist';
 
-function listPlayerPresets(playerSets, icon) {
-  return playerSets.map(({ id, name, playerIds }) => ({
-    key: `${icon}:${id}`,
-    title: name,
-    icon,
-    ids: playerIds,
-  }));
+function createPreset({ id, name, playerIds }, icon) {
+  return { key: `${icon}:${id}`, title: name, icon, ids: playerIds };
+}
+
+function listPlayerPresets({ groups, players, rosters }) {
+  const activeIds = players.filter(player => player.active).map(player => player.id);
+  const isEveryoneOffered = activeIds.length > 1 && activeIds.length <= MAX_BATCH_PLAYER_COUNT;
+  return [
+    ...groups.map(group => createPreset(group, 'account-multiple-outline')),
+    ...rosters.map(roster => createPreset(roster, 'trophy-outline')),
+    ...(isEveryoneOffered ? [{ key: 'everyone', title: 'Everyone', ids: activeIds }] : []),
+  ];
 }
 
 export function BatchPlayersField({ control, options, selectedPlayers }) {
@@ -19,6 +25,7 @@ export function BatchPlayersField({ control, options, selectedPlayers }) {
     <SelectionField
       control={control}
       name="playerIds"
+      items={options.players}
       label="Players"
       icon="account-multiple-outline"
       placeholder="Choose players"
@@ -27,10 +34,7 @@ export function BatchPlayersField({ control, options, selectedPlayers }) {
           ? formatCount(selectedPlayers.length, 'player')
           : selectedPlayers[0]?.name
       }
-      presets={[
-        ...listPlayerPresets(options.groups, 'account-multiple-outline'),
-        ...listPlayerPresets(options.rosters, 'trophy-outline'),
-      ]}
+      presets={listPlayerPresets(options)}
       createAction={{ title: 'New players', onPress: () => navigation.navigate('NewPlayers') }}
       renderChecklist={props => <PlayerChecklist players={options.players} {...props} />}
     />
@@ -44,6 +48,7 @@ export function BatchTypesField({ control, options, selectedTypes }) {
     <SelectionField
       control={control}
       name="typeIds"
+      items={options.types}
       label="Assessments"
       icon="timer-outline"
       placeholder="Choose assessments"

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -8,8 +8,26 @@ import { Sheet } from '../../../components/overlay/Sheet';
 import { spacing } from '../../../theme';
 import { hasEveryItem, toggleItems } from '../../../utils/selection';
 
+/** Returns `beginCreation()`. The next `items` that appear after that call are added to `field`. */
+function useCreatedItemSelection(items, { value: selectedIds, onChange }) {
+  const previousIdsRef = useRef(null);
+
+  useEffect(() => {
+    const previousIds = previousIdsRef.current;
+    const createdItems = previousIds ? items.filter(item => !previousIds.has(item.id)) : [];
+    if (createdItems.length > 0) {
+      previousIdsRef.current = null;
+      onChange([...selectedIds, ...createdItems.map(item => item.id)]);
+    }
+  }, [items, onChange, selectedIds]);
+
+  return function beginCreation() {
+    previousIdsRef.current = new Set(items.map(item => item.id));
+  };
+}
+
 /**
- * A form field whose value is a list of ids, edited in a sheet.
+ * A form field whose value is a list of ids of `items`, edited in a sheet.
  *
  * @param presets List of `{key, title, icon, ids}`, each a chip that toggles all of its ids.
  * @param renderChecklist Receives `{selectedIds, onChange}` and returns the sheet's list.
@@ -18,6 +36,7 @@ import { hasEveryItem, toggleItems } from '../../../utils/selection';
 export function SelectionField({
   control,
   name,
+  items,
   presets,
   renderChecklist,
   createAction,
@@ -25,10 +44,12 @@ export function SelectionField({
 }) {
   const { field, fieldState } = useController({ control, name });
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const beginCreation = useCreatedItemSelection(items, field);
   const closeSheet = () => setIsSheetVisible(false);
 
   function createItem() {
     closeSheet();
+    beginCreation();
     createAction.onPress();
   }
 
