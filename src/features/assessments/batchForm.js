@@ -1,9 +1,7 @@
 import { array, mixed, object } from 'yup';
-import { groupBy, indexById } from '../../utils/collections';
+import { indexById } from '../../utils/collections';
 import { createDateSchema } from '../../utils/fieldSchemas';
 import { parseCells } from '../../utils/gridTexts';
-import { joinDetails, normalizeName } from '../../utils/text';
-import { formatPositions } from '../players/positions';
 
 // The form's values, which are also the draft's content, are {date, playerIds, typeIds, texts}.
 // `options` is the result of selectBatchOptions.
@@ -22,18 +20,6 @@ export function createBatchValues({ today, options, playerIds, leagueId }) {
 export function listBatchPlayers(playerIds, options) {
   const selectedIds = new Set(playerIds);
   return options.players.filter(player => selectedIds.has(player.id));
-}
-
-/** Returns the grid rows of `players`. Positions tell apart the players who share a name. */
-export function createPlayerRows(players) {
-  const playersByName = groupBy(players, player => normalizeName(player.name));
-  return players.map(player => {
-    const isNameShared = playersByName.get(normalizeName(player.name)).length > 1;
-    return {
-      id: player.id,
-      name: joinDetails(player.name, isNameShared && formatPositions(player)),
-    };
-  });
 }
 
 /** Returns the selected types in the order of selection. The id of a deleted type is ignored. */

@@ -10,12 +10,12 @@ import { useServices } from '../../../services/ServicesContext';
 import { DraftFailureBanner } from '../../drafts/components/DraftFailureBanner';
 import { useDraftAutosave } from '../../drafts/useDraftAutosave';
 import { useDraftGuard } from '../../drafts/useDraftGuard';
+import { createPlayerRows } from '../../players/createPlayerRows';
 import { useSaveBatchMutation } from '../assessmentsApi';
 import {
   BATCH_DRAFT_KEY,
   buildBatch,
   createBatchSchema,
-  createPlayerRows,
   listBatchPlayers,
   listBatchTypes,
 } from '../batchForm';
