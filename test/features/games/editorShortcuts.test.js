@@ -103,3 +103,14 @@ test('a late arrival is added and ticked without leaving the editor', async () =
   await screen.findByRole('checkbox', { name: 'Noah Reed', checked: true });
   expect(listCheckedPlayers()).toEqual(['Maya Okafor', 'Noah Reed']);
 });
+
+test('a late arrival who is inactive gets a row in the grid', async () => {
+  await setRosterActive(services, { leagueId: league.id, playerId: theo.id, active: false });
+  await openEditor();
+
+  await press('Add player');
+  await typeText('Names', 'Theo Lind');
+  await press('Add to roster');
+
+  expect(await screen.findByLabelText(/^Theo Lind, Goals/)).toBeOnTheScreen();
+});

@@ -11,8 +11,8 @@ import { useLiveCount } from '../liveCount/useLiveCount';
 import { AttendanceField } from './AttendanceField';
 import { DeleteGameButton } from './DeleteGameButton';
 import { DetailsView } from './DetailsView';
-import { addShortNames } from './editorSuggestions';
 import { findProportionErrors } from './findProportionErrors';
+import { listOfferedPlayers } from './listOfferedPlayers';
 import { ResumedDraftNotice } from './ResumedDraftNotice';
 import { useGameForm } from './useGameForm';
 import { ViewSwitch } from './ViewSwitch';
@@ -25,8 +25,11 @@ export function GameEditor({ data }) {
   const [view, setView] = useState('details');
   const isLive = view === 'live';
 
-  const players = useMemo(() => addShortNames(data.players), [data.players]);
   const attendeeIds = useWatch({ control: form.control, name: 'attendeeIds' });
+  const players = useMemo(
+    () => listOfferedPlayers(data.players, attendeeIds),
+    [attendeeIds, data.players],
+  );
   const attendees = useMemo(
     () => players.filter(player => attendeeIds.includes(player.id)),
     [attendeeIds, players],

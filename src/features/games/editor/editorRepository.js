@@ -23,17 +23,20 @@ async function selectPreviousAttendeeIds({ database }, leagueId, game) {
   return rows.map(row => row.playerId);
 }
 
-/** Returns the active roster, and the players of `attendeeIds` whatever their status, by name. */
-async function selectOfferedPlayers(services, leagueId, attendeeIds) {
+/**
+ * Returns the roster and the players of `attendeeIds`, by name. `isOffered` is false for an
+ * inactive player who is not in `attendeeIds`.
+ */
+async function selectEditorPlayers(services, leagueId, attendeeIds) {
   const roster = await selectRoster(services, leagueId);
-  const activePlayers = roster.filter(player => player.active);
   const attendees = await selectPlayerNames(services, attendeeIds);
-  const players = [...attendees, ...activePlayers].map(({ id, name, active = false }) => ({
+  const players = indexById([...attendees, ...roster]).values();
+  return sortByName(players).map(({ id, name, active = false }) => ({
     id,
     name,
     active,
+    isOffered: active || attendeeIds.includes(id),
   }));
-  return sortByName(indexById(players).values());
 }
 
 /**
@@ -54,7 +57,7 @@ export async function selectEditorData(services, { leagueId, gameId }) {
     game,
     draft,
     otherGames: games.filter(({ id }) => id !== gameId),
-    players: await selectOfferedPlayers(services, leagueId, attendeeIds),
+    players: await selectEditorPlayers(services, leagueId, attendeeIds),
     previousAttendeeIds: await selectPreviousAttendeeIds(services, leagueId, game),
   };
 }

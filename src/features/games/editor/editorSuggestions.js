@@ -12,17 +12,3 @@ export function findDuplicateGame(games, { opponent, date }) {
     game => game.date === date && normalizeName(game.opponent) === normalizeName(opponent),
   );
 }
-
-function getFirstName(player) {
-  return player.name.split(' ')[0];
-}
-
-/** Adds a `shortName` to each player: the first name, unless another player shares it. */
-export function addShortNames(players) {
-  const playersByFirstName = groupBy(players, player => normalizeName(getFirstName(player)));
-  return players.map(player => {
-    const firstName = getFirstName(player);
-    const isUnique = playersByFirstName.get(normalizeName(firstName)).length === 1;
-    return { ...player, shortName: isUnique ? firstName : player.name };
-  });
-}
