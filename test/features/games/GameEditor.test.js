@@ -16,6 +16,14 @@ function openEditor(params) {
   return renderApp(services, 'GameEditor', { leagueId: league.id, ...params });
 }
 
+test('the score names its unit', async () => {
+  const volleyball = await createLeague(services, { sportKey: 'volleyball' });
+
+  await openEditor({ leagueId: volleyball.id });
+
+  expect(await screen.findByText('Score in sets')).toBeOnTheScreen();
+});
+
 describe('saving', () => {
   test('stores every field', async () => {
     await openEditor();

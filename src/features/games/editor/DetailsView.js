@@ -50,7 +50,7 @@ export function DetailsView({ form, league, otherGames, grid, attendance }) {
           suggestions={venues}
         />
         {hasScoreUnit(league) ? (
-          <ScoreField control={control} />
+          <ScoreField control={control} scoreUnit={league.sport.scoreUnit} />
         ) : (
           <ResultField control={control} />
         )}

@@ -49,7 +49,7 @@ function ScoreInput({ title, label, score }) {
 }
 
 /** Both scores with the result between them. While both are blank, the result can be chosen. */
-export function ScoreField({ control }) {
+export function ScoreField({ control, scoreUnit }) {
   const styles = useStyles();
   const fieldRef = useRef(null);
   const opponent = useWatch({ control, name: 'opponent' });
@@ -59,7 +59,11 @@ export function ScoreField({ control }) {
 
   return (
     <Card style={styles.card}>
-      <Field ref={fieldRef} error={ourScore.error ?? theirScore.error}>
+      <Field
+        ref={fieldRef}
+        label={`Score in ${scoreUnit}`}
+        error={ourScore.error ?? theirScore.error}
+      >
         <View style={styles.scores}>
           <ScoreInput title="Us" label="Our score" score={ourScore} />
           <DerivedResultBadge control={control} />
