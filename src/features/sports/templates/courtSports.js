@@ -105,7 +105,7 @@ export const courtSports = [
     stats: [
       { key: 'goals', code: 'G', name: 'Goals', recommended: true, isScoring: true },
       { key: 'goalAttempts', code: 'ATT', name: 'Goal attempts', recommended: true },
-      { key: 'goalAssists', code: 'GA', name: 'Goal assists' },
+      { key: 'goalAssists', code: 'AST', name: 'Goal assists' },
       { key: 'feeds', code: 'FD', name: 'Feeds', recommended: true },
       { key: 'centrePassReceives', code: 'CPR', name: 'Centre pass receives' },
       { key: 'intercepts', code: 'INT', name: 'Intercepts', recommended: true },

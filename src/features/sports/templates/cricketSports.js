@@ -11,7 +11,7 @@ export const cricketSports = [
       { key: 'timesOut', code: 'OUT', name: 'Times out', higherIsBetter: false, recommended: true },
       { key: 'fours', code: '4s', name: 'Fours' },
       { key: 'sixes', code: '6s', name: 'Sixes' },
-      { key: 'ballsBowled', code: 'BB', name: 'Balls bowled', recommended: true },
+      { key: 'ballsBowled', code: 'BALLS', name: 'Balls bowled', recommended: true },
       {
         key: 'runsConceded',
         code: 'RC',

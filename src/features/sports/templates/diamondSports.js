@@ -1,3 +1,30 @@
+const BATTING_RATES = [
+  {
+    code: 'AVG',
+    name: 'Batting average',
+    numerators: ['hits'],
+    denominators: ['atBats'],
+    format: 'average3',
+    isProportion: true,
+  },
+  {
+    code: 'OBP',
+    name: 'On-base percentage',
+    numerators: ['hits', 'walks', 'hitByPitch'],
+    denominators: ['atBats', 'walks', 'hitByPitch', 'sacrificeFlies'],
+    denominatorLabel: 'plate appearances',
+    format: 'average3',
+    isProportion: true,
+  },
+  {
+    code: 'SLG',
+    name: 'Slugging percentage',
+    numerators: ['totalBases'],
+    denominators: ['atBats'],
+    format: 'average3',
+  },
+];
+
 export const diamondSports = [
   {
     key: 'baseball',
@@ -36,30 +63,7 @@ export const diamondSports = [
       { key: 'earnedRuns', code: 'ER', name: 'Earned runs', higherIsBetter: false },
     ],
     rates: [
-      {
-        code: 'AVG',
-        name: 'Batting average',
-        numerators: ['hits'],
-        denominators: ['atBats'],
-        format: 'average3',
-        isProportion: true,
-      },
-      {
-        code: 'OBP',
-        name: 'On-base percentage',
-        numerators: ['hits', 'walks', 'hitByPitch'],
-        denominators: ['atBats', 'walks', 'hitByPitch', 'sacrificeFlies'],
-        denominatorLabel: 'plate appearances',
-        format: 'average3',
-        isProportion: true,
-      },
-      {
-        code: 'SLG',
-        name: 'Slugging percentage',
-        numerators: ['totalBases'],
-        denominators: ['atBats'],
-        format: 'average3',
-      },
+      ...BATTING_RATES,
       // Nine innings are 27 outs.
       {
         code: 'ERA',
@@ -107,27 +111,17 @@ export const diamondSports = [
       { key: 'homeRuns', code: 'HR', name: 'Home runs', recommended: true, isScoring: true },
       { key: 'totalBases', code: 'TB', name: 'Total bases' },
       { key: 'walks', code: 'BB', name: 'Walks', recommended: true },
+      { key: 'hitByPitch', code: 'HBP', name: 'Hit by pitch' },
+      { key: 'sacrificeFlies', code: 'SF', name: 'Sacrifice flies' },
       { key: 'strikeouts', code: 'SO', name: 'Strikeouts', higherIsBetter: false },
+      { key: 'stolenBases', code: 'SB', name: 'Stolen bases' },
       { key: 'errors', code: 'E', name: 'Errors', higherIsBetter: false },
       { key: 'outsPitched', code: 'OUTS', name: 'Outs pitched' },
+      { key: 'battersStruckOut', code: 'K', name: 'Batters struck out' },
       { key: 'earnedRuns', code: 'ER', name: 'Earned runs', higherIsBetter: false },
     ],
     rates: [
-      {
-        code: 'AVG',
-        name: 'Batting average',
-        numerators: ['hits'],
-        denominators: ['atBats'],
-        format: 'average3',
-        isProportion: true,
-      },
-      {
-        code: 'SLG',
-        name: 'Slugging percentage',
-        numerators: ['totalBases'],
-        denominators: ['atBats'],
-        format: 'average3',
-      },
+      ...BATTING_RATES,
       // Seven innings are 21 outs.
       {
         code: 'ERA',

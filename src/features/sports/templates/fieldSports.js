@@ -17,6 +17,7 @@ export const fieldSports = [
       { key: 'goalsAgainst', code: 'GA', name: 'Goals against', higherIsBetter: false },
       { key: 'greenCards', code: 'GRN', name: 'Green cards', higherIsBetter: false },
       { key: 'yellowCards', code: 'YC', name: 'Yellow cards', higherIsBetter: false },
+      { key: 'redCards', code: 'RC', name: 'Red cards', higherIsBetter: false },
     ],
     rates: [
       { code: 'G%', name: 'Shot conversion', numerators: ['goals'], denominators: ['shots'] },
@@ -34,7 +35,7 @@ export const fieldSports = [
     name: 'Lacrosse',
     icon: 'tennis-ball-outline',
     scoreUnit: 'goals',
-    positions: ['Attack', 'Midfield', 'Defense', 'Goalie', 'Faceoff specialist'],
+    positions: ['Attack', 'Midfield', 'Defence', 'Goalie', 'Faceoff specialist'],
     stats: [
       { key: 'goals', code: 'G', name: 'Goals', recommended: true, isScoring: true },
       { key: 'assists', code: 'A', name: 'Assists', recommended: true },

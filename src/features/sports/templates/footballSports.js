@@ -15,6 +15,7 @@ export const footballSports = [
       { key: 'saves', code: 'SV', name: 'Saves', recommended: true },
       { key: 'goalsConceded', code: 'GC', name: 'Goals conceded', higherIsBetter: false },
       { key: 'cleanSheets', code: 'CS', name: 'Clean sheets' },
+      { key: 'ownGoals', code: 'OG', name: 'Own goals', higherIsBetter: false },
       { key: 'fouls', code: 'F', name: 'Fouls', higherIsBetter: false },
       {
         key: 'yellowCards',
@@ -25,6 +26,7 @@ export const footballSports = [
       },
       { key: 'redCards', code: 'RC', name: 'Red cards', higherIsBetter: false },
       { key: 'minutes', code: 'MIN', name: 'Minutes' },
+      { key: 'playerOfTheMatch', code: 'POTM', name: 'Player of the match' },
     ],
     rates: [
       {
@@ -109,6 +111,7 @@ export const footballSports = [
       { key: 'marks', code: 'MK', name: 'Marks' },
       { key: 'turnoversWon', code: 'TW', name: 'Turnovers won', recommended: true },
       { key: 'blocks', code: 'BLK', name: 'Blocks' },
+      { key: 'saves', code: 'SV', name: 'Saves' },
       { key: 'freesConceded', code: 'FC', name: 'Frees conceded', higherIsBetter: false },
       { key: 'blackCards', code: 'BC', name: 'Black cards', higherIsBetter: false },
     ],

@@ -4,7 +4,7 @@ export const iceSports = [
     name: 'Ice hockey',
     icon: 'hockey-puck',
     scoreUnit: 'goals',
-    positions: ['Goaltender', 'Defense', 'Center', 'Left wing', 'Right wing'],
+    positions: ['Goaltender', 'Defence', 'Centre', 'Left wing', 'Right wing'],
     stats: [
       { key: 'goals', code: 'G', name: 'Goals', recommended: true, isScoring: true },
       { key: 'assists', code: 'A', name: 'Assists', recommended: true },

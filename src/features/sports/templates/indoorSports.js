@@ -5,7 +5,7 @@ export const indoorSports = [
     aliases: ['Floor hockey', 'Unihockey'],
     icon: 'hockey-sticks',
     scoreUnit: 'goals',
-    positions: ['Goalkeeper', 'Defender', 'Center', 'Winger'],
+    positions: ['Goalkeeper', 'Defender', 'Centre', 'Winger'],
     stats: [
       { key: 'goals', code: 'G', name: 'Goals', recommended: true, isScoring: true },
       { key: 'assists', code: 'A', name: 'Assists', recommended: true },

@@ -11,7 +11,7 @@ export const pubSports = [
       { key: 'pointsScored', code: 'PTS', name: 'Points scored', recommended: true },
       { key: 'dartsThrown', code: 'DT', name: 'Darts thrown', recommended: true },
       { key: 'tons', code: '100+', name: 'Tons', recommended: true },
-      { key: 'maximums', code: '180', name: 'Maximums', recommended: true },
+      { key: 'maximums', code: '180', name: '180s', recommended: true },
       { key: 'checkouts', code: 'CO', name: 'Checkouts' },
       { key: 'dartsAtADouble', code: 'DD', name: 'Darts at a double' },
       { key: 'highestCheckout', code: 'HC', name: 'Highest checkout', valueType: 'measurement' },

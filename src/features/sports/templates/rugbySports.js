@@ -42,6 +42,7 @@ export const rugbySports = [
       { key: 'lineoutsWon', code: 'LO', name: 'Lineouts won' },
       { key: 'penaltiesConceded', code: 'PC', name: 'Penalties conceded', higherIsBetter: false },
       { key: 'yellowCards', code: 'YC', name: 'Yellow cards', higherIsBetter: false },
+      { key: 'redCards', code: 'RC', name: 'Red cards', higherIsBetter: false },
     ],
     rates: [
       {

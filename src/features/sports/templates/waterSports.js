@@ -4,7 +4,7 @@ export const waterSports = [
     name: 'Water polo',
     icon: 'water-polo',
     scoreUnit: 'goals',
-    positions: ['Goalkeeper', 'Center', 'Center back', 'Point', 'Driver', 'Wing'],
+    positions: ['Goalkeeper', 'Centre', 'Centre back', 'Point', 'Driver', 'Wing'],
     stats: [
       { key: 'goals', code: 'G', name: 'Goals', recommended: true, isScoring: true },
       { key: 'shots', code: 'SH', name: 'Shots', recommended: true },
