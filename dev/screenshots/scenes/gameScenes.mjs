@@ -139,7 +139,7 @@ export const scenes = [
     async open(preview) {
       await preview.injectFailure('database', 'executeTransaction');
       await startLineup(preview, soccer);
-      await preview.waitForText("Couldn't keep a draft.");
+      await preview.waitForText('Couldn’t keep a draft.');
     },
   },
   {

@@ -7,7 +7,7 @@ import { buildRosterInsertCommand } from '../leagues/rosterRepository';
 import { buildGameCommands } from './gameCommands';
 import { getGameDraftKey } from './getGameDraftKey';
 
-export const MISSING_GAME_MESSAGE = 'This game has been deleted';
+export const MISSING_GAME_MESSAGE = 'This game has been deleted.';
 
 /** Returns the league's games, newest first. */
 export function selectGames({ database }, leagueId) {

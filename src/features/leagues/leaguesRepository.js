@@ -96,7 +96,7 @@ async function assertSportIsAllowed(services, leagueId, sportId) {
     throw new UserFacingError('This league has been deleted.');
   }
   if (league.gameCount > 0 && league.sport.id !== sportId) {
-    throw new UserFacingError("The sport can't change once a league has games.");
+    throw new UserFacingError('The sport can’t change once a league has games.');
   }
 }
 

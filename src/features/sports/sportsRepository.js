@@ -85,7 +85,7 @@ async function checkSportEdit(services, { id, scoreUnit, stats }) {
   const { database } = services;
   const storedSport = await selectCustomSport(services, id);
   if (!storedSport) {
-    throw new UserFacingError("This sport can't be edited.");
+    throw new UserFacingError('This sport can’t be edited.');
   }
   if (scoreUnit === null && storedSport.hasScoredGames) {
     throw new UserFacingError('Games in this sport have scores, so it has to keep a score.');
@@ -131,7 +131,7 @@ export async function saveCustomSport(services, { id, name, scoreUnit, stats }) 
 export async function deleteCustomSport(services, sportId) {
   const sport = await selectCustomSport(services, sportId);
   if (sport?.leagueNames.length > 0) {
-    throw new UserFacingError(`${sport.leagueNames[0]} uses this sport, so it can't be deleted.`);
+    throw new UserFacingError(`${sport.leagueNames[0]} uses this sport, so it can’t be deleted.`);
   }
   await services.database.executeTransaction([
     { sql: 'DELETE FROM Sport WHERE id = ? AND isCustom', params: [sportId] },

@@ -17,7 +17,7 @@ export async function assertStatsAreDeletable(database, stats) {
   const recordedStatIds = await selectRecordedStatIds(database, stats);
   const recordedStat = stats.find(stat => recordedStatIds.includes(stat.id));
   if (recordedStat) {
-    throw new UserFacingError(`${recordedStat.name} has recorded values, so it can't be deleted.`);
+    throw new UserFacingError(`${recordedStat.name} has recorded values, so it can’t be deleted.`);
   }
 }
 

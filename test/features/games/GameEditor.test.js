@@ -166,7 +166,7 @@ describe('validation', () => {
 
     await press('Save game');
 
-    expect(screen.getByText(`${made.name} can't be more than ${attempted.name}`)).toBeOnTheScreen();
+    expect(screen.getByText(`${made.name} can’t be more than ${attempted.name}`)).toBeOnTheScreen();
     expect(await selectGames(services, hoops.id)).toEqual([]);
   });
 

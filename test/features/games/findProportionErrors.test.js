@@ -14,7 +14,7 @@ const ON_BASE = {
   numeratorStatIds: [WALKS, HITS],
   denominatorStatIds: [WALKS, AT_BATS],
 };
-const EXPECTED_ERRORS = { [getCellKey(PLAYER_ID, HITS)]: "Hits can't be more than At bats" };
+const EXPECTED_ERRORS = { [getCellKey(PLAYER_ID, HITS)]: 'Hits can’t be more than At bats' };
 
 function findErrors(rate, textsByStatId) {
   const texts = Object.fromEntries(

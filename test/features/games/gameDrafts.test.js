@@ -100,7 +100,7 @@ describe('a failed draft write', () => {
   });
 
   test('warns and keeps the entry', () => {
-    expect(screen.getByText("Couldn't keep a draft.")).toBeOnTheScreen();
+    expect(screen.getByText('Couldn’t keep a draft.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Opponent')).toHaveDisplayValue('Harbour Athletic');
   });
 

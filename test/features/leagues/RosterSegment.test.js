@@ -128,7 +128,7 @@ test('a player without games can be removed', async () => {
   await press(/^Maya Okafor,/);
   await press('Remove from roster');
 
-  expect(await screen.findByText("Who's on the team?")).toBeOnTheScreen();
+  expect(await screen.findByText('Who’s on the team?')).toBeOnTheScreen();
 });
 
 test('a player with a game is not offered for removal', async () => {

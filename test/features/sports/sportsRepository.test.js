@@ -85,7 +85,7 @@ test('a sport that a league uses cannot be deleted', async () => {
 test('a built-in sport cannot be edited', async () => {
   const soccer = await findSport(services, 'soccer');
 
-  await expect(saveCustomSport(services, soccer)).rejects.toThrow("can't be edited");
+  await expect(saveCustomSport(services, soccer)).rejects.toThrow('can’t be edited');
 });
 
 test('a built-in sport cannot be deleted', async () => {

@@ -9,7 +9,7 @@ import { useDeleteDraftMutation } from '../draftsApi';
 
 export const DISCARD_DRAFT_DIALOG = {
   title: 'Discard this draft?',
-  message: "What you entered in it hasn't been saved, and can't be brought back.",
+  message: 'What you entered in it hasn’t been saved, and can’t be brought back.',
   confirmLabel: 'Discard draft',
   cancelLabel: 'Keep it',
   isDestructive: true,

@@ -5,7 +5,7 @@ export function DraftFailureBanner({ autosave }) {
   return autosave.hasWriteFailed ? (
     <Banner
       tone="warning"
-      title="Couldn't keep a draft."
+      title="Couldn’t keep a draft."
       message="Your entry is still here. Save it before you leave."
     />
   ) : null;

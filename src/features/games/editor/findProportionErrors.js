@@ -16,7 +16,7 @@ function findRateError(rate, statsById, readValue) {
   }
   return {
     statId: successIds.find(isRecorded),
-    message: `${formatNames(successIds)} can't be more than ${formatNames(attemptIds)}`,
+    message: `${formatNames(successIds)} can’t be more than ${formatNames(attemptIds)}`,
   };
 }
 

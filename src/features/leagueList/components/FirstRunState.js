@@ -20,7 +20,7 @@ export function FirstRunState({ onCreate, onRestore }) {
       <EmptyState
         illustration={illustration}
         title="Every game counts"
-        message="Keep your team's games, stats and fitness tests in one place, for any sport."
+        message="Keep your team’s games, stats and assessments in one place, for any sport."
       >
         <Button title="Create your first league" icon="plus" onPress={onCreate} />
         <View style={styles.promise}>

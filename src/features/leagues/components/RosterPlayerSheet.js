@@ -56,7 +56,7 @@ export function RosterPlayerSheet({ leagueId, player, onClose }) {
           <ListRow
             title="Stays on this roster"
             titleColor="textSecondary"
-            detail="A player with games can't be removed. Switch them off to leave them out of new games."
+            detail="A player with games can’t be removed. Switch them off to leave them out of new games."
             leading={<Icon name="lock-outline" color="textSecondary" />}
           />
         ) : (

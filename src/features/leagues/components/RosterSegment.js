@@ -62,7 +62,7 @@ function RosterList({ league, roster, onAdd }) {
   );
   const hint = (
     <AppText variant="detail" color="textSecondary" align="center">
-      Inactive players keep their past games and aren't offered for new ones.
+      Inactive players keep their past games and aren’t offered for new ones.
     </AppText>
   );
 
@@ -99,7 +99,7 @@ function EmptyRoster({ onAdd }) {
     <ScreenScrollView>
       <EmptyState
         icon="account-multiple-plus-outline"
-        title="Who's on the team?"
+        title="Who’s on the team?"
         message="Type their names, paste a list, or pick players from your other leagues."
       >
         <Button title="Add player" icon="plus" onPress={onAdd} />

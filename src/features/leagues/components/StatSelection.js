@@ -38,7 +38,7 @@ export function StatSelection({ control, sport, recordedStatIds = [] }) {
         <AppText variant="detail" color="textSecondary">
           {recordedStatIds.length > 0
             ? 'Unticking a stat hides it and keeps its values.'
-            : "Tick what you'll record. You can change this later."}
+            : 'Tick what you’ll record. You can change this later.'}
         </AppText>
       </View>
       {sport.stats.length > 0 && (

@@ -103,7 +103,7 @@ export function StatSheet({ stat, otherStats, hasValues, onSubmit, onDelete, onC
         detail="Like goals or points. Shows how often a player scores."
       />
       {hasValues && (
-        <Banner message="This stat has recorded values, so it can't be deleted. Untick it in a league to hide it there." />
+        <Banner message="This stat has recorded values, so it can’t be deleted. Untick it in a league to hide it there." />
       )}
       {stat && !hasValues && (
         <Button

@@ -29,7 +29,7 @@ function describeScoring(hasScore, storedSport) {
   }
   return hasScore
     ? 'Turn off if the lower score wins or teams are placed.'
-    : "You'll choose win, loss or draw for each game.";
+    : 'You’ll choose win, loss or draw for each game.';
 }
 
 function SportForm({ title, sports, storedSport, initialName = '' }) {
