@@ -72,8 +72,8 @@ test('Undo reverts only the latest tap', async () => {
 
   await press('Undo');
 
-  expect(screen.getByLabelText('Us: 1')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Harbour Athletic: 0')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Add one to our score')).toHaveAccessibilityValue({ text: '1' });
+  expect(screen.getByLabelText('Add one to their score')).toHaveAccessibilityValue({ text: '0' });
 });
 
 test('a score cannot go below zero', async () => {
@@ -90,6 +90,15 @@ test('saving an invalid game shows the error in Details', async () => {
   await press('Save game');
 
   expect(await screen.findByText('Enter the score or choose a result')).toBeOnTheScreen();
+});
+
+test('an attempts stat says that it includes the successes', async () => {
+  const basketball = await createLeague(services, { sportKey: 'basketball', playerIds: [maya.id] });
+  await openLiveCount(basketball.id);
+
+  await press('Field goals attempted', 'radio');
+
+  expect(screen.getByText('Field goals attempted · successful or not')).toBeOnTheScreen();
 });
 
 test('a league without count stats says where to enter its values', async () => {

@@ -4,14 +4,25 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { spacing } from '../../../theme';
+import { joinDetails } from '../../../utils/text';
 import { hasScoreUnit } from '../editor/gameFormValues';
 import { ResultField } from '../editor/ResultField';
 import { PlayerKeys } from './PlayerKeys';
 import { ScoreSteppers } from './ScoreSteppers';
 import { StatKeys } from './StatKeys';
 
+/** Whether `stat` is the attempts of a rate, whose successes are counted by another stat too. */
+function isAttemptStat(stat, rates) {
+  return rates.some(
+    ({ isProportion, numeratorStatIds, denominatorStatIds }) =>
+      isProportion &&
+      denominatorStatIds.includes(stat.id) &&
+      !numeratorStatIds.some(statId => denominatorStatIds.includes(statId)),
+  );
+}
+
 /** The keys and `attendance` alternate, so that ticking a player never moves the next target. */
-function TapPad({ control, stats, attendees, attendance, onCount }) {
+function TapPad({ control, stats, rates, attendees, attendance, onCount }) {
   const [selectedStat, setSelectedStat] = useState(stats.find(stat => stat.isScoring) ?? stats[0]);
   const [isChoosingPlayers, setIsChoosingPlayers] = useState(attendees.length === 0);
 
@@ -29,10 +40,11 @@ function TapPad({ control, stats, attendees, attendance, onCount }) {
       </>
     );
   }
+  const hint = isAttemptStat(selectedStat, rates) ? 'successful or not' : 'tap a player';
   return (
     <View style={styles.pad}>
       <StatKeys stats={stats} selectedStat={selectedStat} onSelect={setSelectedStat} />
-      <SectionHeading title={`${selectedStat.name} · tap a player`} />
+      <SectionHeading title={joinDetails(selectedStat.name, hint)} />
       <PlayerKeys control={control} players={attendees} stat={selectedStat} onCount={onCount} />
       <Button
         title="Change who played"
@@ -58,6 +70,7 @@ export function LiveCountView({ form: { control }, league, attendees, liveCount,
         <TapPad
           control={control}
           stats={countStats}
+          rates={league.rates}
           attendees={attendees}
           attendance={attendance}
           onCount={liveCount.countStat}

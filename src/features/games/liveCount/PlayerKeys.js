@@ -7,23 +7,30 @@ import { getCellKey } from '../../../utils/gridTexts';
 import { BLANK_TEXT } from '../../../utils/numberFormatting';
 import { parseNumber } from '../../../utils/numberParsing';
 
-function PlayerKey({ player, stat, text, onPress }) {
+// More players than this take three columns, so that a whole line-up fits on one screen.
+const MAX_WIDE_KEY_COUNT = 8;
+
+function PlayerKey({ player, stat, text, isCompact, onPress }) {
   const styles = useStyles();
   const hasError = Boolean(parseNumber(text).error);
   const countColor = text ? 'accentText' : 'textSecondary';
   return (
-    <View style={styles.slot}>
+    <View style={[styles.slot, isCompact && styles.compactSlot]}>
       <Card
         label={`Add one to ${stat.name} for ${player.name}, now ${text || 'blank'}`}
         isDisabled={hasError}
         onPress={onPress}
-        style={[styles.key, text !== '' && styles.countedKey]}
+        style={[styles.key, isCompact && styles.compactKey, text !== '' && styles.countedKey]}
       >
-        <AppText variant="bodyStrong" numberOfLines={2} style={styles.name}>
+        <AppText
+          variant={isCompact ? 'labelStrong' : 'bodyStrong'}
+          numberOfLines={2}
+          style={styles.name}
+        >
           {player.shortName}
         </AppText>
         <AppText
-          variant="title"
+          variant={isCompact ? 'subheading' : 'title'}
           color={hasError ? 'error' : countColor}
           isTabular
           numberOfLines={1}
@@ -47,6 +54,7 @@ export function PlayerKeys({ control, players, stat, onCount }) {
           player={player}
           stat={stat}
           text={texts[getCellKey(player.id, stat.id)] ?? ''}
+          isCompact={players.length > MAX_WIDE_KEY_COUNT}
           onPress={() => onCount(player, stat)}
         />
       ))}
@@ -55,8 +63,9 @@ export function PlayerKeys({ control, players, stat, onCount }) {
 }
 
 const useStyles = createStyleHook(colors => ({
-  keys: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
-  slot: { padding: spacing.xs, width: '50%' },
+  keys: { flexDirection: 'row', flexWrap: 'wrap', margin: -3 },
+  slot: { padding: 3, width: '50%' },
+  compactSlot: { width: '33.33%' },
   key: {
     alignItems: 'center',
     borderBottomWidth: 4,
@@ -66,6 +75,7 @@ const useStyles = createStyleHook(colors => ({
     minHeight: 58,
     paddingVertical: spacing.xs,
   },
+  compactKey: { gap: 2, minHeight: 52, paddingHorizontal: spacing.sm },
   countedKey: { backgroundColor: colors.accentTint, borderColor: colors.accentBorder },
   name: { flex: 1 },
   count: { maxWidth: '50%' },

@@ -1,7 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { createStyleHook, radii, spacing } from '../../../theme';
@@ -12,39 +11,41 @@ function ScoreStepper({ control, name, label, teamName, onStep }) {
   const styles = useStyles();
   const text = useWatch({ control, name });
   const { value, error } = parseScore(text);
-  const displayText = text.trim() || BLANK_TEXT;
   return (
-    <View style={styles.row}>
-      <AppText variant="bodyStrong" numberOfLines={2} style={styles.teamName}>
+    <View style={styles.side}>
+      <AppText variant="detail" color="textSecondary" numberOfLines={1}>
         {teamName}
       </AppText>
-      <Touchable
-        label={`Subtract one from ${label}`}
-        isDisabled={!value}
-        onPress={() => onStep(name, -1, teamName)}
-        style={styles.key}
-      >
-        <Icon name="minus" />
-      </Touchable>
-      <AppText
-        aria-label={`${teamName}: ${displayText}`}
-        variant="hero"
-        color={error ? 'error' : 'text'}
-        align="center"
-        isTabular
-        numberOfLines={1}
-        style={styles.score}
-      >
-        {displayText}
-      </AppText>
-      <Touchable
-        label={`Add one to ${label}`}
-        isDisabled={Boolean(error)}
-        onPress={() => onStep(name, 1, teamName)}
-        style={[styles.key, styles.addKey]}
-      >
-        <Icon name="plus" color="accentText" />
-      </Touchable>
+      <View style={styles.keys}>
+        <Touchable
+          label={`Subtract one from ${label}`}
+          isDisabled={!value}
+          onPress={() => onStep(name, -1, teamName)}
+          style={[styles.key, styles.subtractKey]}
+        >
+          <Icon name="minus" />
+        </Touchable>
+        <Touchable
+          label={`Add one to ${label}`}
+          aria-valuetext={text || 'blank'}
+          isDisabled={Boolean(error)}
+          onPress={() => onStep(name, 1, teamName)}
+          style={[styles.key, styles.addKey]}
+        >
+          <AppText
+            variant="title"
+            color={error ? 'error' : 'text'}
+            align="center"
+            isTabular
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.score}
+          >
+            {text.trim() || BLANK_TEXT}
+          </AppText>
+          <Icon name="plus" color="accentText" />
+        </Touchable>
+      </View>
     </View>
   );
 }
@@ -52,7 +53,7 @@ function ScoreStepper({ control, name, label, teamName, onStep }) {
 export function ScoreSteppers({ control, onStep }) {
   const opponent = useWatch({ control, name: 'opponent' });
   return (
-    <Card style={useStyles().card}>
+    <View style={useStyles().sides}>
       <ScoreStepper
         control={control}
         name="ourScore"
@@ -67,27 +68,28 @@ export function ScoreSteppers({ control, onStep }) {
         teamName={opponent.trim() || 'Them'}
         onStep={onStep}
       />
-    </Card>
+    </View>
   );
 }
 
 const useStyles = createStyleHook(colors => ({
-  card: { gap: spacing.sm, paddingRight: 10, paddingVertical: 10 },
-  row: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs },
-  teamName: { flex: 1 },
-  score: { maxWidth: '35%', minWidth: 52 },
+  sides: { flexDirection: 'row', gap: spacing.lg },
+  side: { flex: 1, gap: spacing.xs },
+  keys: { flexDirection: 'row', gap: spacing.xs },
   key: {
     alignItems: 'center',
-    backgroundColor: colors.muted,
     borderRadius: radii.md,
-    height: 48,
+    flexDirection: 'row',
     justifyContent: 'center',
-    width: 52,
+    minHeight: 56,
   },
+  subtractKey: { backgroundColor: colors.muted },
   addKey: {
     backgroundColor: colors.accentTint,
     borderColor: colors.accentBorder,
     borderWidth: 1,
-    width: 64,
+    flex: 1,
+    paddingHorizontal: spacing.sm,
   },
+  score: { flex: 1 },
 }));

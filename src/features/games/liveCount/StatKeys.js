@@ -5,17 +5,21 @@ import { createStyleHook, radii } from '../../../theme';
 
 // More stats than this are shown by code, so that they and the players fit on one screen.
 const MAX_NAMED_KEY_COUNT = 6;
+const MAX_NAMES_PER_ROW = 3;
+const MAX_CODES_PER_ROW = 5;
 
 /** Selects the stat that a tap on a player counts. */
 export function StatKeys({ stats, selectedStat, onSelect }) {
   const styles = useStyles();
   const showsNames = stats.length <= MAX_NAMED_KEY_COUNT;
+  const rowCount = Math.ceil(stats.length / (showsNames ? MAX_NAMES_PER_ROW : MAX_CODES_PER_ROW));
+  const keyWidth = `${Math.floor(100 / Math.ceil(stats.length / rowCount))}%`;
   return (
     <View role="radiogroup" aria-label="Stat to count" style={styles.keys}>
       {stats.map(stat => {
         const isSelected = stat.id === selectedStat.id;
         return (
-          <View key={stat.id} style={[styles.slot, showsNames ? styles.nameSlot : styles.codeSlot]}>
+          <View key={stat.id} style={[styles.slot, { flexBasis: keyWidth }]}>
             <Touchable
               role="radio"
               label={stat.name}
@@ -41,9 +45,7 @@ export function StatKeys({ stats, selectedStat, onSelect }) {
 
 const useStyles = createStyleHook(colors => ({
   keys: { flexDirection: 'row', flexWrap: 'wrap', margin: -3 },
-  slot: { padding: 3 },
-  nameSlot: { width: '33.33%' },
-  codeSlot: { width: '20%' },
+  slot: { flexGrow: 1, padding: 3 },
   key: {
     backgroundColor: colors.muted,
     borderRadius: radii.md,
