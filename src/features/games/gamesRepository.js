@@ -98,7 +98,6 @@ export async function saveGame(services, { id: storedId, leagueId, statValues, .
     ...fields,
     id: storedId ?? generateId(),
     revision: (storedGame?.revision ?? 0) + 1,
-    updatedAt: null,
     statValues: mergeDisabledValues(statValues, storedGame?.statValues ?? [], league),
   };
 

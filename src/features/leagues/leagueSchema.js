@@ -1,15 +1,11 @@
 import { array, number, object } from 'yup';
 import { createNameSchema } from '../../utils/fieldSchemas';
 
-export const leagueNameSchema = createNameSchema().required('Enter a name');
-
-export const seasonSchema = createNameSchema();
-
 /** A league in one of `sports`. Custom stats are validated by their own form. */
 export function createLeagueSchema(sports) {
   return object({
-    name: leagueNameSchema,
-    season: seasonSchema,
+    name: createNameSchema().required('Enter a name'),
+    season: createNameSchema(),
     sportId: number()
       .nullable()
       .test('exists', 'Choose a sport', sportId => sports.some(sport => sport.id === sportId)),

@@ -55,12 +55,12 @@ export async function selectLeague({ database }, leagueId) {
   return { ...parseLeagueRow(leagueRow), stats, enabledStats, rates };
 }
 
-/** Inserts `leagues`. A league whose id exists is updated and keeps its `createdAt`. */
-export function buildLeagueInsertCommand(leagues) {
+/** Inserts `league`. If its id exists, it is updated and keeps its `createdAt`. */
+function buildLeagueUpsertCommand(league) {
   return buildInsertCommand(
     'League',
     ['id', 'name', 'season', 'sportId', 'createdAt'],
-    leagues,
+    [league],
     `ON CONFLICT (id) DO UPDATE
       SET name = excluded.name, season = excluded.season, sportId = excluded.sportId`,
   );
@@ -135,7 +135,7 @@ export async function saveLeague(
   const enabledAddedIds = addedStats.filter(stat => stat.isEnabled).map(stat => stat.id);
 
   await database.executeTransaction([
-    buildLeagueInsertCommand([{ id: leagueId, name, season, sportId, createdAt }]),
+    buildLeagueUpsertCommand({ id: leagueId, name, season, sportId, createdAt }),
     buildStatDeleteCommand(deletedStats),
     buildStatInsertCommand([...editedStats, ...addedStats].map(stat => ({ ...stat, leagueId }))),
     { sql: 'DELETE FROM EnabledStat WHERE leagueId = ?', params: [leagueId] },

@@ -3,7 +3,7 @@ import { MAX_NAME_LENGTH } from '../../utils/fieldSchemas';
 import { normalizeName } from '../../utils/text';
 import { playerNameSchema } from '../players/playerSchema';
 
-export const MAX_NAME_COUNT = 200;
+const MAX_NAME_COUNT = 200;
 
 const LIST_MARKER_PATTERN = /^\s*(?:\d+\s*[.)]|[-–*•])/;
 const TRAILING_SEPARATOR_PATTERN = /[,;]\s*$/;

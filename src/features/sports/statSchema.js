@@ -21,7 +21,7 @@ export const VALUE_TYPE_OPTIONS = [
 // A stat's name heads its CSV column, after the columns that have these names.
 const RESERVED_NAMES = ['game id', 'date', 'opponent', 'player id', 'player'];
 
-export const statNameSchema = createNameSchema()
+const statNameSchema = createNameSchema()
   .required('Enter a name')
   .test(
     'reserved',
@@ -29,7 +29,7 @@ export const statNameSchema = createNameSchema()
     name => !RESERVED_NAMES.includes(normalizeName(name)),
   );
 
-export const statCodeSchema = createNameSchema(MAX_STAT_CODE_LENGTH).required('Enter a short code');
+const statCodeSchema = createNameSchema(MAX_STAT_CODE_LENGTH).required('Enter a short code');
 
 /** Returns the stat of `stats` whose `field` equals `text`, ignoring case and spacing. */
 export function findStatByText(stats, field, text) {

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { MAX_NAME_COUNT, parseNameList } from '../../../src/features/leagues/parseNameList';
+import { parseNameList } from '../../../src/features/leagues/parseNameList';
 import { playerNameSchema } from '../../../src/features/players/playerSchema';
 
 test.each([
@@ -26,7 +26,7 @@ test('quotes the name that is too long', () => {
 });
 
 test('refuses more names than the limit', () => {
-  expect(parseNameList('Maya\n'.repeat(MAX_NAME_COUNT + 1)).error).toMatch('at most 200 names');
+  expect(parseNameList('Maya\n'.repeat(201)).error).toMatch('at most 200 names');
 });
 
 test('any text gives an error or only valid names', () => {

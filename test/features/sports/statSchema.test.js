@@ -1,9 +1,9 @@
 import { PLAYER_STAT_HEADERS } from '../../../src/features/export/csvLayouts';
-import { statNameSchema } from '../../../src/features/sports/statSchema';
+import { createStatSchema } from '../../../src/features/sports/statSchema';
 
 test.each(Object.values(PLAYER_STAT_HEADERS))(
   'a stat cannot be named like the CSV column %s',
   header => {
-    expect(statNameSchema.isValidSync(header)).toBe(false);
+    expect(createStatSchema().isValidSync({ name: header, code: 'X' })).toBe(false);
   },
 );

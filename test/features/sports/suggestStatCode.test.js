@@ -1,6 +1,8 @@
 import fc from 'fast-check';
-import { statCodeSchema, statNameSchema } from '../../../src/features/sports/statSchema';
+import { createStatSchema } from '../../../src/features/sports/statSchema';
 import { suggestStatCode } from '../../../src/features/sports/suggestStatCode';
+
+const { name: statNameSchema, code: statCodeSchema } = createStatSchema().fields;
 
 test.each([
   ['Tackles', 'TAC'],

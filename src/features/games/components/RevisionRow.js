@@ -5,31 +5,9 @@ import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { spacing } from '../../../theme';
 import { formatTimestamp } from '../../../utils/dates';
-import { formatCount } from '../../../utils/text';
+import { ChangeList } from './ChangeList';
 
 const MAX_ROW_LINE_COUNT = 4;
-
-/** One line per change that `revision` made, shortened to `maxLineCount` lines. */
-export function ChangeList({ revision: { revision, changes }, maxLineCount = Infinity }) {
-  const placeholder = revision === 1 ? 'Game recorded' : 'Saved without changes';
-  const lines = changes.length > 0 ? changes : [placeholder];
-  const shownLines = lines.length > maxLineCount ? lines.slice(0, maxLineCount - 1) : lines;
-  const hiddenCount = lines.length - shownLines.length;
-  return (
-    <View style={styles.lines}>
-      {shownLines.map((line, index) => (
-        <AppText key={index} variant="label">
-          {line}
-        </AppText>
-      ))}
-      {hiddenCount > 0 && (
-        <AppText variant="label" color="textSecondary">
-          and {formatCount(hiddenCount, 'more change')}
-        </AppText>
-      )}
-    </View>
-  );
-}
 
 export function RevisionRow({ revision, isCurrent, onPress }) {
   return (
@@ -53,5 +31,4 @@ const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
   texts: { flex: 1, gap: 2 },
   title: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
-  lines: { gap: 2, paddingVertical: 2 },
 });

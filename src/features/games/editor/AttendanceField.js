@@ -72,12 +72,13 @@ export function AttendanceField({ form, leagueId, players, previousAttendeeIds }
           </ChipGroup>
         </>
       )}
-      <AddPlayersSheet
-        leagueId={leagueId}
-        isVisible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}
-        onAdded={addedIds => setAttendeeIds([...new Set([...attendeeIds, ...addedIds])])}
-      />
+      {isSheetVisible && (
+        <AddPlayersSheet
+          leagueId={leagueId}
+          onClose={() => setIsSheetVisible(false)}
+          onAdded={addedIds => setAttendeeIds([...new Set([...attendeeIds, ...addedIds])])}
+        />
+      )}
     </View>
   );
 }

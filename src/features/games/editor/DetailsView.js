@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { DateField } from '../../../components/form/DateField';
@@ -6,7 +5,6 @@ import { TextField } from '../../../components/form/TextField';
 import { NumberGrid } from '../../../components/numberGrid/NumberGrid';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { spacing } from '../../../theme';
-import { listDistinctNames } from './editorSuggestions';
 import { hasScoreUnit } from './gameFormValues';
 import { ResultField } from './ResultField';
 import { ScoreField } from './ScoreField';
@@ -33,21 +31,19 @@ function StatsSection({ grid }) {
 /** Every field of the game. `attendance` is the AttendanceField. */
 export function DetailsView({ form, league, otherGames, grid, attendance }) {
   const { control } = form;
-  const opponents = useMemo(() => listDistinctNames(otherGames, 'opponent'), [otherGames]);
-  const venues = useMemo(() => listDistinctNames(otherGames, 'venue'), [otherGames]);
 
   // Focus events bubble: an input outside the grid takes the keyboard, and so hides the grid's bar.
   return (
     <>
       <View onFocus={grid.clearFocus} style={styles.fields}>
-        <SuggestedTextField form={form} name="opponent" label="Opponent" suggestions={opponents} />
+        <SuggestedTextField form={form} name="opponent" label="Opponent" games={otherGames} />
         <DateField control={control} name="date" />
         <SuggestedTextField
           form={form}
           name="venue"
           label="Venue"
           placeholder="Optional"
-          suggestions={venues}
+          games={otherGames}
         />
         {hasScoreUnit(league) ? (
           <ScoreField control={control} scoreUnit={league.sport.scoreUnit} />

@@ -1,11 +1,20 @@
+import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Chip, ChipRow } from '../../../components/Chip';
 import { TextField } from '../../../components/form/TextField';
+import { groupBy } from '../../../utils/collections';
 import { filterByName, normalizeName } from '../../../utils/text';
 
 const MAX_SUGGESTION_COUNT = 20;
 
-function SuggestionChips({ form, name, suggestions }) {
+/** Returns `{name}` for each distinct value of `fieldName` in `games`, in order of appearance. */
+function listDistinctNames(games, fieldName) {
+  const names = [...new Set(games.map(game => game[fieldName]))].filter(Boolean);
+  return [...groupBy(names, normalizeName).values()].map(([name]) => ({ name }));
+}
+
+function SuggestionChips({ form, name, games }) {
+  const suggestions = useMemo(() => listDistinctNames(games, name), [games, name]);
   const text = useWatch({ control: form.control, name });
   const selected = suggestions.find(item => normalizeName(item.name) === normalizeName(text));
   // A complete name keeps the others on offer, so that a mistaken tap takes one tap to correct.
@@ -27,8 +36,8 @@ function SuggestionChips({ form, name, suggestions }) {
   );
 }
 
-/** A name field over chips of the `suggestions` ({name}) that match its text. */
-export function SuggestedTextField({ form, name, suggestions, ...props }) {
+/** The text field `name`, over chips of the matching values that it has in `games`. */
+export function SuggestedTextField({ form, name, games, ...props }) {
   return (
     <TextField
       control={form.control}
@@ -37,7 +46,7 @@ export function SuggestedTextField({ form, name, suggestions, ...props }) {
       autoCorrect={false}
       {...props}
     >
-      <SuggestionChips form={form} name={name} suggestions={suggestions} />
+      <SuggestionChips form={form} name={name} games={games} />
     </TextField>
   );
 }

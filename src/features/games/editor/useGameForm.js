@@ -6,12 +6,12 @@ import { useConfirm, useToast } from '../../../components/overlay/OverlayProvide
 import { useFormSave } from '../../../hooks/useFormSave';
 import { useServices } from '../../../services/ServicesContext';
 import { formatDate } from '../../../utils/dates';
+import { normalizeName } from '../../../utils/text';
 import { DISCARD_DRAFT_DIALOG } from '../../drafts/components/DraftBanner';
 import { useDraftAutosave } from '../../drafts/useDraftAutosave';
 import { useDraftGuard } from '../../drafts/useDraftGuard';
 import { useSaveGameMutation } from '../gamesApi';
 import { getGameDraftKey } from '../getGameDraftKey';
-import { findDuplicateGame } from './editorSuggestions';
 import {
   areValuesEqual,
   convertGameToValues,
@@ -19,6 +19,12 @@ import {
   createGameFormSchema,
   createNewGameValues,
 } from './gameFormValues';
+
+function findDuplicateGame(games, { opponent, date }) {
+  return games.find(
+    game => game.date === date && normalizeName(game.opponent) === normalizeName(opponent),
+  );
+}
 
 function createDuplicateDialog(duplicate) {
   return {

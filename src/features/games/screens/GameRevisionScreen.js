@@ -10,8 +10,8 @@ import { SectionHeading } from '../../../components/SectionHeading';
 import { useWriteAction } from '../../../hooks/useWriteAction';
 import { formatTimestamp } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
+import { ChangeList } from '../components/ChangeList';
 import { GameSummary } from '../components/GameSummary';
-import { ChangeList } from '../components/RevisionRow';
 import { useGetRevisionQuery, useRestoreRevisionMutation } from '../gamesApi';
 
 function RestoreBar({ gameId, revision }) {

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { Avatar } from '../../../components/Avatar';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { spacing } from '../../../theme';
@@ -7,7 +8,6 @@ import { formatCount, joinDetails } from '../../../utils/text';
 import { FormGuide } from '../../games/components/FormGuide';
 import { RecordBar } from '../../games/components/RecordBar';
 import { formatRecord } from '../../games/gameRecord';
-import { SportIcon } from '../../sports/components/SportIcon';
 
 function describeRecord({ gameCount, winCount, lossCount, drawCount }) {
   return gameCount === 0
@@ -27,7 +27,7 @@ export function LeagueCard({ league, onPress }) {
       style={styles.card}
     >
       <View style={styles.identity}>
-        <SportIcon sport={sport} size={52} />
+        <Avatar icon={sport.icon} size={52} />
         <View style={styles.titles}>
           <AppText variant="subheading" numberOfLines={2}>
             {name}

@@ -81,7 +81,8 @@ function AddPlayersForm({ leagueId, players, roster, onClose, onAdded }) {
   );
 }
 
-function OpenAddPlayersSheet(props) {
+/** Adds typed names and stored players to the roster. `onAdded` receives all of their ids. */
+export function AddPlayersSheet(props) {
   const playersQuery = useGetPlayersQuery();
   const rosterQuery = useGetRosterQuery(props.leagueId);
   if (playersQuery.isError || rosterQuery.isError) {
@@ -95,9 +96,4 @@ function OpenAddPlayersSheet(props) {
   return playersQuery.data && rosterQuery.data ? (
     <AddPlayersForm {...props} players={playersQuery.data} roster={rosterQuery.data} />
   ) : null;
-}
-
-/** Adds typed names and stored players to the roster. `onAdded` receives all of their ids. */
-export function AddPlayersSheet({ isVisible = true, ...props }) {
-  return isVisible ? <OpenAddPlayersSheet {...props} /> : null;
 }

@@ -124,11 +124,7 @@ export function RosterSegment({ league }) {
           )
         }
       </QueryState>
-      <AddPlayersSheet
-        leagueId={league.id}
-        isVisible={isAdding}
-        onClose={() => setIsAdding(false)}
-      />
+      {isAdding && <AddPlayersSheet leagueId={league.id} onClose={() => setIsAdding(false)} />}
     </>
   );
 }

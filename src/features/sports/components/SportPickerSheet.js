@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
 import { CheckRow } from '../../../components/CheckRow';
 import { EmptyState } from '../../../components/EmptyState';
@@ -11,7 +12,6 @@ import { SectionHeading } from '../../../components/SectionHeading';
 import { spacing } from '../../../theme';
 import { formatCount } from '../../../utils/text';
 import { groupSportsByFamily, searchSports } from '../sportSearch';
-import { SportIcon } from './SportIcon';
 import { SportTile } from './SportTile';
 
 function CustomSportRow({ sport, isSelected, onSelect, onEdit }) {
@@ -22,7 +22,7 @@ function CustomSportRow({ sport, isSelected, onSelect, onEdit }) {
         label={sport.name}
         title={sport.name}
         detail={formatCount(sport.stats.length, 'stat')}
-        leading={<SportIcon sport={sport} />}
+        leading={<Avatar icon={sport.icon} />}
         isChecked={isSelected}
         onPress={onSelect}
         style={styles.fill}

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { Avatar } from '../../../components/Avatar';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { createStyleHook, radii, spacing } from '../../../theme';
-import { SportIcon } from './SportIcon';
 
 export function SportTile({ sport, role = 'radio', isSelected, onPress }) {
   const styles = useStyles();
@@ -16,7 +16,7 @@ export function SportTile({ sport, role = 'radio', isSelected, onPress }) {
       style={styles.tile}
     >
       <View>
-        <SportIcon sport={sport} size={56} style={isSelected && styles.selectedIcon} />
+        <Avatar icon={sport.icon} size={56} style={isSelected && styles.selectedIcon} />
         {isSelected && (
           <View style={styles.checkMark}>
             <Icon name="check-bold" size={14} color="onAccent" />
