@@ -34,6 +34,20 @@ test('a sport created from the picker is selected with its recommended stats', a
   expect(screen.getByRole('checkbox', { name: 'Flag catches' })).not.toBeChecked();
 });
 
+test('a recommended stat added to the sport of an open league form is ticked there', async () => {
+  await createCustomSport(services);
+  await renderApp(services, 'LeagueEditor');
+  await press('Sport: Choose a sport');
+  await press('Quadball', 'radio');
+  await press('Edit this sport');
+  await addStat('Beats');
+
+  await press('Save sport');
+
+  await screen.findByRole('button', { name: 'Create league' });
+  expect(await screen.findByRole('checkbox', { name: 'Beats' })).toBeChecked();
+});
+
 test('a sport in which the higher score does not win has no score unit', async () => {
   await renderApp(services, 'SportEditor');
   await typeText('Sport name', 'Mini golf');

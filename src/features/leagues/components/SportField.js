@@ -8,16 +8,17 @@ import { PopularSports } from '../../sports/components/PopularSports';
 import { SportPickerSheet } from '../../sports/components/SportPickerSheet';
 import { getRecommendedStatIds } from '../leagueFormValues';
 
-/** Calls `onCreated` with a sport that appears in `sports` after the first render. */
-function useCreatedSport(sports, onCreated) {
-  const knownIdsRef = useRef(sports.map(sport => sport.id));
+/** Calls `onCreated` with those of `items` whose ids were not in an earlier render's. */
+function useCreatedItems(items, onCreated) {
+  const knownIdsRef = useRef(null);
   useEffect(() => {
-    const createdSport = sports.find(sport => !knownIdsRef.current.includes(sport.id));
-    if (createdSport) {
-      knownIdsRef.current.push(createdSport.id);
-      onCreated(createdSport);
+    const knownIds = knownIdsRef.current;
+    knownIdsRef.current = new Set(items.map(item => item.id));
+    const createdItems = knownIds ? items.filter(item => !knownIds.has(item.id)) : [];
+    if (createdItems.length > 0) {
+      onCreated(createdItems);
     }
-  }, [sports, onCreated]);
+  }, [items, onCreated]);
 }
 
 function describeScore(sport) {
@@ -41,7 +42,19 @@ export function SportField({ form, sports, sport, isLocked }) {
       form.setValue('enabledStatIds', getRecommendedStatIds(selectedSport), { shouldDirty: true });
     }
   }
-  useCreatedSport(sports, selectSport);
+
+  function enableRecommendedStats(stats) {
+    const statIds = [...form.getValues('enabledStatIds'), ...getRecommendedStatIds({ stats })];
+    form.setValue('enabledStatIds', [...new Set(statIds)], { shouldDirty: true });
+  }
+
+  // The sport editor opens above this form, which adopts the sport or stats that it creates.
+  useCreatedItems(sports, ([createdSport]) => selectSport(createdSport));
+  useCreatedItems(
+    sports.flatMap(({ stats }) => stats),
+    createdStats =>
+      enableRecommendedStats(createdStats.filter(stat => sport?.stats.includes(stat))),
+  );
 
   return (
     <View>
