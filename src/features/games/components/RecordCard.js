@@ -17,7 +17,7 @@ function describeScoring(games, scoreUnit) {
   const ourTotal = scoredGames.reduce((total, game) => total + game.ourScore, 0);
   const theirTotal = scoredGames.reduce((total, game) => total + game.theirScore, 0);
   const unit = ourTotal === 1 ? '' : ` ${scoreUnit}`;
-  return `${ourTotal}${unit} for · ${theirTotal}\u00a0against`;
+  return `${ourTotal}${unit} for, ${theirTotal}\u00a0against`;
 }
 
 /** Summarizes `games`, which are ordered newest first. */
