@@ -132,7 +132,7 @@ test('the sport cannot change once the league has a game', async () => {
   const league = await createLeague(services);
   await recordGame(services, { leagueId: league.id });
 
-  await expect(editLeague(league, {}, 'golf')).rejects.toThrow("The sport can't change");
+  await expect(editLeague(league, {}, 'golf')).rejects.toThrow('The sport can’t change');
 });
 
 test('saving a deleted league does not recreate it', async () => {

@@ -4,7 +4,6 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { createStyleHook, radii, spacing } from '../../../theme';
-import { BLANK_TEXT } from '../../../utils/numberFormatting';
 import { parseScore } from '../../../utils/numberParsing';
 
 function ScoreStepper({ control, name, label, teamName, onStep }) {
@@ -32,17 +31,19 @@ function ScoreStepper({ control, name, label, teamName, onStep }) {
           onPress={() => onStep(name, 1, teamName)}
           style={[styles.key, styles.addKey]}
         >
-          <AppText
-            variant="title"
-            color={error ? 'error' : 'text'}
-            align="center"
-            isTabular
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            style={styles.score}
-          >
-            {text.trim() || BLANK_TEXT}
-          </AppText>
+          {value !== null && (
+            <AppText
+              variant="title"
+              color={error ? 'error' : 'text'}
+              align="center"
+              isTabular
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              style={styles.score}
+            >
+              {text}
+            </AppText>
+          )}
           <Icon name="plus" color="accentText" />
         </Touchable>
       </View>
