@@ -4,6 +4,7 @@ import { groupBy, indexById } from '../../utils/collections';
 import { buildDraftDeleteCommand } from '../drafts/draftsRepository';
 import { selectTypeDefinitions } from './assessmentTypesRepository';
 import { isBetter, summarizeResults } from './personalBests';
+import { findUnusualResults } from './unusualResults';
 
 const COLUMNS = ['id', 'playerId', 'typeId', 'date', 'value', 'batchId'];
 
@@ -40,12 +41,9 @@ async function addBaselines(services, results) {
   }));
 }
 
-/** Returns the unsaved `results` that are under half or over double the player's latest value. */
+/** Returns the unsaved `results` that are probably mistyped; see findUnusualResults. */
 export async function selectUnusualResults(services, results) {
-  return (await addBaselines(services, results)).filter(
-    ({ value, latestValue }) =>
-      latestValue !== null && (value < latestValue / 2 || value > latestValue * 2),
-  );
+  return findUnusualResults(await addBaselines(services, results));
 }
 
 /**

@@ -5,14 +5,20 @@ import { useReviewResultsMutation } from './assessmentsApi';
 import { buildBatch, countEntries } from './batchForm';
 import { formatResult } from './formatResult';
 
+function describeReference({ type, latestValue, medianValue }) {
+  return latestValue === null
+    ? `others are around ${formatResult(medianValue, type)}`
+    : `was ${formatResult(latestValue, type)}`;
+}
+
 function describeUnusualResults(unusualResults, players) {
   const playerById = indexById(players);
   const lines = unusualResults.map(
-    ({ playerId, type, value, latestValue }) =>
-      `${playerById.get(playerId).name}, ${type.name}\n` +
-      `${formatResult(value, type)} (was ${formatResult(latestValue, type)})`,
+    result =>
+      `${playerById.get(result.playerId).name}, ${result.type.name}\n` +
+      `${formatResult(result.value, result.type)} (${describeReference(result)})`,
   );
-  return ['Under half or over double last time:', ...lines].join('\n\n');
+  return lines.join('\n\n');
 }
 
 /**
@@ -34,7 +40,7 @@ export function useBatchReview({ options, grid }) {
 
   async function confirmUnusualResults(unusualResults) {
     const isConfirmed = await confirm({
-      title: 'Worth a second look',
+      title: unusualResults.length === 1 ? 'Is this result right?' : 'Are these results right?',
       message: describeUnusualResults(unusualResults, options.players),
       confirmLabel: 'Save anyway',
       cancelLabel: 'Check again',

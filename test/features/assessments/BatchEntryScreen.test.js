@@ -100,6 +100,18 @@ test('an assessment created from the batch is selected', async () => {
   expect(await findButton('Assessments: Juggling')).toBeOnTheScreen();
 });
 
+test('a first result far from the others asks for a second look', async () => {
+  const textByName = { Amir: '48', Ben: '50', Cara: '51', Dev: '55', Eli: '520' };
+  const players = await createPlayers(services, Object.keys(textByName));
+  await openBatch({ playerIds: players.map(player => player.id) });
+  await toggleTypes(JUMP);
+  for (const [name, text] of Object.entries(textByName)) {
+    await typeCell(name, JUMP, text);
+  }
+  await press('Save results');
+  expect(await screen.findByText(/520 cm \(others are around 51 cm\)/)).toBeOnTheScreen();
+});
+
 describe('saving', () => {
   beforeEach(() => openBatch());
 

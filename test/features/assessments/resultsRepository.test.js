@@ -124,7 +124,7 @@ describe('selectUnusualResults', () => {
     expect(await selectUnusualResults(services, [{ ...jump, value }])).toHaveLength(expectedCount);
   });
 
-  test('a first result is never unusual', async () => {
+  test('a first result with nothing to compare it to is not unusual', async () => {
     expect(await selectUnusualResults(services, [{ ...jump, value: 900 }])).toEqual([]);
   });
 });
