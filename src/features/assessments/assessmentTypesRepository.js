@@ -62,7 +62,7 @@ function buildTypeUpdateCommand(storedType, { name, category, unit, valueType, h
   assertCustom(storedType);
   const isUnitChanged = unit !== storedType.unit || valueType !== storedType.valueType;
   if (isUnitChanged && storedType.resultCount > 0) {
-    throw new UserFacingError("The unit can't change once an assessment has results.");
+    throw new UserFacingError('The unit can’t change once an assessment has results.');
   }
   return {
     sql: `UPDATE AssessmentType
@@ -100,7 +100,7 @@ export async function deleteCustomType(services, typeId) {
   const storedType = types.find(type => type.id === typeId);
   assertCustom(storedType);
   if (storedType.resultCount > 0) {
-    throw new UserFacingError("An assessment with results can't be deleted.");
+    throw new UserFacingError('An assessment with results can’t be deleted.');
   }
   await services.database.executeTransaction([
     { sql: 'DELETE FROM AssessmentType WHERE id = ?', params: [typeId] },

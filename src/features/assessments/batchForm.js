@@ -51,11 +51,15 @@ export function createBatchSchema({ clock, options }) {
   return object({
     date: createDateSchema(clock),
     playerIds: array()
-      .test('required', 'Choose who was tested', ids => listBatchPlayers(ids, options).length > 0)
+      .test(
+        'required',
+        'Choose at least one player',
+        ids => listBatchPlayers(ids, options).length > 0,
+      )
       .max(MAX_BATCH_PLAYER_COUNT, `Choose at most ${MAX_BATCH_PLAYER_COUNT} players at a time`),
     typeIds: array().test(
       'required',
-      'Choose what was tested',
+      'Choose at least one assessment',
       ids => listBatchTypes(ids, options).length > 0,
     ),
     texts: mixed()

@@ -33,10 +33,10 @@ const AGE_UNITS = [
   { name: 'day', minimum: 2, dayCount: 1 },
 ];
 
-/** Returns "Today", "6 days ago" or "7 months ago", and "Never" for null. */
+/** Returns "Today", "6 days ago" or "7 months ago", and "Not assessed" for null. */
 export function formatAssessmentAge(lastAssessedDate, today) {
   if (lastAssessedDate === null) {
-    return 'Never';
+    return 'Not assessed';
   }
   const dayCount = countDaysBetween(lastAssessedDate, today);
   const unit = AGE_UNITS.find(({ minimum }) => dayCount >= minimum);

@@ -68,6 +68,6 @@ describe('with two players, of whom one has a game', () => {
     await screen.findByRole('button', { name: 'Show as a list' });
     screen.unmount();
     await openPlayersTab();
-    expect(await screen.findAllByText('Never assessed')).toHaveLength(2);
+    expect(await screen.findAllByText('Results')).toHaveLength(2);
   });
 });

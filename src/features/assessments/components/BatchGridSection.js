@@ -30,7 +30,7 @@ export function BatchGridSection({ grid }) {
     return (
       <Banner
         icon="table"
-        message="Choose players and assessments, and a sheet for their results appears here."
+        message="Choose players and assessments, and a table for their results appears here."
       />
     );
   }

@@ -11,7 +11,7 @@ import { describeChange, listTrendPoints } from '../resultHistory';
 
 function describeProgress({ type, results }) {
   if (results.length === 1) {
-    return 'One result so far. Test again to see a trend.';
+    return 'One result so far. Record another to see a trend.';
   }
   const [first] = results;
   const change = describeChange(results.at(-1).value, first.value, type);

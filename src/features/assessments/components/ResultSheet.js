@@ -42,7 +42,7 @@ export function ResultSheet({ entry, onClose }) {
   async function confirmDeletion() {
     const isConfirmed = await confirm({
       title: 'Delete this result?',
-      message: `${type.name}, ${formatResult(entry.value, type)} on ${formatDate(entry.date)}. It can't be undone.`,
+      message: `${type.name}, ${formatResult(entry.value, type)} on ${formatDate(entry.date)}. It can’t be undone.`,
       confirmLabel: 'Delete',
       isDestructive: true,
     });

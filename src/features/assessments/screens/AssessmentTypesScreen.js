@@ -47,7 +47,7 @@ export function AssessmentTypesScreen({ navigation }) {
   const typesQuery = useGetAssessmentTypesQuery();
   const openEditor = typeId => navigation.navigate('AssessmentTypeEditor', { typeId });
   return (
-    <Screen title="Assessment types" subtitle="The tests you can record">
+    <Screen title="Assessment types" subtitle="Built in, and your own">
       <QueryState queries={[typesQuery]}>
         {types => (
           <>

@@ -63,7 +63,7 @@ function BatchEntry({ options, draft, continuesDraft, playerIds, leagueId }) {
       <Prompt
         icon="account-plus-outline"
         title="No players yet"
-        message="Add the players you tested first."
+        message="Add your players, then record their results."
       >
         <Button icon="plus" title="Add players" onPress={() => navigation.navigate('NewPlayers')} />
       </Prompt>

@@ -41,7 +41,7 @@ export const PlayerCard = memo(function PlayerCardView({ player, freshness, onOp
       <View style={styles.footer}>
         <FreshnessLabel freshness={freshness} />
         <AppText variant="detail" color="textSecondary" style={styles.date}>
-          {lastAssessedDate ? `Assessed ${formatDate(lastAssessedDate)}` : 'Never assessed'}
+          {lastAssessedDate ? `Assessed ${formatDate(lastAssessedDate)}` : 'Not assessed'}
         </AppText>
         {!player.active && <Badge text="Inactive" />}
       </View>

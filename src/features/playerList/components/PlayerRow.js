@@ -19,7 +19,7 @@ export const PlayerRow = memo(function PlayerRowView({ player, freshness, today,
         detail={joinDetails(
           !player.active && 'Inactive',
           formatShortList(player.positions),
-          formatCount(player.gameCount, 'game').replace(' ', '\u00a0'),
+          player.gameCount > 0 && formatCount(player.gameCount, 'game').replace(' ', '\u00a0'),
         )}
         leading={<Avatar name={player.name} size={44} />}
         trailing={

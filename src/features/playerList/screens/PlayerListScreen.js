@@ -41,7 +41,7 @@ export function PlayerListScreen({ navigation }) {
               <EmptyState
                 icon="account-group-outline"
                 title="Know your squad"
-                message="Add each player once, then follow their games and fitness tests from season to season."
+                message="Add each player once, then follow their games and assessments across seasons."
               >
                 <Button icon="plus" title="Add a player" onPress={openEditor} />
                 <Button

@@ -13,7 +13,7 @@ function NoLeagueRow({ playerId }) {
   return (
     <ListRow
       title="Not in a league yet"
-      detail={`${hasLeague ? 'Choose' : 'Create'} a league to record this player's games.`}
+      detail={`${hasLeague ? 'Choose' : 'Create'} a league to record this player’s games.`}
       leading={<Avatar icon="trophy-outline" />}
       onPress={() =>
         hasLeague

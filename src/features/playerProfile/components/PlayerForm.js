@@ -84,7 +84,7 @@ export function PlayerForm({ leagues, player = NEW_PLAYER, playerLeagues = [] })
           control={control}
           name="active"
           title="Active"
-          detail="An inactive player keeps their records but isn't offered for new games."
+          detail="An inactive player keeps their records but isn’t offered for new games."
         />
       </RowCard>
     </FormScreen>

@@ -21,8 +21,8 @@ function DeleteButton({ player }) {
       title: `Delete ${player.name}?`,
       message:
         player.resultCount > 0
-          ? `This also deletes ${results}. It can't be undone.`
-          : "This player has no games or results. It can't be undone.",
+          ? `This also deletes ${results}. It can’t be undone.`
+          : 'This player has no games or results to lose.',
       confirmLabel: 'Delete',
       isDestructive: true,
     });
@@ -71,7 +71,7 @@ export function PlayerStatusActions({ player }) {
       {(hasGameHistory || !player.active) && <ActiveFlagButton player={player} />}
       {hasGameHistory ? (
         <AppText variant="detail" color="textSecondary" align="center">
-          A player with game records can't be deleted. Inactive players stay on their past games.
+          A player with game records can’t be deleted. Inactive players stay on their past games.
         </AppText>
       ) : (
         <DeleteButton player={player} />

@@ -25,7 +25,7 @@ const PRIVACY_PROMISES = [
   {
     icon: 'cloud-off-outline',
     title: 'No copy in the cloud',
-    detail: "Your phone's cloud backup skips Tallyside, so make your own backup now and then.",
+    detail: 'Your phone’s cloud backup skips Tallyside, so make your own backup now and then.',
   },
 ];
 

@@ -51,11 +51,11 @@ export function SettingsScreen() {
           <LinkRow
             icon="timer-outline"
             title="Assessment types"
-            detail="Built-in tests and your own"
+            detail="Built in, and your own"
             routeName="AssessmentTypes"
           />
           <LinkRow
-            icon="account-star-outline"
+            icon="account-multiple-outline"
             title="Groups"
             detail="Players to compare against"
             routeName="Groups"
