@@ -18,6 +18,12 @@ import { PlayerCard } from './PlayerCard';
 import { PlayerRow } from './PlayerRow';
 import { SortButton } from './SortButton';
 
+// `initialItemCount` is the number of items that fill a phone's screen.
+const LAYOUTS = {
+  list: { PlayerItem: PlayerRow, initialItemCount: 7 },
+  cards: { PlayerItem: PlayerCard, initialItemCount: 4 },
+};
+
 /** The Players tab once there is a player. `layout` is "list" or "cards". */
 export function PlayerDirectory({ players, leagues, layout }) {
   const navigation = useNavigation();
@@ -28,7 +34,7 @@ export function PlayerDirectory({ players, leagues, layout }) {
     playerId => navigation.navigate('PlayerProfile', { playerId }),
     [navigation],
   );
-  const PlayerItem = layout === 'cards' ? PlayerCard : PlayerRow;
+  const { PlayerItem, initialItemCount } = LAYOUTS[layout];
   const hasMatches = search.matches.length > 0;
 
   const header = (
@@ -67,6 +73,7 @@ export function PlayerDirectory({ players, leagues, layout }) {
         hasFloatingButton
         contentContainerStyle={styles.list}
         data={search.matches}
+        initialNumToRender={initialItemCount}
         renderItem={({ item: player }) => (
           <PlayerItem
             player={player}

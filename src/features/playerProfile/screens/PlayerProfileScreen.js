@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { BottomBar } from '../../../components/BottomBar';
@@ -16,6 +17,29 @@ import { LeaguesSection } from '../components/LeaguesSection';
 import { PlayerStatusActions } from '../components/PlayerStatusActions';
 import { ProfileHeader } from '../components/ProfileHeader';
 import { useGetPlayerLeaguesQuery } from '../playerProfileApi';
+
+/** The sections below the radar. They are mostly off screen, so they render after the first paint. */
+function ProfileDetails({ player, leagues, personalBests }) {
+  const isFirstRender = useDeferredValue(false, true);
+  if (isFirstRender) {
+    return null;
+  }
+  return (
+    <>
+      <AssessmentSections playerId={player.id} personalBests={personalBests} />
+      <LeaguesSection playerId={player.id} leagues={leagues} />
+      {player.notes !== '' && (
+        <>
+          <SectionHeading title="Notes" />
+          <Card>
+            <AppText>{player.notes}</AppText>
+          </Card>
+        </>
+      )}
+      <PlayerStatusActions player={player} />
+    </>
+  );
+}
 
 export function PlayerProfileScreen({ navigation, route }) {
   const { playerId } = route.params;
@@ -47,17 +71,7 @@ export function PlayerProfileScreen({ navigation, route }) {
           <ScreenScrollView contentContainerStyle={styles.content}>
             <ProfileHeader player={player} leagues={leagues} />
             <RadarCard playerId={playerId} />
-            <AssessmentSections playerId={playerId} personalBests={personalBests} />
-            <LeaguesSection playerId={playerId} leagues={leagues} />
-            {player.notes !== '' && (
-              <>
-                <SectionHeading title="Notes" />
-                <Card>
-                  <AppText>{player.notes}</AppText>
-                </Card>
-              </>
-            )}
-            <PlayerStatusActions player={player} />
+            <ProfileDetails player={player} leagues={leagues} personalBests={personalBests} />
           </ScreenScrollView>
           <BottomBar>
             <Button
