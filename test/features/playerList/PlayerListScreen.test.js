@@ -1,7 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { findAssessmentType, recordResult } from '../../builders/assessmentBuilders';
 import { recordGame } from '../../builders/gameBuilders';
 import { createLeague } from '../../builders/leagueBuilders';
-import { createPlayers } from '../../builders/playerBuilders';
+import { createPlayer, createPlayers } from '../../builders/playerBuilders';
 import { createTestServices } from '../../support/createTestServices';
 import { press, renderApp, typeText } from '../../support/renderApp';
 
@@ -27,6 +29,20 @@ test('a player added from the empty state is listed', async () => {
   await typeText('Name', 'Amir');
   await press('Save player');
   expect(await findListedNames()).toEqual(['Amir']);
+});
+
+test('freshness follows the date when the app returns to the foreground', async () => {
+  const { id: playerId } = await createPlayer(services);
+  const { id: typeId } = await findAssessmentType(services, 'sprint20m');
+  await recordResult(services, { playerId, typeId, value: 3.2 });
+  await openPlayersTab();
+  await screen.findByText('Fresh');
+  const [, notifyAppStateChange] = AppState.addEventListener.mock.lastCall;
+
+  services.clock.setCurrentTime(new Date(2027, 2, 1, 12));
+  await act(async () => notifyAppStateChange('active'));
+
+  expect(screen.getByText('Aging')).toBeOnTheScreen();
 });
 
 describe('with two players, of whom one has a game', () => {
@@ -61,6 +77,11 @@ describe('with two players, of whom one has a game', () => {
     await press('Games played', 'radio');
     await screen.findByRole('button', { name: 'Sort by: Games played' });
     expect(await findListedNames()).toEqual(['Chloé', 'Amir']);
+  });
+
+  test('"Groups" opens the groups', async () => {
+    await press('Groups');
+    expect(await screen.findByRole('heading', { name: 'Groups' })).toBeOnTheScreen();
   });
 
   test('the card layout is kept after a restart', async () => {

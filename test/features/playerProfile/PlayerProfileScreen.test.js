@@ -42,6 +42,11 @@ describe('a player with two sprint results', () => {
     expect(await screen.findByRole('button', { name: 'Players: Maya Okafor' })).toBeOnTheScreen();
   });
 
+  test('"Compare" opens the comparison', async () => {
+    await press('Compare');
+    expect(await screen.findByRole('heading', { name: 'Compare' })).toBeOnTheScreen();
+  });
+
   test('the deletion dialog names the number of results', async () => {
     await press('Delete player');
     expect(await screen.findByText(/also deletes 2 assessment results/)).toBeOnTheScreen();
