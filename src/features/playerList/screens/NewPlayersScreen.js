@@ -3,12 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useForm, useWatch } from 'react-hook-form';
 import { Banner } from '../../../components/Banner';
 import { FormScreen } from '../../../components/form/FormScreen';
-import { TextField } from '../../../components/form/TextField';
 import { useToast } from '../../../components/overlay/OverlayProvider';
 import { QueryState } from '../../../components/QueryState';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormSave } from '../../../hooks/useFormSave';
 import { formatCount } from '../../../utils/text';
+import { NamesField } from '../../players/components/NamesField';
 import { useAddPlayersMutation, useGetPlayersQuery } from '../../players/playersApi';
 import { createNewPlayersSchema, partitionNames } from '../newPlayersSchema';
 
@@ -42,16 +42,7 @@ function NewPlayersForm({ players }) {
         newNames.length > 0 ? `Add ${formatCount(newNames.length, 'player')}` : 'Add players'
       }
     >
-      <TextField
-        control={form.control}
-        name="namesText"
-        label="Names"
-        hint="One per line. You can paste a whole team sheet."
-        multiline
-        autoCapitalize="words"
-        autoCorrect={false}
-        autoFocus
-      />
+      <NamesField control={form.control} autoFocus />
       {existingNames.length > 0 && !formSave.isSaved() && (
         <Banner
           tone="warning"
