@@ -80,7 +80,7 @@ describe('custom types', () => {
   test('the unit cannot change once there is a result', async () => {
     const type = await createTypeWithResult();
     await expect(saveCustomType(services, { ...type, unit: 'reps' })).rejects.toThrow(
-      "The unit can't change",
+      'The unit can’t change',
     );
   });
 
@@ -104,6 +104,6 @@ describe('custom types', () => {
 
   test('a type with results cannot be deleted', async () => {
     const type = await createTypeWithResult();
-    await expect(deleteCustomType(services, type.id)).rejects.toThrow("can't be deleted");
+    await expect(deleteCustomType(services, type.id)).rejects.toThrow('can’t be deleted');
   });
 });

@@ -81,7 +81,7 @@ describe('with two players, of whom one has a game', () => {
 
   test('"Groups" opens the groups', async () => {
     await press('Groups');
-    expect(await screen.findByRole('heading', { name: 'Groups' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Create a group' })).toBeOnTheScreen();
   });
 
   test('the card layout is kept after a restart', async () => {
