@@ -10,11 +10,11 @@ export const GUIDE_TOPICS = [
   {
     icon: 'scale-balance',
     title: 'With and without',
-    text: 'A win rate is the share of games won, with a draw as half a win. “With” is the games a player attended; “without” is all the others. The difference is in percentage points: 70% with and 50% without is +20.',
+    text: 'A win rate is the share of games won, with a draw as half a win. “With” is the games a player attended; “without” is all the others. The number after each is how many. The difference is in percentage points: 70% with and 50% without is +20.',
   },
   {
     icon: 'arrow-expand-horizontal',
-    title: 'The 95% interval (CI)',
+    title: 'The 95% confidence interval (CI)',
     text: 'The dot is what happened. The band is the range of long-run rates that could plausibly have produced it. More games make the band narrower.',
     examples: [
       { label: '4 of 5 won', successCount: 4, trialCount: 5 },

@@ -7,10 +7,11 @@ import { press, renderApp, typeText } from '../../support/renderApp';
 
 let services;
 let ana;
+let ben;
 
 beforeEach(async () => {
   services = await createTestServices();
-  [ana] = await createPlayers(services, ['Ana', 'Ben', 'Cleo']);
+  [ana, ben] = await createPlayers(services, ['Ana', 'Ben', 'Cleo']);
 });
 
 async function openStarters() {
@@ -29,6 +30,14 @@ test('a new group is listed with its size', async () => {
   await press('Save group');
 
   expect(await screen.findByRole('button', { name: 'Trialists, 2 players' })).toBeOnTheScreen();
+});
+
+test('a group lists its members by name', async () => {
+  await createGroup(services, { players: [ben, ana] });
+
+  await renderApp(services, 'Groups');
+
+  expect(await screen.findByText('Ana, Ben')).toBeOnTheScreen();
 });
 
 test('a renamed group keeps its members', async () => {

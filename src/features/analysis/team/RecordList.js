@@ -79,7 +79,7 @@ export function RecordList({ title, groups }) {
       </RowCard>
       {visibleGroups.some(hasInsufficientData) && (
         <Note
-          text={`No win rate below ${MINIMUM_MEANINGFUL_GAME_COUNT} games. ${WARNING_TEXTS[Warning.INSUFFICIENT_DATA]}.`}
+          text={`${WARNING_TEXTS[Warning.INSUFFICIENT_DATA]}: a win rate appears after ${MINIMUM_MEANINGFUL_GAME_COUNT}.`}
         />
       )}
       {openGroup && (

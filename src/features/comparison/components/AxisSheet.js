@@ -91,8 +91,8 @@ export function AxisSheet({ radar, axis, onClose }) {
       {standing.value !== null && <ResultHeadline axis={axis} />}
       {standing.status === ScoreStatus.RANKED ? (
         <AppText variant="detail" color="textSecondary">
-          The score is the share of the others that this result beats, out of 10. A tie counts as
-          half.
+          10 beats everyone else in this group, 5 beats half of them and 0 beats nobody. A tie
+          counts as half.
         </AppText>
       ) : (
         <Banner

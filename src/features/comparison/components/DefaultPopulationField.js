@@ -46,7 +46,7 @@ export function DefaultPopulationField({ control, groups }) {
     <>
       <SelectField
         label="Compare against"
-        hint="A choice made on a player’s own radar comes first."
+        hint="Used until you choose on a player’s own radar."
         icon={selectedOption.icon}
         text={selectedOption.label}
         onPress={() => setIsSheetVisible(true)}

@@ -3,6 +3,7 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { spacing } from '../../../theme';
+import { getInitials, joinDetails } from '../../../utils/text';
 import { formatResult } from '../../assessments/formatResult';
 import { describeRank, describeResult } from '../standingTexts';
 import { DistributionLine } from './DistributionLine';
@@ -36,7 +37,10 @@ export function MetricComparisonRow({ radar: { player, otherPlayer }, axis, onPr
                 {formatResult(standing.value, axis.type)}
               </AppText>
               <AppText variant="caption" color="textSecondary" align={align}>
-                {describeRank(standing)}
+                {joinDetails(
+                  otherPlayer && getInitials(players[index].name),
+                  describeRank(standing),
+                )}
               </AppText>
             </View>
           );

@@ -1,44 +1,23 @@
-import { StyleSheet } from 'react-native';
-import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { FloatingButton } from '../../../components/FloatingButton';
-import { ListRow } from '../../../components/ListRow';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { ScreenList } from '../../../components/ScreenContent';
-import { spacing } from '../../../theme';
-import { formatCount } from '../../../utils/text';
+import { useGetPlayersQuery } from '../../players/playersApi';
 import { useGetGroupsQuery } from '../comparisonApi';
+import { GroupCard } from '../components/GroupCard';
 import { POPULATION_KINDS } from '../populations';
-
-const GROUP_ICON = POPULATION_KINDS.group.icon;
 
 export function GroupsScreen({ navigation }) {
   function openEditor(groupId) {
     navigation.navigate('GroupEditor', { groupId });
   }
 
-  function renderGroup({ item: group }) {
-    const sizeText = formatCount(group.playerIds.length, 'player');
-    return (
-      <Card style={styles.card}>
-        <ListRow
-          label={`${group.name}, ${sizeText}`}
-          title={group.name}
-          detail={sizeText}
-          leading={<Avatar icon={GROUP_ICON} size={44} />}
-          onPress={() => openEditor(group.id)}
-        />
-      </Card>
-    );
-  }
-
-  function renderGroups(groups) {
+  function renderGroups(groups, players) {
     return groups.length === 0 ? (
       <EmptyState
-        icon={GROUP_ICON}
+        icon={POPULATION_KINDS.group.icon}
         title="No groups yet"
         message="Group any players, such as starters or trialists, and compare each radar against them."
       >
@@ -46,7 +25,13 @@ export function GroupsScreen({ navigation }) {
       </EmptyState>
     ) : (
       <>
-        <ScreenList hasFloatingButton data={groups} renderItem={renderGroup} />
+        <ScreenList
+          hasFloatingButton
+          data={groups}
+          renderItem={({ item }) => (
+            <GroupCard group={item} players={players} onPress={() => openEditor(item.id)} />
+          )}
+        />
         <FloatingButton title="New group" onPress={() => openEditor()} />
       </>
     );
@@ -54,9 +39,7 @@ export function GroupsScreen({ navigation }) {
 
   return (
     <Screen title="Custom groups">
-      <QueryState queries={[useGetGroupsQuery()]}>{renderGroups}</QueryState>
+      <QueryState queries={[useGetGroupsQuery(), useGetPlayersQuery()]}>{renderGroups}</QueryState>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ card: { paddingVertical: spacing.xs } });

@@ -5,6 +5,8 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
+import { Icon } from '../../../components/Icon';
+import { ListRow } from '../../../components/ListRow';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { ScreenList } from '../../../components/ScreenContent';
@@ -12,29 +14,30 @@ import { SectionHeading } from '../../../components/SectionHeading';
 import { MIN_PERCENTILE_VALUE_COUNT } from '../../../statistics/percentileScore';
 import { spacing } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
-import { formatDirection } from '../../assessments/formatResult';
+import { formatDirection, formatResult } from '../../assessments/formatResult';
 import { useGetMetricRankingQuery } from '../comparisonApi';
 import { PopulationSummary } from '../components/PopulationSummary';
 import { RankingRow } from '../components/RankingRow';
 import { listSeries } from '../components/series';
-import { describeResult } from '../standingTexts';
+import { describeRank } from '../standingTexts';
 
 function RankingHeader({ axis, comparedSeries }) {
   return (
     <View style={styles.header}>
-      <Card style={styles.header}>
+      <Card style={styles.card}>
         {comparedSeries.map(({ player, standing, color }) => (
-          <View key={player.id} accessible>
-            <AppText variant="bodyStrong" color={color} numberOfLines={1}>
-              {player.name}
-            </AppText>
-            <AppText variant="detail" color="textSecondary">
-              {joinDetails(
-                describeResult(standing, axis.type),
-                !standing.isMember && 'Outside this group',
-              )}
-            </AppText>
-          </View>
+          <ListRow
+            key={player.id}
+            accessible
+            title={player.name}
+            detail={joinDetails(describeRank(standing), !standing.isMember && 'Outside this group')}
+            leading={<Icon name="circle" size={14} color={color} />}
+            trailing={
+              <AppText variant="heading" color={color}>
+                {formatResult(standing.value, axis.type)}
+              </AppText>
+            }
+          />
         ))}
         <PopulationSummary axis={axis} />
       </Card>
@@ -105,4 +108,4 @@ export function MetricRankingScreen({ route }) {
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: spacing.sm } });
+const styles = StyleSheet.create({ header: { gap: spacing.sm }, card: { paddingTop: spacing.xs } });

@@ -74,7 +74,11 @@ function RadarSettingsForm({ settings }) {
   );
 
   return (
-    <Screen isClosable title={TITLE} subtitle={player?.name ?? 'Default for all players'}>
+    <Screen
+      isClosable
+      title={TITLE}
+      subtitle={scope.value ? 'Default for all players' : player?.name}
+    >
       <View style={styles.header}>
         {player && (
           <SegmentedControl options={SCOPE_OPTIONS} value={scope.value} onChange={scope.onChange} />
@@ -88,8 +92,8 @@ function RadarSettingsForm({ settings }) {
           />
         </SectionHeading>
         <AppText variant="detail" color="textSecondary">
-          Drag the handles to order {MIN_AXIS_COUNT} to {MAX_AXIS_COUNT} axes, clockwise from the
-          top.
+          Choose {MIN_AXIS_COUNT} to {MAX_AXIS_COUNT}. Drag a handle to set their order, clockwise
+          from the top.
         </AppText>
       </View>
       <MetricOrderList
