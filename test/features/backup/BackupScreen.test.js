@@ -60,6 +60,12 @@ describe('Back up now', () => {
   });
 });
 
+test('a phone without data offers no backup', async () => {
+  await renderApp(services, 'Backup');
+  await screen.findByRole('heading', { name: 'Restore a backup' });
+  expect(screen.queryByRole('button', { name: 'Back up now' })).toBeNull();
+});
+
 describe('after a restore', () => {
   beforeEach(async () => {
     await populateDatabase(services, { name: 'Rovers' });

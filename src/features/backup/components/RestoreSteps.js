@@ -5,8 +5,8 @@ import { Card } from '../../../components/Card';
 import { spacing } from '../../../theme';
 
 const STEPS = [
-  'On the phone that has the data, back up and send the file to a cloud drive or an email.',
-  'On the phone that needs the data, open that file and choose Tallyside.',
+  'On the old phone, back up and send the file to a cloud drive or an email.',
+  'On the new phone, find that file and choose Open with Tallyside.',
   'Check what the backup holds, then confirm. You can undo a restore.',
 ];
 

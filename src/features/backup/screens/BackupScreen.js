@@ -2,6 +2,7 @@ import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { BottomBar } from '../../../components/BottomBar';
 import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { ScreenScrollView } from '../../../components/ScreenContent';
@@ -37,20 +38,47 @@ function describeStatus({ lastBackupAt, newGameCount }) {
       };
 }
 
+function RestorePointList({ restorePoints }) {
+  return (
+    <>
+      {restorePoints.length > 0 && <SectionHeading title="Replaced by a restore" />}
+      {restorePoints.map(restorePoint => (
+        <RestorePointCard key={restorePoint.id} restorePoint={restorePoint} />
+      ))}
+    </>
+  );
+}
+
+/** Offers no backup: an empty one could overwrite the old phone's file, which has the same name. */
+function EmptyPhoneContent({ restorePoints }) {
+  return (
+    <ScreenScrollView>
+      <EmptyState
+        icon="backup-restore"
+        title="Restore a backup"
+        message="This phone has no leagues or players yet. Bring yours over in three steps."
+      />
+      <RestoreSteps />
+      <RestorePointList restorePoints={restorePoints} />
+    </ScreenScrollView>
+  );
+}
+
 function BackupContent({ status, summary, restorePoints }) {
   const { shareBackup, isSharing, isUnconfirmed, confirmBackup } = useBackupSharing();
   return (
     <>
       <ScreenScrollView>
-        {isUnconfirmed && (
+        {isUnconfirmed ? (
           <Banner
             title="Did you save the file?"
             message="Your phone didn't confirm it, so it doesn't count as a backup yet."
           >
             <Button title="Yes, I saved it" variant="text" onPress={confirmBackup} />
           </Banner>
+        ) : (
+          <Banner {...describeStatus(status)} />
         )}
-        {!isUnconfirmed && !isSummaryEmpty(summary) && <Banner {...describeStatus(status)} />}
         <SummaryCard
           icon="cellphone"
           title="On this phone"
@@ -60,12 +88,7 @@ function BackupContent({ status, summary, restorePoints }) {
         <AppText variant="detail" color="textSecondary">
           Edit history, groups and settings are included. Anyone who has the file can read it.
         </AppText>
-
-        {restorePoints.length > 0 && <SectionHeading title="Replaced by a restore" />}
-        {restorePoints.map(restorePoint => (
-          <RestorePointCard key={restorePoint.id} restorePoint={restorePoint} />
-        ))}
-
+        <RestorePointList restorePoints={restorePoints} />
         <SectionHeading title="Restore, or move to a new phone" />
         <RestoreSteps />
       </ScreenScrollView>
@@ -86,9 +109,13 @@ export function BackupScreen() {
   return (
     <Screen title="Backup and restore">
       <QueryState queries={queries}>
-        {(status, summary, restorePoints) => (
-          <BackupContent status={status} summary={summary} restorePoints={restorePoints} />
-        )}
+        {(status, summary, restorePoints) =>
+          isSummaryEmpty(summary) ? (
+            <EmptyPhoneContent restorePoints={restorePoints} />
+          ) : (
+            <BackupContent status={status} summary={summary} restorePoints={restorePoints} />
+          )
+        }
       </QueryState>
     </Screen>
   );
