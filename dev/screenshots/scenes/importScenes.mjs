@@ -92,6 +92,7 @@ export const scenes = [
   defineScene('type-target', openAssessments, [/^Assessments:/, /^Vertical jump/]),
   defineScene('new-stats', openStats, [/^New stats/]),
   defineScene('new-assessments', openAssessments, [/^New assessments/]),
+  defineScene('new-games', openGames, [/^New games/]),
   defineScene('updated-games', openStats, [/^Updated games/]),
   defineScene('skipped-rows', openGames, [/^Skipped rows/]),
   defineScene('done', openGames, ['Import'], { expectedText: 'Games imported' }),

@@ -182,6 +182,14 @@ test('a result without a unit is stored in the unit that the user chooses', asyn
   expect(await selectPersonalBests(services, player.id)).toMatchObject([{ type: { unit: 'in' } }]);
 });
 
+test('a new game is shown as it was read before it is saved', async () => {
+  await openImport('Date,Opponent,Result\n2027-01-03,Red Lion,L 3-1');
+
+  await press(/^New games/);
+
+  expect(await screen.findByText('Loss · 1–3')).toBeOnTheScreen();
+});
+
 test('a change to a stored game is shown before it is saved', async () => {
   await importLines(services, GAMES_TEXT, { leagueId });
   await openImport('Date,Opponent,Our Score,Their Score\n2027-01-03,Red Lion,1,3');

@@ -1,11 +1,31 @@
 import { ListRow } from '../../../components/ListRow';
-import { joinDetails } from '../../../utils/text';
+import { formatCount, joinDetails } from '../../../utils/text';
+import { formatScore, RESULT_LABELS } from '../../games/gameRecord';
 import { describeGame } from '../planning/createGameIndex';
 import { formatSamples } from '../planning/planSummary';
 import { ListSheet } from './ListSheet';
 
 function renderRow({ name, detail }) {
   return <ListRow title={name} detail={detail} />;
+}
+
+export function NewGamesSheet({ plan, onClose }) {
+  return (
+    <ListSheet
+      title="New games"
+      items={plan.newGames.map(game => ({
+        key: game.id,
+        name: `vs ${describeGame(game)}`,
+        detail: joinDetails(
+          RESULT_LABELS[game.result],
+          formatScore(game),
+          game.attendeeIds.length > 0 && formatCount(game.attendeeIds.length, 'player'),
+        ),
+      }))}
+      renderItem={renderRow}
+      onClose={onClose}
+    />
+  );
 }
 
 export function RevisedGamesSheet({ plan, onClose }) {

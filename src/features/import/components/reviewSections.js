@@ -1,7 +1,7 @@
 import { formatCount, joinDetails } from '../../../utils/text';
 import { CREATE, IGNORE } from '../planning/choices';
 import { listDefinitions } from '../planning/planSummary';
-import { RevisedGamesSheet, SkippedRowsSheet } from './ChangeSheets';
+import { NewGamesSheet, RevisedGamesSheet, SkippedRowsSheet } from './ChangeSheets';
 import { ColumnsSheet } from './ColumnsSheet';
 import { DefinitionsSheet } from './DefinitionsSheet';
 import { PlayersSheet } from './PlayersSheet';
@@ -13,6 +13,7 @@ export const SECTION_SHEETS = {
   players: PlayersSheet,
   types: TypesSheet,
   definitions: DefinitionsSheet,
+  newGames: NewGamesSheet,
   revisedGames: RevisedGamesSheet,
   skippedRows: SkippedRowsSheet,
 };
@@ -52,7 +53,7 @@ function describeDefinitions(plan, choices) {
  * with a `requiredAction`, which is a button title, must be completed before the import.
  */
 export function listReviewSections(plan, choices) {
-  const { columns, players, typeMatches, revisedGames, skippedRows } = plan;
+  const { columns, players, typeMatches, newGames, revisedGames, skippedRows } = plan;
   return [
     {
       key: 'columns',
@@ -74,6 +75,13 @@ export function listReviewSections(plan, choices) {
       ...describeMatches(typeMatches, 'assessment'),
     },
     { key: 'definitions', icon: 'shape-plus-outline', ...describeDefinitions(plan, choices) },
+    {
+      key: 'newGames',
+      icon: 'scoreboard-outline',
+      title: 'New games',
+      itemCount: newGames.length,
+      detail: 'Check the dates and results',
+    },
     {
       key: 'revisedGames',
       icon: 'history',

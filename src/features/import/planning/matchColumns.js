@@ -17,13 +17,8 @@ export function listFields(kind, league) {
 }
 
 function listSamples(rows, index) {
-  const samples = [];
-  for (const { cells } of rows) {
-    if (cells[index] && samples.push(cells[index]) === SAMPLE_COUNT) {
-      break;
-    }
-  }
-  return samples;
+  const texts = rows.map(({ cells }) => cells[index]).filter(Boolean);
+  return [...new Set(texts)].slice(0, SAMPLE_COUNT);
 }
 
 function isUnknownNumberColumn({ header, index }, rows) {

@@ -1,4 +1,4 @@
-import { collapseWhitespace, formatCount, joinDetails } from '../../../utils/text';
+import { collapseWhitespace, formatCount } from '../../../utils/text';
 import { CREATE } from './choices';
 
 const MAX_QUOTED_LENGTH = 40;
@@ -19,7 +19,7 @@ function abbreviateText(text) {
 }
 
 export function formatSamples(texts) {
-  return texts.length === 0 ? 'Empty' : abbreviateText(joinDetails(...texts));
+  return texts.length === 0 ? 'Empty' : abbreviateText(texts.join(', '));
 }
 
 /** Returns the cell's text in quotes, when there is one, followed by the cause. */
