@@ -190,6 +190,15 @@ test('a new game is shown as it was read before it is saved', async () => {
   expect(await screen.findByText('Loss · 1–3')).toBeOnTheScreen();
 });
 
+test('leaving the review asks before it discards an answer', async () => {
+  await openImport('Date,Opponent,Result\n03/04/2026,Red Lion,W');
+  await press(/4 Mar 2026/, 'radio');
+
+  await press('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 test('a change to a stored game is shown before it is saved', async () => {
   await importLines(services, GAMES_TEXT, { leagueId });
   await openImport('Date,Opponent,Our Score,Their Score\n2027-01-03,Red Lion,1,3');

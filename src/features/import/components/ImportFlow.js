@@ -1,6 +1,9 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
+import { useConfirm } from '../../../components/overlay/OverlayProvider';
 import { QueryState } from '../../../components/QueryState';
+import { DISCARD_DIALOG } from '../../../hooks/useDiscardGuard';
 import { detectFileKind, FILE_KINDS } from '../fileKinds';
 import { useGetImportContextQuery } from '../importApi';
 import { NO_CHOICES } from '../planning/choices';
@@ -23,8 +26,19 @@ function useChoices(kind, leagueId) {
   ];
 }
 
+/** Asks before the screen is left while `hasUnsavedWork`. */
+function useLeaveGuard(hasUnsavedWork) {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  usePreventRemove(hasUnsavedWork, async ({ data }) => {
+    if (await confirm(DISCARD_DIALOG)) {
+      navigation.dispatch(data.action);
+    }
+  });
+}
+
 /** Takes `table` from the choice of a league, through the review, to the result. */
-export function ImportFlow({ table, leagues, initialLeagueId, onStartOver }) {
+export function ImportFlow({ table, isPasted, leagues, initialLeagueId, onStartOver }) {
   const [kind, setKind] = useState(() => detectFileKind(table.headers));
   const targetLeague = useTargetLeague(leagues, initialLeagueId);
   const { needsLeague } = FILE_KINDS[kind];
@@ -36,6 +50,7 @@ export function ImportFlow({ table, leagues, initialLeagueId, onStartOver }) {
   const contextQuery = useGetImportContextQuery(
     isLeagueMissing || stage || changes ? skipToken : { kind, leagueId },
   );
+  useLeaveGuard(!stage && !changes && (isPasted || choices !== NO_CHOICES));
 
   function startOver() {
     onStartOver({ nextLeagueId: leagueId ?? initialLeagueId, isImported: Boolean(changes) });

@@ -50,6 +50,7 @@ export function ImportScreen({ navigation, route }) {
         {leagues => (
           <ImportFlow
             table={content.table}
+            isPasted={pastedText !== null}
             leagues={leagues}
             initialLeagueId={leagueId}
             onStartOver={startOver}
