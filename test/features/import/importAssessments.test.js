@@ -163,3 +163,13 @@ describe('a file with one column for each assessment', () => {
     );
   });
 });
+
+test.each([
+  ['First name,Last name', 'Maya,Okafor'],
+  ['Name,Surname', 'Maya,Okafor'],
+  ['Player,Surname', 'Maya Okafor,Okafor'],
+])('the columns %j give the full name', async (header, cells) => {
+  await importLines(services, [`${header},Date,Squat (kg)`, `${cells},2027-01-03,95`]);
+
+  expect(await selectPlayers(services)).toMatchObject([{ name: 'Maya Okafor' }]);
+});
