@@ -68,7 +68,7 @@ export const scenes = [
   },
 
   { name: 'dashboard', height: 980, open: openDashboard },
-  { name: 'dashboard-player-picker', open: pressAfter(openDashboard, "Change the radar's player") },
+  { name: 'dashboard-player-picker', open: pressAfter(openDashboard, 'Change the radar’s player') },
   { name: 'dashboard-golf', open: openScreen('Dashboard', { leagueId: 1 }) },
   {
     name: 'dashboard-long-names',
@@ -91,7 +91,7 @@ export const scenes = [
   {
     name: 'backup-reminder',
     dataset: 'usual',
-    open: preview => preview.waitForText(/aren't backed up/),
+    open: preview => preview.waitForText(/aren’t backed up/),
   },
   { name: 'backup-never', open: openScreen('Backup') },
   {

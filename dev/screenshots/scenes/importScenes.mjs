@@ -123,7 +123,7 @@ export const scenes = [
       await openGames(preview);
       await preview.injectFailure('database', 'executeTransaction');
       await preview.press('Import');
-      await preview.waitForText("Couldn't save");
+      await preview.waitForText('Couldn’t save');
     },
   },
 ];

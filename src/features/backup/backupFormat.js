@@ -10,7 +10,7 @@ export const BACKUP_MIME_TYPE = 'application/json';
 
 export const RefusalMessage = {
   DAMAGED: 'This backup is damaged: part of it is missing or wrong. Try another backup.',
-  FOREIGN: "This isn't a Tallyside backup. Look for a file named tallyside-backup.",
+  FOREIGN: 'This isn’t a Tallyside backup. Look for a file named tallyside-backup.',
   NEWER:
     'This backup was made by a newer version of Tallyside. Update the app, then open it again.',
   TRUNCATED: 'This backup is incomplete. Copy or download the whole file, then open it again.',

@@ -2,7 +2,7 @@ import { useNavigation, useNavigationState, useRoute } from '@react-navigation/n
 import { useEffect, useState } from 'react';
 import { useConfirm, useToast } from '../../components/overlay/OverlayProvider';
 
-const FAILURE_MESSAGE = "Couldn't restore; nothing was changed. Check your free storage.";
+const FAILURE_MESSAGE = 'Couldn’t restore; nothing was changed. Check your free storage.';
 
 /**
  * Returns `replaceData({dialog, startWrite, successMessage})` for a screen of the root stack.

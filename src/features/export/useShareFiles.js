@@ -3,7 +3,7 @@ import { useToast } from '../../components/overlay/OverlayProvider';
 import { useServices } from '../../services/ServicesContext';
 
 export const SHARE_FAILED_MESSAGE =
-  "Couldn't create the file. Check your free storage and try again.";
+  'Couldn’t create the file. Check your free storage and try again.';
 
 /** Android also reports many completed shares as dismissed. */
 export const ShareOutcome = { COMPLETED: 'completed', DISMISSED: 'dismissed', FAILED: 'failed' };

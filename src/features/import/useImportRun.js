@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useImportTableMutation } from './importApi';
 
-const IMPORT_FAILED_MESSAGE = "Couldn't save; nothing was imported. Try again.";
+const IMPORT_FAILED_MESSAGE = 'Couldn’t save; nothing was imported. Try again.';
 
 // Long enough for a stage to be drawn before its work occupies the JavaScript thread.
 const STAGE_RENDER_DELAY_MS = 50;

@@ -87,7 +87,7 @@ describe('after a restore', () => {
 });
 
 describe('the reminder on the Leagues tab', () => {
-  const REMINDER_TEXT = /^10 games aren't backed up/;
+  const REMINDER_TEXT = /^10 games aren’t backed up/;
 
   beforeEach(async () => {
     const league = await createLeague(services);

@@ -65,14 +65,14 @@ test('a failed restore says so and changes nothing', async () => {
   await screen.findByText('In this backup');
   services.database.failWrites();
   await confirmRestore();
-  expect(await screen.findByText(/^Couldn't restore; nothing was changed/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Couldn’t restore; nothing was changed/)).toBeOnTheScreen();
   expect(await selectLeagueNames()).toEqual(['Rovers']);
 });
 
 test('a check that fails for lack of storage can be retried', async () => {
   services.database.failWrites();
   await openFile(backupText);
-  await screen.findByText("Couldn't check this backup");
+  await screen.findByText('Couldn’t check this backup');
   services.database.clearFailures();
   await press('Try again');
   expect(await screen.findByText('In this backup')).toBeOnTheScreen();
@@ -85,7 +85,7 @@ test('a truncated backup is refused with the reason', async () => {
 
 test('a good backup opened over a refused one can be restored', async () => {
   await openFile(backupText.slice(0, 500));
-  await screen.findByText("Can't restore this file");
+  await screen.findByText('Can’t restore this file');
   await openFile(backupText);
   await confirmRestore();
   expect(await screen.findByText('Harriers')).toBeOnTheScreen();

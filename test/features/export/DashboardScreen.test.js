@@ -65,7 +65,7 @@ test('recent form takes the place of the radar when nobody is assessed', async (
 test("the radar's player can be changed", async () => {
   await recordValues(services, 'pushUps', players, [30, 25]);
   await openDashboard();
-  await press("Change the radar's player");
+  await press('Change the radar’s player');
   await press('Theo', 'radio');
   expect(await screen.findByText(/^Theo vs the roster/)).toBeOnTheScreen();
 });

@@ -230,7 +230,7 @@ test("a failed write keeps the user's answers for another attempt", async () => 
   await press(/4 Mar 2026/, 'radio');
   services.database.failWrites();
   await press('Import');
-  await screen.findByText(/Couldn't save; nothing was imported/);
+  await screen.findByText(/Couldn’t save; nothing was imported/);
 
   services.database.clearFailures();
   await finishImport();

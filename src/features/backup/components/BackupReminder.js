@@ -20,7 +20,7 @@ export function BackupReminder() {
     <View style={styles.container}>
       <Banner
         icon="shield-alert-outline"
-        title={`${status.newGameCount} games aren't backed up.`}
+        title={`${status.newGameCount} games aren’t backed up.`}
         message="They exist only on this phone."
       >
         <View style={styles.actions}>

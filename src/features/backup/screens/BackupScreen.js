@@ -72,7 +72,7 @@ function BackupContent({ status, summary, restorePoints }) {
         {isUnconfirmed ? (
           <Banner
             title="Did you save the file?"
-            message="Your phone didn't confirm it, so it doesn't count as a backup yet."
+            message="Your phone didn’t confirm it, so it doesn’t count as a backup yet."
           >
             <Button title="Yes, I saved it" variant="text" onPress={confirmBackup} />
           </Banner>

@@ -13,7 +13,7 @@ function ValidationFailure({ error, onRetry, onClose }) {
     <ScreenScrollView>
       <EmptyState
         icon="file-alert-outline"
-        title={error.userMessage ? "Can't restore this file" : "Couldn't check this backup"}
+        title={error.userMessage ? 'Can’t restore this file' : 'Couldn’t check this backup'}
         message={`${reason} Nothing on this phone was changed.`}
       >
         {error.userMessage ? (

@@ -10,7 +10,7 @@ export function DashboardHeader({ league, record }) {
   const tiles = [
     { label: 'Won–lost–drawn', value: formatRecord(record), isWide: true },
     { label: 'Win rate', value: formatPercent(record.winRate) },
-    { label: 'Games', value: record.gameCount },
+    { label: 'Played', value: record.gameCount },
   ];
   return (
     <View style={styles.header}>

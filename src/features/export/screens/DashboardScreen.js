@@ -38,7 +38,7 @@ function DashboardContent({ dashboard, onSelectPlayer }) {
           <Banner
             icon="spider-web"
             title="Add a radar."
-            message="Record assessments for this team to show a player's strengths."
+            message="Record assessments for this team to show a player’s strengths."
             onPress={() => navigation.navigate('BatchEntry', { leagueId: league.id })}
           />
         )}
@@ -48,7 +48,7 @@ function DashboardContent({ dashboard, onSelectPlayer }) {
           {assessedPlayers.length > 1 && (
             <Button
               title="Player"
-              label="Change the radar's player"
+              label="Change the radar’s player"
               icon="account-switch-outline"
               variant="secondary"
               onPress={() => setIsPickerVisible(true)}

@@ -9,7 +9,7 @@ import { ChangeSummary } from './ChangeSummary';
 const NEXT_STEP_MESSAGES = {
   games: 'If you also have player stats for these games, import them next.',
   playerStats: 'The leaderboards and player impact now include them.',
-  assessments: "They are in each player's history and radar.",
+  assessments: 'They are in each player’s history and radar.',
 };
 
 const TITLES = {

@@ -16,7 +16,7 @@ export function LeagueChoice({ header, leagues, targetLeague: { selectLeague, cr
         <EmptyState
           icon="trophy-outline"
           title="These rows need a league"
-          message="Choose its name and sport, and you'll come back here to check the rows."
+          message="Choose its name and sport, and you’ll come back here to check the rows."
         >
           <Button title="Create a league" icon="plus" onPress={createLeague} />
         </EmptyState>

@@ -14,7 +14,7 @@ function defineStat(column, stats, { rows, reader, context, choices }) {
   const nameSchema = createStatSchema(stats).fields.name;
   const { value: name = column.label, error } = validateInput(nameSchema, column.header);
   if (error) {
-    reader.reportColumn(column, `${error}. Rename this column in the file, or don't import it`);
+    reader.reportColumn(column, `${error}. Rename this column in the file, or don’t import it`);
   }
   const definitionKey = `stat ${column.index}`;
   const valueType = suggestValueType(reader.listNumberTexts(rows, column));

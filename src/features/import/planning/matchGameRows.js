@@ -47,7 +47,7 @@ function matchFixture(fixtureRows, { gameIndex, gameByRow, matchedGames, reader 
       reader.reportField(
         gameRow.row,
         'opponent',
-        `It is unclear which game against ${describeGame(gameRow.fields)} this is. Use the Game IDs from this league's export`,
+        `It is unclear which game against ${describeGame(gameRow.fields)} this is. Use the Game IDs from this league’s export`,
       );
     }
   }

@@ -9,7 +9,7 @@ import { reviseGame } from './reviseGame';
 
 const UNKNOWN_GAME_MESSAGE = 'This league has no such game. Import or record the game first';
 const AMBIGUOUS_GAME_MESSAGE =
-  "More than one game fits. Add the Game ID from the games file or this league's export";
+  'More than one game fits. Add the Game ID from the games file or this league’s export';
 
 /** Returns a function from a row to its stored game; undefined after reporting why there is none. */
 function createGameReader(reader, { games, league }) {

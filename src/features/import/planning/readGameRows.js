@@ -60,7 +60,7 @@ function checkSingleLeague(rows, reader) {
     reader.reportField(
       otherRow,
       'league',
-      `Row ${namedRows[0].number} is in another league. Import one league at a time, or don't import this column`,
+      `Row ${namedRows[0].number} is in another league. Import one league at a time, or don’t import this column`,
     );
   }
 }

@@ -47,7 +47,7 @@ function parseRows(text, delimiter) {
   const { data, errors } = Papa.parse(text, { delimiter, newline: '\n' });
   if (errors.length > 0) {
     throw new UserFacingError(
-      `Row ${errors[0].row + 1} has a quotation mark (") that isn't closed properly. ` +
+      `Row ${errors[0].row + 1} has a quotation mark (") that isn’t closed properly. ` +
         'Correct it, or save the file from your spreadsheet again.',
     );
   }
