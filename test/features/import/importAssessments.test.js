@@ -45,6 +45,12 @@ test('a known name without a unit is not imported without a decision', async () 
   );
 });
 
+test('a known timed assessment without a unit is a question, not a problem', async () => {
+  const plan = await planLines(services, [HEADER, 'Maya,2027-01-03,1-mile run,,,6:40']);
+
+  expect(plan).toMatchObject({ problems: [], typeMatches: [{ target: null }] });
+});
+
 test('a result without a unit is stored as the type that the user chooses', async () => {
   const type = await findAssessmentType(services, 'verticalJumpCm');
   const { typeMatches } = await planLines(services, [HEADER, 'Maya,2027-01-03,Vertical jump,,,36']);

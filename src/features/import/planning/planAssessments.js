@@ -1,6 +1,7 @@
 import { DURATION_UNIT } from '../../assessments/assessmentTypeSchema';
 import { getTypeIdentity } from '../../assessments/assessmentTypesRepository';
 import { formatDirection, formatTypeLabel } from '../../assessments/formatResult';
+import { CREATE } from './choices';
 import { matchPlayers } from './matchPlayers';
 import { matchTypes } from './matchTypes';
 import { readResultRows } from './readResultRows';
@@ -41,9 +42,9 @@ function checkDirection({ type, rows }, reader) {
 }
 
 /** A type without a unit that is confirmed as a duration takes the unit of durations. */
-function checkUniqueness({ type, rows }, otherTypes, reader) {
+function checkUniqueness({ target, type, rows }, otherTypes, reader) {
   const isDuplicate = other => other !== type && getTypeIdentity(other) === getTypeIdentity(type);
-  if (type.isNew && type.unit !== rows[0].unit && otherTypes.some(isDuplicate)) {
+  if (target === CREATE && type.unit !== rows[0].unit && otherTypes.some(isDuplicate)) {
     const message = 'There is already such an assessment in seconds. Enter s as its unit';
     reader.reportField(rows[0].row, 'assessment', message);
   }
