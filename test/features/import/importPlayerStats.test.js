@@ -155,3 +155,9 @@ test('two games that share a date and opponent need Game IDs', async () => {
     importStats(['Date,Opponent,Player,Goals', '2027-01-03,Red Lion,Maya,1']),
   ).rejects.toThrow('More than one game fits');
 });
+
+test('another spelling of the opponent is reported with the stored one', async () => {
+  await expect(
+    importStats(['Date,Opponent,Player', '2027-01-03,Red Lion FC,Maya']),
+  ).rejects.toThrow('Row 2, Opponent: “Red Lion FC”: That day’s game is against Red Lion.');
+});
