@@ -73,6 +73,11 @@ export const scenes = [
   defineScene('review-games', openGames),
   defineScene('review-stats', openStats),
   defineScene('review-assessments', openAssessments),
+  defineScene(
+    'assessment-columns',
+    preview => openText(preview, 'Name,Date,20 m sprint (s),Plank\nTheo Lind,2025-03-02,3.05,2:10'),
+    [/^Columns/, /^Plank/],
+  ),
   defineScene('review-long-names', openLongNames, [], LONG_NAMES),
   defineScene('problems', preview => openText(preview, BAD_GAMES_TEXT)),
   defineScene('problem-sheet', preview => openText(preview, BAD_GAMES_TEXT), ['See more problems']),

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { BottomBar } from '../../../components/BottomBar';
@@ -53,12 +54,14 @@ function RestorePointList({ restorePoints }) {
 function EmptyPhoneContent({ restorePoints }) {
   return (
     <ScreenScrollView>
-      <EmptyState
-        icon="backup-restore"
-        title="Restore a backup"
-        message="This phone has no leagues or players yet. Bring yours over in three steps."
-      />
-      <RestoreSteps />
+      <View>
+        <EmptyState
+          icon="backup-restore"
+          title="Restore a backup"
+          message="This phone has no leagues or players yet. Bring yours over in three steps."
+        />
+        <RestoreSteps />
+      </View>
       <RestorePointList restorePoints={restorePoints} />
     </ScreenScrollView>
   );
