@@ -57,6 +57,7 @@ test('a varying order follows the result of each row', async () => {
 test.each([
   ['1-3,', BY_RESULT, 'Row 3, Score: “1-3”: Add W or L'],
   ['1-3,W', OURS_FIRST, 'Row 3, Result: “W”: The score 1–3 is a loss'],
+  ['L 3-1,W', OURS_FIRST, 'Row 3, Result: “W”: The score’s column has another result'],
   ['03-Jan,W', OURS_FIRST, 'Row 3, Score: “03-Jan”: Enter both scores as text'],
   ['1-1 (4-3 pens),W', OURS_FIRST, 'Row 3, Score: “1-1 (4-3 pens)”: Enter both scores'],
   ['10000-1,W', OURS_FIRST, 'Row 3, Score: “10000-1”: Use 9,999 or less'],

@@ -1,5 +1,8 @@
 import { mergeOutcomes, orderScores, parseOutcomeCell } from '../reading/scoreCells';
 
+const INVALID_SCORE_MESSAGE =
+  'Enter both scores as text, like 3-1, or change how this column is matched';
+
 function readOutcomeCell(row, reader, field, error) {
   return reader.readField(row, field, text => {
     const value = parseOutcomeCell(text);
@@ -12,12 +15,16 @@ function readOutcomeCell(row, reader, field, error) {
  * reporting a problem. A column for each score takes precedence over a pair such as "3-1".
  */
 export function readOutcome(row, reader, scoreOrder) {
-  const scoreCell = readOutcomeCell(row, reader, 'score', 'Enter both scores as text, like 3-1');
+  const scoreCell = readOutcomeCell(row, reader, 'score', INVALID_SCORE_MESSAGE);
   const resultCell = readOutcomeCell(row, reader, 'result', 'Enter W, L or D');
   if (!scoreCell || !resultCell) {
     return undefined;
   }
   const { result, pair } = mergeOutcomes(scoreCell, resultCell);
+  if (scoreCell.result !== '' && scoreCell.result !== result) {
+    reader.reportField(row, 'result', 'The score’s column has another result');
+    return undefined;
+  }
   const ourScore = reader.getNumberText(row, 'ourScore');
   const theirScore = reader.getNumberText(row, 'theirScore');
   if (pair === null || ourScore !== '' || theirScore !== '') {
