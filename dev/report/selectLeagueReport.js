@@ -1,4 +1,7 @@
-import { selectLeagueAnalysis } from '../../src/features/analysis/analysisRepository';
+import { selectImpact } from '../../src/features/analysis/impact/impactRepository';
+import { selectLeaderboards } from '../../src/features/analysis/leaderboards/leaderboardsRepository';
+import { computeRecord } from '../../src/features/games/gameRecord';
+import { selectGames } from '../../src/features/games/gamesRepository';
 import { indexById } from '../../src/utils/collections';
 import { indexByName } from './indexByName';
 
@@ -32,7 +35,9 @@ function describeBoard({ rows }) {
 
 /** Returns the league's analysis, keyed by name. Id order gives namesakes one suffix throughout. */
 export async function selectLeagueReport(services, leagueId) {
-  const { record, impact, leaderboards } = await selectLeagueAnalysis(services, leagueId);
+  const record = computeRecord(await selectGames(services, leagueId));
+  const impact = await selectImpact(services, leagueId);
+  const leaderboards = await selectLeaderboards(services, { leagueId });
   const playerById = indexById(leaderboards.players);
   return {
     record: { winCount: record.winCount, lossCount: record.lossCount, drawCount: record.drawCount },

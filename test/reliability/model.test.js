@@ -1,4 +1,5 @@
 import { createRandom } from '../../dev/createRandom';
+import { computeRecord } from '../../src/features/games/gameRecord';
 import { findAssessmentType } from '../builders/assessmentBuilders';
 import { createLeague } from '../builders/leagueBuilders';
 import { createTestServices } from '../support/createTestServices';
@@ -30,7 +31,8 @@ async function createModel(services) {
 }
 
 /** Reduces the app's analysis to the shape of summarizeModelLeague. */
-function summarizeAnalysis({ record, impact, leaderboards }) {
+function summarizeAnalysis({ games, impact, leaderboards }) {
+  const { winRate, ...record } = computeRecord(games);
   const statBoards = leaderboards.boards.filter(board => board.stat);
   const players = impact.map(row => {
     const totals = statBoards.map(({ stat, rows }) => {
@@ -51,7 +53,11 @@ function summarizeAnalysis({ record, impact, leaderboards }) {
 
 async function expectAnalysesToMatch(model, readQuery) {
   for (const league of model.leagues) {
-    const analysis = await readQuery('getLeagueAnalysis', league.id);
+    const analysis = {
+      games: await readQuery('getGames', league.id),
+      impact: await readQuery('getImpact', league.id),
+      leaderboards: await readQuery('getLeaderboards', { leagueId: league.id }),
+    };
     expect(summarizeAnalysis(analysis)).toEqual(summarizeModelLeague(model, league));
   }
 }

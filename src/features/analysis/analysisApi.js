@@ -1,15 +1,16 @@
 import { baseApi, defineQuery } from '../../store/baseApi';
 import { CacheTag } from '../../store/cacheTags';
-import { selectLeagueAnalysis, selectRecentLeaderboards } from './analysisRepository';
 import { selectDataGaps } from './dataQuality/dataQualityRepository';
+import { selectImpact } from './impact/impactRepository';
+import { selectLeaderboards } from './leaderboards/leaderboardsRepository';
 import { selectGameLog } from './player/gameLogRepository';
 
 const ANALYSIS_TAGS = [CacheTag.GAMES, CacheTag.LEAGUES, CacheTag.PLAYERS, CacheTag.SPORTS];
 
 export const analysisApi = baseApi.injectEndpoints({
   endpoints: builder => ({
-    getLeagueAnalysis: defineQuery(builder, selectLeagueAnalysis, ANALYSIS_TAGS),
-    getRecentLeaderboards: defineQuery(builder, selectRecentLeaderboards, ANALYSIS_TAGS),
+    getImpact: defineQuery(builder, selectImpact, [CacheTag.GAMES, CacheTag.PLAYERS]),
+    getLeaderboards: defineQuery(builder, selectLeaderboards, ANALYSIS_TAGS),
     getDataGaps: defineQuery(builder, selectDataGaps, ANALYSIS_TAGS),
     getGameLog: defineQuery(builder, selectGameLog, [CacheTag.GAMES, CacheTag.LEAGUES]),
   }),
@@ -18,6 +19,6 @@ export const analysisApi = baseApi.injectEndpoints({
 export const {
   useGetDataGapsQuery,
   useGetGameLogQuery,
-  useGetLeagueAnalysisQuery,
-  useGetRecentLeaderboardsQuery,
+  useGetImpactQuery,
+  useGetLeaderboardsQuery,
 } = analysisApi;

@@ -3,8 +3,8 @@
  * games: all of them, or the latest `recentGameCount`. `statEntryTable` names the table with the
  * index that serves the condition, since the planner would scan every game for the second form.
  */
-export function buildGameScope(leagueId, recentGameCount = null) {
-  if (recentGameCount === null) {
+export function buildGameScope(leagueId, recentGameCount) {
+  if (recentGameCount === undefined) {
     return { leagueId, condition: 'leagueId = ?', params: [leagueId], statEntryTable: 'StatEntry' };
   }
   return {

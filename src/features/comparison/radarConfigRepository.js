@@ -37,12 +37,16 @@ export async function selectRadarConfig({ database }, playerId) {
 
 /** Returns what Radar settings edits. A null `playerId` selects the default alone. */
 export async function selectRadarSettings(services, playerId = null) {
-  const types = await selectAssessmentTypes(services);
-  const { playerConfig, defaultConfig } = await selectStoredConfigs(services.database, playerId);
+  const [types, { playerConfig, defaultConfig }, player, groups] = await Promise.all([
+    selectAssessmentTypes(services),
+    selectStoredConfigs(services.database, playerId),
+    selectPlayer(services, playerId),
+    selectGroups(services),
+  ]);
   const axisTypes = resolveAxisTypes(types, playerConfig.typeIds ?? defaultConfig.typeIds);
   return {
-    player: await selectPlayer(services, playerId),
-    groups: await selectGroups(services),
+    player,
+    groups,
     types,
     typeIds: axisTypes.map(type => type.id),
     hasOwnMetrics: playerConfig.typeIds !== null,

@@ -1,5 +1,5 @@
 import { sortByName } from '../../utils/text';
-import { selectImpact } from '../analysis/analysisRepository';
+import { selectImpact } from '../analysis/impact/impactRepository';
 import { selectRadar } from '../comparison/radarRepository';
 import { computeRecord } from '../games/gameRecord';
 import { selectGames } from '../games/gamesRepository';

@@ -1,6 +1,7 @@
 import { selectAnalysisFromAllRows } from '../../../bench/baselines/selectAnalysisFromAllRows';
 import { createRandom } from '../../../dev/createRandom';
-import { selectLeagueAnalysis } from '../../../src/features/analysis/analysisRepository';
+import { selectImpact } from '../../../src/features/analysis/impact/impactRepository';
+import { selectLeaderboards } from '../../../src/features/analysis/leaderboards/leaderboardsRepository';
 import { SPORT_TEMPLATES } from '../../../src/features/sports/sportTemplates';
 import { createSeason } from '../../builders/analysisBuilders';
 import { createTestServices } from '../../support/createTestServices';
@@ -30,8 +31,9 @@ test.each(SPORT_TEMPLATES.map(template => [template.key, template]))(
     const games = Array.from({ length: 8 }, () => generateGame(random, enabledStatKeys));
     const { league } = await createSeason(services, { sportKey, enabledStatKeys, games });
 
-    expect(await selectLeagueAnalysis(services, league.id)).toEqual(
-      await selectAnalysisFromAllRows(services, league.id),
-    );
+    const impact = await selectImpact(services, league.id);
+    const leaderboards = await selectLeaderboards(services, { leagueId: league.id });
+
+    expect({ impact, leaderboards }).toEqual(await selectAnalysisFromAllRows(services, league.id));
   },
 );

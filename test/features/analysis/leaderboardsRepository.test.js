@@ -1,8 +1,12 @@
+import { selectLeaderboards } from '../../../src/features/analysis/leaderboards/leaderboardsRepository';
+import { saveLeague } from '../../../src/features/leagues/leaguesRepository';
 import {
-  selectLeagueAnalysis,
-  selectRecentLeaderboards,
-} from '../../../src/features/analysis/analysisRepository';
-import { buildLineupGames, createSeason } from '../../builders/analysisBuilders';
+  buildGames,
+  buildLineupFields,
+  buildLineupGames,
+  createSeason,
+} from '../../builders/analysisBuilders';
+import { recordGame } from '../../builders/gameBuilders';
 import { createTestServices } from '../../support/createTestServices';
 
 let services;
@@ -18,8 +22,8 @@ async function computeRow(boardKey, valuesByGame, leagueFields) {
     games: buildLineupGames(valuesByGame.map(values => ({ Maya: values }))),
     ...leagueFields,
   });
-  const { leaderboards } = await selectLeagueAnalysis(services, league.id);
-  return leaderboards.boards.find(board => board.key === boardKey)?.rows[0];
+  const { boards } = await selectLeaderboards(services, { leagueId: league.id });
+  return boards.find(board => board.key === boardKey)?.rows[0];
 }
 
 describe('totals and averages', () => {
@@ -146,10 +150,69 @@ test('recent leaderboards cover the latest games by date', async () => {
     ],
   });
 
-  const { boards } = await selectRecentLeaderboards(services, {
+  const { boards } = await selectLeaderboards(services, {
     leagueId: league.id,
     recentGameCount: 2,
   });
 
   expect(boards[0].rows).toMatchObject([{ player: { name: 'Maya', gameCount: 2 }, total: 3 }]);
+});
+
+test('a missing league has no leaderboards', async () => {
+  expect(await selectLeaderboards(services, { leagueId: 99 })).toBeNull();
+});
+
+test('two leagues with the same players and sport have separate leaderboards', async () => {
+  const { league, playerIdsByName } = await createSeason(services, {
+    sportKey: 'basketball',
+    games: buildGames('WL', { Maya: { points: 0, fieldGoalsMade: 0, fieldGoalsAttempted: 4 } }),
+  });
+  const expectedLeaderboards = await selectLeaderboards(services, { leagueId: league.id });
+
+  await createSeason(services, {
+    sportKey: 'basketball',
+    playerIdsByName,
+    games: buildGames('WWW', { Maya: { points: 18, fieldGoalsMade: 9, fieldGoalsAttempted: 9 } }),
+  });
+
+  expect(await selectLeaderboards(services, { leagueId: league.id })).toEqual(expectedLeaderboards);
+});
+
+describe('a disabled stat', () => {
+  function enableStats(league, stats) {
+    const enabledStatIds = stats.map(stat => stat.id);
+    return saveLeague(services, { ...league, sportId: league.sport.id, enabledStatIds });
+  }
+
+  async function findAssistsBoard(league) {
+    const { boards } = await selectLeaderboards(services, { leagueId: league.id });
+    return boards.find(board => board.key === 'soccer.assists');
+  }
+
+  let season;
+
+  beforeEach(async () => {
+    season = await createSeason(services, {
+      enabledStatKeys: ['soccer.goals', 'soccer.assists'],
+      games: buildGames('W', { Maya: { goals: 1, assists: 2 } }),
+    });
+    await enableStats(season.league, season.league.enabledStats.slice(0, 1));
+  });
+
+  test('has no leaderboard', async () => {
+    expect(await findAssistsBoard(season.league)).toBeUndefined();
+  });
+
+  test('gets its leaderboard back after its game was edited', async () => {
+    const { league, gameIds } = season;
+    await recordGame(services, {
+      id: gameIds[0],
+      leagueId: league.id,
+      ...buildLineupFields(season, { Maya: { goals: 3 } }),
+    });
+
+    await enableStats(league, league.enabledStats);
+
+    expect((await findAssistsBoard(league)).rows).toMatchObject([{ total: 2, recordedCount: 1 }]);
+  });
 });

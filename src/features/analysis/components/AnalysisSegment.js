@@ -4,7 +4,7 @@ import { QueryState } from '../../../components/QueryState';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { SCREEN_GUTTER, spacing } from '../../../theme';
 import { useGetGamesQuery } from '../../games/gamesApi';
-import { useGetDataGapsQuery, useGetLeagueAnalysisQuery } from '../analysisApi';
+import { useGetDataGapsQuery, useGetImpactQuery, useGetLeaderboardsQuery } from '../analysisApi';
 import { ImpactView } from '../impact/ImpactView';
 import { LeaderboardsView } from '../leaderboards/LeaderboardsView';
 import { TeamView } from '../team/TeamView';
@@ -19,20 +19,22 @@ const VIEW_OPTIONS = [
 
 function AnalysisViews(props) {
   const [viewName, setViewName] = useState('impact');
+  // Loads the leaderboards while Impact is shown, without delaying it.
+  const leaderboardsQuery = useGetLeaderboardsQuery({ leagueId: props.league.id });
   const SelectedView = VIEW_OPTIONS.find(option => option.value === viewName).component;
   return (
     <>
       <View style={styles.switcher}>
         <SegmentedControl options={VIEW_OPTIONS} value={viewName} onChange={setViewName} />
       </View>
-      <SelectedView {...props} />
+      <SelectedView leaderboardsQuery={leaderboardsQuery} {...props} />
     </>
   );
 }
 
 export function AnalysisSegment({ league }) {
   const queries = [
-    useGetLeagueAnalysisQuery(league.id),
+    useGetImpactQuery(league.id),
     useGetGamesQuery(league.id),
     useGetDataGapsQuery(league.id),
   ];
@@ -42,7 +44,7 @@ export function AnalysisSegment({ league }) {
         <AssociationBanner />
       </View>
       <QueryState queries={queries}>
-        {(analysis, games, gaps) =>
+        {(impact, games, gaps) =>
           games.length === 0 ? (
             <GameEditorEmptyState
               league={league}
@@ -51,7 +53,7 @@ export function AnalysisSegment({ league }) {
               message="Win rates, leaderboards and team form appear after your first game."
             />
           ) : (
-            <AnalysisViews league={league} analysis={analysis} games={games} gaps={gaps} />
+            <AnalysisViews league={league} impact={impact} games={games} gaps={gaps} />
           )
         }
       </QueryState>

@@ -26,7 +26,7 @@ const SORT_OPTIONS = [
   { value: 'name', label: 'Name', detail: 'A to Z', sortRows: sortByName },
 ];
 
-export function ImpactView({ league, analysis: { impact }, games, gaps }) {
+export function ImpactView({ league, impact, games, gaps }) {
   const navigation = useNavigation();
   const [sortName, setSortName] = useState('difference');
   const [isSortSheetVisible, setIsSortSheetVisible] = useState(false);

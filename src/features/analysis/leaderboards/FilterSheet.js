@@ -6,7 +6,7 @@ import { SectionHeading } from '../../../components/SectionHeading';
 import { ToggleRow } from '../../../components/Toggle';
 import { DEFAULT_FILTERS, formatGameRange, hasFilters } from './filters';
 
-const RECENT_GAME_COUNTS = [null, 10, 5];
+const RECENT_GAME_COUNTS = [undefined, 10, 5];
 
 function ChoiceSection({ title, values, selectedValue, formatValue, onSelect }) {
   return (

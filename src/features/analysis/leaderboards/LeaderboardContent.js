@@ -56,7 +56,7 @@ export function LeaderboardContent({
       />
     );
   }
-  const rangeGames = games.slice(0, filters.recentGameCount ?? games.length);
+  const rangeGames = games.slice(0, filters.recentGameCount);
   return (
     <Leaderboard
       key={board.key}

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { QueryState } from '../../../components/QueryState';
 import { SCREEN_GUTTER } from '../../../theme';
-import { useGetRecentLeaderboardsQuery } from '../analysisApi';
+import { useGetLeaderboardsQuery } from '../analysisApi';
 import { BoardChips } from '../components/BoardChips';
 import { ActionEmptyState, NoAttendanceState } from '../components/emptyStates';
 import { DEFAULT_FILTERS, filterLeaderboards, hasFilters, listPositions } from './filters';
@@ -37,16 +36,16 @@ function NoStatsState({ league }) {
   );
 }
 
-export function LeaderboardsView({ league, analysis: { leaderboards }, games, gaps }) {
-  const { boards, players } = leaderboards;
+/** `boards` and `players` cover all games, whatever the filters. */
+function LeaderboardBrowser({ league, leaderboards: { boards, players }, games, gaps }) {
   const [selectedKey, setSelectedKey] = useState(() => findInitialBoard(boards)?.key);
   const [selectedSort, setSelectedSort] = useState(null);
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
   const [isFilterSheetVisible, setIsFilterSheetVisible] = useState(false);
-  const { recentGameCount } = filters;
-  const recentQuery = useGetRecentLeaderboardsQuery(
-    recentGameCount === null ? skipToken : { leagueId: league.id, recentGameCount },
-  );
+  const rangeQuery = useGetLeaderboardsQuery({
+    leagueId: league.id,
+    recentGameCount: filters.recentGameCount,
+  });
   // The selected stat can be disabled while this view is open.
   const boardKey = (boards.find(board => board.key === selectedKey) ?? OVERVIEW_OPTION).key;
 
@@ -78,7 +77,7 @@ export function LeaderboardsView({ league, analysis: { leaderboards }, games, ga
           onPress={() => setIsFilterSheetVisible(true)}
         />
       </View>
-      <QueryState queries={[recentGameCount === null ? { data: leaderboards } : recentQuery]}>
+      <QueryState queries={[rangeQuery]}>
         {rangeLeaderboards => (
           <LeaderboardContent
             league={league}
@@ -103,6 +102,14 @@ export function LeaderboardsView({ league, analysis: { leaderboards }, games, ga
         />
       )}
     </>
+  );
+}
+
+export function LeaderboardsView({ leaderboardsQuery, ...props }) {
+  return (
+    <QueryState queries={[leaderboardsQuery]}>
+      {leaderboards => <LeaderboardBrowser leaderboards={leaderboards} {...props} />}
+    </QueryState>
   );
 }
 

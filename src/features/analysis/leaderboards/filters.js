@@ -2,11 +2,11 @@ import { groupBy } from '../../../utils/collections';
 import { compareText, joinDetails, normalizeName } from '../../../utils/text';
 import { SPORT_TEMPLATES } from '../../sports/sportTemplates';
 
-/** A null `recentGameCount` means all games, and a null `position` any position. */
-export const DEFAULT_FILTERS = { recentGameCount: null, isActiveOnly: false, position: null };
+/** An undefined `recentGameCount` means all games, and a null `position` any position. */
+export const DEFAULT_FILTERS = { recentGameCount: undefined, isActiveOnly: false, position: null };
 
 export function formatGameRange(recentGameCount) {
-  return recentGameCount === null ? 'All games' : `Last ${recentGameCount} games`;
+  return recentGameCount === undefined ? 'All games' : `Last ${recentGameCount} games`;
 }
 
 /** "Last 5 games · Active only · Defender" */
@@ -15,7 +15,7 @@ export function describeFilters({ recentGameCount, isActiveOnly, position }) {
 }
 
 export function hasFilters({ recentGameCount, isActiveOnly, position }) {
-  return recentGameCount !== null || isActiveOnly || position !== null;
+  return recentGameCount !== undefined || isActiveOnly || position !== null;
 }
 
 const TEMPLATE_POSITION_KEYS = new Set(

@@ -1,4 +1,7 @@
 import { groupBy } from '../../../utils/collections';
+import { selectLeague } from '../../leagues/leaguesRepository';
+import { buildGameScope } from '../gameScope';
+import { selectParticipants } from '../participantsRepository';
 import { buildRateBoard, buildStatBoard, withScoringLikelihood } from './buildBoards';
 
 function buildPlaceholders(values) {
@@ -63,13 +66,19 @@ function doesEveryGameQualify(rate, statBoards) {
 }
 
 /**
- * Returns `{players, boards}` for the games in `scope`. There is one board for each
- * enabled stat and rate of `league`, with one unranked row for each of `participants`, in order.
+ * Returns `{players, boards}` for all of a league's games or the latest `recentGameCount`, or null
+ * for a missing league. Each enabled stat and rate has a board, with one unranked row per player.
  */
-export async function selectLeaderboards({ database }, league, scope, participants) {
+export async function selectLeaderboards(services, { leagueId, recentGameCount }) {
+  const { database } = services;
+  const league = await selectLeague(services, leagueId);
+  if (league === null) {
+    return null;
+  }
+  const scope = buildGameScope(leagueId, recentGameCount);
   const scoringStatIds = league.enabledStats.filter(stat => stat.isScoring).map(stat => stat.id);
   const players = withScoringLikelihood(
-    participants,
+    await selectParticipants(services, scope),
     scoringStatIds.length > 0
       ? await selectScorelessGameCounts(database, scope, scoringStatIds)
       : null,

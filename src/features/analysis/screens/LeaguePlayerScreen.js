@@ -8,7 +8,7 @@ import { SectionHeading } from '../../../components/SectionHeading';
 import { joinDetails } from '../../../utils/text';
 import { useGetLeagueQuery } from '../../leagues/leaguesApi';
 import { useGetPlayerQuery } from '../../players/playersApi';
-import { useGetGameLogQuery, useGetLeagueAnalysisQuery } from '../analysisApi';
+import { useGetGameLogQuery, useGetImpactQuery, useGetLeaderboardsQuery } from '../analysisApi';
 import { GameEditorEmptyState } from '../components/emptyStates';
 import { GameLogRow } from '../player/GameLogRow';
 import { ImpactSection } from '../player/ImpactSection';
@@ -56,12 +56,15 @@ export function LeaguePlayerScreen({ navigation, route }) {
   const queries = [
     useGetLeagueQuery(leagueId),
     useGetPlayerQuery(playerId),
-    useGetLeagueAnalysisQuery(leagueId),
+    useGetImpactQuery(leagueId),
+    useGetLeaderboardsQuery({ leagueId }),
     useGetGameLogQuery({ leagueId, playerId }),
   ];
 
-  function renderScreen(league, player, { impact, leaderboards }, gameLog) {
+  function renderScreen(league, player, impact, leaderboards, gameLog) {
     const impactRow = impact.find(row => row.playerId === playerId);
+    // After a write the two queries reload separately, so only one may have the player.
+    const hasGames = impactRow && leaderboards.players.some(({ id }) => id === playerId);
     return (
       <Screen
         title={player.name}
@@ -74,7 +77,7 @@ export function LeaguePlayerScreen({ navigation, route }) {
           />
         }
       >
-        {impactRow ? (
+        {hasGames ? (
           <PlayerAnalysis
             league={league}
             impactRow={impactRow}
