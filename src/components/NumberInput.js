@@ -32,7 +32,9 @@ export function NumberInput({
   const duration = splitDurationText(text);
   const firstText = isDuration ? duration.minutes : text;
 
-  function changeMinutes(minutes) {
+  function changeMinutes(typedText) {
+    // The number pad's decimal key acts as the colon.
+    const minutes = typedText.replace(/^(\d*)[.,]$/, '$1:');
     if (minutes.includes(':')) {
       onChangeText(minutes);
       secondsRef.current.focus();
