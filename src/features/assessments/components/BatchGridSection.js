@@ -41,6 +41,11 @@ export function BatchGridSection({ grid }) {
           Blank cells are skipped
         </AppText>
       </SectionHeading>
+      {grid.columns.some(column => column.valueType === 'duration') && (
+        <AppText variant="detail" color="textSecondary">
+          For a time of 6:30, type 6, the decimal point, then 30.
+        </AppText>
+      )}
       <NumberGrid grid={grid} />
     </View>
   );

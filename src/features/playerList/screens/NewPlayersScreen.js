@@ -42,7 +42,7 @@ function NewPlayersForm({ players }) {
         newNames.length > 0 ? `Add ${formatCount(newNames.length, 'player')}` : 'Add players'
       }
     >
-      <NamesField control={form.control} autoFocus />
+      <NamesField control={form.control} rows={8} autoFocus />
       {existingNames.length > 0 && !formSave.isSaved() && (
         <Banner
           tone="warning"
