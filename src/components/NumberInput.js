@@ -71,6 +71,8 @@ export function NumberInput({
           value={duration.seconds}
           onChangeText={seconds => onChangeText(joinDurationText({ ...duration, seconds }))}
           {...inputProps}
+          // The selection is applied after the focus, and could cover the first typed digit.
+          selectTextOnFocus={false}
         />
       )}
     </View>
