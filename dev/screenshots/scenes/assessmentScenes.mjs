@@ -2,6 +2,7 @@ const PLAYER_NAME = 'Maya Okafor';
 const SPRINT = '20 m sprint (s)';
 const JUMP = 'Vertical jump (cm)';
 const MILE = '1-mile run (min:sec)';
+const PLANK = 'Plank (min:sec)';
 
 async function openHistory(preview, typeName) {
   await preview.navigate('MetricHistory', {
@@ -69,6 +70,21 @@ const openEmptyBatch = preview => preview.navigate('BatchEntry');
 export const scenes = [
   defineScene('history-all', openHistory),
   defineScene('history-metric', preview => openHistory(preview, '20 m sprint')),
+  defineScene(
+    'history-one-result',
+    async preview => {
+      await preview.navigate('BatchEntry', {
+        playerIds: [await preview.findId('Player', PLAYER_NAME)],
+      });
+      await preview.press(/^Assessments:/);
+      await preview.press(PLANK, 'checkbox');
+      await preview.press('Done');
+      await preview.typeCell(PLAYER_NAME, PLANK, '2:05');
+      await preview.press('Save results');
+      await preview.waitForText('1 result saved');
+    },
+    preview => openHistory(preview, 'Plank'),
+  ),
   defineScene('history-result-sheet', openResultSheet),
   defineScene('history-corrected', openResultSheet, async preview => {
     await preview.typeText('Result', '3.5');
