@@ -61,6 +61,15 @@ test('a sport in which the higher score does not win has no score unit', async (
   );
 });
 
+test('a new time stat defaults to lower is better', async () => {
+  await renderApp(services, 'SportEditor');
+  await press('Add a stat');
+
+  await press('Time', 'radio');
+
+  expect(screen.getByRole('radio', { name: 'Lower' })).toBeChecked();
+});
+
 test('a sport cannot take the name of another', async () => {
   await renderApp(services, 'SportEditor');
   await typeText('Sport name', 'soccer');

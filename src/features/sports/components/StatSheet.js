@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
@@ -48,6 +48,15 @@ function useSuggestedCode(form, otherStats, isNew) {
   };
 }
 
+/** Makes lower better when a new stat becomes a time, and higher when it stops being one. */
+function useSuggestedDirection({ setValue }, isDuration, isNew) {
+  useEffect(() => {
+    if (isNew) {
+      setValue('higherIsBetter', !isDuration);
+    }
+  }, [isDuration, isNew, setValue]);
+}
+
 /** Edits `stat`, or a new stat without one. It writes nothing: `onSubmit` receives the fields. */
 export function StatSheet({ stat, otherStats, hasValues, onSubmit, onDelete, onClose }) {
   const form = useForm({
@@ -58,6 +67,7 @@ export function StatSheet({ stat, otherStats, hasValues, onSubmit, onDelete, onC
   const formSave = useFormSave({ form, save: onSubmit, onSaved: onClose });
   const { changeName, changeCode } = useSuggestedCode(form, otherStats, !stat);
   const valueType = useWatch({ control, name: 'valueType' });
+  useSuggestedDirection(form, valueType === 'duration', !stat);
   const requestClose = useSheetDiscardGuard(form, onClose);
 
   return (
