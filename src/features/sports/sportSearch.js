@@ -2,12 +2,17 @@ import { groupBy } from '../../utils/collections';
 import { normalizeSearchText } from '../../utils/text';
 import { getSportTemplate, SPORT_TEMPLATES } from './sportTemplates';
 
+/** Ignores spaces and punctuation, so that "cross country" finds "Cross-country". */
+function createSearchKey(text) {
+  return normalizeSearchText(text).replace(/[\s.'-]/g, '');
+}
+
 /** Returns the sports with `searchText` in their name or in an alias, such as "frisbee". */
 export function searchSports(sports, searchText) {
-  const searchKey = normalizeSearchText(searchText);
+  const searchKey = createSearchKey(searchText);
   return sports.filter(sport =>
     [sport.name, ...getSportTemplate(sport.key).aliases].some(name =>
-      normalizeSearchText(name).includes(searchKey),
+      createSearchKey(name).includes(searchKey),
     ),
   );
 }

@@ -47,7 +47,7 @@ export const footballSports = [
   {
     key: 'futsal',
     name: 'Futsal',
-    aliases: ['Five-a-side', 'Indoor soccer'],
+    aliases: ['Five-a-side', '5-a-side', 'Indoor soccer'],
     icon: 'soccer-field',
     scoreUnit: 'goals',
     positions: ['Goalkeeper', 'Fixo', 'Ala', 'Pivot', 'Universal'],

@@ -41,7 +41,7 @@ export const indoorSports = [
   {
     key: 'korfball',
     name: 'Korfball',
-    icon: 'basket-outline',
+    icon: 'basketball-hoop-outline',
     scoreUnit: 'goals',
     positions: ['Shooter', 'Feeder', 'Collector'],
     stats: [

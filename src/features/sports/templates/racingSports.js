@@ -52,7 +52,7 @@ export const racingSports = [
   {
     key: 'trackAndField',
     name: 'Track and field',
-    aliases: ['Athletics'],
+    aliases: ['Athletics', 'Track & field'],
     icon: 'run-fast',
     scoreUnit: 'points',
     positions: ['Sprints', 'Middle distance', 'Distance', 'Hurdles', 'Jumps', 'Throws'],
