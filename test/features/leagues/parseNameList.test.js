@@ -6,6 +6,7 @@ test.each([
   ['one per line', 'Maya Okafor\r\n\r\n  Theo  Lind\n'],
   ['on one line with commas', 'Maya Okafor, Theo Lind,'],
   ['numbered', '1. Maya Okafor\n2) Theo Lind\n3.'],
+  ['with shirt numbers', '7\tMaya Okafor\n#10 - Theo Lind'],
   ['with bullets', '• Maya Okafor\n- Theo Lind'],
   ['with a comma ending each line', 'Maya Okafor,\nTheo Lind'],
   ['from two spreadsheet columns', 'Maya\tOkafor\nTheo\tLind'],
@@ -15,6 +16,10 @@ test.each([
 
 test('keeps a comma inside a line of a longer list', () => {
   expect(parseNameList('Okafor, Maya\nLind, Theo').names).toEqual(['Okafor, Maya', 'Lind, Theo']);
+});
+
+test('keeps a leading number that the other names lack', () => {
+  expect(parseNameList('2 Metre Pete\nTheo Lind').names).toEqual(['2 Metre Pete', 'Theo Lind']);
 });
 
 test('names a repeat, which may be a second person', () => {
