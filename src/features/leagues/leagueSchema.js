@@ -1,11 +1,25 @@
 import { array, number, object } from 'yup';
 import { createNameSchema } from '../../utils/fieldSchemas';
+import { normalizeName } from '../../utils/text';
 
-/** A league in one of `sports`. Custom stats are validated by their own form. */
-export function createLeagueSchema(sports) {
+function hasSameTitle(left, right) {
+  return ['name', 'season'].every(
+    field => normalizeName(left[field]) === normalizeName(right[field]),
+  );
+}
+
+/**
+ * A league in one of `sports`, whose name or season differs from that of the optional
+ * `previousLeague`. Custom stats are validated by their own form.
+ */
+export function createLeagueSchema(sports, previousLeague) {
   return object({
     name: createNameSchema().required('Enter a name'),
-    season: createNameSchema(),
+    season: createNameSchema().test(
+      'distinct',
+      'Name the new season, so you can tell the two apart',
+      (_season, { parent }) => !previousLeague || !hasSameTitle(parent, previousLeague),
+    ),
     sportId: number()
       .nullable()
       .test('exists', 'Choose a sport', sportId => sports.some(sport => sport.id === sportId)),

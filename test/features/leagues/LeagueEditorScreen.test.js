@@ -181,6 +181,16 @@ describe('a stored league', () => {
     ).toBeOnTheScreen();
   });
 
+  test('cannot be followed by a season with the same label', async () => {
+    await press('Start next season');
+    await screen.findByRole('button', { name: 'Create league' });
+    await typeText('Season', league.season);
+
+    await press('Create league');
+
+    expect(await screen.findByText(/^Name the new season/)).toBeOnTheScreen();
+  });
+
   describe('whose next season is started', () => {
     let nextLeague;
 

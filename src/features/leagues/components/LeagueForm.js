@@ -17,22 +17,26 @@ import { SportField } from './SportField';
 import { StatSelection } from './StatSelection';
 
 /**
- * Edits `storedLeague`, or creates a league whose roster is `playerIds`.
- * `notice` is an element that is shown above the fields. Saving opens the league, or with
- * `returnsToCaller` goes back.
+ * Edits `storedLeague`, or creates a league; one that follows `previousLeague` has the roster
+ * `playerIds`. `notice` is an element that is shown above the fields. Saving opens the league, or
+ * with `returnsToCaller` goes back.
  */
 export function LeagueForm({
   title,
   sports,
   defaultValues,
   storedLeague,
+  previousLeague,
   playerIds,
   notice,
   returnsToCaller,
 }) {
   const navigation = useNavigation();
   const [saveLeague] = useSaveLeagueMutation();
-  const form = useForm({ defaultValues, resolver: yupResolver(createLeagueSchema(sports)) });
+  const form = useForm({
+    defaultValues,
+    resolver: yupResolver(createLeagueSchema(sports, previousLeague)),
+  });
   const { control } = form;
   const sportId = useWatch({ control, name: 'sportId' });
   const sport = sports.find(({ id }) => id === sportId);

@@ -66,6 +66,7 @@ function NextSeasonEditor({ previousLeagueId }) {
         title={title}
         sports={sports}
         defaultValues={createNextSeasonValues(previousLeague)}
+        previousLeague={previousLeague}
         playerIds={playerIds}
         notice={notice}
       />
