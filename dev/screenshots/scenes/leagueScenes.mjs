@@ -141,6 +141,21 @@ export const scenes = [
       await preview.press('Delete sport');
     },
   },
+  {
+    name: 'sport-in-use',
+    dataset: 'empty',
+    height: 1000,
+    async open(preview) {
+      await fillCustomSport(preview);
+      await preview.press('Save sport');
+      await preview.getControl('Edit this sport').waitFor();
+      await preview.typeText('Name', 'Owls');
+      await preview.press('Create league');
+      await preview.press('Edit league');
+      await preview.press('Edit this sport');
+      await preview.waitForText('Used by Owls.');
+    },
+  },
   { name: 'roster', open: openRoster },
   { name: 'roster-long-names', dataset: 'longNames', open: preview => openRoster(preview, 1) },
   { name: 'roster-empty', dataset: 'longNames', open: preview => openRoster(preview, 3) },
@@ -165,6 +180,14 @@ export const scenes = [
     async open(preview) {
       await openAddPlayers(preview);
       await preview.typeText('Names', 'Ines Duarte\nKofi Asante\nMaya Okafor');
+    },
+  },
+  {
+    name: 'roster-add-invalid',
+    async open(preview) {
+      await openAddPlayers(preview);
+      await preview.typeText('Names', 'Ines Duarte\nines duarte');
+      await preview.press('Add to roster');
     },
   },
   {

@@ -51,7 +51,7 @@ export function AttendanceField({ form, leagueId, players, previousAttendeeIds }
               />
             )}
             <Button
-              title={isEveryoneChecked ? 'No one' : 'Everyone'}
+              title={isEveryoneChecked ? 'Untick all' : 'Everyone'}
               icon={isEveryoneChecked ? 'close' : 'check-all'}
               variant="text"
               onPress={() => setAttendeeIds(isEveryoneChecked ? [] : playerIds)}

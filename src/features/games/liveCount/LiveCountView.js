@@ -43,7 +43,9 @@ function TapPad({ control, stats, rates, attendees, attendance, onCount }) {
   const hint = isAttemptStat(selectedStat, rates) ? 'successful or not' : 'tap a player';
   return (
     <View style={styles.pad}>
-      <StatKeys stats={stats} selectedStat={selectedStat} onSelect={setSelectedStat} />
+      {stats.length > 1 && (
+        <StatKeys stats={stats} selectedStat={selectedStat} onSelect={setSelectedStat} />
+      )}
       <SectionHeading title={joinDetails(selectedStat.name, hint)} />
       <PlayerKeys control={control} players={attendees} stat={selectedStat} onCount={onCount} />
       <Button
