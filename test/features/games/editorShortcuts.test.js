@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { setRosterActive } from '../../../src/features/leagues/rosterRepository';
+import { addToRoster, setRosterActive } from '../../../src/features/leagues/rosterRepository';
+import { createPlayer } from '../../builders/playerBuilders';
 import { press, renderApp, typeText } from '../../support/renderApp';
 import { createSoccerFixture } from './createSoccerFixture';
 import { listCheckedPlayers } from './editorActions';
@@ -49,6 +50,15 @@ test('typing narrows the opponent chips', async () => {
 
   expect(screen.getByRole('radio', { name: 'Old Foundry' })).toBeOnTheScreen();
   expect(screen.queryByRole('radio', { name: 'Red Lion' })).toBeNull();
+});
+
+test('players with the same name are told apart by position', async () => {
+  const namesake = await createPlayer(services, { name: 'Theo Lind', positions: ['Goalkeeper'] });
+  await addToRoster(services, { leagueId: league.id, playerIds: [namesake.id] });
+
+  await openEditor();
+
+  expect(await screen.findByRole('checkbox', { name: 'Theo Lind · Goalkeeper' })).toBeOnTheScreen();
 });
 
 test('Everyone ticks the active roster', async () => {

@@ -3,6 +3,7 @@ import { sortByName } from '../../../utils/text';
 import { selectDraft } from '../../drafts/draftsRepository';
 import { selectLeague } from '../../leagues/leaguesRepository';
 import { selectRoster } from '../../leagues/rosterRepository';
+import { createPlayerRows } from '../../players/createPlayerRows';
 import { selectGame, selectGames, selectPlayerNames } from '../gamesRepository';
 import { getGameDraftKey } from '../getGameDraftKey';
 
@@ -30,12 +31,15 @@ async function selectPreviousAttendeeIds({ database }, leagueId, game) {
 async function selectEditorPlayers(services, leagueId, attendeeIds) {
   const roster = await selectRoster(services, leagueId);
   const attendees = await selectPlayerNames(services, attendeeIds);
-  const players = indexById([...attendees, ...roster]).values();
-  return sortByName(players).map(({ id, name, active = false }) => ({
-    id,
-    name,
-    active,
-    isOffered: active || attendeeIds.includes(id),
+  const rosterById = indexById(roster);
+  const formerMembers = attendees
+    .filter(({ id }) => !rosterById.has(id))
+    .map(player => ({ ...player, positions: [], active: false }));
+  const players = sortByName([...roster, ...formerMembers]);
+  return createPlayerRows(players).map((row, index) => ({
+    ...row,
+    active: players[index].active,
+    isOffered: players[index].active || attendeeIds.includes(row.id),
   }));
 }
 

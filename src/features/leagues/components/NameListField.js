@@ -2,9 +2,9 @@ import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
 import { CheckRow } from '../../../components/CheckRow';
-import { TextField } from '../../../components/form/TextField';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { toggleItem } from '../../../utils/collections';
+import { NamesField } from '../../players/components/NamesField';
 
 /** The typed names of new players, with a choice for each one that a stored player already has. */
 export function NameListField({ control, matchedNames, rosterIds }) {
@@ -21,15 +21,7 @@ export function NameListField({ control, matchedNames, rosterIds }) {
 
   return (
     <>
-      <TextField
-        control={control}
-        name="namesText"
-        label="Names"
-        hint="One per line. You can paste a whole team sheet."
-        multiline
-        autoCapitalize="words"
-        autoCorrect={false}
-      />
+      <NamesField control={control} />
       {matchedNames.length > 0 && (
         <View>
           <SectionHeading title="Already in Players" />
