@@ -4,7 +4,7 @@ import { normalizeName } from '../../../utils/text';
 // Excludes a shirt number, an initial ("J. Smith") and a leading surname ("Okafor, Maya").
 const FIRST_NAME_PATTERN = /^[\p{L}\p{M}'’-]{2,}(?= )/u;
 
-function getFirstName({ name }) {
+function extractFirstName({ name }) {
   return FIRST_NAME_PATTERN.exec(name)?.[0] ?? name;
 }
 
@@ -16,9 +16,11 @@ export function listOfferedPlayers(players, attendeeIds) {
   const offeredPlayers = players.filter(
     player => player.isOffered || attendeeIds.includes(player.id),
   );
-  const playersByFirstName = groupBy(offeredPlayers, player => normalizeName(getFirstName(player)));
+  const playersByFirstName = groupBy(offeredPlayers, player =>
+    normalizeName(extractFirstName(player)),
+  );
   return offeredPlayers.map(player => {
-    const firstName = getFirstName(player);
+    const firstName = extractFirstName(player);
     const isUnique = playersByFirstName.get(normalizeName(firstName)).length === 1;
     return { ...player, shortName: isUnique ? firstName : player.name };
   });
