@@ -1,5 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 import { App } from '../../App';
+import { populateDatabase } from '../builders/populateDatabase';
 import { createTestServices, createUnopenedServices } from '../support/createTestServices';
 import { dumpTables } from '../support/dumpTables';
 import { press } from '../support/renderApp';
@@ -45,4 +46,15 @@ test('data from a newer version asks for an update and is left untouched', async
   await screen.findByText('Update Tallyside');
 
   expect(await dumpTables(services)).toEqual(tablesBefore);
+});
+
+test('start-up reads neither stat values nor assessment results', async () => {
+  const services = await createTestServices();
+  await populateDatabase(services);
+  const selectSpy = jest.spyOn(services.database, 'selectRows');
+
+  render(<App services={services} />);
+  await screen.findByText('Rovers');
+
+  expect(selectSpy.mock.calls.join()).not.toMatch(/StatEntry|AssessmentResult/);
 });
