@@ -60,6 +60,7 @@ export function CellEditor({ grid, text, hasError }) {
         onPressIn={() => setEditedRequest(focusRequest)}
         onSubmitEditing={() => focusNextCell(grid, 'right')}
         submitBehavior="submit"
+        blurOnSubmit={false}
       />
     </View>
   );
