@@ -65,6 +65,12 @@ test.each([
   await expect(importScores(['2-0,W', cells], scoreOrder)).rejects.toThrow(message);
 });
 
+test('cricket’s runs and wickets are not read as both scores', async () => {
+  leagueId = (await createLeague(services, { sportKey: 'cricket' })).id;
+
+  expect(await importScores(['145-6,W', ',W 152-3'])).toEqual([null, null]);
+});
+
 test('a sport without a score takes only the result from "W 24-31"', async () => {
   leagueId = (await createLeague(services, { sportKey: 'golf' })).id;
 

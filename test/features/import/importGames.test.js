@@ -112,7 +112,7 @@ test('a missing required column is named', async () => {
 
 test('a file without a result or both scores lacks a column', async () => {
   await expect(importGames(['Date,Opponent,Our Score', '2027-01-10,A,3'])).rejects.toThrow(
-    'No column is matched with Result or Score',
+    'No column is matched with Result, or with both scores',
   );
 });
 

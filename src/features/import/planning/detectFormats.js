@@ -19,19 +19,19 @@ function listOutcomes(rows, getText) {
 }
 
 /**
- * Returns `{dateOrder, decimalSeparator, scoreOrder}`, each as `{value, example}`. A format that
+ * Returns `{dateOrder, decimalSeparator, scoreOrder?}`, each as `{value, example}`. A format that
  * `rows` leave open has an `example`, and its `value` is null until the user has chosen one.
  */
 export function detectFormats(rows, { table, columns, context, choices }) {
   const getText = createTextGetter(columns);
-  const hasScores = listFields(context.kind, context.league).includes('score');
+  const hasScorePairs = listFields(context.kind, context.league).includes('score');
   const numberTexts = columns
     .filter(isNumberColumn)
     .flatMap(({ index }) => rows.map(({ cells }) => cells[index] ?? ''));
   const formats = {
     dateOrder: detectDateOrder(rows.map(row => getText(row, 'date'))),
     decimalSeparator: detectDecimalSeparator(numberTexts, table.delimiter),
-    scoreOrder: detectScoreOrder(hasScores ? listOutcomes(rows, getText) : []),
+    ...(hasScorePairs && { scoreOrder: detectScoreOrder(listOutcomes(rows, getText)) }),
   };
   for (const [name, format] of Object.entries(formats)) {
     format.value ??= choices[name] ?? null;

@@ -5,15 +5,19 @@ import { CREATE, IGNORE, RESULTS } from './choices';
 
 const SAMPLE_COUNT = 3;
 const SCORE_FIELDS = ['ourScore', 'theirScore', 'score'];
+// In these sports "145-6" or "2-11" is one team's score, and not both.
+const TWO_PART_SCORE_SPORT_KEYS = ['cricket', 'gaelicFootball', 'hurling'];
 const NUMBER_LIKE_PATTERN = /^[#\d.,-]/;
 const ROW_LABEL_PATTERN = /^(#|no\.?|number|jersey|shirt|row|id|age|dob)$/i;
 
 /** Returns the fields that a column can be matched with. */
 export function listFields(kind, league) {
-  const hasScores = league?.sport.scoreUnit !== null;
-  return Object.keys(FILE_KINDS[kind].headers).filter(
-    field => hasScores || !SCORE_FIELDS.includes(field),
-  );
+  const fields = Object.keys(FILE_KINDS[kind].headers);
+  if (league?.sport.scoreUnit === null) {
+    return fields.filter(field => !SCORE_FIELDS.includes(field));
+  }
+  const hasTwoPartScores = TWO_PART_SCORE_SPORT_KEYS.includes(league?.sport.key);
+  return hasTwoPartScores ? fields.filter(field => field !== 'score') : fields;
 }
 
 function listSamples(rows, index) {

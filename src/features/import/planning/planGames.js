@@ -30,7 +30,7 @@ export function planGames({ rows, formats, reader, context, choices, clock }) {
   const gameRows = readGameRows(rows, reader, {
     league,
     clock,
-    scoreOrder: formats.scoreOrder.value,
+    scoreOrder: formats.scoreOrder?.value,
   });
   const gameByRow = matchGameRows(gameRows, createGameIndex(context.games, league), reader);
   const players = matchPlayers(

@@ -43,7 +43,7 @@ function listMissingColumns(kind, columns) {
   }
   const hasScores = hasField('score') || (hasField('ourScore') && hasField('theirScore'));
   if (kind === 'games' && !hasField('result') && !hasScores) {
-    missingHeaders.push(`${headers.result} or ${headers.score}`);
+    missingHeaders.push(`${headers.result}, or with both scores`);
   }
   return missingHeaders.map(header => ({
     message: `No column is matched with ${header}. Match one, or add it to the file`,

@@ -13,6 +13,7 @@ function readOutcomeCell(row, reader, field, error) {
 /**
  * Returns a row's `{result, ourScore, theirScore}` as the game editor's texts, or undefined after
  * reporting a problem. A column for each score takes precedence over a pair such as "3-1".
+ * Without `scoreOrder`, the sport has no such pairs, and they are ignored.
  */
 export function readOutcome(row, reader, scoreOrder) {
   const scoreCell = readOutcomeCell(row, reader, 'score', INVALID_SCORE_MESSAGE);
@@ -27,7 +28,7 @@ export function readOutcome(row, reader, scoreOrder) {
   }
   const ourScore = reader.getNumberText(row, 'ourScore');
   const theirScore = reader.getNumberText(row, 'theirScore');
-  if (pair === null || ourScore !== '' || theirScore !== '') {
+  if (!scoreOrder || pair === null || ourScore !== '' || theirScore !== '') {
     return { result, ourScore, theirScore };
   }
   const scores = orderScores({ result, pair }, scoreOrder);
