@@ -10,6 +10,7 @@ import { Screen } from '../../../components/Screen';
 import { ScreenScrollView } from '../../../components/ScreenContent';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { useGetPersonalBestsQuery } from '../../assessments/assessmentsApi';
+import { useGetRadarQuery } from '../../comparison/comparisonApi';
 import { RadarCard } from '../../comparison/components/RadarCard';
 import { useGetPlayerQuery } from '../../players/playersApi';
 import { AssessmentSections } from '../components/AssessmentSections';
@@ -47,6 +48,8 @@ export function PlayerProfileScreen({ navigation, route }) {
     useGetPlayerQuery(playerId),
     useGetPlayerLeaguesQuery(playerId),
     useGetPersonalBestsQuery(playerId),
+    // RadarCard reads this from the cache, so it has its full height in the first render.
+    useGetRadarQuery({ playerId }),
   ];
 
   const actions = (
