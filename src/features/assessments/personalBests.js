@@ -3,7 +3,7 @@ export function isBetter(value, otherValue, type) {
 }
 
 /** Returns the earliest of the best results. `results` must be non-empty and chronological. */
-export function findBestResult(results, type) {
+function findBestResult(results, type) {
   return results.reduce((best, result) =>
     isBetter(result.value, best.value, type) ? result : best,
   );

@@ -9,8 +9,8 @@ import { SCREEN_GUTTER } from '../../../theme';
 import { useGetPlayerQuery } from '../../players/playersApi';
 import { useGetPersonalBestsQuery } from '../assessmentsApi';
 import { MetricResultList, TestingDayList } from '../components/HistoryList';
-import { useResultEditor } from '../components/useResultEditor';
 import { formatTypeLabel } from '../formatResult';
+import { useResultEditor } from '../useResultEditor';
 
 function ResultHistory({ personalBests, initialTypeId }) {
   const [typeId, setTypeId] = useState(initialTypeId);

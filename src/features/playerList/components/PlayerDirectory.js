@@ -14,14 +14,14 @@ import { BatchDraftBanner } from '../../assessments/components/BatchDraftBanner'
 import { createFreshnessClassifier } from '../../assessments/freshness';
 import { usePlayerSearch } from '../usePlayerSearch';
 import { FilterChips } from './FilterChips';
-import { PlayerCard } from './PlayerCard';
-import { PlayerRow } from './PlayerRow';
+import { PlayerSummaryCard } from './PlayerSummaryCard';
+import { PlayerSummaryRow } from './PlayerSummaryRow';
 import { SortButton } from './SortButton';
 
 // `initialItemCount` is the number of items that fill a phone's screen.
 const LAYOUTS = {
-  list: { PlayerItem: PlayerRow, initialItemCount: 7 },
-  cards: { PlayerItem: PlayerCard, initialItemCount: 4 },
+  list: { PlayerItem: PlayerSummaryRow, initialItemCount: 7 },
+  cards: { PlayerItem: PlayerSummaryCard, initialItemCount: 4 },
 };
 
 /** The Players tab once there is a player. `layout` is "list" or "cards". */

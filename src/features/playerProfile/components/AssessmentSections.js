@@ -6,8 +6,8 @@ import { ListRow } from '../../../components/ListRow';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { PersonalBestRow } from '../../assessments/components/PersonalBestRow';
 import { TestingDayCard } from '../../assessments/components/TestingDayCard';
-import { useResultEditor } from '../../assessments/components/useResultEditor';
 import { groupResultsByDate } from '../../assessments/resultHistory';
+import { useResultEditor } from '../../assessments/useResultEditor';
 
 /** The player's personal bests and latest testing day, with links to the full history. */
 export function AssessmentSections({ playerId, personalBests }) {

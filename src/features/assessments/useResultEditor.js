@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ResultSheet } from './ResultSheet';
+import { ResultSheet } from './components/ResultSheet';
 
 /** Returns `editResult(entry)`, and the `resultEditor` element that the caller renders. */
 export function useResultEditor() {

@@ -10,7 +10,11 @@ import { formatDate } from '../../../utils/dates';
 import { formatPositions } from '../../players/positions';
 import { FreshnessLabel } from './FreshnessLabel';
 
-export const PlayerCard = memo(function PlayerCardView({ player, freshness, onOpen }) {
+export const PlayerSummaryCard = memo(function PlayerSummaryCardView({
+  player,
+  freshness,
+  onOpen,
+}) {
   const styles = useStyles();
   const { lastAssessedDate } = player;
   return (

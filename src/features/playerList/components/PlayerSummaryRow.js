@@ -10,7 +10,12 @@ import { formatCount, joinDetails } from '../../../utils/text';
 import { formatAssessmentAge } from '../../assessments/freshness';
 import { FreshnessLabel } from './FreshnessLabel';
 
-export const PlayerRow = memo(function PlayerRowView({ player, freshness, today, onOpen }) {
+export const PlayerSummaryRow = memo(function PlayerSummaryRowView({
+  player,
+  freshness,
+  today,
+  onOpen,
+}) {
   return (
     <Card onPress={() => onOpen(player.id)} style={styles.card}>
       <ListRow
