@@ -43,7 +43,7 @@ export function BatchGridSection({ grid }) {
       </SectionHeading>
       {grid.columns.some(column => column.valueType === 'duration') && (
         <AppText variant="detail" color="textSecondary">
-          For a time of 6:30, type 6, the decimal point, then 30.
+          For a time of 6:30, type 6.30
         </AppText>
       )}
       <NumberGrid grid={grid} />
