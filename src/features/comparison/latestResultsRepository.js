@@ -10,7 +10,7 @@ function buildLatestResultSql(column) {
 
 /** Returns the latest value of type `typeId` for each of `playerIds` who has one, in no order. */
 export async function selectLatestValues({ database }, { typeId, playerIds }) {
-  // One JSON cell crosses from SQLite much faster than one row per player.
+  // SQLite returns one JSON cell much faster than one row per player.
   const [{ latestValues }] = await database.selectRows(
     `SELECT json_group_array(${buildLatestResultSql('value')}) AS latestValues
      FROM json_each(?2) AS member`,

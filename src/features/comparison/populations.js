@@ -32,8 +32,8 @@ export function findUnavailableReason(kind, { player, leagues, groups }) {
 }
 
 /**
- * Returns the population that a stored choice means now. A league that the player is not in gives
- * way to their most recent league, and a choice that cannot apply gives way to all players.
+ * Returns the population that a stored choice means now. A league that the player is not in falls
+ * back to their most recent league, and a choice that cannot apply falls back to all players.
  */
 export function resolvePopulation({ kind, leagueId, groupId }, context) {
   if (findUnavailableReason(kind, context) !== null) {

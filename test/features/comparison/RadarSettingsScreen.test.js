@@ -105,7 +105,7 @@ test('an eleventh metric cannot be chosen', async () => {
   expect(await screen.findByRole('checkbox', { name: 'Plank (min:sec)' })).toBeDisabled();
 });
 
-test("a player's own metrics can give way to the default", async () => {
+test("a player's own metrics can be reset to the default", async () => {
   await saveRadarSettings(services, { playerId: ana.id, isDefault: false, typeIds: [4, 5, 6] });
   await openSettings();
 

@@ -15,7 +15,7 @@ function listContenders(board, rankedRows) {
   );
 }
 
-/** Returns the rows that share first place, or none when nobody has a value to lead with. */
+/** Returns the rows that share first place, or none when no row qualifies. */
 export function listLeaders(board) {
   return hasValues(board)
     ? listContenders(board, rankRows(board)).filter(row => row.rank === 1)

@@ -30,7 +30,7 @@ function listOptions(groups) {
   return [...kindOptions, ...groupOptions];
 }
 
-/** Edits the form's `defaultPopulation`, which names no league: each player brings their own. */
+/** Edits the form's `defaultPopulation`, which has no leagueId: that is resolved per player. */
 export function DefaultPopulationField({ control, groups }) {
   const { field } = useController({ control, name: 'defaultPopulation' });
   const [isSheetVisible, setIsSheetVisible] = useState(false);

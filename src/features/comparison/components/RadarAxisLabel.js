@@ -5,7 +5,7 @@ import { ScoreStatus } from '../standings';
 import { describeScore, formatScore, STATUS_LABELS } from '../standingTexts';
 import { listSeries } from './series';
 
-/** Labels scale less than other text, because they take their room from the chart. */
+/** Labels scale less than other text, because their size reduces the chart's radius. */
 export const MAX_LABEL_FONT_SCALE = 1.3;
 
 export const FEW_VALUES_MARK = '*';
