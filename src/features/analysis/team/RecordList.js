@@ -21,11 +21,9 @@ function hasInsufficientData(group) {
 
 function describeGroup(group) {
   const { record, winRate } = group;
-  return joinDetails(
-    formatCount(record.gameCount, 'game'),
-    !hasInsufficientData(group) &&
-      `win rate ${formatEstimate(winRate)} (${formatInterval(winRate)})`,
-  );
+  return hasInsufficientData(group)
+    ? formatCount(record.gameCount, 'game')
+    : `Win rate ${formatEstimate(winRate)} (${formatInterval(winRate)})`;
 }
 
 function RecordRow({ group, onPress }) {
