@@ -98,6 +98,11 @@ export const scenes = [
     open: createBoardOpener(golf, 'Strokes', /^1st place/),
   },
   {
+    name: 'analysis-player-rates',
+    height: 1700,
+    open: createBoardOpener(basketball, 'Field-goal percentage', /^1st place/),
+  },
+  {
     name: 'analysis-player-long-names',
     ...LONG_NAMES,
     height: 1500,

@@ -128,6 +128,7 @@ export const scenes = [
     buttonNames: [/^Compare$|^Compare with/, 'Close', SPRINT_AXIS],
   }),
   createScene('groups', preview => preview.navigate('Groups')),
+  createScene('groups-long-names', preview => preview.navigate('Groups'), LONG_NAMES),
   createScene('groups-empty', preview => preview.navigate('Groups'), { dataset: 'empty' }),
   createScene('groups-editor', preview => preview.navigate('GroupEditor', { groupId: 1 })),
   createScene('groups-editor-no-players', preview => preview.navigate('GroupEditor'), {

@@ -126,6 +126,17 @@ test('the podium opens a player', async () => {
   expect(await screen.findByRole('heading', { name: 'Theo' })).toBeOnTheScreen();
 });
 
+test('a player opened from a rate is charted by its numerator', async () => {
+  await openLeaderboards([{ Maya: { runs: 9, runsConceded: 20, ballsBowled: 24 } }], {
+    sportKey: 'cricket',
+  });
+  await press('Economy', 'radio');
+
+  await press(/^Maya, 1st/);
+
+  expect(await screen.findByRole('img', { name: /^Runs conceded by game/ })).toBeOnTheScreen();
+});
+
 test('a stat with no value has an empty state', async () => {
   await openLeaderboards(SOCCER_LINEUPS);
 

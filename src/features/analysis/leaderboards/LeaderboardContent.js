@@ -56,6 +56,7 @@ export function LeaderboardContent({
       />
     );
   }
+  const statId = board.rate ? board.rate.numeratorStatIds[0] : board.stat.id;
   const rangeGames = games.slice(0, filters.recentGameCount);
   return (
     <Leaderboard
@@ -70,7 +71,7 @@ export function LeaderboardContent({
       stats={league.enabledStats}
       notices={<GapBanners gaps={listBoardGaps(gaps, board, rangeGames)} games={games} />}
       onOpenPlayer={playerId =>
-        navigation.navigate('LeaguePlayer', { leagueId: league.id, playerId, statKey: board.key })
+        navigation.navigate('LeaguePlayer', { leagueId: league.id, playerId, statId })
       }
     />
   );

@@ -46,8 +46,8 @@ function StatChart({ stat, games }) {
 }
 
 /** Charts one of the `stats` that have a value in `games`, which are given newest first. */
-export function StatChartSection({ stats, games, initialStatKey }) {
-  const [statKey, setStatKey] = useState(initialStatKey);
+export function StatChartSection({ stats, games, initialStatId }) {
+  const [statKey, setStatKey] = useState(stats.find(({ id }) => id === initialStatId)?.key);
   const recordedStats = stats.filter(stat => games.some(game => stat.id in game.values));
   if (recordedStats.length === 0) {
     return null;

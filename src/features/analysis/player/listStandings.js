@@ -1,3 +1,4 @@
+import { capitalize } from '../../../utils/capitalize';
 import { formatOrdinal, formatValue } from '../../../utils/numberFormatting';
 import { formatCount, joinDetails } from '../../../utils/text';
 import { isCountBoard } from '../leaderboards/boardColumns';
@@ -35,7 +36,7 @@ function describeRate(row, rate) {
   return {
     valueText: formatRate(row.value, rate),
     detail: joinDetails(
-      `${formatDenominator(row, rate)} ${rate.denominatorLabel}`,
+      `${capitalize(rate.denominatorLabel)}: ${formatDenominator(row, rate)}`,
       row.interval && `95% CI ${formatRateInterval(row.interval, rate)}`,
     ),
   };

@@ -16,7 +16,7 @@ import { StandingsSection } from '../player/StandingsSection';
 import { StatChartSection } from '../player/StatChartSection';
 import { SummaryCard } from '../player/SummaryCard';
 
-function PlayerAnalysis({ league, impactRow, leaderboards, gameLog, statKey, navigation }) {
+function PlayerAnalysis({ league, impactRow, leaderboards, gameLog, statId, navigation }) {
   const { playerId } = impactRow;
   const { games, earlierGameCount } = gameLog;
   // The first render has only the sections that are visible without scrolling.
@@ -28,7 +28,7 @@ function PlayerAnalysis({ league, impactRow, leaderboards, gameLog, statKey, nav
       {isFullyRendered && (
         <>
           <StandingsSection boards={leaderboards.boards} playerId={playerId} />
-          <StatChartSection stats={league.enabledStats} games={games} initialStatKey={statKey} />
+          <StatChartSection stats={league.enabledStats} games={games} initialStatId={statId} />
           <SectionHeading title="Game log" />
         </>
       )}
@@ -50,9 +50,9 @@ function PlayerAnalysis({ league, impactRow, leaderboards, gameLog, statKey, nav
   );
 }
 
-/** The optional `statKey` parameter selects the stat that is charted first. */
+/** The optional `statId` parameter selects the stat that is charted first. */
 export function LeaguePlayerScreen({ navigation, route }) {
-  const { leagueId, playerId, statKey } = route.params;
+  const { leagueId, playerId, statId } = route.params;
   const queries = [
     useGetLeagueQuery(leagueId),
     useGetPlayerQuery(playerId),
@@ -83,7 +83,7 @@ export function LeaguePlayerScreen({ navigation, route }) {
             impactRow={impactRow}
             leaderboards={leaderboards}
             gameLog={gameLog}
-            statKey={statKey}
+            statId={statId}
             navigation={navigation}
           />
         ) : (
