@@ -1,10 +1,10 @@
-import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { ScreenList } from '../../../components/ScreenContent';
 import { SectionHeading } from '../../../components/SectionHeading';
+import { useIsFirstRender } from '../../../hooks/useIsFirstRender';
 import { joinDetails } from '../../../utils/text';
 import { useGetLeagueQuery } from '../../leagues/leaguesApi';
 import { useGetPlayerQuery } from '../../players/playersApi';
@@ -19,13 +19,12 @@ import { SummaryCard } from '../player/SummaryCard';
 function PlayerAnalysis({ league, impactRow, leaderboards, gameLog, statId, navigation }) {
   const { playerId } = impactRow;
   const { games, earlierGameCount } = gameLog;
-  // The first render has only the sections that are visible without scrolling.
-  const isFullyRendered = useDeferredValue(true, false);
+  const isFirstRender = useIsFirstRender();
   const header = (
     <View style={styles.header}>
       <SummaryCard player={leaderboards.players.find(({ id }) => id === playerId)} />
       <ImpactSection row={impactRow} earlierGameCount={earlierGameCount} />
-      {isFullyRendered && (
+      {!isFirstRender && (
         <>
           <StandingsSection boards={leaderboards.boards} playerId={playerId} />
           <StatChartSection stats={league.enabledStats} games={games} initialStatId={statId} />
@@ -36,7 +35,7 @@ function PlayerAnalysis({ league, impactRow, leaderboards, gameLog, statId, navi
   );
   return (
     <ScreenList
-      data={isFullyRendered ? games : []}
+      data={isFirstRender ? [] : games}
       initialNumToRender={3}
       ListHeaderComponent={header}
       renderItem={({ item }) => (

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { ScrollView, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
@@ -7,6 +8,9 @@ import { joinDetails, sortByName } from '../../../utils/text';
 
 // Rows have a fixed height, so that the fixed names line up with the scrolling values.
 const MAX_CELL_FONT_SCALE = 1.2;
+
+// The columns that fit without scrolling. The others mount in a background render.
+const INITIAL_COLUMN_COUNT = 5;
 
 function sumColumn(attendees, index) {
   return attendees.reduce((total, attendee) => total + (attendee.values[index] ?? 0), 0);
@@ -56,6 +60,7 @@ function StatColumn({ stat, index, rows }) {
 /** The read-only values of a snapshot, with names fixed at the left and a totals row. */
 export function StatTable({ snapshot: { attendees, stats } }) {
   const styles = useStyles();
+  const mountedColumnCount = useDeferredValue(stats.length, INITIAL_COLUMN_COUNT);
   const totals = stats.map((_stat, index) => sumColumn(attendees, index));
   const rows = [
     ...sortByName(attendees),
@@ -75,7 +80,7 @@ export function StatTable({ snapshot: { attendees, stats } }) {
           ))}
         </View>
         <ScrollView horizontal style={styles.scroller} contentContainerStyle={styles.columns}>
-          {stats.map((stat, index) => (
+          {stats.slice(0, mountedColumnCount).map((stat, index) => (
             <StatColumn key={stat.id} stat={stat} index={index} rows={rows} />
           ))}
         </ScrollView>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -10,7 +10,12 @@ import { toggleItem } from '../../../utils/collections';
 import { AddPlayersSheet } from '../../leagues/components/AddPlayersSheet';
 
 /** The checklist of `players` who can attend, with its shortcuts and the late-arrival sheet. */
-export function AttendanceField({ form, leagueId, players, previousAttendeeIds }) {
+export const AttendanceField = memo(function AttendanceFieldView({
+  form,
+  leagueId,
+  players,
+  previousAttendeeIds,
+}) {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const attendeeIds = useWatch({ control: form.control, name: 'attendeeIds' });
   const playerIds = players.map(player => player.id);
@@ -81,7 +86,7 @@ export function AttendanceField({ form, leagueId, players, previousAttendeeIds }
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   emptyRoster: { gap: spacing.md },

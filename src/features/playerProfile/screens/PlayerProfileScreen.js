@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { BottomBar } from '../../../components/BottomBar';
@@ -9,6 +8,7 @@ import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { ScreenScrollView } from '../../../components/ScreenContent';
 import { SectionHeading } from '../../../components/SectionHeading';
+import { useIsFirstRender } from '../../../hooks/useIsFirstRender';
 import { useGetPersonalBestsQuery } from '../../assessments/assessmentsApi';
 import { useGetRadarQuery } from '../../comparison/comparisonApi';
 import { RadarCard } from '../../comparison/components/RadarCard';
@@ -21,7 +21,7 @@ import { useGetPlayerLeaguesQuery } from '../playerProfileApi';
 
 /** The sections below the radar. They are mostly off screen, so they render after the first paint. */
 function ProfileDetails({ player, leagues, personalBests }) {
-  const isFirstRender = useDeferredValue(false, true);
+  const isFirstRender = useIsFirstRender();
   if (isFirstRender) {
     return null;
   }
