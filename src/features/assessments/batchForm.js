@@ -11,9 +11,9 @@ export const BATCH_DRAFT_KEY = 'batch';
 /** The grid draws every row, so its size is limited. */
 export const MAX_BATCH_PLAYER_COUNT = 100;
 
-export function createBatchValues({ today, options, playerIds, leagueId }) {
+export function createBatchValues({ today, options, playerIds, leagueId, typeIds = [] }) {
   const roster = options.rosters.find(({ id }) => id === leagueId);
-  return { date: today, playerIds: playerIds ?? roster?.playerIds ?? [], typeIds: [], texts: {} };
+  return { date: today, playerIds: playerIds ?? roster?.playerIds ?? [], typeIds, texts: {} };
 }
 
 /** Returns the selected players in name order. The id of a deleted player is ignored. */

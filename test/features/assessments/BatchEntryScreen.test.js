@@ -26,6 +26,12 @@ beforeEach(async () => {
   ({ id: playerId } = await createPlayer(services));
 });
 
+test('preselected players and assessments open on their grid', async () => {
+  const type = await findAssessmentType(services, 'verticalJumpCm');
+  await openBatch({ playerIds: [playerId], typeIds: [type.id] });
+  expect(await findButton(`Maya Okafor, ${JUMP}: blank`)).toBeOnTheScreen();
+});
+
 describe('choosing players', () => {
   test('one tap selects a roster', async () => {
     const { id: teammateId } = await createPlayer(services, { name: 'Amir' });

@@ -6,7 +6,7 @@ import { Chip, ChipRow } from '../../../components/Chip';
 import { SelectField } from '../../../components/form/SelectField';
 import { Sheet } from '../../../components/overlay/Sheet';
 import { spacing } from '../../../theme';
-import { hasEveryItem, toggleItems } from '../../../utils/selection';
+import { hasEveryItem, toggleItems } from '../../../utils/collections';
 
 /** Returns `beginCreation()`. The next `items` that appear after that call are added to `field`. */
 function useCreatedItemSelection(items, { value: selectedIds, onChange }) {

@@ -28,7 +28,7 @@ function Prompt(props) {
   );
 }
 
-function BatchEntry({ options, draft, continuesDraft, playerIds, leagueId }) {
+function BatchEntry({ options, draft, continuesDraft, ...preselection }) {
   const navigation = useNavigation();
   const { clock } = useServices();
   const showToast = useToast();
@@ -40,7 +40,7 @@ function BatchEntry({ options, draft, continuesDraft, playerIds, leagueId }) {
   // There is one draft, so a new batch waits until typed results are continued or discarded.
   const hasDraftEntries = draft !== undefined && countEntries(draft.content.texts) > 0;
   if (initialValues === null && !hasDraftEntries) {
-    setInitialValues(createBatchValues({ today: getToday(clock), options, playerIds, leagueId }));
+    setInitialValues(createBatchValues({ today: getToday(clock), options, ...preselection }));
   }
 
   const reportOutcome = useCallback(
@@ -83,7 +83,7 @@ function BatchEntry({ options, draft, continuesDraft, playerIds, leagueId }) {
   return <BatchForm options={options} initialValues={initialValues} onSaved={reportOutcome} />;
 }
 
-/** Params, all optional: `playerIds` or a `leagueId` to preselect, or `continuesDraft`. */
+/** Params, all optional: `playerIds` or a `leagueId`, and `typeIds`, to preselect, or `continuesDraft`. */
 export function BatchEntryScreen({ route }) {
   const optionsQuery = useGetBatchOptionsQuery();
   const draftQuery = useGetDraftQuery(BATCH_DRAFT_KEY);

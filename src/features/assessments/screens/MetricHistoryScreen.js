@@ -70,7 +70,12 @@ export function MetricHistoryScreen({ navigation, route }) {
             >
               <Button
                 title="Record assessments"
-                onPress={() => navigation.navigate('BatchEntry', { playerIds: [playerId] })}
+                onPress={() =>
+                  navigation.navigate('BatchEntry', {
+                    playerIds: [playerId],
+                    typeIds: typeId ? [typeId] : [],
+                  })
+                }
               />
             </EmptyState>
           )}

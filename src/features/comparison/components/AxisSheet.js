@@ -67,7 +67,9 @@ export function AxisSheet({ radar, axis, onClose }) {
       {standing.value === null && (
         <Button
           title="Record a result"
-          onPress={() => openScreen('BatchEntry', { playerIds: [player.id] })}
+          onPress={() =>
+            openScreen('BatchEntry', { playerIds: [player.id], typeIds: [axis.type.id] })
+          }
         />
       )}
       {hasValues && (

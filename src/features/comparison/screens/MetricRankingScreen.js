@@ -70,7 +70,12 @@ function Ranking({ ranking: { player, otherPlayer, population, axis, rows } }) {
       >
         <Button
           title="Record assessments"
-          onPress={() => navigation.navigate('BatchEntry', { playerIds: population.memberIds })}
+          onPress={() =>
+            navigation.navigate('BatchEntry', {
+              playerIds: population.memberIds,
+              typeIds: [axis.type.id],
+            })
+          }
         />
       </EmptyState>
     );
