@@ -61,6 +61,7 @@ export function NumberInput({
         onChangeText={isDuration ? changeMinutes : onChangeText}
         selection={isTextSelected ? { start: 0, end: firstText.length } : undefined}
         {...inputProps}
+        onSubmitEditing={isDuration ? () => secondsRef.current.focus() : props.onSubmitEditing}
       />
       {isDuration && <AppText variant="bodyStrong">:</AppText>}
       {isDuration && (

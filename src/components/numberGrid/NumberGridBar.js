@@ -22,6 +22,7 @@ function FocusedCellBar({ grid }) {
   const styles = useStyles();
   const { texts, errors } = useGridTexts(grid);
   const { key, row, column } = grid.focusedCell;
+  const isCount = column.valueType === 'count';
 
   function addStep(step) {
     grid.setCellText(key, stepCellText(texts[key] ?? '', column.valueType, step));
@@ -40,8 +41,13 @@ function FocusedCellBar({ grid }) {
           </AppText>
         </View>
         <BarKey icon="minus" label="Subtract one" onPress={() => addStep(-1)} />
-        <BarKey icon="plus" label="Add one" isAccented onPress={() => addStep(1)} />
-        <BarKey icon="arrow-down" label="Next player" onPress={() => focusNextCell(grid, 'down')} />
+        <BarKey icon="plus" label="Add one" isAccented={isCount} onPress={() => addStep(1)} />
+        <BarKey
+          icon="arrow-down"
+          label="Next player"
+          isAccented={!isCount}
+          onPress={() => focusNextCell(grid, 'down')}
+        />
         <BarKey
           icon="arrow-right"
           label="Next column"
