@@ -15,7 +15,7 @@ export class ErrorBoundary extends Component {
     return (
       <FailureScreen
         title="Something went wrong"
-        message="Tallyside couldn't show that screen. Everything you saved is still on this phone."
+        message="Tallyside couldn’t show that screen. Everything you saved is still on this phone."
         error={this.state.error}
         onRetry={() => this.setState({ error: null })}
       />

@@ -14,17 +14,17 @@ function describeFailure(error) {
   }
   if (error instanceof MigrationError) {
     return {
-      title: "Couldn't update your data",
+      title: 'Couldn’t update your data',
       message:
         'Your data is untouched. Free some storage on this phone, then try again. ' +
-        "Don't uninstall Tallyside: that would erase it.",
+        'Don’t uninstall Tallyside: that would erase it.',
     };
   }
   return {
-    title: "Couldn't open your data",
+    title: 'Couldn’t open your data',
     message:
       'Nothing was changed. Free some storage or restart this phone, then try again. ' +
-      "Don't uninstall Tallyside: that would erase your data.",
+      'Don’t uninstall Tallyside: that would erase your data.',
   };
 }
 

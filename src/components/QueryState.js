@@ -9,7 +9,7 @@ function renderFallback(queries) {
     return (
       <EmptyState
         icon="alert-circle-outline"
-        title="Couldn't load this"
+        title="Couldn’t load this"
         message="Nothing was changed or lost."
       >
         <Button title="Try again" onPress={() => failedQueries.forEach(query => query.refetch())} />

@@ -5,7 +5,7 @@ import { useConfirm } from '../components/overlay/OverlayProvider';
 
 export const DISCARD_DIALOG = {
   title: 'Discard your changes?',
-  message: "What you entered here hasn't been saved.",
+  message: 'What you entered here hasn’t been saved.',
   confirmLabel: 'Discard',
   cancelLabel: 'Keep editing',
   isDestructive: true,

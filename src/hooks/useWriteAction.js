@@ -11,7 +11,7 @@ export function useWriteAction() {
     async mutationPromise => {
       const { error } = await mutationPromise;
       if (error) {
-        const message = error.userMessage ?? "Couldn't save; nothing was changed";
+        const message = error.userMessage ?? 'Couldn’t save; nothing was changed';
         showToast({ message, isError: true });
       }
       return !error;

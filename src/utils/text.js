@@ -49,3 +49,12 @@ export function formatCount(count, singular, plural = `${singular}s`) {
 export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
+
+export function capitalizeText(text) {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Returns the first of `texts` and the count of the others: "Forward +2". Empty without texts. */
+export function formatShortList([firstText = '', ...otherTexts]) {
+  return otherTexts.length > 0 ? `${firstText}\u00a0+${otherTexts.length}` : firstText;
+}

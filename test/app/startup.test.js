@@ -23,14 +23,14 @@ test('a failed migration is explained', async () => {
 
   render(<App services={services} />);
 
-  expect(await screen.findByText("Couldn't update your data")).toBeOnTheScreen();
+  expect(await screen.findByText('Couldn’t update your data')).toBeOnTheScreen();
 });
 
 test('a database that could not be read opens on retry', async () => {
   const services = await createTestServices();
   services.database.failReads();
   render(<App services={services} />);
-  await screen.findByText("Couldn't open your data");
+  await screen.findByText('Couldn’t open your data');
 
   services.database.clearFailures();
   await press('Try again');

@@ -47,7 +47,7 @@ export const scenes = [
     async open(preview) {
       await preview.injectFailure('database', 'selectRows');
       await preview.navigate('LeagueDetail', { leagueId: ROVERS_ID });
-      await preview.waitForText("Couldn't load this");
+      await preview.waitForText('Couldn’t load this');
     },
   },
   { name: 'league-new', dataset: 'empty', open: preview => preview.navigate('LeagueEditor') },

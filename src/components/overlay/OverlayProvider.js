@@ -27,11 +27,11 @@ export function OverlayProvider({ children }) {
       confirm(options) {
         Keyboard.dismiss();
         return new Promise(resolve => {
-          function answer(isConfirmed) {
+          function answerDialog(isConfirmed) {
             setDialog(null);
             resolve(isConfirmed);
           }
-          setDialog({ ...options, onAnswer: answer });
+          setDialog({ ...options, onAnswer: answerDialog });
         });
       },
       showToast: setToast,

@@ -1,7 +1,7 @@
 import { computeTeamSummary } from '../../../src/features/analysis/team/computeTeamSummary';
 
 /** `games` are given newest first. */
-function summarize(games) {
+function summarizeGames(games) {
   const defaults = {
     opponent: 'Harbour',
     venue: '',
@@ -13,7 +13,7 @@ function summarize(games) {
 }
 
 function summarizeResults(results) {
-  return summarize([...results].map(result => ({ result })));
+  return summarizeGames([...results].map(result => ({ result })));
 }
 
 test('the win rate counts a draw as half a win', () => {
@@ -41,7 +41,7 @@ test('a draw ends a winning streak and continues an unbeaten one', () => {
 });
 
 test('score averages leave out games without a score', () => {
-  const { scores } = summarize([
+  const { scores } = summarizeGames([
     { ourScore: 3, theirScore: 1 },
     {},
     { ourScore: 2, theirScore: 0 },
@@ -55,13 +55,13 @@ test('a league without scores has no score summary', () => {
 });
 
 test('names that differ only by case or spacing are one opponent', () => {
-  const { opponents } = summarize([{ opponent: 'Red Lion' }, { opponent: 'red  LION' }]);
+  const { opponents } = summarizeGames([{ opponent: 'Red Lion' }, { opponent: 'red  LION' }]);
 
   expect(opponents).toMatchObject([{ name: 'Red Lion', record: { winCount: 2 } }]);
 });
 
 test('a game without a venue belongs to no venue', () => {
-  const { venues } = summarize([{ venue: 'Mill Lane' }, {}]);
+  const { venues } = summarizeGames([{ venue: 'Mill Lane' }, {}]);
 
   expect(venues).toMatchObject([{ name: 'Mill Lane', record: { gameCount: 1 } }]);
 });

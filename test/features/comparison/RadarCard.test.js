@@ -85,7 +85,7 @@ describe('the population picker', () => {
 
     await press('All players', 'radio');
 
-    expect(await screen.findByText("Couldn't save; nothing was changed")).toBeOnTheScreen();
+    expect(await screen.findByText('Couldn’t save; nothing was changed')).toBeOnTheScreen();
   });
 });
 

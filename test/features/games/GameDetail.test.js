@@ -116,6 +116,6 @@ describe('deletion', () => {
 
     await press('Delete');
 
-    expect(await screen.findByText("Couldn't save; nothing was changed")).toBeOnTheScreen();
+    expect(await screen.findByText('Couldn’t save; nothing was changed')).toBeOnTheScreen();
   });
 });

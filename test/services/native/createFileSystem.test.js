@@ -118,7 +118,7 @@ describe('subscribing to opened files', () => {
     urlHandlers.forEach(handler => handler({ url }));
   }
 
-  async function subscribe() {
+  async function subscribeToFiles() {
     const unsubscribe = fileSystem.subscribeToOpenedFiles(listener);
     await Linking.getInitialURL();
     return unsubscribe;
@@ -135,7 +135,7 @@ describe('subscribing to opened files', () => {
   });
 
   test('delivers a file opened while the app runs', async () => {
-    await subscribe();
+    await subscribeToFiles();
 
     emitUrl(CONTENT_URI);
 
@@ -143,7 +143,7 @@ describe('subscribing to opened files', () => {
   });
 
   test('delivers nothing after unsubscribing', async () => {
-    const unsubscribe = await subscribe();
+    const unsubscribe = await subscribeToFiles();
 
     unsubscribe();
     emitUrl(CONTENT_URI);
@@ -154,8 +154,8 @@ describe('subscribing to opened files', () => {
   test('delivers the launch URL once across subscriptions', async () => {
     Linking.getInitialURL.mockResolvedValue(CONTENT_URI);
 
-    await subscribe();
-    await subscribe();
+    await subscribeToFiles();
+    await subscribeToFiles();
 
     expect(listener.mock.calls).toEqual([[CONTENT_URI]]);
   });
@@ -165,7 +165,7 @@ describe('subscribing to opened files', () => {
     const unsubscribe = fileSystem.subscribeToOpenedFiles(jest.fn());
     unsubscribe();
 
-    await subscribe();
+    await subscribeToFiles();
 
     expect(listener.mock.calls).toEqual([[CONTENT_URI]]);
   });

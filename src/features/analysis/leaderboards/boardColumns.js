@@ -1,5 +1,5 @@
-import { capitalize } from '../../../utils/capitalize';
 import { formatValue } from '../../../utils/numberFormatting';
+import { capitalizeText } from '../../../utils/text';
 import { formatEstimate, formatInterval } from '../intervalFormatting';
 import {
   formatAverage,
@@ -56,7 +56,7 @@ function listRateColumns(rate) {
   return [
     {
       key: 'denominator',
-      label: capitalize(rate.denominatorLabel),
+      label: capitalizeText(rate.denominatorLabel),
       higherIsBetter: true,
       isRanked: false,
       getValue: row => row.denominator,

@@ -1,6 +1,5 @@
-import { capitalize } from '../../../utils/capitalize';
 import { formatOrdinal, formatValue } from '../../../utils/numberFormatting';
-import { formatCount, joinDetails } from '../../../utils/text';
+import { capitalizeText, formatCount, joinDetails } from '../../../utils/text';
 import { isCountBoard } from '../leaderboards/boardColumns';
 import {
   formatAverage,
@@ -36,7 +35,7 @@ function describeRate(row, rate) {
   return {
     valueText: formatRate(row.value, rate),
     detail: joinDetails(
-      `${capitalize(rate.denominatorLabel)}: ${formatDenominator(row, rate)}`,
+      `${capitalizeText(rate.denominatorLabel)}: ${formatDenominator(row, rate)}`,
       row.interval && `95% CI ${formatRateInterval(row.interval, rate)}`,
     ),
   };

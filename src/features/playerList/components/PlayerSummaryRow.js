@@ -5,8 +5,7 @@ import { Avatar } from '../../../components/Avatar';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { spacing } from '../../../theme';
-import { formatShortList } from '../../../utils/formatShortList';
-import { formatCount, joinDetails } from '../../../utils/text';
+import { formatShortList, formatCount, joinDetails } from '../../../utils/text';
 import { formatAssessmentAge } from '../../assessments/freshness';
 import { FreshnessLabel } from './FreshnessLabel';
 

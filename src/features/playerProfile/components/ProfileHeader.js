@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Avatar } from '../../../components/Avatar';
-import { formatShortList } from '../../../utils/formatShortList';
-import { joinDetails } from '../../../utils/text';
+import { formatShortList, joinDetails } from '../../../utils/text';
 import { formatPositions } from '../../players/positions';
 
 const MAX_LARGE_NAME_LENGTH = 24;

@@ -8,8 +8,7 @@ import { CheckRow } from '../../../components/CheckRow';
 import { SearchField } from '../../../components/SearchField';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { spacing } from '../../../theme';
-import { toggleItem } from '../../../utils/collections';
-import { hasEveryItem, toggleItems } from '../../../utils/selection';
+import { toggleItem, hasEveryItem, toggleItems } from '../../../utils/collections';
 import { filterByName, joinDetails } from '../../../utils/text';
 import { formatPositions } from '../positions';
 
