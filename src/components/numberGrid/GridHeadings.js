@@ -66,26 +66,32 @@ function formatTotal(cells, valueType) {
   return cells ? formatValue(total, valueType) : BLANK_TEXT;
 }
 
+const ColumnTotal = memo(function ColumnTotalView({ column, total }) {
+  return (
+    <AppText
+      aria-label={`Total ${column.name}: ${total}`}
+      variant="labelStrong"
+      align="center"
+      numberOfLines={1}
+      style={{ width: getCellWidth(column) }}
+    >
+      {total}
+    </AppText>
+  );
+});
+
 export function ColumnTotals({ rows, columns, texts }) {
   const validCells = parseCells(texts, rows, columns).filter(cell => !cell.error);
   const cellsByColumnId = groupBy(validCells, cell => cell.columnId);
   return (
     <View style={useStyles().totals}>
-      {columns.map(column => {
-        const total = formatTotal(cellsByColumnId.get(column.id), column.valueType);
-        return (
-          <AppText
-            key={column.id}
-            aria-label={`Total ${column.name}: ${total}`}
-            variant="labelStrong"
-            align="center"
-            numberOfLines={1}
-            style={{ width: getCellWidth(column) }}
-          >
-            {total}
-          </AppText>
-        );
-      })}
+      {columns.map(column => (
+        <ColumnTotal
+          key={column.id}
+          column={column}
+          total={formatTotal(cellsByColumnId.get(column.id), column.valueType)}
+        />
+      ))}
     </View>
   );
 }

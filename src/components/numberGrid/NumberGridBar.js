@@ -20,8 +20,8 @@ function BarKey({ icon, isAccented, ...props }) {
 
 function FocusedCellBar({ grid }) {
   const styles = useStyles();
-  const { texts, errors } = useGridTexts(grid);
   const { key, row, column } = grid.focusedCell;
+  const { texts, errors } = useGridTexts({ ...grid, rows: [row] });
   const isCount = column.valueType === 'count';
 
   function addStep(step) {
