@@ -44,3 +44,9 @@ textarea {
 * {
   scrollbar-width: none;
 }
+
+/* A sheet is rendered outside #root. */
+[aria-modal='true'] {
+  margin: 0 auto;
+  max-width: 430px;
+}

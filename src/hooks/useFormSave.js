@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-export const SAVE_FAILED_MESSAGE = "Couldn't save; your entry is kept";
+const SAVE_FAILED_MESSAGE = "Couldn't save; your entry is kept";
 
 /**
  * Submits a react-hook-form `form` at most once, however often `submit` is called. It can be

@@ -3,7 +3,7 @@ import { formatIsoDate, getLatestAllowedDate, parseIsoDate } from './dates';
 import { collapseWhitespace } from './text';
 
 export const MAX_NAME_LENGTH = 60;
-export const MAX_NOTES_LENGTH = 2000;
+const MAX_NOTES_LENGTH = 2000;
 
 /** Optional text of at most `maxLength` code points. */
 function createTextSchema(maxLength) {

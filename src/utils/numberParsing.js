@@ -1,5 +1,5 @@
-export const MAX_VALUE = 1000000;
-export const MAX_SCORE = 9999;
+const MAX_VALUE = 1000000;
+const MAX_SCORE = 9999;
 const MAX_DECIMAL_COUNT = 3;
 
 const DEVICE_DECIMAL_SEPARATOR = new Intl.NumberFormat().format(1.5).includes(',') ? ',' : '.';

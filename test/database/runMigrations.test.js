@@ -1,4 +1,4 @@
-import { MIGRATIONS, SCHEMA_VERSION } from '../../src/database/migrations';
+import { MIGRATIONS } from '../../src/database/migrations';
 import { MigrationError, NewerSchemaError, runMigrations } from '../../src/database/runMigrations';
 import { createTestServices } from '../support/createTestServices';
 import { dumpTables } from '../support/dumpTables';
@@ -8,7 +8,7 @@ const ADD_COLUMN = "ALTER TABLE Player ADD COLUMN nickname TEXT NOT NULL DEFAULT
 test('a fresh install has the current schema version', async () => {
   const services = await createTestServices();
 
-  expect((await dumpTables(services)).SchemaVersion).toEqual([{ version: SCHEMA_VERSION }]);
+  expect((await dumpTables(services)).SchemaVersion).toEqual([{ version: MIGRATIONS.length }]);
 });
 
 test('only the pending migrations run', async () => {
@@ -16,7 +16,7 @@ test('only the pending migrations run', async () => {
 
   await runMigrations(services.database, [...MIGRATIONS, [ADD_COLUMN]]);
 
-  expect((await dumpTables(services)).SchemaVersion).toEqual([{ version: SCHEMA_VERSION + 1 }]);
+  expect((await dumpTables(services)).SchemaVersion).toEqual([{ version: MIGRATIONS.length + 1 }]);
 });
 
 test('a failed migration also rolls back the migrations before it', async () => {

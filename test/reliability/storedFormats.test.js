@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { prepareDatabase } from '../../src/app/prepareDatabase';
-import { SCHEMA_VERSION } from '../../src/database/migrations';
+import { MIGRATIONS } from '../../src/database/migrations';
 import { selectPersonalBests } from '../../src/features/assessments/resultsRepository';
 import { restoreBackup } from '../../src/features/backup/restoreRepository';
 import { selectGroups } from '../../src/features/comparison/groupsRepository';
@@ -36,7 +36,10 @@ async function openFixture(fileName) {
 
 test('the current schema version has a database and a backup fixture', () => {
   expect(fixtureNames).toEqual(
-    expect.arrayContaining([`version${SCHEMA_VERSION}.json`, `version${SCHEMA_VERSION}.sqlite`]),
+    expect.arrayContaining([
+      `version${MIGRATIONS.length}.json`,
+      `version${MIGRATIONS.length}.sqlite`,
+    ]),
   );
 });
 

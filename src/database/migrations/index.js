@@ -29,5 +29,3 @@ const initialMigration = [
  * A released migration is never edited; a new one is appended.
  */
 export const MIGRATIONS = [initialMigration];
-
-export const SCHEMA_VERSION = MIGRATIONS.length;

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { SCHEMA_VERSION } from '../../../src/database/migrations';
+import { MIGRATIONS } from '../../../src/database/migrations';
 import {
   InvalidBackupError,
   parseBackup,
@@ -49,7 +49,7 @@ describe('refusals', () => {
   test('a backup cut at any position after its format name is incomplete', () => {
     fc.assert(
       fc.property(fc.integer({ min: 30, max: backupText.length - 1 }), length => {
-        expect(() => parseBackup(backupText.slice(0, length), SCHEMA_VERSION)).toThrow(
+        expect(() => parseBackup(backupText.slice(0, length), MIGRATIONS.length)).toThrow(
           RefusalMessage.TRUNCATED,
         );
       }),
@@ -57,7 +57,10 @@ describe('refusals', () => {
   });
 
   test('a newer version is named as the reason, whatever its structure', async () => {
-    const text = JSON.stringify({ format: 'tallyside-backup', schemaVersion: SCHEMA_VERSION + 1 });
+    const text = JSON.stringify({
+      format: 'tallyside-backup',
+      schemaVersion: MIGRATIONS.length + 1,
+    });
     await expect(validateBackup(services, text)).rejects.toThrow(RefusalMessage.NEWER);
   });
 
