@@ -10,14 +10,14 @@ async function findImpactRow(games) {
   return within(await screen.findByRole('button', { name: /^Player A\./ }));
 }
 
-test('a player who attended all 4 games has the insufficient-data warning and no difference', async () => {
+test('check 5: a player who attended all 4 games has the insufficient-data warning and no difference', async () => {
   const row = await findImpactRow(buildGames('WWLW', { 'Player A': {} }));
 
   expect(row.getByText('Not enough games to say anything meaningful')).toBeOnTheScreen();
   expect(row.queryByText(/points|95% CI/)).toBeNull();
 });
 
-test('5 wins in 6 games with a player and 2 in 6 without show 83% and 33% with intervals', async () => {
+test('check 6: 5 wins in 6 games with a player and 2 in 6 without show 83% and 33% with intervals', async () => {
   const row = await findImpactRow([
     ...buildGames('WWWWWL', { 'Player A': {} }),
     ...buildGames('WWLLLL', { 'Player B': {} }),

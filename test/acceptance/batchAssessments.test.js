@@ -34,14 +34,14 @@ beforeEach(async () => {
   await screen.findByText('5 results saved');
 });
 
-test('a batch with one blank cell saves five results', async () => {
+test('check 7: a batch with one blank cell saves five results', async () => {
   const results = await services.database.selectRows(
     'SELECT value FROM AssessmentResult ORDER BY id',
   );
   expect(results.map(result => result.value)).toEqual([3.1, 52, 3.25, 48, 3.4]);
 });
 
-test("the batch date shows in each player's history", async () => {
+test("check 7: the batch date shows in each player's history", async () => {
   for (const name of NAMES) {
     await press(name);
     expect(await screen.findByText('Sat 9 Jan 2027')).toBeOnTheScreen();

@@ -4,7 +4,7 @@ import { selectLeague, selectLeagues } from '../../src/features/leagues/leaguesR
 import { createTestServices } from '../support/createTestServices';
 import { press, renderApp, typeText } from '../support/renderApp';
 
-test('1. a league created from a template opens with its recommended stats and no games', async () => {
+test('check 1: a league created from a template opens with its recommended stats and no games', async () => {
   const services = await createTestServices();
   await renderApp(services);
 

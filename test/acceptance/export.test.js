@@ -17,7 +17,7 @@ beforeEach(async () => {
   await press(/^Export/);
 });
 
-test('11: the games file has one row per game, with headers for all game fields', async () => {
+test('check 11: the games file has one row per game, with headers for all game fields', async () => {
   await press(/^League CSV/);
 
   const { uris } = await waitForShareRequest(services);
@@ -28,7 +28,7 @@ test('11: the games file has one row per game, with headers for all game fields'
   );
 });
 
-test('12: the share sheet offers the dashboard as a PNG file', async () => {
+test('check 12: the share sheet offers the dashboard as a PNG file', async () => {
   await press(/^Dashboard image/);
   await press('Share image');
 

@@ -21,12 +21,12 @@ beforeEach(async () => {
 test.each([
   ['10 days ago is green', 'Amir', lightColors.success],
   ['200 days ago is grey', 'Chloe', lightColors.textSecondary],
-])('the dot of a player assessed %s', async (_description, name, backgroundColor) => {
+])('check 10: the dot of a player assessed %s', async (_description, name, backgroundColor) => {
   const row = await screen.findByRole('button', { name });
   expect(within(row).getByTestId('freshnessDot')).toHaveStyle({ backgroundColor });
 });
 
-test('the stale filter shows only the player assessed 200 days ago', async () => {
+test('check 10: the stale filter shows only the player assessed 200 days ago', async () => {
   await press('Freshness: Any');
   await press('Stale', 'radio');
   expect(screen.getByText('Chloe')).toBeOnTheScreen();

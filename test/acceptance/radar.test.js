@@ -10,7 +10,7 @@ function getAxisNames() {
     .map(label => label.props.accessibilityLabel.split(':')[0]);
 }
 
-test('8. the fastest of five sprinters scores 10 on the sprint axis', async () => {
+test('check 8: the fastest of five sprinters scores 10 on the sprint axis', async () => {
   const services = await createTestServices();
   const players = await createPlayers(services, ['Ana', 'Ben', 'Cleo', 'Dev', 'Eli']);
   await recordValues(services, 'sprint20m', players, [3.04, 3.1, 3.25, 3.4, 3.62]);
@@ -22,7 +22,7 @@ test('8. the fastest of five sprinters scores 10 on the sprint axis', async () =
   );
 });
 
-describe('9. reordering a radar of five metrics', () => {
+describe('check 9: reordering a radar of five metrics', () => {
   const REORDERED_NAMES = ['Vertical jump', '20 m sprint', 'Squat', 'Pro agility', 'Beep test'];
   let services;
   let player;

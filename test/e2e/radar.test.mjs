@@ -17,7 +17,7 @@ async function dragHandle(preview, sourceName, targetName) {
 }
 
 testPreview(
-  '9. a dragged axis order redraws the radar and survives a reload',
+  'check 9: a dragged axis order redraws the radar and survives a reload',
   {},
   async preview => {
     const expectedNames = ['Vertical jump', 'Squat', '20 m sprint', 'Beep test', 'Pro agility'];
