@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 const SAVE_FAILED_MESSAGE = "Couldn't save; your entry is kept";
 
 /**
- * Submits a react-hook-form `form` at most once, however often `submit` is called. It can be
+ * Submits a react-hook-form `form` at most once, however often `submitForm` is called. It can be
  * submitted again after invalid input, a declined confirmation or a failed save.
  *
  * @param confirmSave Optional; resolves to false to cancel the save of valid `values`.
@@ -34,7 +34,7 @@ export function useFormSave({ form, confirmSave, save, onSaved }) {
     onSaved(result);
   }
 
-  async function submit() {
+  async function submitForm() {
     if (statusRef.current !== 'editing') {
       return;
     }
@@ -48,5 +48,5 @@ export function useFormSave({ form, confirmSave, save, onSaved }) {
     }
   }
 
-  return { submit, isSaving, errorMessage, isSaved: () => statusRef.current === 'saved' };
+  return { submitForm, isSaving, errorMessage, isSaved: () => statusRef.current === 'saved' };
 }

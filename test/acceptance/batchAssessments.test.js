@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createPlayers } from '../builders/playerBuilders';
 import { createTestServices } from '../support/createTestServices';
-import { press, renderApp, typeCell, typeText } from '../support/renderApp';
+import { pressControl, renderApp, typeCell, typeText } from '../support/renderApp';
 
 const NAMES = ['Amir', 'Chloe', 'Noah'];
 const SPRINT = '20 m sprint (s)';
@@ -14,23 +14,23 @@ beforeEach(async () => {
   services = await createTestServices();
   await createPlayers(services, NAMES);
   await renderApp(services);
-  await press('Players', 'tab');
-  await press('Testing day');
-  await press(/^Date:/);
+  await pressControl('Players', 'tab');
+  await pressControl('Testing day');
+  await pressControl(/^Date:/);
   await typeText('Date picker', '2027-01-09');
-  await press(/^Players:/);
-  await press('Select all');
-  await press('Done');
-  await press(/^Assessments:/);
-  await press(SPRINT, 'checkbox');
-  await press(JUMP, 'checkbox');
-  await press('Done');
+  await pressControl(/^Players:/);
+  await pressControl('Select all');
+  await pressControl('Done');
+  await pressControl(/^Assessments:/);
+  await pressControl(SPRINT, 'checkbox');
+  await pressControl(JUMP, 'checkbox');
+  await pressControl('Done');
   await typeCell('Amir', SPRINT, '3.1');
   await typeCell('Amir', JUMP, '52');
   await typeCell('Chloe', SPRINT, '3,25');
   await typeCell('Chloe', JUMP, '48');
   await typeCell('Noah', SPRINT, '3.4');
-  await press('Save results');
+  await pressControl('Save results');
   await screen.findByText('5 results saved');
 });
 
@@ -43,8 +43,8 @@ test('check 7: a batch with one blank cell saves five results', async () => {
 
 test("check 7: the batch date shows in each player's history", async () => {
   for (const name of NAMES) {
-    await press(name);
+    await pressControl(name);
     expect(await screen.findByText('Sat 9 Jan 2027')).toBeOnTheScreen();
-    await press('Back');
+    await pressControl('Back');
   }
 });

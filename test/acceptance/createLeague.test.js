@@ -2,17 +2,17 @@ import { screen } from '@testing-library/react-native';
 import { selectGames } from '../../src/features/games/gamesRepository';
 import { selectLeague, selectLeagues } from '../../src/features/leagues/leaguesRepository';
 import { createTestServices } from '../support/createTestServices';
-import { press, renderApp, typeText } from '../support/renderApp';
+import { pressControl, renderApp, typeText } from '../support/renderApp';
 
 test('check 1: a league created from a template opens with its recommended stats and no games', async () => {
   const services = await createTestServices();
   await renderApp(services);
 
-  await press('Create your first league');
+  await pressControl('Create your first league');
   await typeText('Name', 'Northside Rovers');
-  await press('Sport: Choose a sport');
-  await press('Soccer', 'radio');
-  await press('Create league');
+  await pressControl('Sport: Choose a sport');
+  await pressControl('Soccer', 'radio');
+  await pressControl('Create league');
 
   expect(await screen.findByRole('tab', { name: 'Games', selected: true })).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'Northside Rovers' })).toBeOnTheScreen();

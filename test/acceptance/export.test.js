@@ -2,7 +2,7 @@ import { recordGame } from '../builders/gameBuilders';
 import { createLeague } from '../builders/leagueBuilders';
 import { createTestServices } from '../support/createTestServices';
 import { parseCsvRecords } from '../support/parseCsvRecords';
-import { press, renderApp } from '../support/renderApp';
+import { pressControl, renderApp } from '../support/renderApp';
 import { waitForShareRequest } from '../support/waitForShareRequest';
 
 let services;
@@ -13,12 +13,12 @@ beforeEach(async () => {
   await recordGame(services, { leagueId: league.id, opponent: 'Harbour Athletic' });
   await recordGame(services, { leagueId: league.id, opponent: 'Millbrook' });
   await renderApp(services);
-  await press('Settings', 'tab');
-  await press(/^Export/);
+  await pressControl('Settings', 'tab');
+  await pressControl(/^Export/);
 });
 
 test('check 11: the games file has one row per game, with headers for all game fields', async () => {
-  await press(/^League CSV/);
+  await pressControl(/^League CSV/);
 
   const { uris } = await waitForShareRequest(services);
   const games = parseCsvRecords(await services.fileSystem.readTextFile(uris[0]));
@@ -29,8 +29,8 @@ test('check 11: the games file has one row per game, with headers for all game f
 });
 
 test('check 12: the share sheet offers the dashboard as a PNG file', async () => {
-  await press(/^Dashboard image/);
-  await press('Share image');
+  await pressControl(/^Dashboard image/);
+  await pressControl('Share image');
 
   expect(await waitForShareRequest(services)).toEqual({
     mimeType: 'image/png',

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { setPlayerActive } from '../../src/features/players/playersRepository';
 import { createSoccerFixture } from '../features/games/createSoccerFixture';
 import { saveEditor, typeRequiredFields, typeScore } from '../features/games/editorActions';
-import { press, renderApp } from '../support/renderApp';
+import { pressControl, renderApp } from '../support/renderApp';
 
 let services, league, theo, saveLeagueGame;
 
@@ -13,14 +13,14 @@ beforeEach(async () => {
 test('check 2: a 3–1 game is a win, and makes the record 1–0–0', async () => {
   await renderApp(services, 'LeagueDetail', { leagueId: league.id });
 
-  await press('Record a game');
+  await pressControl('Record a game');
   await typeRequiredFields();
-  await press('Maya Okafor', 'checkbox');
-  await press('Theo Lind', 'checkbox');
+  await pressControl('Maya Okafor', 'checkbox');
+  await pressControl('Theo Lind', 'checkbox');
   await saveEditor();
 
   expect(await screen.findByLabelText(/^vs Harbour Athletic, Win, 3–1/)).toBeOnTheScreen();
-  await press('Back');
+  await pressControl('Back');
   expect(await screen.findByText('1–0–0')).toBeOnTheScreen();
 });
 
@@ -28,8 +28,8 @@ test('check 3: changing the score to 1–3 gives a loss and 2 revisions', async 
   await saveLeagueGame({ ourScore: 3, theirScore: 1 });
   await renderApp(services, 'LeagueDetail', { leagueId: league.id });
 
-  await press(/^vs Harbour Athletic/);
-  await press('Edit game');
+  await pressControl(/^vs Harbour Athletic/);
+  await pressControl('Edit game');
   await typeScore('1', '3');
   await saveEditor();
 
@@ -40,12 +40,12 @@ test('check 3: changing the score to 1–3 gives a loss and 2 revisions', async 
 test('check 4: an inactive player is offered in an old game and not in a new one', async () => {
   const gameId = await saveLeagueGame();
   await setPlayerActive(services, { playerId: theo.id, active: false });
-  const { navigate } = await renderApp(services, 'GameEditor', { leagueId: league.id, gameId });
+  const { openRoute } = await renderApp(services, 'GameEditor', { leagueId: league.id, gameId });
 
   expect(await screen.findByRole('checkbox', { name: /Theo Lind/ })).toBeChecked();
 
-  await press('Close');
-  await navigate('GameEditor', { leagueId: league.id });
+  await pressControl('Close');
+  await openRoute('GameEditor', { leagueId: league.id });
   await screen.findByRole('checkbox', { name: 'Maya Okafor', checked: false });
   expect(screen.queryByRole('checkbox', { name: /Theo Lind/ })).toBeNull();
 });

@@ -4,7 +4,7 @@ import { addCalendarDays, getToday } from '../../src/utils/dates';
 import { findAssessmentType, recordResult } from '../builders/assessmentBuilders';
 import { createPlayer } from '../builders/playerBuilders';
 import { createTestServices } from '../support/createTestServices';
-import { press, renderApp } from '../support/renderApp';
+import { pressControl, renderApp } from '../support/renderApp';
 
 beforeEach(async () => {
   const services = await createTestServices();
@@ -15,7 +15,7 @@ beforeEach(async () => {
     await recordResult(services, { playerId, typeId, value: 80, date });
   }
   await renderApp(services);
-  await press('Players', 'tab');
+  await pressControl('Players', 'tab');
 });
 
 test.each([
@@ -27,8 +27,8 @@ test.each([
 });
 
 test('check 10: the stale filter shows only the player assessed 200 days ago', async () => {
-  await press('Freshness: Any');
-  await press('Stale', 'radio');
+  await pressControl('Freshness: Any');
+  await pressControl('Stale', 'radio');
   expect(screen.getByText('Chloe')).toBeOnTheScreen();
   expect(screen.queryByText('Amir')).toBeNull();
 });

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { recordValues } from '../builders/comparisonBuilders';
 import { createPlayer, createPlayers } from '../builders/playerBuilders';
 import { createTestServices } from '../support/createTestServices';
-import { press, renderApp } from '../support/renderApp';
+import { pressControl, renderApp } from '../support/renderApp';
 
 function getAxisNames() {
   return within(screen.getByLabelText('Radar chart'))
@@ -34,12 +34,12 @@ describe('check 9: reordering a radar of five metrics', () => {
       await recordValues(services, typeKey, [player], [10]);
     }
     await renderApp(services, 'PlayerProfile', { playerId: player.id });
-    await press('Radar settings');
+    await pressControl('Radar settings');
     const handle = await screen.findByRole('button', { name: 'Reorder 20 m sprint, 1 of 5' });
     await act(async () =>
       fireEvent(handle, 'accessibilityAction', { nativeEvent: { actionName: 'moveDown' } }),
     );
-    await press('Save radar');
+    await pressControl('Save radar');
   });
 
   test('redraws the radar in the new order', async () => {

@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { ErrorBoundary } from '../../src/app/ErrorBoundary';
 import { AppText } from '../../src/components/AppText';
-import { press } from '../support/renderApp';
+import { pressControl } from '../support/renderApp';
 
 function Content({ getText }) {
   return <AppText>{getText()}</AppText>;
@@ -30,7 +30,7 @@ test('a render error is explained', () => {
 test('Try again renders the content again', async () => {
   renderFailingContent().mockReturnValue('Recovered');
 
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(screen.getByText('Recovered')).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { App } from '../../App';
 import { populateDatabase } from '../builders/populateDatabase';
 import { createTestServices, createUnopenedServices } from '../support/createTestServices';
 import { dumpTables } from '../support/dumpTables';
-import { press } from '../support/renderApp';
+import { pressControl } from '../support/renderApp';
 
 async function createServicesWithNewerSchema() {
   const services = await createTestServices();
@@ -33,7 +33,7 @@ test('a database that could not be read opens on retry', async () => {
   await screen.findByText('Couldn’t open your data');
 
   services.database.clearFailures();
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(await screen.findByRole('tab', { name: 'Leagues' })).toBeOnTheScreen();
 });

@@ -8,7 +8,7 @@ import { NumberGrid } from '../../src/components/numberGrid/NumberGrid';
 import { NumberGridBar } from '../../src/components/numberGrid/NumberGridBar';
 import { useNumberGrid } from '../../src/components/numberGrid/useNumberGrid';
 import { findCellErrors } from '../../src/utils/gridTexts';
-import { press, typeCell, typeText } from '../support/renderApp';
+import { pressControl, typeCell, typeText } from '../support/renderApp';
 
 const ROWS = [
   { id: 1, name: 'Maya' },
@@ -47,7 +47,7 @@ test('the totals row follows the entries', async () => {
 
 test('only the focused cell is a text input', async () => {
   await typeCell('Maya', 'Goals', '1');
-  await press('Next player');
+  await pressControl('Next player');
 
   expect(screen.root.findAllByType('TextInput')).toHaveLength(1);
 });
@@ -62,23 +62,23 @@ test('a keystroke does not re-render another cell', async () => {
 });
 
 test('plus counts up from blank', async () => {
-  await press('Maya, Goals: blank');
-  await press('Add one');
-  await press('Add one');
+  await pressControl('Maya, Goals: blank');
+  await pressControl('Add one');
+  await pressControl('Add one');
 
   expect(screen.getByLabelText('Maya, Goals: 2')).toBeOnTheScreen();
 });
 
 test('minus below zero clears the cell', async () => {
   await typeCell('Maya', 'Goals', '0');
-  await press('Subtract one');
+  await pressControl('Subtract one');
 
   expect(screen.getByLabelText('Maya, Goals: blank')).toBeOnTheScreen();
 });
 
 test('next at the end of a column moves to the top of the following one', async () => {
-  await press('Theo, Goals: blank');
-  await press('Next player');
+  await pressControl('Theo, Goals: blank');
+  await pressControl('Next player');
 
   expect(screen.getByLabelText('Maya, Time, minutes')).toBeOnTheScreen();
 });
@@ -94,7 +94,7 @@ test('saving focuses the first invalid cell and names the cause', async () => {
   await typeCell('Maya', 'Goals', '-1');
   await typeCell('Theo', 'Goals', '2');
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(await screen.findByText('Use zero or more')).toBeOnTheScreen();
 });

@@ -4,25 +4,25 @@ import { App } from '../../App';
 
 /**
  * Starts the whole app on `services`, and opens `routeName` when given. Calling it again after
- * `screen.unmount()` is a restart. Returns `navigate(routeName, params)`.
+ * `screen.unmount()` is a restart. Returns `openRoute(routeName, params)`.
  */
 export async function renderApp(services, routeName, params) {
   const navigationRef = createNavigationContainerRef();
   render(<App services={services} navigationRef={navigationRef} />);
   await screen.findByRole('tab', { name: 'Leagues' });
 
-  function navigate(...route) {
+  function openRoute(...route) {
     return act(async () => navigationRef.navigate(...route));
   }
 
   if (routeName) {
-    await navigate(routeName, params);
+    await openRoute(routeName, params);
   }
-  return { navigate };
+  return { openRoute };
 }
 
 /** Waits for the control with `role` and `name`, and presses it. */
-export async function press(name, role = 'button') {
+export async function pressControl(name, role = 'button') {
   const control = await screen.findByRole(role, { name });
   // The promise of the handler is not awaited, because it can wait for the answer to a dialog.
   await act(async () => {

@@ -6,7 +6,7 @@ export function SaveButton({ formSave, title }) {
   return (
     <>
       {formSave.errorMessage && <Banner tone="error" message={formSave.errorMessage} />}
-      <Button title={title} isBusy={formSave.isSaving} onPress={formSave.submit} />
+      <Button title={title} isBusy={formSave.isSaving} onPress={formSave.submitForm} />
     </>
   );
 }

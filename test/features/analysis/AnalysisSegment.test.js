@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildGames, createSeason } from '../../builders/analysisBuilders';
 import { createTestServices } from '../../support/createTestServices';
 import { openAnalysis } from '../../support/openAnalysis';
-import { press } from '../../support/renderApp';
+import { pressControl } from '../../support/renderApp';
 
 async function openSeason(games, viewName) {
   const services = await createTestServices();
@@ -26,7 +26,7 @@ describe('the banner', () => {
   test('opens the guide', async () => {
     await openSeason([]);
 
-    await press(/Associations, not causes/);
+    await pressControl(/Associations, not causes/);
 
     expect(
       await screen.findByRole('heading', { name: 'How these numbers work' }),
@@ -67,8 +67,8 @@ describe('impact', () => {
   test('rows can be sorted by name', async () => {
     await openSeason([...buildGames('WWWWW', { Theo: {} }), ...buildGames('LLLLL', { Maya: {} })]);
 
-    await press('Sort by: Difference');
-    await press(/^Name/, 'radio');
+    await pressControl('Sort by: Difference');
+    await pressControl(/^Name/, 'radio');
 
     expect(listImpactNames()).toEqual(['Maya', 'Theo']);
   });
@@ -76,8 +76,8 @@ describe('impact', () => {
   test('a note on missing attendance leads to the game', async () => {
     await openSeason([{ lineup: { Maya: {} } }, { opponent: 'Old Foundry' }]);
 
-    await press(/1 game with no attendance/);
-    await press(/^vs Old Foundry/);
+    await pressControl(/1 game with no attendance/);
+    await pressControl(/^vs Old Foundry/);
 
     expect(await screen.findByText(/Edit history/)).toBeOnTheScreen();
   });
@@ -111,7 +111,7 @@ describe('team', () => {
       'Team',
     );
 
-    await press('By opponent: show more');
+    await pressControl('By opponent: show more');
 
     expect(screen.getByText('Team F')).toBeOnTheScreen();
   });

@@ -4,7 +4,7 @@ import { buildLineupGames, createSeason } from '../../builders/analysisBuilders'
 import { createPlayer } from '../../builders/playerBuilders';
 import { createTestServices } from '../../support/createTestServices';
 import { openAnalysis } from '../../support/openAnalysis';
-import { press } from '../../support/renderApp';
+import { pressControl } from '../../support/renderApp';
 
 const SOCCER_LINEUPS = [
   { Maya: { goals: 2 }, Theo: { goals: 1 }, Priya: {} },
@@ -36,9 +36,9 @@ function listRowNames() {
 }
 
 async function applyFilter(name, role = 'radio') {
-  await press('Filter leaderboards');
-  await press(name, role);
-  await press('Done');
+  await pressControl('Filter leaderboards');
+  await pressControl(name, role);
+  await pressControl('Done');
 }
 
 test('a soccer row has the total, the average, scoring likelihood and its games', async () => {
@@ -54,7 +54,7 @@ test('a basketball rate shows its attempts and interval', async () => {
     sportKey: 'basketball',
   });
 
-  await press('Field-goal percentage', 'radio');
+  await pressControl('Field-goal percentage', 'radio');
 
   expect(listRowLabels()).toEqual(['Maya, 1st, Attempts 6/15, FG% 40.0% · 20–64%, 3 games']);
 });
@@ -91,7 +91,7 @@ test('a rate gives its formula', async () => {
     sportKey: 'cricket',
   });
 
-  await press('Economy', 'radio');
+  await pressControl('Economy', 'radio');
 
   expect(screen.getByText(/^ECON is 6 × runs conceded ÷ balls bowled,/)).toBeOnTheScreen();
 });
@@ -105,7 +105,7 @@ test('a lower-is-better board says so above its rows', async () => {
 test('pressing a heading sorts by its column', async () => {
   await openLeaderboards(SOCCER_LINEUPS);
 
-  await press('Sort by Scores in');
+  await pressControl('Sort by Scores in');
 
   expect(listRowNames()).toEqual(['Theo', 'Maya', 'Priya']);
 });
@@ -113,7 +113,7 @@ test('pressing a heading sorts by its column', async () => {
 test('pressing the sorted heading reverses the order', async () => {
   await openLeaderboards(SOCCER_LINEUPS);
 
-  await press('Total, sorted descending');
+  await pressControl('Total, sorted descending');
 
   expect(listRowNames()).toEqual(['Priya', 'Theo', 'Maya']);
 });
@@ -121,7 +121,7 @@ test('pressing the sorted heading reverses the order', async () => {
 test('the podium opens a player', async () => {
   await openLeaderboards(SOCCER_LINEUPS);
 
-  await press('2nd place: Theo, 3');
+  await pressControl('2nd place: Theo, 3');
 
   expect(await screen.findByRole('heading', { name: 'Theo' })).toBeOnTheScreen();
 });
@@ -130,9 +130,9 @@ test('a player opened from a rate is charted by its numerator', async () => {
   await openLeaderboards([{ Maya: { runs: 9, runsConceded: 20, ballsBowled: 24 } }], {
     sportKey: 'cricket',
   });
-  await press('Economy', 'radio');
+  await pressControl('Economy', 'radio');
 
-  await press(/^Maya, 1st/);
+  await pressControl(/^Maya, 1st/);
 
   expect(await screen.findByRole('img', { name: /^Runs conceded by game/ })).toBeOnTheScreen();
 });
@@ -140,7 +140,7 @@ test('a player opened from a rate is charted by its numerator', async () => {
 test('a stat with no value has an empty state', async () => {
   await openLeaderboards(SOCCER_LINEUPS);
 
-  await press('Assists', 'radio');
+  await pressControl('Assists', 'radio');
 
   expect(screen.getByText(/^“Assists” needs stats/)).toBeOnTheScreen();
 });
@@ -153,9 +153,9 @@ test('a league with no enabled stat offers to choose some', async () => {
 
 test('a leader in the overview opens that leaderboard', async () => {
   await openLeaderboards(SOCCER_LINEUPS);
-  await press('Leaders', 'radio');
+  await pressControl('Leaders', 'radio');
 
-  await press('Goals: Maya, 6');
+  await pressControl('Goals: Maya, 6');
 
   expect(screen.getByRole('radio', { name: 'Goals' })).toBeChecked();
 });
@@ -187,7 +187,7 @@ describe('filters', () => {
     await openLeaderboards([{ Maya: { goals: 1 }, Sam: {} }], { playerIdsByName: { Sam: sam.id } });
     await applyFilter('Goalkeeper');
 
-    await press('Clear filters');
+    await pressControl('Clear filters');
 
     expect(listRowNames()).toEqual(['Maya', 'Sam']);
   });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildGames, buildLineupGames, createSeason } from '../../builders/analysisBuilders';
 import { createPlayer } from '../../builders/playerBuilders';
 import { createTestServices } from '../../support/createTestServices';
-import { press, renderApp } from '../../support/renderApp';
+import { pressControl, renderApp } from '../../support/renderApp';
 
 const SCORING_GAMES = buildLineupGames([
   { Maya: { goals: 2, assists: 1 }, Theo: { goals: 7 } },
@@ -53,7 +53,7 @@ test('a total has its rank', async () => {
 test('each recorded stat has a chart', async () => {
   await openMaya(SCORING_GAMES);
 
-  await press('Assists', 'radio');
+  await pressControl('Assists', 'radio');
 
   expect(screen.getByRole('img', { name: /^Assists by game\. Highest 3/ })).toBeOnTheScreen();
 });
@@ -73,7 +73,7 @@ test('scoring likelihood is explained as a number of games', async () => {
 test('the game log opens a game', async () => {
   await openMaya(SCORING_GAMES);
 
-  await press('vs Harbour Athletic, Thu 3 Sep 2026, Win 1–0, Goals 4, Assists 3');
+  await pressControl('vs Harbour Athletic, Thu 3 Sep 2026, Win 1–0, Goals 4, Assists 3');
 
   expect(await screen.findByText(/Edit history/)).toBeOnTheScreen();
 });

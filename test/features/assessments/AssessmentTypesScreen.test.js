@@ -3,7 +3,7 @@ import { selectAssessmentTypes } from '../../../src/features/assessments/assessm
 import { createCustomType, recordResult } from '../../builders/assessmentBuilders';
 import { createPlayer } from '../../builders/playerBuilders';
 import { createTestServices } from '../../support/createTestServices';
-import { press, renderApp, typeText } from '../../support/renderApp';
+import { pressControl, renderApp, typeText } from '../../support/renderApp';
 
 let services;
 
@@ -13,7 +13,7 @@ async function selectCustomTypes() {
 
 async function openEditor(buttonName) {
   await renderApp(services, 'AssessmentTypes');
-  await press(buttonName);
+  await pressControl(buttonName);
 }
 
 beforeEach(async () => {
@@ -24,9 +24,9 @@ test('a new type is listed with its unit, category and direction', async () => {
   await openEditor('New assessment');
   await typeText('Name', 'Dribble slalom');
   await typeText('Unit', 's');
-  await press('Agility', 'radio');
-  await press('Lower is better', 'radio');
-  await press('Save assessment');
+  await pressControl('Agility', 'radio');
+  await pressControl('Lower is better', 'radio');
+  await pressControl('Save assessment');
   expect(await screen.findByRole('button', { name: 'Dribble slalom (s)' })).toHaveTextContent(
     /Agility · Lower is better/,
   );
@@ -35,9 +35,9 @@ test('a new type is listed with its unit, category and direction', async () => {
 test('a timed type is stored in seconds', async () => {
   await openEditor('New assessment');
   await typeText('Name', '2 km row');
-  await press('Minutes and seconds', 'radio');
-  await press('Lower is better', 'radio');
-  await press('Save assessment');
+  await pressControl('Minutes and seconds', 'radio');
+  await pressControl('Lower is better', 'radio');
+  await pressControl('Save assessment');
   await screen.findByText('2 km row (min:sec)');
   expect(await selectCustomTypes()).toMatchObject([{ valueType: 'duration', unit: 's' }]);
 });
@@ -45,7 +45,7 @@ test('a timed type is stored in seconds', async () => {
 test('a new type is refused until its direction is chosen', async () => {
   await openEditor('New assessment');
   await typeText('Name', '2 km row');
-  await press('Save assessment');
+  await pressControl('Save assessment');
   expect(await screen.findByText('Choose which way is better')).toBeOnTheScreen();
 });
 
@@ -60,8 +60,8 @@ test('a type with a result has no unit field', async () => {
 test('a type without results can be deleted', async () => {
   await createCustomType(services);
   await openEditor('Juggling (touches)');
-  await press('Delete assessment');
-  await press('Delete');
+  await pressControl('Delete assessment');
+  await pressControl('Delete');
   await screen.findByText('Assessment types');
   expect(await selectCustomTypes()).toEqual([]);
 });

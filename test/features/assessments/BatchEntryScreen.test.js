@@ -5,7 +5,7 @@ import { findAssessmentType, recordResult } from '../../builders/assessmentBuild
 import { createLeague } from '../../builders/leagueBuilders';
 import { createPlayer, createPlayers } from '../../builders/playerBuilders';
 import { createTestServices } from '../../support/createTestServices';
-import { press, renderApp, typeCell, typeText } from '../../support/renderApp';
+import { pressControl, renderApp, typeCell, typeText } from '../../support/renderApp';
 import { enterJump, JUMP, selectStoredValues, toggleTypes } from './batchSteps';
 
 const MILE = '1-mile run (min:sec)';
@@ -17,7 +17,7 @@ const openBatch = (params = { playerIds: [playerId] }) => renderApp(services, 'B
 const findButton = name => screen.findByRole('button', { name });
 
 async function saveResults() {
-  await press('Save results');
+  await pressControl('Save results');
   await screen.findByText(/results? saved$/);
 }
 
@@ -37,14 +37,14 @@ describe('choosing players', () => {
     const { id: teammateId } = await createPlayer(services, { name: 'Amir' });
     await createLeague(services, { playerIds: [playerId, teammateId] });
     await openBatch({});
-    await press(/^Northside Rovers/, 'checkbox');
+    await pressControl(/^Northside Rovers/, 'checkbox');
     expect(await findButton('Players: 2 players')).toBeOnTheScreen();
   });
 
   test('one tap selects a group', async () => {
     await saveGroup(services, { name: 'Keepers', playerIds: [playerId] });
     await openBatch({});
-    await press('Keepers', 'checkbox');
+    await pressControl('Keepers', 'checkbox');
     expect(await findButton('Players: Maya Okafor')).toBeOnTheScreen();
   });
 
@@ -52,16 +52,16 @@ describe('choosing players', () => {
     await createPlayer(services, { name: 'Amir' });
     await createPlayer(services, { name: 'Noah', active: false });
     await openBatch({});
-    await press('Everyone', 'checkbox');
+    await pressControl('Everyone', 'checkbox');
     expect(await findButton('Players: 2 players')).toBeOnTheScreen();
   });
 
   test('players created from the batch join the selection', async () => {
     await openBatch();
-    await press(/^Players:/);
-    await press('New players');
+    await pressControl(/^Players:/);
+    await pressControl('New players');
     await typeText('Names', 'Amir\nNoah');
-    await press('Add 2 players');
+    await pressControl('Add 2 players');
     expect(await findButton('Players: 3 players')).toBeOnTheScreen();
   });
 
@@ -74,10 +74,10 @@ describe('choosing players', () => {
   test('"Select all" applies to the players that match the search', async () => {
     await createPlayer(services, { name: 'Amir' });
     await openBatch({});
-    await press(/^Players:/);
+    await pressControl(/^Players:/);
     await typeText('Search players', 'maya');
-    await press('Select all');
-    await press('Done');
+    await pressControl('Select all');
+    await pressControl('Done');
     expect(await findButton('Players: Maya Okafor')).toBeOnTheScreen();
   });
 
@@ -91,18 +91,18 @@ describe('choosing players', () => {
   test('a selection above the limit is refused', async () => {
     const names = Array.from({ length: MAX_BATCH_PLAYER_COUNT + 1 }, (_, index) => `P${index}`);
     await openBatch({ playerIds: (await createPlayers(services, names)).map(({ id }) => id) });
-    await press('Save results');
+    await pressControl('Save results');
     expect(await screen.findByText('Choose at most 100 players at a time')).toBeOnTheScreen();
   });
 });
 
 test('an assessment created from the batch is selected', async () => {
   await openBatch();
-  await press(/^Assessments:/);
-  await press('New assessment');
+  await pressControl(/^Assessments:/);
+  await pressControl('New assessment');
   await typeText('Name', 'Juggling');
-  await press('Higher is better', 'radio');
-  await press('Save assessment');
+  await pressControl('Higher is better', 'radio');
+  await pressControl('Save assessment');
   expect(await findButton('Assessments: Juggling')).toBeOnTheScreen();
 });
 
@@ -114,7 +114,7 @@ test('a first result far from the others asks for a second look', async () => {
   for (const [name, text] of Object.entries(textByName)) {
     await typeCell(name, JUMP, text);
   }
-  await press('Save results');
+  await pressControl('Save results');
   expect(await screen.findByText(/520 cm \(others are around 51 cm\)/)).toBeOnTheScreen();
 });
 
@@ -136,13 +136,13 @@ describe('saving', () => {
 
   test('a grid without results is refused', async () => {
     await toggleTypes(JUMP);
-    await press('Save results');
+    await pressControl('Save results');
     expect(await screen.findByText('Enter at least one result')).toBeOnTheScreen();
   });
 
   test('text in a cell is an inline error, and nothing is saved', async () => {
     await enterJump('abc');
-    await press('Save results');
+    await pressControl('Save results');
     await screen.findByText('Enter a number, like 4 or 4.5');
     expect(await selectStoredValues(services)).toEqual([]);
   });
@@ -150,7 +150,7 @@ describe('saving', () => {
   test('a failed save keeps the cells for a retry', async () => {
     await enterJump('52');
     services.database.failWrites();
-    await press('Save results');
+    await pressControl('Save results');
     await screen.findByText("Couldn't save; your entry is kept");
     services.database.clearFailures();
     await saveResults();
@@ -161,7 +161,7 @@ describe('saving', () => {
     await enterJump('52');
     await toggleTypes(JUMP, MILE);
     await typeCell('Maya Okafor', MILE, '6:30');
-    await press('Save results');
+    await pressControl('Save results');
     expect(await screen.findByText('Leave out 1 result?')).toBeOnTheScreen();
   });
 });
@@ -174,7 +174,7 @@ describe('after an earlier jump of 50 cm', () => {
   });
 
   test('one tap repeats the assessments of the last batch', async () => {
-    await press('Same as last time', 'checkbox');
+    await pressControl('Same as last time', 'checkbox');
     expect(await findButton('Assessments: Vertical jump')).toBeOnTheScreen();
   });
 
@@ -186,16 +186,16 @@ describe('after an earlier jump of 50 cm', () => {
 
   test('declining the second look saves nothing', async () => {
     await enterJump('540');
-    await press('Save results');
+    await pressControl('Save results');
     await screen.findByText(/540 cm \(was 50 cm\)/);
-    await press('Check again');
+    await pressControl('Check again');
     expect(await selectStoredValues(services)).toEqual([50]);
   });
 
   test('confirming the second look saves the value', async () => {
     await enterJump('20');
-    await press('Save results');
-    await press('Save anyway');
+    await pressControl('Save results');
+    await pressControl('Save anyway');
     await screen.findByText('1 result saved');
     expect(await selectStoredValues(services)).toEqual([50, 20]);
   });

@@ -4,7 +4,7 @@ import { selectDraft } from '../../../src/features/drafts/draftsRepository';
 import { deletePlayer } from '../../../src/features/players/playersRepository';
 import { createPlayers } from '../../builders/playerBuilders';
 import { createTestServices } from '../../support/createTestServices';
-import { press, renderApp, typeCell } from '../../support/renderApp';
+import { pressControl, renderApp, typeCell } from '../../support/renderApp';
 import { enterJump, JUMP, selectStoredValues } from './batchSteps';
 
 let services;
@@ -13,7 +13,7 @@ let amir;
 async function restartOnPlayersTab() {
   screen.unmount();
   await renderApp(services);
-  await press('Players', 'tab');
+  await pressControl('Players', 'tab');
 }
 
 /** Leaves a draft with Amir's jump of 48 and Maya's of 52. */
@@ -24,7 +24,7 @@ beforeEach(async () => {
   await renderApp(services, 'BatchEntry', { playerIds: players.map(player => player.id) });
   await enterJump('52');
   await typeCell('Amir', JUMP, '48');
-  await press('Close');
+  await pressControl('Close');
   await screen.findByText('Kept as a draft');
 });
 
@@ -34,40 +34,40 @@ test('a draft stores no result', async () => {
 
 test('the Players tab continues the draft after a restart', async () => {
   await restartOnPlayersTab();
-  await press('Continue');
-  await press('Save results');
+  await pressControl('Continue');
+  await pressControl('Save results');
   await screen.findByText('2 results saved');
   expect(await selectStoredValues(services)).toEqual([48, 52]);
 });
 
 test('the Players tab discards the draft', async () => {
   await restartOnPlayersTab();
-  await press('Discard');
-  await press('Discard draft');
+  await pressControl('Discard');
+  await pressControl('Discard draft');
   expect(await selectDraft(services, BATCH_DRAFT_KEY)).toBeNull();
 });
 
 test('a new batch does not replace the draft without a question', async () => {
   await restartOnPlayersTab();
-  await press('Testing day');
+  await pressControl('Testing day');
   expect(await screen.findByText('Pick up where you left off?')).toBeOnTheScreen();
 });
 
 test('discarding the draft from a new batch opens an empty form', async () => {
   await restartOnPlayersTab();
-  await press('Testing day');
+  await pressControl('Testing day');
   await screen.findByText('Pick up where you left off?');
-  await press('Discard');
-  await press('Discard draft');
+  await pressControl('Discard');
+  await pressControl('Discard draft');
   expect(await screen.findByRole('button', { name: 'Players: Choose players' })).toBeOnTheScreen();
 });
 
 test('the draft survives the deletion of one of its players', async () => {
   await deletePlayer(services, amir.id);
   await restartOnPlayersTab();
-  await press('Continue');
-  await press('Save results');
-  await press('Save the rest');
+  await pressControl('Continue');
+  await pressControl('Save results');
+  await pressControl('Save the rest');
   await screen.findByText('1 result saved');
   expect(await selectStoredValues(services)).toEqual([52]);
 });

@@ -1,13 +1,13 @@
-import { press, typeCell } from '../../support/renderApp';
+import { pressControl, typeCell } from '../../support/renderApp';
 
 export const JUMP = 'Vertical jump (cm)';
 
 export async function toggleTypes(...typeLabels) {
-  await press(/^Assessments:/);
+  await pressControl(/^Assessments:/);
   for (const typeLabel of typeLabels) {
-    await press(typeLabel, 'checkbox');
+    await pressControl(typeLabel, 'checkbox');
   }
-  await press('Done');
+  await pressControl('Done');
 }
 
 /** Selects the vertical jump, and types `text` as Maya Okafor's result. */

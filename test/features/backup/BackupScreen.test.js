@@ -7,7 +7,7 @@ import { recordGame } from '../../builders/gameBuilders';
 import { createLeague } from '../../builders/leagueBuilders';
 import { populateDatabase } from '../../builders/populateDatabase';
 import { createTestServices } from '../../support/createTestServices';
-import { press, renderApp } from '../../support/renderApp';
+import { pressControl, renderApp } from '../../support/renderApp';
 import { waitForShareRequest } from '../../support/waitForShareRequest';
 
 const BACKED_UP_TEXT = /^Backed up 11 Jan 2027, 12:00/;
@@ -22,7 +22,7 @@ describe('Back up now', () => {
   async function startBackup() {
     await createLeague(services);
     await renderApp(services, 'Backup');
-    await press('Back up now');
+    await pressControl('Back up now');
   }
 
   test('shares one JSON file', async () => {
@@ -48,7 +48,7 @@ describe('Back up now', () => {
   test('records a share reported as dismissed when the user confirms it', async () => {
     services.share.cancelShares();
     await startBackup();
-    await press('Yes, I saved it');
+    await pressControl('Yes, I saved it');
     expect(await screen.findByText(BACKED_UP_TEXT)).toBeOnTheScreen();
   });
 
@@ -74,14 +74,14 @@ describe('after a restore', () => {
   });
 
   test('Undo restore brings the earlier league back to the Leagues tab', async () => {
-    await press('Undo restore');
-    await press('Bring data back');
+    await pressControl('Undo restore');
+    await pressControl('Bring data back');
     expect(await screen.findByText('Rovers')).toBeOnTheScreen();
   });
 
   test('the replaced data can be deleted', async () => {
-    await press(/^Delete the data replaced/);
-    await press('Delete');
+    await pressControl(/^Delete the data replaced/);
+    await pressControl('Delete');
     await waitFor(() => expect(screen.queryByText('Undo restore')).not.toBeOnTheScreen());
   });
 });
@@ -99,15 +99,15 @@ describe('the reminder on the Leagues tab', () => {
   });
 
   test('can be dismissed', async () => {
-    await press('Not now');
+    await pressControl('Not now');
     await waitFor(() => expect(screen.queryByText(REMINDER_TEXT)).not.toBeOnTheScreen());
   });
 
   test('leads to a backup, which ends it', async () => {
-    await press('Back up');
-    await press('Back up now');
+    await pressControl('Back up');
+    await pressControl('Back up now');
     await screen.findByText(BACKED_UP_TEXT);
-    await press('Back');
+    await pressControl('Back');
     expect(screen.queryByText(REMINDER_TEXT, { includeHiddenElements: true })).toBeNull();
   });
 });

@@ -4,7 +4,7 @@ import { createPopulatedBackupText } from '../../builders/backupBuilders';
 import { createLeague } from '../../builders/leagueBuilders';
 import { createTestServices } from '../../support/createTestServices';
 import { dumpTables } from '../../support/dumpTables';
-import { press, renderApp, typeText } from '../../support/renderApp';
+import { pressControl, renderApp, typeText } from '../../support/renderApp';
 
 let services;
 let backupText;
@@ -26,8 +26,8 @@ function openFile(text) {
 }
 
 async function confirmRestore() {
-  await press('Restore backup');
-  await press('Replace and restore');
+  await pressControl('Restore backup');
+  await pressControl('Replace and restore');
 }
 
 async function selectLeagueNames() {
@@ -41,19 +41,19 @@ test('an opened backup says when it was made', async () => {
 
 test('the confirmation names what is replaced', async () => {
   await openFile(backupText);
-  await press('Restore backup');
+  await pressControl('Restore backup');
   expect(await screen.findByText(/what is here now: 1 league\.$/)).toBeOnTheScreen();
 });
 
 test('cancelling the confirmation changes nothing', async () => {
   await openFile(backupText);
-  await press('Restore backup');
-  await press('Cancel');
+  await pressControl('Restore backup');
+  await pressControl('Cancel');
   expect(await selectLeagueNames()).toEqual(['Rovers']);
 });
 
 test('a restore ends on the Leagues tab with the restored league', async () => {
-  await app.navigate('LeagueDetail', { leagueId: league.id });
+  await app.openRoute('LeagueDetail', { leagueId: league.id });
   await openFile(backupText);
   await confirmRestore();
   expect(await screen.findByRole('heading', { name: 'Leagues' })).toBeOnTheScreen();
@@ -74,7 +74,7 @@ test('a check that fails for lack of storage can be retried', async () => {
   await openFile(backupText);
   await screen.findByText('Couldn’t check this backup');
   services.database.clearFailures();
-  await press('Try again');
+  await pressControl('Try again');
   expect(await screen.findByText('In this backup')).toBeOnTheScreen();
 });
 
@@ -92,7 +92,7 @@ test('a good backup opened over a refused one can be restored', async () => {
 });
 
 test('a half-entered game does not end up in the restored league with the same id', async () => {
-  await app.navigate('GameEditor', { leagueId: league.id });
+  await app.openRoute('GameEditor', { leagueId: league.id });
   await typeText('Opponent', 'Unsaved United');
   await openFile(backupText);
   await confirmRestore();

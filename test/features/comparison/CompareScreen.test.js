@@ -4,7 +4,7 @@ import { createGroup, recordValues } from '../../builders/comparisonBuilders';
 import { createLeague } from '../../builders/leagueBuilders';
 import { createPlayer, createPlayers } from '../../builders/playerBuilders';
 import { createTestServices } from '../../support/createTestServices';
-import { press, renderApp, typeText } from '../../support/renderApp';
+import { pressControl, renderApp, typeText } from '../../support/renderApp';
 
 let services;
 
@@ -58,7 +58,7 @@ describe('with a roster and one player outside it', () => {
   test('an axis shows the scores of both players', async () => {
     await openCompare();
 
-    await press('Cleo', 'radio');
+    await pressControl('Cleo', 'radio');
 
     expect(
       await findButton('20 m sprint: 10.0 out of 10, against 5.0 out of 10'),
@@ -68,7 +68,7 @@ describe('with a roster and one player outside it', () => {
   test('a metric shows both values, and the rank that a non-member would have', async () => {
     await openCompare();
 
-    await press('Ben', 'radio');
+    await pressControl('Ben', 'radio');
 
     expect(
       await findButton('20 m sprint ranking. Ana: 3 s, 1st of 3. Ben: 3.1 s, Would be 2nd of 4'),
@@ -77,9 +77,9 @@ describe('with a roster and one player outside it', () => {
 
   test('a metric opens its ranking within the population', async () => {
     await openCompare();
-    await press('Ben', 'radio');
+    await pressControl('Ben', 'radio');
 
-    await press(/^20 m sprint ranking/);
+    await pressControl(/^20 m sprint ranking/);
 
     const rows = await screen.findAllByRole('button', { name: /, (11 Jan 2027|No data)$/ });
     expect(rows.map(row => row.props.accessibilityLabel)).toEqual([
@@ -101,18 +101,18 @@ describe('with a roster and one player outside it', () => {
   test('an open ranking switches to all players when its group is deleted', async () => {
     await compareAgainstGroup(players.slice(0, 2));
     await renderApp(services, 'PlayerProfile', { playerId: players[0].id });
-    await press(/^20 m sprint: /);
-    await press('See full ranking');
-    await press(/^1st, Ana/);
-    await press(/^Compare against: /);
-    await press('Manage custom groups');
-    await press('Starters, 2 players');
+    await pressControl(/^20 m sprint: /);
+    await pressControl('See full ranking');
+    await pressControl(/^1st, Ana/);
+    await pressControl(/^Compare against: /);
+    await pressControl('Manage custom groups');
+    await pressControl('Starters, 2 players');
 
-    await press('Delete group');
-    await press('Delete');
+    await pressControl('Delete group');
+    await pressControl('Delete');
     await screen.findByText('No groups yet');
-    await press('Back');
-    await press('Back');
+    await pressControl('Back');
+    await pressControl('Back');
 
     expect(await findButton(/^4th, Dev/)).toBeOnTheScreen();
   });

@@ -3,7 +3,7 @@ import { savePopulation } from '../../../src/features/comparison/radarConfigRepo
 import { createGroup } from '../../builders/comparisonBuilders';
 import { createPlayers } from '../../builders/playerBuilders';
 import { createTestServices } from '../../support/createTestServices';
-import { press, renderApp, typeText } from '../../support/renderApp';
+import { pressControl, renderApp, typeText } from '../../support/renderApp';
 
 let services;
 let ana;
@@ -17,17 +17,17 @@ beforeEach(async () => {
 async function openStarters() {
   await createGroup(services, { name: 'Starters', players: [ana] });
   await renderApp(services, 'Groups');
-  await press('Starters, 1 player');
+  await pressControl('Starters, 1 player');
 }
 
 test('a new group is listed with its size', async () => {
   await renderApp(services, 'Groups');
-  await press('Create a group');
+  await pressControl('Create a group');
   await typeText('Group name', ' Trialists ');
-  await press('Ana', 'checkbox');
-  await press('Cleo', 'checkbox');
+  await pressControl('Ana', 'checkbox');
+  await pressControl('Cleo', 'checkbox');
 
-  await press('Save group');
+  await pressControl('Save group');
 
   expect(await screen.findByRole('button', { name: 'Trialists, 2 players' })).toBeOnTheScreen();
 });
@@ -44,7 +44,7 @@ test('a renamed group keeps its members', async () => {
   await openStarters();
   await typeText('Group name', 'First team');
 
-  await press('Save group');
+  await pressControl('Save group');
 
   expect(await screen.findByRole('button', { name: 'First team, 1 player' })).toBeOnTheScreen();
 });
@@ -53,7 +53,7 @@ test('a blank name gets an inline error', async () => {
   await openStarters();
   await typeText('Group name', '  ');
 
-  await press('Save group');
+  await pressControl('Save group');
 
   expect(await screen.findByText('Enter a name for the group')).toBeOnTheScreen();
 });
@@ -63,26 +63,26 @@ test('the name of another group gets an inline error, whatever its case', async 
   await openStarters();
   await typeText('Group name', 'éLITE');
 
-  await press('Save group');
+  await pressControl('Save group');
 
   expect(await screen.findByText('There is already a group with this name')).toBeOnTheScreen();
 });
 
 test('a group can be saved under its own name', async () => {
   await openStarters();
-  await press('Ben', 'checkbox');
+  await pressControl('Ben', 'checkbox');
 
-  await press('Save group');
+  await pressControl('Save group');
 
   expect(await screen.findByRole('button', { name: 'Starters, 2 players' })).toBeOnTheScreen();
 });
 
 test('a failed save keeps the entry', async () => {
   await openStarters();
-  await press('Ben', 'checkbox');
+  await pressControl('Ben', 'checkbox');
   services.database.failWrites();
 
-  await press('Save group');
+  await pressControl('Save group');
 
   expect(await screen.findByText("Couldn't save; your entry is kept")).toBeOnTheScreen();
   expect(screen.getByRole('checkbox', { name: 'Ben' })).toBeChecked();
@@ -92,14 +92,14 @@ test('a radar switches to all players when its group is deleted', async () => {
   const groupId = await createGroup(services, { name: 'Starters', players: [ana] });
   await savePopulation(services, { playerId: ana.id, population: { kind: 'group', groupId } });
   await renderApp(services, 'PlayerProfile', { playerId: ana.id });
-  await press(/^Compare against: Starters/);
-  await press('Manage custom groups');
-  await press('Starters, 1 player');
+  await pressControl(/^Compare against: Starters/);
+  await pressControl('Manage custom groups');
+  await pressControl('Starters, 1 player');
 
-  await press('Delete group');
-  await press('Delete');
+  await pressControl('Delete group');
+  await pressControl('Delete');
   await screen.findByText('No groups yet');
-  await press('Back');
+  await pressControl('Back');
 
   expect(
     await screen.findByRole('button', { name: 'Compare against: All players · 3 players' }),

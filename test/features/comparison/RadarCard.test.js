@@ -4,7 +4,7 @@ import { createGroup, recordValues } from '../../builders/comparisonBuilders';
 import { createLeague } from '../../builders/leagueBuilders';
 import { createPlayers } from '../../builders/playerBuilders';
 import { createTestServices } from '../../support/createTestServices';
-import { press, renderApp } from '../../support/renderApp';
+import { pressControl, renderApp } from '../../support/renderApp';
 
 const SPRINT_AXIS = /^20 m sprint: /;
 const PICKER = /^Compare against: /;
@@ -41,16 +41,16 @@ describe('the population picker', () => {
     await openProfile();
     await findButton('20 m sprint: 10.0 out of 10');
 
-    await press(PICKER);
-    await press('All players', 'radio');
+    await pressControl(PICKER);
+    await pressControl('All players', 'radio');
 
     expect(await findButton('20 m sprint: 6.7 out of 10')).toBeOnTheScreen();
   });
 
   test('keeps the choice after a restart', async () => {
     await openProfile();
-    await press(PICKER);
-    await press('All players', 'radio');
+    await pressControl(PICKER);
+    await pressControl('All players', 'radio');
     screen.unmount();
 
     await openProfile();
@@ -60,9 +60,9 @@ describe('the population picker', () => {
 
   test('lists the members of an option', async () => {
     await openProfile();
-    await press(PICKER);
+    await pressControl(PICKER);
 
-    await press('See 3 players in Current roster · Rovers');
+    await pressControl('See 3 players in Current roster · Rovers');
 
     expect(await screen.findByText('Cleo')).toBeOnTheScreen();
     expect(screen.queryByText('Dev')).toBeNull();
@@ -71,7 +71,7 @@ describe('the population picker', () => {
   test('disables an option that cannot apply, with the reason', async () => {
     await openProfile();
 
-    await press(PICKER);
+    await pressControl(PICKER);
 
     expect(
       await screen.findByRole('radio', { name: 'Same position · This player has no position' }),
@@ -80,10 +80,10 @@ describe('the population picker', () => {
 
   test('reports a choice that could not be saved', async () => {
     await openProfile();
-    await press(PICKER);
+    await pressControl(PICKER);
     services.database.failWrites();
 
-    await press('All players', 'radio');
+    await pressControl('All players', 'radio');
 
     expect(await screen.findByText('Couldn’t save; nothing was changed')).toBeOnTheScreen();
   });
@@ -93,7 +93,7 @@ describe('an axis', () => {
   test('opens its rank and the best result', async () => {
     await openProfile(players[1]);
 
-    await press(SPRINT_AXIS);
+    await pressControl(SPRINT_AXIS);
 
     expect(await screen.findByText('2nd of 3')).toBeOnTheScreen();
     expect(screen.getByText('3.1 s')).toBeOnTheScreen();
@@ -101,9 +101,9 @@ describe('an axis', () => {
 
   test('leads to the full ranking', async () => {
     await openProfile();
-    await press(SPRINT_AXIS);
+    await pressControl(SPRINT_AXIS);
 
-    await press('See full ranking');
+    await pressControl('See full ranking');
 
     expect(await findButton('3rd, Cleo, 3.4 s, 11 Jan 2027')).toBeOnTheScreen();
   });

@@ -4,7 +4,7 @@ import { selectRadar } from '../../../src/features/comparison/radarRepository';
 import { createLeague } from '../../builders/leagueBuilders';
 import { createPlayers } from '../../builders/playerBuilders';
 import { createTestServices } from '../../support/createTestServices';
-import { press, renderApp } from '../../support/renderApp';
+import { pressControl, renderApp } from '../../support/renderApp';
 
 const INITIAL_LABELS = ['10 m sprint', 'Vertical jump', 'Squat'];
 
@@ -22,9 +22,9 @@ function openSettings() {
 }
 
 async function addPlank() {
-  await press('Choose metrics');
-  await press('Plank (min:sec)', 'checkbox');
-  await press('Done');
+  await pressControl('Choose metrics');
+  await pressControl('Plank (min:sec)', 'checkbox');
+  await pressControl('Done');
 }
 
 async function selectAxisLabels(player) {
@@ -40,7 +40,7 @@ test('an added metric becomes the last axis of this player only', async () => {
   await openSettings();
   await addPlank();
 
-  await press('Save radar');
+  await pressControl('Save radar');
 
   expect(await selectAxisLabels(ana)).toEqual([...INITIAL_LABELS, 'Plank']);
   expect(await selectAxisLabels(ben)).toEqual(INITIAL_LABELS);
@@ -49,9 +49,9 @@ test('an added metric becomes the last axis of this player only', async () => {
 test('settings saved as the default apply to other players', async () => {
   await openSettings();
   await addPlank();
-  await press('Default for all', 'tab');
+  await pressControl('Default for all', 'tab');
 
-  await press('Save radar');
+  await pressControl('Save radar');
 
   expect(await selectAxisLabels(ben)).toEqual([...INITIAL_LABELS, 'Plank']);
 });
@@ -59,10 +59,10 @@ test('settings saved as the default apply to other players', async () => {
 test('the default population can be changed without a player', async () => {
   await createLeague(services, { playerIds: [ben.id] });
   await renderApp(services, 'RadarSettings');
-  await press('Compare against: Current roster');
-  await press(/^Same sport/, 'radio');
+  await pressControl('Compare against: Current roster');
+  await pressControl(/^Same sport/, 'radio');
 
-  await press('Save radar');
+  await pressControl('Save radar');
 
   expect((await selectRadar(services, { playerId: ben.id })).population.kind).toBe('sport');
 });
@@ -88,9 +88,9 @@ test('the first metric has no move-up action', async () => {
 
 test('fewer than three metrics cannot be saved', async () => {
   await openSettings();
-  await press('Remove Squat');
+  await pressControl('Remove Squat');
 
-  await press('Save radar');
+  await pressControl('Save radar');
 
   expect(await screen.findByText('Choose at least 3 metrics')).toBeOnTheScreen();
 });
@@ -100,7 +100,7 @@ test('an eleventh metric cannot be chosen', async () => {
   await saveRadarSettings(services, { isDefault: true, typeIds });
   await openSettings();
 
-  await press('Choose metrics');
+  await pressControl('Choose metrics');
 
   expect(await screen.findByRole('checkbox', { name: 'Plank (min:sec)' })).toBeDisabled();
 });
@@ -109,7 +109,7 @@ test("a player's own metrics can be reset to the default", async () => {
   await saveRadarSettings(services, { playerId: ana.id, isDefault: false, typeIds: [4, 5, 6] });
   await openSettings();
 
-  await press('Use the default metrics again');
+  await pressControl('Use the default metrics again');
 
   expect(await selectAxisLabels(ana)).toEqual(INITIAL_LABELS);
 });
@@ -119,7 +119,7 @@ test('a failed save keeps the entry', async () => {
   await addPlank();
   services.database.failWrites();
 
-  await press('Save radar');
+  await pressControl('Save radar');
 
   expect(await screen.findByText("Couldn't save; your entry is kept")).toBeOnTheScreen();
   expect(await findHandle('Plank')).toBeOnTheScreen();
@@ -129,7 +129,7 @@ test('closing with a change asks before discarding it', async () => {
   await openSettings();
   await addPlank();
 
-  await press('Close');
+  await pressControl('Close');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });

@@ -7,7 +7,7 @@ import { recordGame } from '../../builders/gameBuilders';
 import { createLeague } from '../../builders/leagueBuilders';
 import { createPlayers } from '../../builders/playerBuilders';
 import { createTestServices } from '../../support/createTestServices';
-import { press, renderApp } from '../../support/renderApp';
+import { pressControl, renderApp } from '../../support/renderApp';
 import { waitForShareRequest } from '../../support/waitForShareRequest';
 
 let services;
@@ -65,8 +65,8 @@ test('recent form takes the place of the radar when nobody is assessed', async (
 test("the radar's player can be changed", async () => {
   await recordValues(services, 'pushUps', players, [30, 25]);
   await openDashboard();
-  await press('Change the radar’s player');
-  await press('Theo', 'radio');
+  await pressControl('Change the radar’s player');
+  await pressControl('Theo', 'radio');
   expect(await screen.findByText(/^Theo vs the roster/)).toBeOnTheScreen();
 });
 
@@ -81,7 +81,7 @@ test('the image is 1,200 pixels wide with the proportions of the card', async ()
   fireEvent(screen.getByTestId('dashboard-image'), 'layout', {
     nativeEvent: { layout: { width: 300, height: 700 } },
   });
-  await press('Share image');
+  await pressControl('Share image');
   await waitForShareRequest(services);
   expect(services.capture.requests).toEqual([{ width: 1200, height: 2800 }]);
 });
@@ -89,6 +89,6 @@ test('the image is 1,200 pixels wide with the proportions of the card', async ()
 test('a failed capture shows an error', async () => {
   services.capture.failCaptures();
   await openDashboard();
-  await press('Share image');
+  await pressControl('Share image');
   expect(await screen.findByText(SHARE_FAILED_MESSAGE)).toBeOnTheScreen();
 });

@@ -5,7 +5,7 @@ import { recordGame } from '../../builders/gameBuilders';
 import { createLeague } from '../../builders/leagueBuilders';
 import { createPlayer } from '../../builders/playerBuilders';
 import { createTestServices } from '../../support/createTestServices';
-import { press, renderApp } from '../../support/renderApp';
+import { pressControl, renderApp } from '../../support/renderApp';
 import { waitForShareRequest } from '../../support/waitForShareRequest';
 
 let services;
@@ -28,7 +28,7 @@ test('a league without games has no CSV', async () => {
 test('assessments are shared as one file, even without a league', async () => {
   await recordValues(services, 'pushUps', [await createPlayer(services)], [30]);
   await renderApp(services, 'Export');
-  await press(/^Assessments CSV/);
+  await pressControl(/^Assessments CSV/);
   expect(await waitForShareRequest(services)).toEqual({
     mimeType: 'text/csv',
     uris: ['file:///cache/tallyside-assessments-2027-01-11.csv'],
@@ -46,7 +46,7 @@ describe('opened for one of two leagues', () => {
   });
 
   test('both files of that league go to one share sheet', async () => {
-    await press(/^League CSV/);
+    await pressControl(/^League CSV/);
     expect(await waitForShareRequest(services)).toEqual({
       mimeType: 'text/csv',
       uris: [
@@ -57,9 +57,9 @@ describe('opened for one of two leagues', () => {
   });
 
   test('the other league can be chosen', async () => {
-    await press('League: Rovers');
-    await press(/^Hoops/, 'radio');
-    await press(/^League CSV/);
+    await pressControl('League: Rovers');
+    await pressControl(/^Hoops/, 'radio');
+    await pressControl(/^League CSV/);
     expect((await waitForShareRequest(services)).uris[0]).toContain('hoops');
   });
 
@@ -75,7 +75,7 @@ describe('opened for one of two leagues', () => {
 
   test('a cancelled share shows no error', async () => {
     services.share.cancelShares();
-    await press(/^League CSV/);
+    await pressControl(/^League CSV/);
     await waitForShareRequest(services);
     expect(screen.queryByText(SHARE_FAILED_MESSAGE)).toBeNull();
   });
@@ -85,7 +85,7 @@ describe('opened for one of two leagues', () => {
     ['database read', () => services.database.failReads()],
   ])('a failed %s shows an error and shares nothing', async (_operation, injectFailure) => {
     injectFailure();
-    await press(/^League CSV/);
+    await pressControl(/^League CSV/);
     expect(await screen.findByText(SHARE_FAILED_MESSAGE)).toBeOnTheScreen();
     expect(services.share.requests).toEqual([]);
   });

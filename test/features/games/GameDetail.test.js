@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { selectGame } from '../../../src/features/games/gamesRepository';
-import { press, renderApp, typeText } from '../../support/renderApp';
+import { pressControl, renderApp, typeText } from '../../support/renderApp';
 import { createSoccerFixture, createStatValue } from './createSoccerFixture';
 
 let services, league, maya, theo, goals, assists, saveLeagueGame, enableStats, gameId;
@@ -15,7 +15,7 @@ beforeEach(async () => {
 
 async function openGame() {
   await renderApp(services, 'LeagueDetail', { leagueId: league.id });
-  await press(/^vs Harbour Athletic/);
+  await pressControl(/^vs Harbour Athletic/);
 }
 
 describe('stat table', () => {
@@ -48,16 +48,16 @@ describe('edit history', () => {
   });
 
   test('shows an earlier revision as it was saved', async () => {
-    await press(/^Revision 1/);
+    await pressControl(/^Revision 1/);
 
     expect(await screen.findByLabelText('Maya Okafor, Goals: 1')).toBeOnTheScreen();
   });
 
   test('restores an earlier revision as a new one', async () => {
-    await press(/^Revision 1/);
+    await pressControl(/^Revision 1/);
 
-    await press('Restore this revision');
-    await press('Restore');
+    await pressControl('Restore this revision');
+    await pressControl('Restore');
 
     expect(await screen.findByRole('button', { name: /^Revision 3/ })).toHaveTextContent(
       /Maya Okafor: Goals 2 → 1/,
@@ -65,7 +65,7 @@ describe('edit history', () => {
   });
 
   test('does not offer to restore the current revision', async () => {
-    await press(/^Revision 2/);
+    await pressControl(/^Revision 2/);
 
     await screen.findByText('Changed from revision 1');
     expect(screen.queryByRole('button', { name: 'Restore this revision' })).toBeNull();
@@ -76,45 +76,45 @@ describe('deletion', () => {
   beforeEach(openGame);
 
   test('keeps the game when it is cancelled', async () => {
-    await press('Delete game');
-    await press('Cancel');
+    await pressControl('Delete game');
+    await pressControl('Cancel');
 
     expect(await selectGame(services, gameId)).not.toBeNull();
   });
 
   test('returns to the league without the game', async () => {
-    await press('Delete game');
-    await press('Delete');
+    await pressControl('Delete game');
+    await pressControl('Delete');
 
     expect(await screen.findByText('No games yet')).toBeOnTheScreen();
   });
 
   test('from a changed editor returns to the league without a draft', async () => {
-    await press('Edit game');
+    await pressControl('Edit game');
     await typeText('Venue', 'Mill Lane');
 
-    await press('Delete game');
-    await press('Delete');
+    await pressControl('Delete game');
+    await pressControl('Delete');
 
     expect(await screen.findByText('No games yet')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Continue' })).toBeNull();
   });
 
   test('is undone from the toast', async () => {
-    await press('Delete game');
-    await press('Delete');
+    await pressControl('Delete game');
+    await pressControl('Delete');
     await screen.findByText('No games yet');
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(await screen.findByRole('button', { name: /^vs Harbour Athletic/ })).toBeOnTheScreen();
   });
 
   test('shows an error when the write fails', async () => {
-    await press('Delete game');
+    await pressControl('Delete game');
     services.database.failWrites();
 
-    await press('Delete');
+    await pressControl('Delete');
 
     expect(await screen.findByText('Couldn’t save; nothing was changed')).toBeOnTheScreen();
   });

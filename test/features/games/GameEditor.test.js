@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { selectGame, selectGames } from '../../../src/features/games/gamesRepository';
 import { createLeague } from '../../builders/leagueBuilders';
-import { press, renderApp, typeCell, typeText } from '../../support/renderApp';
+import { pressControl, renderApp, typeCell, typeText } from '../../support/renderApp';
 import { createSoccerFixture, createStatValue } from './createSoccerFixture';
 import { saveEditor, typeRequiredFields, typeScore } from './editorActions';
 
@@ -29,11 +29,11 @@ describe('saving', () => {
     await openEditor();
 
     await typeRequiredFields();
-    await press(/^Date:/);
+    await pressControl(/^Date:/);
     await typeText('Date picker', '2027-01-03');
     await typeText('Venue', 'Mill Lane');
     await typeText('Notes', 'Heavy pitch');
-    await press('Maya Okafor', 'checkbox');
+    await pressControl('Maya Okafor', 'checkbox');
     await typeCell('Maya Okafor', 'Goals', '2');
     await saveEditor();
 
@@ -54,7 +54,7 @@ describe('saving', () => {
     await openEditor();
 
     await typeText('Opponent', 'Harbour Athletic');
-    await press('Draw', 'radio');
+    await pressControl('Draw', 'radio');
     await saveEditor();
 
     expect(await selectGame(services, 1)).toMatchObject({ ourScore: null, result: 'D' });
@@ -64,7 +64,7 @@ describe('saving', () => {
     const gameId = await saveLeagueGame({ statValues: [createStatValue(maya, goals, 2)] });
     await openEditor({ gameId });
 
-    await press('Maya Okafor', 'checkbox');
+    await pressControl('Maya Okafor', 'checkbox');
     await saveEditor();
 
     expect((await selectGame(services, gameId)).statValues).toEqual([]);
@@ -101,7 +101,7 @@ describe('saving', () => {
     await typeRequiredFields();
     services.database.failWrites();
 
-    await press('Save game');
+    await pressControl('Save game');
     await screen.findByText("Couldn't save; your entry is kept");
     services.database.clearFailures();
     await saveEditor();
@@ -114,7 +114,7 @@ describe('validation', () => {
   test('a blank form names its missing fields', async () => {
     await openEditor();
 
-    await press('Save game');
+    await pressControl('Save game');
 
     expect(await screen.findByText('Enter the opponent')).toBeOnTheScreen();
     expect(screen.getByText('Enter the score or choose a result')).toBeOnTheScreen();
@@ -131,7 +131,7 @@ describe('validation', () => {
   test('the error of a lone score goes when that score is cleared', async () => {
     await openEditor();
     await typeText('Our score', '2');
-    await press('Save game');
+    await pressControl('Save game');
     await screen.findByText('Enter both scores, or neither');
 
     await typeText('Our score', '');
@@ -142,10 +142,10 @@ describe('validation', () => {
   test('text in a stat cell blocks the save', async () => {
     await openEditor();
     await typeRequiredFields();
-    await press('Everyone');
+    await pressControl('Everyone');
     await typeCell('Maya Okafor', 'Goals', 'two');
 
-    await press('Save game');
+    await pressControl('Save game');
 
     expect(screen.getByText('Enter a number, like 4 or 4.5')).toBeOnTheScreen();
     expect(await selectGames(services, league.id)).toEqual([]);
@@ -160,11 +160,11 @@ describe('validation', () => {
     const [made, attempted] = hoops.enabledStats;
     await openEditor({ leagueId: hoops.id });
     await typeRequiredFields();
-    await press('Everyone');
+    await pressControl('Everyone');
     await typeCell('Maya Okafor', made.name, '5');
     await typeCell('Maya Okafor', attempted.name, '3');
 
-    await press('Save game');
+    await pressControl('Save game');
 
     expect(screen.getByText(`${made.name} can’t be more than ${attempted.name}`)).toBeOnTheScreen();
     expect(await selectGames(services, hoops.id)).toEqual([]);
@@ -174,7 +174,7 @@ describe('validation', () => {
     const golf = await createLeague(services, { sportKey: 'golf' });
     await openEditor({ leagueId: golf.id });
 
-    await press('Save game');
+    await pressControl('Save game');
 
     expect(await screen.findByText('Choose a result')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Our score')).toBeNull();
@@ -186,13 +186,13 @@ describe('a second game with the same opponent and date', () => {
     await saveLeagueGame({ opponent: 'harbour  athletic' });
     await openEditor();
     await typeRequiredFields();
-    await press('Save game');
+    await pressControl('Save game');
   }
 
   test('is not saved when the question is declined', async () => {
     await submitDuplicate();
 
-    await press('Keep editing');
+    await pressControl('Keep editing');
 
     expect(await selectGames(services, league.id)).toHaveLength(1);
   });
@@ -200,7 +200,7 @@ describe('a second game with the same opponent and date', () => {
   test('is saved when the question is confirmed', async () => {
     await submitDuplicate();
 
-    await press('Save as another game');
+    await pressControl('Save as another game');
     await screen.findByText('Game saved');
 
     expect(await selectGames(services, league.id)).toHaveLength(2);

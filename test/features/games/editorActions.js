@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { AUTOSAVE_DELAY_MS } from '../../../src/features/drafts/createAutosaver';
-import { press, typeText } from '../../support/renderApp';
+import { pressControl, typeText } from '../../support/renderApp';
 
 export async function typeScore(ourScore, theirScore) {
   await typeText('Our score', ourScore);
@@ -14,7 +14,7 @@ export async function typeRequiredFields() {
 }
 
 export async function saveEditor() {
-  await press('Save game');
+  await pressControl('Save game');
   await screen.findByText('Game saved');
 }
 

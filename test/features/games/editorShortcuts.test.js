@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { addToRoster, setRosterActive } from '../../../src/features/leagues/rosterRepository';
 import { createPlayer } from '../../builders/playerBuilders';
-import { press, renderApp, typeText } from '../../support/renderApp';
+import { pressControl, renderApp, typeText } from '../../support/renderApp';
 import { createSoccerFixture } from './createSoccerFixture';
 import { listCheckedPlayers } from './editorActions';
 
@@ -28,7 +28,7 @@ test.each([
   await saveLeagueGame({ opponent: 'Old Foundry', venue: 'Mill Lane' });
   await openEditor();
 
-  await press(name, 'radio');
+  await pressControl(name, 'radio');
 
   expect(screen.getByLabelText(label)).toHaveDisplayValue(name);
 });
@@ -64,7 +64,7 @@ test('players with the same name are told apart by position', async () => {
 test('Everyone ticks the active roster', async () => {
   await openEditor();
 
-  await press('Everyone');
+  await pressControl('Everyone');
 
   expect(listCheckedPlayers()).toEqual(['Maya Okafor', 'Theo Lind']);
 });
@@ -75,7 +75,7 @@ describe('Same as last game', () => {
     await saveLeagueGame({ date: '2027-01-10', attendeeIds: [] });
     await openEditor();
 
-    await press('Same as last game');
+    await pressControl('Same as last game');
 
     expect(listCheckedPlayers()).toEqual(['Theo Lind']);
   });
@@ -85,7 +85,7 @@ describe('Same as last game', () => {
     await setRosterActive(services, { leagueId: league.id, playerId: theo.id, active: false });
     await openEditor();
 
-    await press('Same as last game');
+    await pressControl('Same as last game');
 
     expect(listCheckedPlayers()).toEqual(['Maya Okafor']);
   });
@@ -96,7 +96,7 @@ describe('Same as last game', () => {
     await saveLeagueGame({ date: '2027-01-10', attendeeIds: [maya.id] });
     await openEditor({ gameId });
 
-    await press('Same as last game');
+    await pressControl('Same as last game');
 
     expect(listCheckedPlayers()).toEqual(['Theo Lind']);
   });
@@ -104,11 +104,11 @@ describe('Same as last game', () => {
 
 test('a late arrival is added and ticked without leaving the editor', async () => {
   await openEditor();
-  await press('Maya Okafor', 'checkbox');
+  await pressControl('Maya Okafor', 'checkbox');
 
-  await press('Add player');
+  await pressControl('Add player');
   await typeText('Names', 'Noah Reed');
-  await press('Add 1 player');
+  await pressControl('Add 1 player');
 
   await screen.findByRole('checkbox', { name: 'Noah Reed', checked: true });
   expect(listCheckedPlayers()).toEqual(['Maya Okafor', 'Noah Reed']);
@@ -118,9 +118,9 @@ test('a late arrival who is inactive gets a row in the grid', async () => {
   await setRosterActive(services, { leagueId: league.id, playerId: theo.id, active: false });
   await openEditor();
 
-  await press('Add player');
+  await pressControl('Add player');
   await typeText('Names', 'Theo Lind');
-  await press('Add to roster');
+  await pressControl('Add to roster');
 
   expect(await screen.findByLabelText(/^Theo Lind, Goals/)).toBeOnTheScreen();
 });

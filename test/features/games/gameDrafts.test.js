@@ -4,7 +4,7 @@ import { selectLeagueDrafts } from '../../../src/features/drafts/draftsRepositor
 import { selectGame, selectGames } from '../../../src/features/games/gamesRepository';
 import { removeFromRoster } from '../../../src/features/leagues/rosterRepository';
 import { deletePlayer, setPlayerActive } from '../../../src/features/players/playersRepository';
-import { press, renderApp, typeCell, typeText } from '../../support/renderApp';
+import { pressControl, renderApp, typeCell, typeText } from '../../support/renderApp';
 import { createSoccerFixture, createStatValue } from './createSoccerFixture';
 import { saveEditor, typeRequiredFields, waitForAutosave } from './editorActions';
 
@@ -21,7 +21,7 @@ function openLeague() {
 
 async function openEditor() {
   await openLeague();
-  await press('Record a game');
+  await pressControl('Record a game');
 }
 
 function selectDrafts() {
@@ -32,7 +32,7 @@ function selectDrafts() {
 async function quitWithDraft() {
   await openEditor();
   await typeRequiredFields();
-  await press('Maya Okafor', 'checkbox');
+  await pressControl('Maya Okafor', 'checkbox');
   await typeCell('Maya Okafor', 'Goals', '2');
   await waitForAutosave();
   screen.unmount();
@@ -62,7 +62,7 @@ describe('autosave', () => {
     await openEditor();
     await typeText('Opponent', 'Harb');
 
-    await press('Close');
+    await pressControl('Close');
 
     expect(await screen.findByText('Unfinished game vs Harb')).toBeOnTheScreen();
   });
@@ -105,7 +105,7 @@ describe('a failed draft write', () => {
   });
 
   test('makes Close ask first', async () => {
-    await press('Close');
+    await pressControl('Close');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -121,8 +121,8 @@ describe('a stored draft', () => {
   test('is discarded from the league', async () => {
     await openLeague();
 
-    await press('Discard');
-    await press('Discard draft');
+    await pressControl('Discard');
+    await pressControl('Discard draft');
 
     expect(await selectDrafts()).toEqual([]);
   });
@@ -136,8 +136,8 @@ describe('a stored draft', () => {
   test('is discarded by Start over', async () => {
     await openEditor();
 
-    await press('Start over');
-    await press('Discard draft');
+    await pressControl('Start over');
+    await pressControl('Discard draft');
 
     expect(screen.getByLabelText('Opponent')).toHaveDisplayValue('');
     expect(await selectDrafts()).toEqual([]);
@@ -158,7 +158,7 @@ describe('a stored draft', () => {
     await changeLeague();
     await openLeague();
 
-    await press('Continue');
+    await pressControl('Continue');
     await saveEditor();
 
     expect((await selectGame(services, 1)).statValues).toEqual([createStatValue(maya, goals, 2)]);
@@ -168,7 +168,7 @@ describe('a stored draft', () => {
     await deletePlayer(services, maya.id);
     await openLeague();
 
-    await press('Continue');
+    await pressControl('Continue');
     await saveEditor();
 
     expect(await selectGame(services, 1)).toMatchObject({ ourScore: 3, attendeeIds: [] });
@@ -178,11 +178,11 @@ describe('a stored draft', () => {
 test('the draft of an edit is continued from its game', async () => {
   const gameId = await saveLeagueGame();
   await renderApp(services, 'GameDetail', { gameId });
-  await press('Edit game');
+  await pressControl('Edit game');
   await typeText('Venue', 'Mill Lane');
-  await press('Close');
+  await pressControl('Close');
 
-  await press('Continue');
+  await pressControl('Continue');
   await saveEditor();
 
   expect(await selectGame(services, gameId)).toMatchObject({ venue: 'Mill Lane', revision: 2 });

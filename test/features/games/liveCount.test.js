@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { selectGame } from '../../../src/features/games/gamesRepository';
 import { createLeague } from '../../builders/leagueBuilders';
-import { press, renderApp, typeCell, typeText } from '../../support/renderApp';
+import { pressControl, renderApp, typeCell, typeText } from '../../support/renderApp';
 import { createSoccerFixture, createStatValue } from './createSoccerFixture';
 import { saveEditor } from './editorActions';
 
@@ -14,18 +14,18 @@ beforeEach(async () => {
 async function openLiveCount(leagueId = league.id) {
   await renderApp(services, 'GameEditor', { leagueId });
   await typeText('Opponent', 'Harbour Athletic');
-  await press('Everyone');
-  await press('Count live', 'tab');
+  await pressControl('Everyone');
+  await pressControl('Count live', 'tab');
 }
 
 test('taps are saved as the score and stats', async () => {
   await openLiveCount();
 
-  await press('Add one to our score');
-  await press(/^Add one to Goals for Maya/);
-  await press(/^Add one to Goals for Maya/);
-  await press('Assists', 'radio');
-  await press(/^Add one to Assists for Theo/);
+  await pressControl('Add one to our score');
+  await pressControl(/^Add one to Goals for Maya/);
+  await pressControl(/^Add one to Goals for Maya/);
+  await pressControl('Assists', 'radio');
+  await pressControl(/^Add one to Assists for Theo/);
   await saveEditor();
 
   expect(await selectGame(services, 1)).toMatchObject({
@@ -37,12 +37,12 @@ test('taps are saved as the score and stats', async () => {
 
 test('a tap continues from the value typed in the grid', async () => {
   await openLiveCount();
-  await press('Details', 'tab');
+  await pressControl('Details', 'tab');
   await typeCell('Maya Okafor', 'Goals', '4');
-  await press('Count live', 'tab');
+  await pressControl('Count live', 'tab');
 
-  await press(/^Add one to Goals for Maya/);
-  await press('Details', 'tab');
+  await pressControl(/^Add one to Goals for Maya/);
+  await pressControl('Details', 'tab');
 
   expect(screen.getByLabelText('Maya Okafor, Goals: 5')).toBeOnTheScreen();
 });
@@ -50,27 +50,27 @@ test('a tap continues from the value typed in the grid', async () => {
 test('the latest tap is listed first', async () => {
   await openLiveCount();
 
-  await press(/^Add one to Goals for Maya/);
-  await press(/^Add one to Goals for Theo/);
+  await pressControl(/^Add one to Goals for Maya/);
+  await pressControl(/^Add one to Goals for Theo/);
 
   expect(screen.getAllByText(/ · Goals$/)[0]).toHaveTextContent('Theo · Goals');
 });
 
 test('Undo returns a first count to blank, not to zero', async () => {
   await openLiveCount();
-  await press(/^Add one to Goals for Maya/);
+  await pressControl(/^Add one to Goals for Maya/);
 
-  await press('Undo');
+  await pressControl('Undo');
 
   expect(screen.getByLabelText('Add one to Goals for Maya Okafor, now blank')).toBeOnTheScreen();
 });
 
 test('Undo reverts only the latest tap', async () => {
   await openLiveCount();
-  await press('Add one to our score');
-  await press('Add one to their score');
+  await pressControl('Add one to our score');
+  await pressControl('Add one to their score');
 
-  await press('Undo');
+  await pressControl('Undo');
 
   expect(screen.getByLabelText('Add one to our score')).toHaveAccessibilityValue({ text: '1' });
   expect(screen.getByLabelText('Add one to their score')).toHaveAccessibilityValue({ text: '0' });
@@ -79,7 +79,7 @@ test('Undo reverts only the latest tap', async () => {
 test('a score cannot go below zero', async () => {
   await openLiveCount();
 
-  await press('Add one to our score');
+  await pressControl('Add one to our score');
 
   expect(screen.getByRole('button', { name: 'Subtract one from their score' })).toBeDisabled();
 });
@@ -87,7 +87,7 @@ test('a score cannot go below zero', async () => {
 test('saving an invalid game shows the error in Details', async () => {
   await openLiveCount();
 
-  await press('Save game');
+  await pressControl('Save game');
 
   expect(await screen.findByText('Enter the score or choose a result')).toBeOnTheScreen();
 });
@@ -96,7 +96,7 @@ test('an attempts stat says that it includes the successes', async () => {
   const basketball = await createLeague(services, { sportKey: 'basketball', playerIds: [maya.id] });
   await openLiveCount(basketball.id);
 
-  await press('Field goals attempted', 'radio');
+  await pressControl('Field goals attempted', 'radio');
 
   expect(screen.getByText('Field goals attempted · successful or not')).toBeOnTheScreen();
 });
@@ -115,10 +115,10 @@ test('a league without count stats says where to enter its values', async () => 
 
 test('without attendance it asks who played before it counts', async () => {
   await renderApp(services, 'GameEditor', { leagueId: league.id });
-  await press('Count live', 'tab');
+  await pressControl('Count live', 'tab');
 
-  await press('Theo Lind', 'checkbox');
-  await press('Start counting');
+  await pressControl('Theo Lind', 'checkbox');
+  await pressControl('Start counting');
 
   expect(screen.getByLabelText(/^Add one to Goals/)).toHaveTextContent(/^Theo/);
 });

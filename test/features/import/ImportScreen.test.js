@@ -8,7 +8,7 @@ import { importLines } from '../../builders/importBuilders';
 import { createLeague } from '../../builders/leagueBuilders';
 import { createPlayer, createPlayers } from '../../builders/playerBuilders';
 import { createTestServices } from '../../support/createTestServices';
-import { press, renderApp, typeText } from '../../support/renderApp';
+import { pressControl, renderApp, typeText } from '../../support/renderApp';
 
 const GAMES_TEXT = 'Date\tOpponent\tResult\n2027-01-03\tRed Lion\tW';
 
@@ -25,16 +25,16 @@ function openImport(text) {
 }
 
 async function finishImport() {
-  await press('Import');
+  await pressControl('Import');
   await screen.findByRole('heading', { name: /imported$/ });
 }
 
 test('pasted rows are imported', async () => {
   await openImport();
 
-  await press('Paste rows');
+  await pressControl('Paste rows');
   await typeText('Spreadsheet rows', GAMES_TEXT);
-  await press('Check rows');
+  await pressControl('Check rows');
   await finishImport();
 
   expect(await selectGames(services, leagueId)).toMatchObject([{ opponent: 'Red Lion' }]);
@@ -43,9 +43,9 @@ test('pasted rows are imported', async () => {
 test('pasted text without a table shows an inline error', async () => {
   await openImport();
 
-  await press('Paste rows');
+  await pressControl('Paste rows');
   await typeText('Spreadsheet rows', 'hello');
-  await press('Check rows');
+  await pressControl('Check rows');
 
   expect(await screen.findByText(/No table was found/)).toBeOnTheScreen();
 });
@@ -53,12 +53,12 @@ test('pasted text without a table shows an inline error', async () => {
 test('pasted rows with a problem are kept for correction', async () => {
   const text = 'Date,Opponent,Result\nsoon,Red Lion,W';
   await openImport();
-  await press('Paste rows');
+  await pressControl('Paste rows');
   await typeText('Spreadsheet rows', text);
-  await press('Check rows');
+  await pressControl('Check rows');
 
-  await press('Start over');
-  await press('Paste rows');
+  await pressControl('Start over');
+  await pressControl('Paste rows');
 
   expect(await screen.findByLabelText('Spreadsheet rows')).toHaveDisplayValue(text);
 });
@@ -66,7 +66,7 @@ test('pasted rows with a problem are kept for correction', async () => {
 test("the player stats template is shared with the league's stats as columns", async () => {
   await openImport();
 
-  await press('Share the Player stats template');
+  await pressControl('Share the Player stats template');
 
   await waitFor(() => expect(services.share.requests).toHaveLength(1));
   const [{ uris }] = services.share.requests;
@@ -77,7 +77,7 @@ test('with several leagues, the user chooses the target', async () => {
   const cup = await createLeague(services, { name: 'Cup run' });
   await renderApp(services, 'Import', { text: GAMES_TEXT });
 
-  await press(/Cup run/);
+  await pressControl(/Cup run/);
   await finishImport();
 
   expect(await selectGames(services, cup.id)).toHaveLength(1);
@@ -87,11 +87,11 @@ test('a league that is created for the rows becomes the target', async () => {
   await createLeague(services, { name: 'Cup run' });
   await renderApp(services, 'Import', { text: GAMES_TEXT });
 
-  await press('New league');
+  await pressControl('New league');
   await typeText('Name', 'Summer sevens');
-  await press('Sport: Choose a sport');
-  await press('Basketball', 'radio');
-  await press('Create league');
+  await pressControl('Sport: Choose a sport');
+  await pressControl('Basketball', 'radio');
+  await pressControl('Create league');
 
   expect(await screen.findByRole('button', { name: /into: Summer sevens/ })).toBeOnTheScreen();
 });
@@ -107,7 +107,7 @@ test('a bad row is listed with its number, column and cause, and cannot be impor
 test('ambiguous dates are imported in the order that the user chooses', async () => {
   await openImport('Date,Opponent,Result\n03/04/2026,Red Lion,W');
 
-  await press(/4 Mar 2026/, 'radio');
+  await pressControl(/4 Mar 2026/, 'radio');
   await finishImport();
 
   expect(await selectGames(services, leagueId)).toMatchObject([{ date: '2026-03-04' }]);
@@ -116,7 +116,7 @@ test('ambiguous dates are imported in the order that the user chooses', async ()
 test('a combined score is imported in the order that the user chooses', async () => {
   await openImport('Date,Opponent,Score\n2027-01-03,Red Lion,3-1');
 
-  await press(/^Theirs, in every row/, 'radio');
+  await pressControl(/^Theirs, in every row/, 'radio');
   await finishImport();
 
   expect(await selectGames(services, leagueId)).toMatchObject([{ ourScore: 1, theirScore: 3 }]);
@@ -125,10 +125,10 @@ test('a combined score is imported in the order that the user chooses', async ()
 test('an unknown column can be matched with a required field', async () => {
   await openImport('Date,Gegner,Result\n2027-01-03,Ajax,W');
 
-  await press('Match the columns');
-  await press('Gegner: Not imported');
-  await press(/^Opponent/, 'radio');
-  await press('Done');
+  await pressControl('Match the columns');
+  await pressControl('Gegner: Not imported');
+  await pressControl(/^Opponent/, 'radio');
+  await pressControl('Done');
   await finishImport();
 
   expect(await selectGames(services, leagueId)).toMatchObject([{ opponent: 'Ajax' }]);
@@ -138,10 +138,10 @@ test('a proposed new player can be matched with a stored one', async () => {
   const player = await createPlayer(services);
   await openImport('Date,Opponent,Result,Attendees\n2027-01-03,Ajax,W,M. Okafor');
 
-  await press('Players: 1 new');
-  await press('M. Okafor: New player');
-  await press(/^Maya Okafor/, 'radio');
-  await press('Done');
+  await pressControl('Players: 1 new');
+  await pressControl('M. Okafor: New player');
+  await pressControl(/^Maya Okafor/, 'radio');
+  await pressControl('Done');
   await finishImport();
 
   expect(await selectRoster(services, leagueId)).toMatchObject([{ id: player.id, gameCount: 1 }]);
@@ -159,10 +159,10 @@ test('a new stat is stored as the user confirms it', async () => {
   await importLines(services, GAMES_TEXT, { leagueId });
   await openImport('Date,Player,Nutmegs\n2027-01-03,Maya,2');
 
-  await press('Confirm 1 new stat');
-  await press('Lower is better', 'radio');
-  await press('Counts as scoring', 'switch');
-  await press('Confirm');
+  await pressControl('Confirm 1 new stat');
+  await pressControl('Lower is better', 'radio');
+  await pressControl('Counts as scoring', 'switch');
+  await pressControl('Confirm');
   await finishImport();
 
   const { enabledStats } = await selectLeague(services, leagueId);
@@ -172,10 +172,10 @@ test('a new stat is stored as the user confirms it', async () => {
 test('a result without a unit is stored in the unit that the user chooses', async () => {
   await openImport('Player,Date,Assessment,Value\nMaya,2027-01-03,Vertical jump,36');
 
-  await press('Match 1 assessment');
-  await press('Vertical jump: Choose');
-  await press(/^Vertical jump \(in\)/, 'radio');
-  await press('Done');
+  await pressControl('Match 1 assessment');
+  await pressControl('Vertical jump: Choose');
+  await pressControl(/^Vertical jump \(in\)/, 'radio');
+  await pressControl('Done');
   await finishImport();
 
   const [player] = await selectPlayers(services);
@@ -185,16 +185,16 @@ test('a result without a unit is stored in the unit that the user chooses', asyn
 test('a new game is shown as it was read before it is saved', async () => {
   await openImport('Date,Opponent,Result\n2027-01-03,Red Lion,L 3-1');
 
-  await press(/^New games/);
+  await pressControl(/^New games/);
 
   expect(await screen.findByText('Loss · 1–3')).toBeOnTheScreen();
 });
 
 test('leaving the review asks before it discards an answer', async () => {
   await openImport('Date,Opponent,Result\n03/04/2026,Red Lion,W');
-  await press(/4 Mar 2026/, 'radio');
+  await pressControl(/4 Mar 2026/, 'radio');
 
-  await press('Back');
+  await pressControl('Back');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
@@ -203,7 +203,7 @@ test('a change to a stored game is shown before it is saved', async () => {
   await importLines(services, GAMES_TEXT, { leagueId });
   await openImport('Date,Opponent,Our Score,Their Score\n2027-01-03,Red Lion,1,3');
 
-  await press(/^Updated games/);
+  await pressControl(/^Updated games/);
 
   expect(await screen.findByText('Win becomes 1–3')).toBeOnTheScreen();
 });
@@ -220,16 +220,16 @@ test('the saving stage is shown while the transaction runs', async () => {
   await openImport(GAMES_TEXT);
   services.database.executeTransaction = () => new Promise(() => {});
 
-  await press('Import');
+  await pressControl('Import');
 
   expect(await screen.findByRole('progressbar', { name: 'Saving' })).toBeOnTheScreen();
 });
 
 test("a failed write keeps the user's answers for another attempt", async () => {
   await openImport('Date,Opponent,Result\n03/04/2026,Red Lion,W');
-  await press(/4 Mar 2026/, 'radio');
+  await pressControl(/4 Mar 2026/, 'radio');
   services.database.failWrites();
-  await press('Import');
+  await pressControl('Import');
   await screen.findByText(/Couldn’t save; nothing was imported/);
 
   services.database.clearFailures();
@@ -242,7 +242,7 @@ test('"Import more" returns to the start', async () => {
   await openImport(GAMES_TEXT);
   await finishImport();
 
-  await press('Import more');
+  await pressControl('Import more');
 
   expect(await screen.findByRole('button', { name: 'Paste rows' })).toBeOnTheScreen();
 });

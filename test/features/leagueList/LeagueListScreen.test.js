@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { recordGame } from '../../builders/gameBuilders';
 import { createLeague } from '../../builders/leagueBuilders';
 import { createTestServices } from '../../support/createTestServices';
-import { press, renderApp } from '../../support/renderApp';
+import { pressControl, renderApp } from '../../support/renderApp';
 
 let services;
 
@@ -24,7 +24,7 @@ test('a card shows the sport, season, game count and record', async () => {
 test('the first run leads to restoring a backup', async () => {
   await renderApp(services);
 
-  await press('Restore a backup');
+  await pressControl('Restore a backup');
 
   expect(await screen.findByRole('heading', { name: /^Back ?up/ })).toBeOnTheScreen();
 });

@@ -6,7 +6,7 @@ import { recordGame } from '../../builders/gameBuilders';
 import { buildStatFields, createLeague } from '../../builders/leagueBuilders';
 import { createPlayers } from '../../builders/playerBuilders';
 import { createTestServices } from '../../support/createTestServices';
-import { press, renderApp, typeText } from '../../support/renderApp';
+import { pressControl, renderApp, typeText } from '../../support/renderApp';
 
 let services;
 
@@ -15,9 +15,9 @@ beforeEach(async () => {
 });
 
 async function chooseSport(name) {
-  await press(/^Sport:/);
+  await pressControl(/^Sport:/);
   await typeText('Search sports', name);
-  await press(name, 'radio');
+  await pressControl(name, 'radio');
 }
 
 async function selectNewestLeague() {
@@ -26,7 +26,7 @@ async function selectNewestLeague() {
 }
 
 async function saveNewLeague() {
-  await press('Create league');
+  await pressControl('Create league');
   await screen.findByRole('tab', { name: 'Roster' });
   return selectNewestLeague();
 }
@@ -39,26 +39,26 @@ describe('a new league', () => {
 
   test('needs a name', async () => {
     await typeText('Name', '  ');
-    await press('Create league');
+    await pressControl('Create league');
 
     expect(await screen.findByText('Enter a name')).toBeOnTheScreen();
   });
 
   test('needs a sport', async () => {
-    await press('Create league');
+    await pressControl('Create league');
 
     expect(await screen.findAllByText('Choose a sport')).toHaveLength(2);
     expect(await selectLeagues(services)).toEqual([]);
   });
 
   test('takes a popular sport without the picker', async () => {
-    await press('Cricket');
+    await pressControl('Cricket');
 
     expect(await screen.findByRole('checkbox', { name: 'Wickets' })).toBeChecked();
   });
 
   test('finds a sport by another of its names', async () => {
-    await press(/^Sport:/);
+    await pressControl(/^Sport:/);
     await typeText('Search sports', 'ping pong');
 
     expect(screen.getAllByRole('radio')).toEqual([
@@ -68,8 +68,8 @@ describe('a new league', () => {
 
   test('is saved with the stats that are ticked', async () => {
     await chooseSport('Golf');
-    await press('Pars', 'checkbox');
-    await press('Net score', 'checkbox');
+    await pressControl('Pars', 'checkbox');
+    await pressControl('Net score', 'checkbox');
 
     const { enabledStats } = await saveNewLeague();
 
@@ -83,7 +83,7 @@ describe('a new league', () => {
 
   test('gets the inputs of a rate in one press', async () => {
     await chooseSport('Basketball');
-    await press('Add the stats for Free-throw percentage');
+    await pressControl('Add the stats for Free-throw percentage');
 
     const { rates } = await saveNewLeague();
 
@@ -92,10 +92,10 @@ describe('a new league', () => {
 
   test('is saved with a custom stat whose code is suggested', async () => {
     await chooseSport('Soccer');
-    await press('Add custom stat');
+    await pressControl('Add custom stat');
     await typeText('Stat name', 'Late arrivals');
-    await press('Lower', 'radio');
-    await press('Add stat');
+    await pressControl('Lower', 'radio');
+    await pressControl('Add stat');
 
     const { enabledStats } = await saveNewLeague();
 
@@ -108,10 +108,10 @@ describe('a new league', () => {
 
   test('refuses a custom stat whose code is in use', async () => {
     await chooseSport('Soccer');
-    await press('Add custom stat');
+    await pressControl('Add custom stat');
     await typeText('Short code', 'g');
     await typeText('Stat name', 'Gaffes');
-    await press('Add stat');
+    await pressControl('Add stat');
 
     expect(await screen.findByText('Goals already uses this code')).toBeOnTheScreen();
   });
@@ -120,14 +120,14 @@ describe('a new league', () => {
     await chooseSport('Soccer');
     services.database.failWrites();
 
-    await press('Create league');
+    await pressControl('Create league');
 
     expect(await screen.findByText("Couldn't save; your entry is kept")).toBeOnTheScreen();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Rovers');
   });
 
   test('is not discarded without a question', async () => {
-    await press('Close');
+    await pressControl('Close');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -151,13 +151,13 @@ describe('a stored league', () => {
       active: false,
     });
     await renderApp(services);
-    await press(/^Northside Rovers/);
-    await press('Edit league');
+    await pressControl(/^Northside Rovers/);
+    await pressControl('Edit league');
   });
 
   test('shows its new name after saving', async () => {
     await typeText('Name', 'Southside Rovers');
-    await press('Save league');
+    await pressControl('Save league');
 
     expect(await screen.findByRole('heading', { name: 'Southside Rovers' })).toBeOnTheScreen();
   });
@@ -167,14 +167,14 @@ describe('a stored league', () => {
   });
 
   test('names the number of games before it is deleted', async () => {
-    await press('Delete league');
+    await pressControl('Delete league');
 
     expect(await screen.findByText(/Its 1 game will be deleted/)).toBeOnTheScreen();
   });
 
   test('returns to the league list once it is deleted', async () => {
-    await press('Delete league');
-    await press('Delete');
+    await pressControl('Delete league');
+    await pressControl('Delete');
 
     expect(
       await screen.findByRole('button', { name: 'Create your first league' }),
@@ -182,11 +182,11 @@ describe('a stored league', () => {
   });
 
   test('cannot be followed by a season with the same label', async () => {
-    await press('Start next season');
+    await pressControl('Start next season');
     await screen.findByRole('button', { name: 'Create league' });
     await typeText('Season', league.season);
 
-    await press('Create league');
+    await pressControl('Create league');
 
     expect(await screen.findByText(/^Name the new season/)).toBeOnTheScreen();
   });
@@ -195,7 +195,7 @@ describe('a stored league', () => {
     let nextLeague;
 
     beforeEach(async () => {
-      await press('Start next season');
+      await pressControl('Start next season');
       nextLeague = await saveNewLeague();
     });
 

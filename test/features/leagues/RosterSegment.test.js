@@ -4,7 +4,7 @@ import { recordGame } from '../../builders/gameBuilders';
 import { createLeague } from '../../builders/leagueBuilders';
 import { createPlayer, createPlayers } from '../../builders/playerBuilders';
 import { createTestServices } from '../../support/createTestServices';
-import { press, renderApp, typeText } from '../../support/renderApp';
+import { pressControl, renderApp, typeText } from '../../support/renderApp';
 
 let services;
 let leagueId;
@@ -26,14 +26,14 @@ function findActiveToggle(name, options) {
 
 async function typeNames(text) {
   await openRoster();
-  await press('Add player');
+  await pressControl('Add player');
   await typeText('Names', text);
 }
 
 test('a pasted list adds every name', async () => {
   await typeNames('1. Theo Lind\n2. Priya Shah');
 
-  await press('Add 2 players');
+  await pressControl('Add 2 players');
 
   expect(await screen.findByText('3 of 3 active')).toBeOnTheScreen();
 });
@@ -41,11 +41,11 @@ test('a pasted list adds every name', async () => {
 test('an existing player can be picked', async () => {
   await createPlayer(services, { name: 'Theo Lind' });
   await openRoster();
-  await press('Add player');
-  await press('Existing', 'tab');
-  await press(/Theo Lind/, 'checkbox');
+  await pressControl('Add player');
+  await pressControl('Existing', 'tab');
+  await pressControl(/Theo Lind/, 'checkbox');
 
-  await press('Add 1 player');
+  await pressControl('Add 1 player');
 
   expect(await findActiveToggle('Theo Lind')).toBeChecked();
 });
@@ -54,7 +54,7 @@ test('a typed name reuses the player who has it', async () => {
   await createPlayer(services, { name: 'Theo Lind' });
   await typeNames('theo lind');
 
-  await press('Add 1 player');
+  await pressControl('Add 1 player');
 
   await findActiveToggle('Theo Lind');
   expect(await selectPlayers(services)).toHaveLength(2);
@@ -62,9 +62,9 @@ test('a typed name reuses the player who has it', async () => {
 
 test('a typed name can be a different person', async () => {
   await typeNames('Maya Okafor');
-  await press('Maya Okafor is the same person', 'checkbox');
+  await pressControl('Maya Okafor is the same person', 'checkbox');
 
-  await press('Add 1 player');
+  await pressControl('Add 1 player');
 
   expect(await screen.findByText('2 of 2 active')).toBeOnTheScreen();
 });
@@ -73,7 +73,7 @@ test('a typed name that several players have is not guessed', async () => {
   await createPlayers(services, ['Sam Lee', 'Sam Lee']);
   await typeNames('Sam Lee');
 
-  await press('Add 1 player');
+  await pressControl('Add 1 player');
 
   expect(await screen.findByText(/Several players are called Sam Lee/)).toBeOnTheScreen();
 });
@@ -81,7 +81,7 @@ test('a typed name that several players have is not guessed', async () => {
 test('adding nobody asks for a name', async () => {
   await typeNames(' ');
 
-  await press('Add to roster');
+  await pressControl('Add to roster');
 
   expect(await screen.findByText('Enter at least one name')).toBeOnTheScreen();
 });
@@ -90,7 +90,7 @@ test('a failed write keeps the typed names', async () => {
   await typeNames('Theo Lind');
   services.database.failWrites();
 
-  await press('Add 1 player');
+  await pressControl('Add 1 player');
 
   expect(await screen.findByText("Couldn't save; your entry is kept")).toBeOnTheScreen();
   expect(screen.getByLabelText('Names')).toHaveDisplayValue('Theo Lind');
@@ -99,7 +99,7 @@ test('a failed write keeps the typed names', async () => {
 test('closing the sheet asks before discarding typed names', async () => {
   await typeNames('Theo Lind');
 
-  await press('Close');
+  await pressControl('Close');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
@@ -107,7 +107,7 @@ test('closing the sheet asks before discarding typed names', async () => {
 test('the toggle makes a player inactive', async () => {
   await openRoster();
 
-  await press('Maya Okafor is active', 'switch');
+  await pressControl('Maya Okafor is active', 'switch');
 
   expect(await screen.findByText('Inactive · No games yet')).toBeOnTheScreen();
 });
@@ -116,8 +116,8 @@ test('a player who is inactive in all leagues is reactivated after a question', 
   await setPlayerActive(services, { playerId: maya.id, active: false });
   await openRoster();
 
-  await press('Maya Okafor is active', 'switch');
-  await press('Make active');
+  await pressControl('Maya Okafor is active', 'switch');
+  await pressControl('Make active');
 
   expect(await findActiveToggle('Maya Okafor', { checked: true })).toBeOnTheScreen();
 });
@@ -125,8 +125,8 @@ test('a player who is inactive in all leagues is reactivated after a question', 
 test('a player without games can be removed', async () => {
   await openRoster();
 
-  await press(/^Maya Okafor,/);
-  await press('Remove from roster');
+  await pressControl(/^Maya Okafor,/);
+  await pressControl('Remove from roster');
 
   expect(await screen.findByText('Who’s on the team?')).toBeOnTheScreen();
 });
@@ -135,7 +135,7 @@ test('a player with a game is not offered for removal', async () => {
   await recordGame(services, { leagueId, attendeeIds: [maya.id] });
   await openRoster();
 
-  await press(/^Maya Okafor,/);
+  await pressControl(/^Maya Okafor,/);
 
   expect(await screen.findByText('Stays on this roster')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Remove from roster' })).toBeNull();

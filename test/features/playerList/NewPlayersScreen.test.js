@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { selectPlayers } from '../../../src/features/players/playersRepository';
 import { createPlayer } from '../../builders/playerBuilders';
 import { createTestServices } from '../../support/createTestServices';
-import { press, renderApp, typeText } from '../../support/renderApp';
+import { pressControl, renderApp, typeText } from '../../support/renderApp';
 
 let services;
 
@@ -21,16 +21,16 @@ beforeEach(async () => {
 
 test('names pasted from the empty Players tab are listed', async () => {
   await renderApp(services);
-  await press('Players', 'tab');
-  await press('Add a list of names');
+  await pressControl('Players', 'tab');
+  await pressControl('Add a list of names');
   await typeText('Names', '1. Amir\n2. Chloé\n');
-  await press('Add 2 players');
+  await pressControl('Add 2 players');
   expect(await screen.findByRole('heading', { name: '2 players' })).toBeOnTheScreen();
 });
 
 test('the editor of a new player opens the list form', async () => {
   await renderApp(services, 'PlayerEditor');
-  await press('Add a list');
+  await pressControl('Add a list');
   expect(await screen.findByLabelText('Names')).toBeOnTheScreen();
 });
 
@@ -38,7 +38,7 @@ test('the name of a stored player is not added again', async () => {
   await createPlayer(services, { name: 'Amir' });
   await enterNames('amir\nChloé');
   await screen.findByText('Already in Players: amir.');
-  await press('Add 1 player');
+  await pressControl('Add 1 player');
   await screen.findByText('1 player added');
   expect(await selectPlayerNames()).toEqual(['Amir', 'Chloé']);
 });
@@ -48,14 +48,14 @@ test.each([
   ['a repeated name', 'Amir\namir', /^Amir is listed twice/],
 ])('%s is refused beside the field', async (_description, namesText, expectedMessage) => {
   await enterNames(namesText);
-  await press('Add players');
+  await pressControl('Add players');
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
 test('a failed save keeps the names', async () => {
   await enterNames('Amir');
   services.database.failWrites();
-  await press('Add 1 player');
+  await pressControl('Add 1 player');
   await screen.findByText(/your entry is kept/);
   expect(screen.getByLabelText('Names')).toHaveDisplayValue('Amir');
 });

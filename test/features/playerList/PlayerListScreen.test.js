@@ -5,13 +5,13 @@ import { recordGame } from '../../builders/gameBuilders';
 import { createLeague } from '../../builders/leagueBuilders';
 import { createPlayer, createPlayers } from '../../builders/playerBuilders';
 import { createTestServices } from '../../support/createTestServices';
-import { press, renderApp, typeText } from '../../support/renderApp';
+import { pressControl, renderApp, typeText } from '../../support/renderApp';
 
 let services;
 
 async function openPlayersTab() {
   await renderApp(services);
-  await press('Players', 'tab');
+  await pressControl('Players', 'tab');
 }
 
 async function findListedNames() {
@@ -25,9 +25,9 @@ beforeEach(async () => {
 
 test('a player added from the empty state is listed', async () => {
   await openPlayersTab();
-  await press('Add a player');
+  await pressControl('Add a player');
   await typeText('Name', 'Amir');
-  await press('Save player');
+  await pressControl('Save player');
   expect(await findListedNames()).toEqual(['Amir']);
 });
 
@@ -59,33 +59,33 @@ describe('with two players, of whom one has a game', () => {
   });
 
   test('the league filter keeps its roster', async () => {
-    await press('League: Any');
-    await press('Northside Rovers', 'radio');
+    await pressControl('League: Any');
+    await pressControl('Northside Rovers', 'radio');
     expect(await findListedNames()).toEqual(['Chloé']);
   });
 
   test('the no-match state clears the search and the filters', async () => {
     await typeText('Search players', 'Amir');
-    await press('Sport: Any');
-    await press('Soccer', 'radio');
-    await press('Show everyone');
+    await pressControl('Sport: Any');
+    await pressControl('Soccer', 'radio');
+    await pressControl('Show everyone');
     expect(await findListedNames()).toEqual(['Amir', 'Chloé']);
   });
 
   test('sorting by games played puts the most games first', async () => {
-    await press('Sort by: Name');
-    await press('Games played', 'radio');
+    await pressControl('Sort by: Name');
+    await pressControl('Games played', 'radio');
     await screen.findByRole('button', { name: 'Sort by: Games played' });
     expect(await findListedNames()).toEqual(['Chloé', 'Amir']);
   });
 
   test('"Groups" opens the groups', async () => {
-    await press('Groups');
+    await pressControl('Groups');
     expect(await screen.findByRole('button', { name: 'Create a group' })).toBeOnTheScreen();
   });
 
   test('the card layout is kept after a restart', async () => {
-    await press('Show as cards');
+    await pressControl('Show as cards');
     await screen.findByRole('button', { name: 'Show as a list' });
     screen.unmount();
     await openPlayersTab();

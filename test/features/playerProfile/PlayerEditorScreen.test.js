@@ -4,7 +4,7 @@ import { recordGame } from '../../builders/gameBuilders';
 import { createLeague } from '../../builders/leagueBuilders';
 import { createPlayer } from '../../builders/playerBuilders';
 import { createTestServices } from '../../support/createTestServices';
-import { press, renderApp, typeText } from '../../support/renderApp';
+import { pressControl, renderApp, typeText } from '../../support/renderApp';
 
 let services;
 
@@ -18,23 +18,23 @@ async function openNewPlayer(name) {
 }
 
 async function saveForm() {
-  await press('Save player');
+  await pressControl('Save player');
   await screen.findByText(/^Player (added|saved)$/);
 }
 
 test('a blank name is refused beside the field', async () => {
   await openNewPlayer('  ');
-  await press('Save player');
+  await pressControl('Save player');
   expect(await screen.findByText('Enter a name')).toBeOnTheScreen();
 });
 
 test("choosing a league offers its sport's positions", async () => {
   const league = await createLeague(services);
   await openNewPlayer('Amir');
-  await press('Leagues: None');
-  await press(league.name, 'checkbox');
-  await press('Done');
-  await press('Goalkeeper', 'checkbox');
+  await pressControl('Leagues: None');
+  await pressControl(league.name, 'checkbox');
+  await pressControl('Done');
+  await pressControl('Goalkeeper', 'checkbox');
   await saveForm();
   expect(await selectPlayer(services, 1)).toMatchObject({
     leagueIds: [league.id],
@@ -52,7 +52,7 @@ test('typed positions are saved without repeats', async () => {
 test('unchecking a position removes it', async () => {
   const { id: playerId } = await createPlayer(services, { positions: ['Libero', 'Setter'] });
   await renderApp(services, 'PlayerEditor', { playerId });
-  await press('Libero', 'checkbox');
+  await pressControl('Libero', 'checkbox');
   await saveForm();
   expect((await selectPlayer(services, playerId)).positions).toEqual(['Setter']);
 });
@@ -70,20 +70,20 @@ test('a league in which the player has a game cannot be unchecked', async () => 
   const league = await createLeague(services, { playerIds: [playerId] });
   await recordGame(services, { leagueId: league.id, attendeeIds: [playerId] });
   await renderApp(services, 'PlayerEditor', { playerId });
-  await press(/^Leagues:/);
+  await pressControl(/^Leagues:/);
   expect(await screen.findByRole('checkbox', { name: league.name })).toBeDisabled();
 });
 
 test('a failed save keeps the entry', async () => {
   await openNewPlayer('Amir');
   services.database.failWrites();
-  await press('Save player');
+  await pressControl('Save player');
   await screen.findByText("Couldn't save; your entry is kept");
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Amir');
 });
 
 test('closing a changed form asks first', async () => {
   await openNewPlayer('Amir');
-  await press('Close');
+  await pressControl('Close');
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });

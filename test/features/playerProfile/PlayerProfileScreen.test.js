@@ -5,7 +5,7 @@ import { recordGame } from '../../builders/gameBuilders';
 import { createLeague } from '../../builders/leagueBuilders';
 import { createPlayer } from '../../builders/playerBuilders';
 import { createTestServices } from '../../support/createTestServices';
-import { press, renderApp } from '../../support/renderApp';
+import { pressControl, renderApp } from '../../support/renderApp';
 
 let services;
 let playerId;
@@ -26,35 +26,35 @@ describe('a player with two sprint results', () => {
   });
 
   test('the personal best opens the chart of its metric', async () => {
-    await press(/^20 m sprint, best 3.04 s, 5 Jan 2027/);
+    await pressControl(/^20 m sprint, best 3.04 s, 5 Jan 2027/);
     expect(
       await screen.findByRole('img', { name: '20 m sprint over time, from 3.2 s to 3.04 s' }),
     ).toBeOnTheScreen();
   });
 
   test('the full history has the earlier date', async () => {
-    await press('Full history');
+    await pressControl('Full history');
     expect(await screen.findByText('Tue 1 Dec 2026')).toBeOnTheScreen();
   });
 
   test('"Record assessments" preselects the player', async () => {
-    await press('Record assessments');
+    await pressControl('Record assessments');
     expect(await screen.findByRole('button', { name: 'Players: Maya Okafor' })).toBeOnTheScreen();
   });
 
   test('"Compare" opens the comparison', async () => {
-    await press('Compare');
+    await pressControl('Compare');
     expect(await screen.findByRole('heading', { name: 'Compare' })).toBeOnTheScreen();
   });
 
   test('the deletion dialog names the number of results', async () => {
-    await press('Delete player');
+    await pressControl('Delete player');
     expect(await screen.findByText(/also deletes 2 assessment results/)).toBeOnTheScreen();
   });
 
   test('confirming deletes the player', async () => {
-    await press('Delete player');
-    await press('Delete');
+    await pressControl('Delete player');
+    await pressControl('Delete');
     await screen.findByText('Player deleted');
     expect(await selectPlayer(services, playerId)).toBeNull();
   });
@@ -72,7 +72,7 @@ describe('a player with a game', () => {
   });
 
   test("the league opens the player's page in it", async () => {
-    await press('Soccer · 2026/27 · 1 game');
+    await pressControl('Soccer · 2026/27 · 1 game');
     expect(await screen.findByRole('heading', { name: /with and without/i })).toBeOnTheScreen();
   });
 
@@ -82,7 +82,7 @@ describe('a player with a game', () => {
   });
 
   test('"Mark inactive" clears the active flag', async () => {
-    await press('Mark inactive');
+    await pressControl('Mark inactive');
     expect(await screen.findByText('Inactive · Northside Rovers')).toBeOnTheScreen();
   });
 });

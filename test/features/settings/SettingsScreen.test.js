@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import packageManifest from '../../../package.json';
 import { createBackupText } from '../../builders/backupBuilders';
 import { createTestServices } from '../../support/createTestServices';
-import { press, renderApp } from '../../support/renderApp';
+import { pressControl, renderApp } from '../../support/renderApp';
 
 let services;
 
@@ -12,7 +12,7 @@ beforeEach(async () => {
 
 async function openSettings() {
   await renderApp(services);
-  await press('Settings', 'tab');
+  await pressControl('Settings', 'tab');
 }
 
 test.each([
@@ -25,7 +25,7 @@ test.each([
   'How these numbers work',
 ])('the row "%s" opens a screen', async rowTitle => {
   await openSettings();
-  await press(new RegExp(`^${rowTitle}`));
+  await pressControl(new RegExp(`^${rowTitle}`));
   expect(await screen.findByRole('button', { name: /^(Back|Close)$/ })).toBeOnTheScreen();
 });
 
@@ -37,7 +37,7 @@ describe('the theme', () => {
 
   test('is kept after a restart', async () => {
     await openSettings();
-    await press('Dark', 'radio');
+    await pressControl('Dark', 'radio');
     screen.unmount();
     await openSettings();
     expect(await screen.findByRole('radio', { name: 'Dark' })).toBeChecked();
@@ -60,7 +60,7 @@ describe('the Backup row', () => {
 describe('About', () => {
   beforeEach(async () => {
     await openSettings();
-    await press(/^About/);
+    await pressControl(/^About/);
   });
 
   test('states the privacy promise', async () => {
@@ -75,7 +75,7 @@ describe('About', () => {
     [/^Outfit/, /^SIL OPEN FONT LICENSE Version 1.1/],
     [/^Material Design Icons/, /^Apache License Version 2.0/],
   ])('opens the licence of %s', async (rowName, expectedText) => {
-    await press(rowName);
+    await pressControl(rowName);
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 });

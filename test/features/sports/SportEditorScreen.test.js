@@ -4,7 +4,7 @@ import { recordGame } from '../../builders/gameBuilders';
 import { createCustomSport, createLeague, findSport } from '../../builders/leagueBuilders';
 import { createPlayer } from '../../builders/playerBuilders';
 import { createTestServices } from '../../support/createTestServices';
-import { press, renderApp, typeText } from '../../support/renderApp';
+import { pressControl, renderApp, typeText } from '../../support/renderApp';
 
 let services;
 
@@ -13,21 +13,21 @@ beforeEach(async () => {
 });
 
 async function addStat(name) {
-  await press('Add a stat');
+  await pressControl('Add a stat');
   await typeText('Stat name', name);
-  await press('Add stat');
+  await pressControl('Add stat');
 }
 
 test('a sport created from the picker is selected with its recommended stats', async () => {
   await renderApp(services, 'LeagueEditor');
-  await press('Sport: Choose a sport');
+  await pressControl('Sport: Choose a sport');
   await typeText('Search sports', 'Quadball');
-  await press('Create a custom sport');
+  await pressControl('Create a custom sport');
   await addStat('Hoops');
   await addStat('Flag catches');
-  await press('Flag catches', 'checkbox');
+  await pressControl('Flag catches', 'checkbox');
 
-  await press('Save sport');
+  await pressControl('Save sport');
 
   expect(await screen.findByRole('button', { name: 'Sport: Quadball' })).toBeOnTheScreen();
   expect(screen.getByRole('checkbox', { name: 'Hoops' })).toBeChecked();
@@ -37,12 +37,12 @@ test('a sport created from the picker is selected with its recommended stats', a
 test('a recommended stat added to the sport of an open league form is ticked there', async () => {
   await createCustomSport(services);
   await renderApp(services, 'LeagueEditor');
-  await press('Sport: Choose a sport');
-  await press('Quadball', 'radio');
-  await press('Edit this sport');
+  await pressControl('Sport: Choose a sport');
+  await pressControl('Quadball', 'radio');
+  await pressControl('Edit this sport');
   await addStat('Beats');
 
-  await press('Save sport');
+  await pressControl('Save sport');
 
   await screen.findByRole('button', { name: 'Create league' });
   expect(await screen.findByRole('checkbox', { name: 'Beats' })).toBeChecked();
@@ -51,9 +51,9 @@ test('a recommended stat added to the sport of an open league form is ticked the
 test('a sport in which the higher score does not win has no score unit', async () => {
   await renderApp(services, 'SportEditor');
   await typeText('Sport name', 'Mini golf');
-  await press('The higher score wins', 'switch');
+  await pressControl('The higher score wins', 'switch');
 
-  await press('Save sport');
+  await pressControl('Save sport');
 
   await screen.findByRole('tab', { name: 'Leagues' });
   expect(await selectSports(services)).toContainEqual(
@@ -63,9 +63,9 @@ test('a sport in which the higher score does not win has no score unit', async (
 
 test('a new time stat defaults to lower is better', async () => {
   await renderApp(services, 'SportEditor');
-  await press('Add a stat');
+  await pressControl('Add a stat');
 
-  await press('Time', 'radio');
+  await pressControl('Time', 'radio');
 
   expect(screen.getByRole('radio', { name: 'Lower' })).toBeChecked();
 });
@@ -74,7 +74,7 @@ test('a sport cannot take the name of another', async () => {
   await renderApp(services, 'SportEditor');
   await typeText('Sport name', 'soccer');
 
-  await press('Save sport');
+  await pressControl('Save sport');
 
   expect(await screen.findByText('There is already a sport with this name')).toBeOnTheScreen();
 });
@@ -82,11 +82,11 @@ test('a sport cannot take the name of another', async () => {
 test('an edited stat keeps its id and its recommendation', async () => {
   const sport = await createCustomSport(services);
   await renderApp(services, 'SportEditor', { sportId: sport.id });
-  await press('Edit Flag catches');
+  await pressControl('Edit Flag catches');
   await typeText('Stat name', 'Catches');
-  await press('Done');
+  await pressControl('Done');
 
-  await press('Save sport');
+  await pressControl('Save sport');
 
   await screen.findByRole('tab', { name: 'Leagues' });
   const { stats } = await findSport(services, sport.key);
@@ -104,7 +104,7 @@ test('a stat with values offers no deletion', async () => {
   });
   await renderApp(services, 'SportEditor', { sportId: sport.id });
 
-  await press('Edit Hoops');
+  await pressControl('Edit Hoops');
 
   expect(await screen.findByText(/has recorded values/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Delete stat' })).toBeNull();
@@ -123,12 +123,12 @@ test('a sport in use names its leagues instead of offering deletion', async () =
 test('deleting the sport of an unsaved league clears its choice', async () => {
   await createCustomSport(services);
   await renderApp(services, 'LeagueEditor');
-  await press('Sport: Choose a sport');
-  await press('Quadball', 'radio');
-  await press('Edit this sport');
+  await pressControl('Sport: Choose a sport');
+  await pressControl('Quadball', 'radio');
+  await pressControl('Edit this sport');
 
-  await press('Delete sport');
-  await press('Delete');
+  await pressControl('Delete sport');
+  await pressControl('Delete');
 
   expect(await screen.findByRole('button', { name: 'Sport: Choose a sport' })).toBeOnTheScreen();
 });

@@ -54,7 +54,7 @@ export function GameEditor({ data }) {
     if (isLive && !isValid()) {
       changeView('details');
     }
-    return formSave.submit();
+    return formSave.submitForm();
   }
 
   const attendance = (
@@ -73,7 +73,7 @@ export function GameEditor({ data }) {
       title={game ? 'Edit game' : 'Record a game'}
       subtitle={joinDetails(league.name, autosave.isDraftStored && 'draft kept')}
       actions={game && <DeleteGameButton game={game} autosave={autosave} />}
-      formSave={{ ...formSave, submit: submitForm }}
+      formSave={{ ...formSave, submitForm }}
       saveLabel="Save game"
       toolbar={<ViewSwitch view={view} onChange={changeView} />}
       accessory={
