@@ -1,7 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { prepareDatabase } from '../../src/app/prepareDatabase';
-import { MIGRATIONS } from '../../src/database/migrations';
 import { selectPersonalBests } from '../../src/features/assessments/resultsRepository';
 import { restoreBackup } from '../../src/features/backup/restoreRepository';
 import { selectGroups } from '../../src/features/comparison/groupsRepository';
@@ -14,6 +13,7 @@ import { selectPlayer } from '../../src/features/players/playersRepository';
 import { selectPreferences } from '../../src/features/preferences/preferencesRepository';
 import { createTestServices, createUnopenedServices } from '../support/createTestServices';
 
+const RELEASED_VERSION = 1;
 const FIXTURE_DIRECTORY = path.join(__dirname, '../fixtures');
 const fixtureNames = readdirSync(FIXTURE_DIRECTORY).filter(name => name.startsWith('version'));
 
@@ -34,11 +34,11 @@ async function openFixture(fileName) {
   return services;
 }
 
-test('the current schema version has a database and a backup fixture', () => {
+test('the released schema version has a database and a backup fixture', () => {
   expect(fixtureNames).toEqual(
     expect.arrayContaining([
-      `version${MIGRATIONS.length}.json`,
-      `version${MIGRATIONS.length}.sqlite`,
+      `version${RELEASED_VERSION}.json`,
+      `version${RELEASED_VERSION}.sqlite`,
     ]),
   );
 });

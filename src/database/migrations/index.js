@@ -8,6 +8,10 @@ import { leagueTables } from './initial/leagueTables';
 import { playerTables } from './initial/playerTables';
 import { preferenceTables } from './initial/preferenceTables';
 import { sportTables } from './initial/sportTables';
+import { assessmentChanges } from './version2/assessmentChanges';
+import { gameChanges } from './version2/gameChanges';
+import { leagueChanges } from './version2/leagueChanges';
+import { sportChanges } from './version2/sportChanges';
 
 const initialMigration = [
   'CREATE TABLE SchemaVersion (version INTEGER NOT NULL) STRICT',
@@ -24,8 +28,10 @@ const initialMigration = [
   ...backupTables,
 ];
 
+const version2Migration = [...sportChanges, ...leagueChanges, ...gameChanges, ...assessmentChanges];
+
 /**
  * The migration at index n is the list of single statements that produces schema version n + 1.
  * A released migration is never edited; a new one is appended.
  */
-export const MIGRATIONS = [initialMigration];
+export const MIGRATIONS = [initialMigration, version2Migration];

@@ -4,6 +4,7 @@ const EDITABLE_COLUMNS = [
   'code',
   'name',
   'valueType',
+  'notation',
   'higherIsBetter',
   'recommended',
   'isScoring',
@@ -15,7 +16,7 @@ const UPDATE_ON_CONFLICT = `ON CONFLICT (id) DO UPDATE SET
 
 /** The select list that parseStatRow expects. */
 export const STAT_COLUMNS =
-  'id, key, code, name, valueType, higherIsBetter, recommended, isScoring, leagueId';
+  'id, key, code, name, valueType, notation, higherIsBetter, recommended, isScoring, leagueId';
 
 export function parseStatRow(row) {
   return {
@@ -24,6 +25,7 @@ export function parseStatRow(row) {
     code: row.code,
     name: row.name,
     valueType: row.valueType,
+    notation: row.notation,
     higherIsBetter: Boolean(row.higherIsBetter),
     recommended: Boolean(row.recommended),
     isScoring: Boolean(row.isScoring),
@@ -41,6 +43,7 @@ export function buildStatInsertCommand(stats) {
     key: stat.key ?? `custom.${stat.id}`,
     sportId: stat.sportId ?? null,
     leagueId: stat.leagueId ?? null,
+    notation: stat.notation ?? null,
     recommended: stat.recommended ?? false,
     sortOrder: stat.sortOrder ?? 0,
   }));

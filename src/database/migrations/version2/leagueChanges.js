@@ -1,0 +1,11 @@
+export const leagueChanges = [
+  "ALTER TABLE League ADD COLUMN teamName TEXT NOT NULL DEFAULT ''",
+  // A key of the theme's team colours, or NULL for the default.
+  'ALTER TABLE League ADD COLUMN teamColor TEXT',
+
+  // Text, so that "00" differs from "0".
+  `ALTER TABLE RosterEntry ADD COLUMN shirtNumber TEXT
+    CHECK (length(shirtNumber) BETWEEN 1 AND 3 AND shirtNumber NOT GLOB '*[^0-9]*')`,
+  `ALTER TABLE RosterEntry ADD COLUMN
+    isGuest INTEGER NOT NULL DEFAULT 0 CHECK (isGuest IN (0, 1))`,
+];
