@@ -45,9 +45,10 @@ const importZones = [
     target: `./src/features/${feature}`,
     from: [
       ...FEATURE_ORDER.slice(index + 1).map(laterFeature => `./src/features/${laterFeature}`),
-      ...COMPOSITION_DIRECTORIES,
+      './src/app',
     ],
   })),
+  { target: './src/features', from: './src/navigation', except: ['./routeNames.js'] },
   {
     target: SHARED_DIRECTORIES.map(directory => `./src/${directory}`),
     from: ['./src/features', ...COMPOSITION_DIRECTORIES],
@@ -126,6 +127,11 @@ module.exports = {
         'no-restricted-syntax': [
           'error',
           ...ABSENT_SYNTAX_SELECTORS.map(selector => ({ selector, message: ABSENT_MESSAGE })),
+          {
+            selector:
+              'CallExpression[callee.object.name="navigation"] > Literal:first-child[value=/^[A-Z]/]',
+            message: 'Use RouteName.',
+          },
         ],
       },
     },

@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { isBackupText } from '../features/backup/isBackupText';
 import { MAX_CSV_SIZE, OVERSIZED_CSV_MESSAGE } from '../features/import/reading/readTable';
+import { RouteName } from '../navigation/routeNames';
 import { useServices } from '../services/ServicesContext';
 
 /** A backup may exceed MAX_CSV_SIZE, and only reading a file shows that it is one. */
@@ -14,7 +15,7 @@ const UNREADABLE_FILE_MESSAGE =
   'Tallyside couldn’t read this file. If it is a spreadsheet, save it as “CSV UTF-8”. If it is a backup, download it again.';
 
 function createRefusalRoute(errorMessage) {
-  return { name: 'Import', params: { errorMessage } };
+  return { name: RouteName.IMPORT, params: { errorMessage } };
 }
 
 async function resolveRoute(fileSystem, uri) {
@@ -27,11 +28,11 @@ async function resolveRoute(fileSystem, uri) {
   }
   const text = await fileSystem.readTextFile(uri);
   if (isBackupText(text)) {
-    return { name: 'Restore', params: { text } };
+    return { name: RouteName.RESTORE, params: { text } };
   }
   return size > MAX_CSV_SIZE
     ? createRefusalRoute(OVERSIZED_CSV_MESSAGE)
-    : { name: 'Import', params: { text } };
+    : { name: RouteName.IMPORT, params: { text } };
 }
 
 /** Opens Restore or Import for each file that the system opens with the app. Renders nothing. */
@@ -46,7 +47,8 @@ export function OpenedFileHandler() {
       );
       // A file that arrives while Import waits for one goes to the league that Import was opened for.
       const currentRoute = navigation.getCurrentRoute();
-      const leagueId = currentRoute?.name === 'Import' ? currentRoute.params?.leagueId : undefined;
+      const leagueId =
+        currentRoute?.name === RouteName.IMPORT ? currentRoute.params?.leagueId : undefined;
       // Pushing leaves a form that is open, and its entry, underneath.
       navigation.dispatch(StackActions.push(name, { ...params, leagueId }));
       await fileSystem.releaseOpenedFile(uri).catch(logError);

@@ -4,6 +4,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useAppTheme } from '../theme';
+import { RouteName } from './routeNames';
 import { ROUTES } from './routes';
 import { TabBar } from './TabBar';
 import { TABS } from './tabs';
@@ -46,7 +47,7 @@ function TabNavigator() {
 }
 
 // The root stack has every route, so a screen that covers the tabs can open any other.
-const ROOT_ROUTES = [{ name: 'Tabs', component: TabNavigator }, ...ROUTES];
+const ROOT_ROUTES = [{ name: RouteName.TABS, component: TabNavigator }, ...ROUTES];
 
 /** `children` are mounted inside the navigation container, beside the screens. */
 export function AppNavigator({ navigationRef, children }) {

@@ -1,24 +1,25 @@
 import { LeagueListScreen } from '../features/leagueList/screens/LeagueListScreen';
 import { PlayerListScreen } from '../features/playerList/screens/PlayerListScreen';
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
+import { RouteName } from './routeNames';
 
 export const TABS = [
   {
-    name: 'LeaguesTab',
+    name: RouteName.LEAGUES_TAB,
     label: 'Leagues',
     icon: 'trophy-outline',
-    rootRoute: { name: 'LeagueList', component: LeagueListScreen },
+    rootRoute: { name: RouteName.LEAGUE_LIST, component: LeagueListScreen },
   },
   {
-    name: 'PlayersTab',
+    name: RouteName.PLAYERS_TAB,
     label: 'Players',
     icon: 'account-group-outline',
-    rootRoute: { name: 'PlayerList', component: PlayerListScreen },
+    rootRoute: { name: RouteName.PLAYER_LIST, component: PlayerListScreen },
   },
   {
-    name: 'SettingsTab',
+    name: RouteName.SETTINGS_TAB,
     label: 'Settings',
     icon: 'cog-outline',
-    rootRoute: { name: 'Settings', component: SettingsScreen },
+    rootRoute: { name: RouteName.SETTINGS, component: SettingsScreen },
   },
 ];

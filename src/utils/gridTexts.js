@@ -14,7 +14,7 @@ export function parseCells(texts, rows, columns) {
   for (const row of rows) {
     for (const column of columns) {
       const text = texts[getCellKey(row.id, column.id)];
-      const parsed = text ? parseValue(text, column.valueType) : { value: null };
+      const parsed = text ? parseValue(text, column) : { value: null };
       if (parsed.value !== null) {
         cells.push({ rowId: row.id, columnId: column.id, ...parsed });
       }
@@ -33,11 +33,11 @@ export function findCellErrors(texts, rows, columns) {
 }
 
 /** Returns the text of a cell after adding `step` to it. Below zero, it becomes blank. */
-export function stepCellText(text, valueType, step) {
-  const { value, error } = parseValue(text, valueType);
+export function stepCellText(text, column, step) {
+  const { value, error } = parseValue(text, column);
   if (error) {
     return text;
   }
   const steppedValue = (value ?? 0) + step;
-  return steppedValue < 0 ? '' : formatValueInput(steppedValue, valueType);
+  return steppedValue < 0 ? '' : formatValueInput(steppedValue, column);
 }

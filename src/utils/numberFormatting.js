@@ -31,12 +31,13 @@ export function formatDuration(totalSeconds) {
   return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}:${secondsText}`;
 }
 
-export function formatValue(value, valueType) {
+/** Formats a value of a stat or assessment type. */
+export function formatValue(value, { valueType }) {
   return valueType === 'duration' ? formatDuration(value) : formatNumber(value);
 }
 
 /** Returns the text of an input that holds `value`; the inverse of parseValue. */
-export function formatValueInput(value, valueType) {
+export function formatValueInput(value, { valueType }) {
   if (value === null) {
     return '';
   }

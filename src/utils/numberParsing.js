@@ -87,7 +87,10 @@ export function parseDuration(text, options) {
   return checkMaximum(roundValue(totalMinutes * 60 + (seconds.value ?? 0)), MAX_VALUE);
 }
 
+/** The definition of a value that belongs to no stat, such as a score. */
+export const COUNT_DEFINITION = { valueType: 'count', notation: null };
+
 /** Parses a stat or assessment value of `valueType` "count", "measurement" or "duration". */
-export function parseValue(text, valueType, options) {
+export function parseValue(text, { valueType }, options) {
   return valueType === 'duration' ? parseDuration(text, options) : parseNumber(text, options);
 }

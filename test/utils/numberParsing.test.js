@@ -3,7 +3,7 @@ import { formatValue, formatValueInput } from '../../src/utils/numberFormatting'
 import { parseDuration, parseNumber, parseScore, parseValue } from '../../src/utils/numberParsing';
 
 const storedValue = fc.integer({ min: 0, max: 1e9 }).map(thousandths => thousandths / 1000);
-const valueType = fc.constantFrom('count', 'measurement', 'duration');
+const definition = fc.record({ valueType: fc.constantFrom('count', 'measurement', 'duration') });
 
 test.each([
   ['4.52', 4.52],
@@ -67,7 +67,7 @@ test.each([
   ['formatValueInput', formatValueInput],
 ])('parseValue inverts %s', (_name, format) => {
   fc.assert(
-    fc.property(storedValue, valueType, (value, type) => {
+    fc.property(storedValue, definition, (value, type) => {
       expect(parseValue(format(value, type), type)).toEqual({ value });
     }),
   );
@@ -76,7 +76,7 @@ test.each([
 test('any text gives a storable value or an error', () => {
   const text = fc.oneof(fc.string(), fc.string({ unit: fc.constantFrom(...'0123456789.,:- e') }));
   fc.assert(
-    fc.property(text, valueType, (input, type) => {
+    fc.property(text, definition, (input, type) => {
       const { value, error } = parseValue(input, type);
       const isStorable = value === null || (value >= 0 && value <= 1000000);
       expect(isStorable).toBe(error === undefined);

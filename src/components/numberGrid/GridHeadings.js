@@ -61,9 +61,9 @@ export const ColumnHeadings = memo(function ColumnHeadingsView({
   );
 });
 
-function formatTotal(cells, valueType) {
+function formatTotal(cells, column) {
   const total = cells?.reduce((sum, cell) => sum + cell.value, 0);
-  return cells ? formatValue(total, valueType) : BLANK_TEXT;
+  return cells ? formatValue(total, column) : BLANK_TEXT;
 }
 
 const ColumnTotal = memo(function ColumnTotalView({ column, total }) {
@@ -89,7 +89,7 @@ export function ColumnTotals({ rows, columns, texts }) {
         <ColumnTotal
           key={column.id}
           column={column}
-          total={formatTotal(cellsByColumnId.get(column.id), column.valueType)}
+          total={formatTotal(cellsByColumnId.get(column.id), column)}
         />
       ))}
     </View>

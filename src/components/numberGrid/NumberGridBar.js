@@ -25,7 +25,7 @@ function FocusedCellBar({ grid }) {
   const isCount = column.valueType === 'count';
 
   function addStep(step) {
-    grid.setCellText(key, stepCellText(texts[key] ?? '', column.valueType, step));
+    grid.setCellText(key, stepCellText(texts[key] ?? '', column, step));
   }
 
   return (

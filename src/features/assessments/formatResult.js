@@ -12,7 +12,7 @@ export function getEntryUnit(type) {
 
 /** Returns "3.04 s", "6:30", or a dash for null. */
 export function formatResult(value, type) {
-  const valueText = formatValue(value, type.valueType);
+  const valueText = formatValue(value, type);
   return value === null ? valueText : `${valueText} ${getValueSuffix(type)}`.trimEnd();
 }
 

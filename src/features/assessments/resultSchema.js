@@ -2,9 +2,9 @@ import { object } from 'yup';
 import { createDateSchema, createNumberTextSchema } from '../../utils/fieldSchemas';
 import { parseValue } from '../../utils/numberParsing';
 
-export function createResultSchema({ clock, valueType }) {
+export function createResultSchema({ clock, type }) {
   function parseRequiredValue(text) {
-    const parsed = parseValue(text, valueType);
+    const parsed = parseValue(text, type);
     return parsed.value === null ? { error: 'Enter a result' } : parsed;
   }
   return object({

@@ -1,6 +1,7 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useConfirm, useToast } from '../../components/overlay/OverlayProvider';
+import { RouteName } from '../../navigation/routeNames';
 
 const FAILURE_MESSAGE = 'Couldn’t restore; nothing was changed. Check your free storage.';
 
@@ -28,7 +29,7 @@ export function useDataReplacement() {
         showToast({ message: error.userMessage ?? FAILURE_MESSAGE, isError: true });
         return;
       }
-      navigation.reset({ index: 0, routes: [{ name: 'Tabs' }] });
+      navigation.reset({ index: 0, routes: [{ name: RouteName.TABS }] });
       showToast({ message: successMessage });
     }
 

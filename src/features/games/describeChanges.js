@@ -43,7 +43,7 @@ function createValueReader({ attendees, stats }) {
 }
 
 function formatStatValue(value, stat) {
-  return value === null ? 'blank' : formatValue(value, stat.valueType);
+  return value === null ? 'blank' : formatValue(value, stat);
 }
 
 function describeValueChanges(previous, current) {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { RouteName } from '../../navigation/routeNames';
 
 /**
  * Returns `{league, selectLeague(leagueId), createLeague()}`. `league` is undefined until one is
@@ -11,7 +12,7 @@ export function useTargetLeague(leagues, initialLeagueId) {
 
   function createLeague() {
     setSelection({ ...selection, newestKnownId: leagues[0]?.id ?? 0 });
-    navigation.navigate('LeagueEditor', { returnsToCaller: true });
+    navigation.navigate(RouteName.LEAGUE_EDITOR, { returnsToCaller: true });
   }
 
   const createdLeague = leagues.find(({ id }) => id > selection.newestKnownId);

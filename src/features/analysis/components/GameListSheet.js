@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlatList, StyleSheet } from 'react-native';
 import { Sheet } from '../../../components/overlay/Sheet';
+import { RouteName } from '../../../navigation/routeNames';
 import { spacing } from '../../../theme';
 import { GameRow } from '../../games/components/GameRow';
 
@@ -13,7 +14,7 @@ export function GameListSheet({ games, onClose, ...props }) {
 
   function openGame(gameId) {
     onClose();
-    navigation.navigate('GameDetail', { gameId });
+    navigation.navigate(RouteName.GAME_DETAIL, { gameId });
   }
 
   function renderGame(game) {

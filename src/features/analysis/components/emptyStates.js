@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ScreenScrollView } from '../../../components/ScreenContent';
+import { RouteName } from '../../../navigation/routeNames';
 
 /** A scrolling empty state with one button. */
 export function ActionEmptyState({ actionTitle, onAction, ...props }) {
@@ -21,7 +22,7 @@ export function GameEditorEmptyState({ league, games = [], ...props }) {
   return (
     <ActionEmptyState
       actionTitle={gameId ? 'Edit the latest game' : 'Record a game'}
-      onAction={() => navigation.navigate('GameEditor', { leagueId: league.id, gameId })}
+      onAction={() => navigation.navigate(RouteName.GAME_EDITOR, { leagueId: league.id, gameId })}
       {...props}
     />
   );

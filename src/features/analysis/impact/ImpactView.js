@@ -6,6 +6,7 @@ import { Button } from '../../../components/Button';
 import { OptionSheet } from '../../../components/overlay/OptionSheet';
 import { ScreenList } from '../../../components/ScreenContent';
 import { SectionHeading } from '../../../components/SectionHeading';
+import { RouteName } from '../../../navigation/routeNames';
 import { spacing } from '../../../theme';
 import { sortByName } from '../../../utils/text';
 import { NoAttendanceState } from '../components/emptyStates';
@@ -68,7 +69,10 @@ export function ImpactView({ league, impact, games, gaps }) {
           <ImpactCard
             row={item}
             onPress={() =>
-              navigation.navigate('LeaguePlayer', { leagueId: league.id, playerId: item.playerId })
+              navigation.navigate(RouteName.LEAGUE_PLAYER, {
+                leagueId: league.id,
+                playerId: item.playerId,
+              })
             }
           />
         )}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { RouteName } from '../../../navigation/routeNames';
 import { joinDetails } from '../../../utils/text';
 import { ActionEmptyState, GameEditorEmptyState } from '../components/emptyStates';
 import { listBoardGaps } from '../dataQuality/findDataGaps';
@@ -71,7 +72,7 @@ export function LeaderboardContent({
       stats={league.enabledStats}
       notices={<GapBanners gaps={listBoardGaps(gaps, board, rangeGames)} games={games} />}
       onOpenPlayer={playerId =>
-        navigation.navigate('LeaguePlayer', { leagueId: league.id, playerId, statId })
+        navigation.navigate(RouteName.LEAGUE_PLAYER, { leagueId: league.id, playerId, statId })
       }
     />
   );

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { QueryState } from '../../../components/QueryState';
+import { RouteName } from '../../../navigation/routeNames';
 import { SCREEN_GUTTER } from '../../../theme';
 import { useGetLeaderboardsQuery } from '../analysisApi';
 import { BoardChips } from '../components/BoardChips';
@@ -31,7 +32,7 @@ function NoStatsState({ league }) {
       title="No stats are switched on"
       message="Every stat that this league tracks gets a leaderboard."
       actionTitle="Choose stats"
-      onAction={() => navigation.navigate('LeagueEditor', { leagueId: league.id })}
+      onAction={() => navigation.navigate(RouteName.LEAGUE_EDITOR, { leagueId: league.id })}
     />
   );
 }

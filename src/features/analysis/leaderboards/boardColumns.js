@@ -38,7 +38,7 @@ function listStatColumns({ valueType, higherIsBetter }) {
       higherIsBetter,
       isRanked: isCount,
       getValue: row => row.total ?? 0,
-      formatValue: row => formatValue(row.total, valueType),
+      formatValue: row => formatValue(row.total, { valueType }),
     },
     {
       key: 'average',

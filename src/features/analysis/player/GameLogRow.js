@@ -11,7 +11,7 @@ import { formatScore, RESULT_LABELS } from '../../games/gameRecord';
 
 export function GameLogRow({ game, stats, onPress }) {
   const recordedStats = stats.filter(stat => stat.id in game.values);
-  const formatStatValue = stat => formatValue(game.values[stat.id], stat.valueType);
+  const formatStatValue = stat => formatValue(game.values[stat.id], stat);
   const label = [
     `vs ${game.opponent}`,
     formatFullDate(game.date),

@@ -16,7 +16,7 @@ function StatChart({ stat, games }) {
     .reverse();
   const recordedPoints = points.filter(point => point.value !== null);
   const values = recordedPoints.map(point => point.value);
-  const formatTick = value => formatValue(value, stat.valueType);
+  const formatTick = value => formatValue(value, stat);
   const isCount = stat.valueType === 'count';
   // The lowest recorded count would ignore the blank games, which count as none.
   const caption = joinDetails(

@@ -1,4 +1,9 @@
-import { formatOrdinal, formatValue } from '../../../utils/numberFormatting';
+import {
+  BLANK_TEXT,
+  formatNumber,
+  formatOrdinal,
+  formatValue,
+} from '../../../utils/numberFormatting';
 import { capitalizeText, formatCount, joinDetails } from '../../../utils/text';
 import { isCountBoard } from '../leaderboards/boardColumns';
 import {
@@ -12,7 +17,7 @@ import { hasValues, rankRows } from '../leaderboards/rankBoard';
 function describeCount(row) {
   const { total, average, recordedCount, player } = row;
   return {
-    valueText: formatValue(total, 'count'),
+    valueText: formatNumber(total),
     detail: joinDetails(
       `${formatAverage(average, 'count')} per game`,
       recordedCount < player.gameCount &&
@@ -26,7 +31,7 @@ function describeMeasurement({ total, average, recordedCount }, { valueType }) {
     valueText: formatAverage(average, valueType),
     detail: joinDetails(
       `Average of ${formatCount(recordedCount, 'recorded game')}`,
-      `total ${formatValue(total, valueType)}`,
+      `total ${formatValue(total, { valueType })}`,
     ),
   };
 }
@@ -43,7 +48,7 @@ function describeRate(row, rate) {
 
 function describeRow(board, row) {
   if (row.recordedCount === 0) {
-    return { valueText: formatValue(null), detail: 'Not recorded' };
+    return { valueText: BLANK_TEXT, detail: 'Not recorded' };
   }
   if (board.rate) {
     return describeRate(row, board.rate);

@@ -5,6 +5,7 @@ import { Screen } from '../../../components/Screen';
 import { ScreenList } from '../../../components/ScreenContent';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { useIsFirstRender } from '../../../hooks/useIsFirstRender';
+import { RouteName } from '../../../navigation/routeNames';
 import { joinDetails } from '../../../utils/text';
 import { useGetLeagueQuery } from '../../leagues/leaguesApi';
 import { useGetPlayerQuery } from '../../players/playersApi';
@@ -42,7 +43,7 @@ function PlayerAnalysis({ league, impactRow, leaderboards, gameLog, statId, navi
         <GameLogRow
           game={item}
           stats={league.enabledStats}
-          onPress={() => navigation.navigate('GameDetail', { gameId: item.id })}
+          onPress={() => navigation.navigate(RouteName.GAME_DETAIL, { gameId: item.id })}
         />
       )}
     />
@@ -72,7 +73,7 @@ export function LeaguePlayerScreen({ navigation, route }) {
           <IconButton
             icon="account-outline"
             label="Open profile"
-            onPress={() => navigation.navigate('PlayerProfile', { playerId })}
+            onPress={() => navigation.navigate(RouteName.PLAYER_PROFILE, { playerId })}
           />
         }
       >

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { RouteName } from '../../../navigation/routeNames';
 import { formatCount } from '../../../utils/text';
 import { PlayerChecklist } from '../../players/components/PlayerChecklist';
 import { MAX_BATCH_PLAYER_COUNT } from '../batchForm';
@@ -35,7 +36,10 @@ export function BatchPlayersField({ control, options, selectedPlayers }) {
           : selectedPlayers[0]?.name
       }
       presets={listPlayerPresets(options)}
-      createAction={{ title: 'New players', onPress: () => navigation.navigate('NewPlayers') }}
+      createAction={{
+        title: 'New players',
+        onPress: () => navigation.navigate(RouteName.NEW_PLAYERS),
+      }}
       renderChecklist={props => <PlayerChecklist players={options.players} {...props} />}
     />
   );
@@ -56,7 +60,7 @@ export function BatchTypesField({ control, options, selectedTypes }) {
       presets={ids.length > 0 ? [{ key: 'last', title: 'Same as last time', ids }] : []}
       createAction={{
         title: 'New assessment',
-        onPress: () => navigation.navigate('AssessmentTypeEditor'),
+        onPress: () => navigation.navigate(RouteName.ASSESSMENT_TYPE_EDITOR),
       }}
       renderChecklist={props => <TypeChecklist types={options.types} {...props} />}
     />

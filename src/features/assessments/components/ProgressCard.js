@@ -43,7 +43,7 @@ export function ProgressCard({ personalBest }) {
       <LineChart
         label={`${type.name} over time, from ${firstText} to ${latestText}`}
         series={[{ points: listTrendPoints(personalBest) }]}
-        formatTick={value => formatValue(Math.abs(value), type.valueType)}
+        formatTick={value => formatValue(Math.abs(value), type)}
       />
       <AppText variant="detail" color="textSecondary">
         {describeProgress(personalBest)}

@@ -20,7 +20,6 @@ import { createResultSchema } from '../resultSchema';
 /** Corrects or deletes the result `entry`, which comes from listHistoryEntries. */
 export function ResultSheet({ entry, onClose }) {
   const { id: resultId, type } = entry;
-  const { valueType } = type;
   const { clock } = useServices();
   const confirm = useConfirm();
   const showToast = useToast();
@@ -28,13 +27,13 @@ export function ResultSheet({ entry, onClose }) {
   const [correctResult] = useCorrectResultMutation();
   const [deleteResult] = useDeleteResultMutation();
   const form = useForm({
-    defaultValues: { date: entry.date, valueText: formatValueInput(entry.value, valueType) },
-    resolver: yupResolver(createResultSchema({ clock, valueType })),
+    defaultValues: { date: entry.date, valueText: formatValueInput(entry.value, type) },
+    resolver: yupResolver(createResultSchema({ clock, type })),
   });
   const formSave = useFormSave({
     form,
     save: ({ date, valueText }) =>
-      correctResult({ resultId, date, value: parseValue(valueText, valueType).value }).unwrap(),
+      correctResult({ resultId, date, value: parseValue(valueText, type).value }).unwrap(),
     onSaved: onClose,
   });
   const confirmClose = useSheetDiscardGuard(form, onClose);
@@ -63,7 +62,7 @@ export function ResultSheet({ entry, onClose }) {
         control={form.control}
         name="valueText"
         label="Result"
-        valueType={valueType}
+        valueType={type.valueType}
         unit={getValueSuffix(type)}
       />
       <DateField control={form.control} name="date" />

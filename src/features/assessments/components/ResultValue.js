@@ -7,7 +7,7 @@ export function ResultValue({ value, type, variant = 'heading', ...props }) {
   const suffix = getValueSuffix(type);
   return (
     <AppText variant={variant} align="right" {...props}>
-      {formatValue(value, type.valueType)}
+      {formatValue(value, type)}
       {suffix !== '' && (
         <AppText variant="detail" color="textSecondary">
           {` ${suffix}`}

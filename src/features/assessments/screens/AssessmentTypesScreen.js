@@ -7,6 +7,7 @@ import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { ScreenList } from '../../../components/ScreenContent';
 import { SectionHeading } from '../../../components/SectionHeading';
+import { RouteName } from '../../../navigation/routeNames';
 import { formatCount, joinDetails } from '../../../utils/text';
 import { useGetAssessmentTypesQuery } from '../assessmentsApi';
 import { getCategory, groupTypesByCategory } from '../categories';
@@ -45,7 +46,7 @@ function TypeSection({ section, onEditType }) {
 
 export function AssessmentTypesScreen({ navigation }) {
   const typesQuery = useGetAssessmentTypesQuery();
-  const openEditor = typeId => navigation.navigate('AssessmentTypeEditor', { typeId });
+  const openEditor = typeId => navigation.navigate(RouteName.ASSESSMENT_TYPE_EDITOR, { typeId });
   return (
     <Screen title="Assessment types" subtitle="Built in, and your own">
       <QueryState queries={[typesQuery]}>

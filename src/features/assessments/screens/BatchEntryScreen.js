@@ -6,6 +6,7 @@ import { useToast } from '../../../components/overlay/OverlayProvider';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { ScreenScrollView } from '../../../components/ScreenContent';
+import { RouteName } from '../../../navigation/routeNames';
 import { useServices } from '../../../services/ServicesContext';
 import { getToday } from '../../../utils/dates';
 import { formatCount } from '../../../utils/text';
@@ -65,7 +66,11 @@ function BatchEntry({ options, draft, continuesDraft, ...preselection }) {
         title="No players yet"
         message="Add your players, then record their results."
       >
-        <Button icon="plus" title="Add players" onPress={() => navigation.navigate('NewPlayers')} />
+        <Button
+          icon="plus"
+          title="Add players"
+          onPress={() => navigation.navigate(RouteName.NEW_PLAYERS)}
+        />
       </Prompt>
     );
   }

@@ -5,6 +5,7 @@ import { Chip, ChipRow } from '../../../components/Chip';
 import { EmptyState } from '../../../components/EmptyState';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
+import { RouteName } from '../../../navigation/routeNames';
 import { SCREEN_GUTTER } from '../../../theme';
 import { useGetPlayerQuery } from '../../players/playersApi';
 import { useGetPersonalBestsQuery } from '../assessmentsApi';
@@ -71,7 +72,7 @@ export function MetricHistoryScreen({ navigation, route }) {
               <Button
                 title="Record assessments"
                 onPress={() =>
-                  navigation.navigate('BatchEntry', {
+                  navigation.navigate(RouteName.BATCH_ENTRY, {
                     playerIds: [playerId],
                     typeIds: typeId ? [typeId] : [],
                   })

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { useWriteAction } from '../../../hooks/useWriteAction';
+import { RouteName } from '../../../navigation/routeNames';
 import { spacing } from '../../../theme';
 import { useDismissBackupReminderMutation, useGetBackupStatusQuery } from '../backupApi';
 
@@ -25,7 +26,11 @@ export function BackupReminder() {
       >
         <View style={styles.actions}>
           <Button title="Not now" variant="text" onPress={() => runWrite(dismissReminder())} />
-          <Button title="Back up" variant="text" onPress={() => navigation.navigate('Backup')} />
+          <Button
+            title="Back up"
+            variant="text"
+            onPress={() => navigation.navigate(RouteName.BACKUP)}
+          />
         </View>
       </Banner>
     </View>

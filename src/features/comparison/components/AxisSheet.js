@@ -5,6 +5,7 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Sheet } from '../../../components/overlay/Sheet';
+import { RouteName } from '../../../navigation/routeNames';
 import { MIN_PERCENTILE_VALUE_COUNT } from '../../../statistics/percentileScore';
 import { spacing } from '../../../theme';
 import { formatDate } from '../../../utils/dates';
@@ -68,7 +69,7 @@ export function AxisSheet({ radar, axis, onClose }) {
         <Button
           title="Record a result"
           onPress={() =>
-            openScreen('BatchEntry', { playerIds: [player.id], typeIds: [axis.type.id] })
+            openScreen(RouteName.BATCH_ENTRY, { playerIds: [player.id], typeIds: [axis.type.id] })
           }
         />
       )}
@@ -77,7 +78,7 @@ export function AxisSheet({ radar, axis, onClose }) {
           title="See full ranking"
           icon="podium"
           variant={standing.value === null ? 'secondary' : 'primary'}
-          onPress={() => openScreen('MetricRanking', buildRankingParams(radar, axis))}
+          onPress={() => openScreen(RouteName.METRIC_RANKING, buildRankingParams(radar, axis))}
         />
       )}
     </>

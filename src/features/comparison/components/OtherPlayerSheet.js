@@ -9,6 +9,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { Sheet } from '../../../components/overlay/Sheet';
 import { QueryState } from '../../../components/QueryState';
 import { SearchField } from '../../../components/SearchField';
+import { RouteName } from '../../../navigation/routeNames';
 import { filterByName, joinDetails } from '../../../utils/text';
 import { useGetPlayersQuery } from '../../players/playersApi';
 import { formatPositions } from '../../players/positions';
@@ -57,7 +58,7 @@ export function OtherPlayerSheet({ radar, onSelect, onClose }) {
 
   function addPlayer() {
     onClose();
-    navigation.navigate('PlayerEditor');
+    navigation.navigate(RouteName.PLAYER_EDITOR);
   }
 
   function renderCandidates(players) {

@@ -5,6 +5,7 @@ import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/overlay/Sheet';
 import { QueryState } from '../../../components/QueryState';
 import { useWriteAction } from '../../../hooks/useWriteAction';
+import { RouteName } from '../../../navigation/routeNames';
 import { formatCount, joinDetails } from '../../../utils/text';
 import { useGetPopulationOptionsQuery, useSavePopulationMutation } from '../comparisonApi';
 import { MemberList } from './MemberList';
@@ -26,7 +27,7 @@ export function PopulationSheet({ playerId, selectedKey, onClose }) {
 
   function openGroups() {
     onClose();
-    navigation.navigate('Groups');
+    navigation.navigate(RouteName.GROUPS);
   }
 
   if (openedOption) {

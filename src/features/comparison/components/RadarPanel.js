@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
+import { RouteName } from '../../../navigation/routeNames';
 import { spacing } from '../../../theme';
 import { PopulationPicker } from './PopulationPicker';
 import { RadarChart } from './RadarChart';
@@ -30,7 +31,9 @@ export function RadarPanel({ radar, onAxisPress }) {
         <IconButton
           icon="tune-variant"
           label="Radar settings"
-          onPress={() => navigation.navigate('RadarSettings', { playerId: radar.player.id })}
+          onPress={() =>
+            navigation.navigate(RouteName.RADAR_SETTINGS, { playerId: radar.player.id })
+          }
         />
       </View>
       <View style={styles.chart}>

@@ -5,6 +5,7 @@ import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { ScreenScrollView } from '../../../components/ScreenContent';
 import { SectionHeading } from '../../../components/SectionHeading';
+import { RouteName } from '../../../navigation/routeNames';
 import { useGetRadarQuery } from '../comparisonApi';
 import { ComparedPlayers } from '../components/ComparedPlayers';
 import { MetricComparisonRow } from '../components/MetricComparisonRow';
@@ -24,7 +25,7 @@ export function CompareScreen({ navigation, route }) {
 
   function renderComparison(radar) {
     function openRanking(axis) {
-      navigation.navigate('MetricRanking', buildRankingParams(radar, axis));
+      navigation.navigate(RouteName.METRIC_RANKING, buildRankingParams(radar, axis));
     }
 
     return (

@@ -4,6 +4,7 @@ import { FloatingButton } from '../../../components/FloatingButton';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { ScreenList } from '../../../components/ScreenContent';
+import { RouteName } from '../../../navigation/routeNames';
 import { useGetPlayersQuery } from '../../players/playersApi';
 import { useGetGroupsQuery } from '../comparisonApi';
 import { GroupCard } from '../components/GroupCard';
@@ -11,7 +12,7 @@ import { POPULATION_KINDS } from '../populations';
 
 export function GroupsScreen({ navigation }) {
   function openEditor(groupId) {
-    navigation.navigate('GroupEditor', { groupId });
+    navigation.navigate(RouteName.GROUP_EDITOR, { groupId });
   }
 
   function renderGroups(groups, players) {

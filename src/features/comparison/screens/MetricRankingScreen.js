@@ -11,6 +11,7 @@ import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { ScreenList } from '../../../components/ScreenContent';
 import { SectionHeading } from '../../../components/SectionHeading';
+import { RouteName } from '../../../navigation/routeNames';
 import { MIN_PERCENTILE_VALUE_COUNT } from '../../../statistics/percentileScore';
 import { spacing } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
@@ -71,7 +72,7 @@ function Ranking({ ranking: { player, otherPlayer, population, axis, rows } }) {
         <Button
           title="Record assessments"
           onPress={() =>
-            navigation.navigate('BatchEntry', {
+            navigation.navigate(RouteName.BATCH_ENTRY, {
               playerIds: population.memberIds,
               typeIds: [axis.type.id],
             })
@@ -90,7 +91,7 @@ function Ranking({ ranking: { player, otherPlayer, population, axis, rows } }) {
           row={row}
           type={axis.type}
           series={comparedSeries.find(series => series.player.id === row.id)}
-          onPress={() => navigation.push('PlayerProfile', { playerId: row.id })}
+          onPress={() => navigation.push(RouteName.PLAYER_PROFILE, { playerId: row.id })}
         />
       )}
     />

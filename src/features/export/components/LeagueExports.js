@@ -6,6 +6,7 @@ import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { OptionSheet } from '../../../components/overlay/OptionSheet';
 import { SectionHeading } from '../../../components/SectionHeading';
+import { RouteName } from '../../../navigation/routeNames';
 import { formatCount, joinDetails } from '../../../utils/text';
 import { useBuildLeagueCsvFilesMutation } from '../exportApi';
 import { CsvExportRow } from './CsvExportRow';
@@ -41,7 +42,7 @@ export function LeagueExports({ leagues, initialLeagueId }) {
           leading={<Avatar icon="image-outline" />}
           title="Dashboard image"
           detail="A summary for the team chat"
-          onPress={() => navigation.navigate('Dashboard', { leagueId: league.id })}
+          onPress={() => navigation.navigate(RouteName.DASHBOARD, { leagueId: league.id })}
         />
         <CsvExportRow
           icon="table-large"

@@ -8,6 +8,7 @@ import { OptionSheet } from '../../../components/overlay/OptionSheet';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { ScreenScrollView } from '../../../components/ScreenContent';
+import { RouteName } from '../../../navigation/routeNames';
 import { useServices } from '../../../services/ServicesContext';
 import { spacing } from '../../../theme';
 import { buildFileName } from '../buildFileName';
@@ -39,7 +40,7 @@ function DashboardContent({ dashboard, onSelectPlayer }) {
             icon="spider-web"
             title="Add a radar."
             message="Record assessments for this team to show a player’s strengths."
-            onPress={() => navigation.navigate('BatchEntry', { leagueId: league.id })}
+            onPress={() => navigation.navigate(RouteName.BATCH_ENTRY, { leagueId: league.id })}
           />
         )}
       </ScreenScrollView>

@@ -6,6 +6,7 @@ import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { ScreenScrollView } from '../../../components/ScreenContent';
 import { SectionHeading } from '../../../components/SectionHeading';
+import { RouteName } from '../../../navigation/routeNames';
 import { formatCount } from '../../../utils/text';
 import { CsvExportRow } from '../components/CsvExportRow';
 import { LeagueExports } from '../components/LeagueExports';
@@ -27,7 +28,7 @@ export function ExportScreen({ navigation, route }) {
             <Button
               title="Create a league"
               icon="plus"
-              onPress={() => navigation.navigate('LeagueEditor')}
+              onPress={() => navigation.navigate(RouteName.LEAGUE_EDITOR)}
             />
           </EmptyState>
         </ScreenScrollView>
@@ -55,7 +56,7 @@ export function ExportScreen({ navigation, route }) {
           icon="shield-check-outline"
           title="Changing phones? Make a backup."
           message="Unlike a CSV file, it also holds edit history, groups and settings."
-          onPress={() => navigation.navigate('Backup')}
+          onPress={() => navigation.navigate(RouteName.BACKUP)}
         />
       </ScreenScrollView>
     );

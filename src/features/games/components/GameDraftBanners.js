@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { RouteName } from '../../../navigation/routeNames';
 import { DraftBanner } from '../../drafts/components/DraftBanner';
 import { useGetLeagueDraftsQuery } from '../../drafts/draftsApi';
 
@@ -19,7 +20,9 @@ export function GameDraftBanners({ leagueId, gameId }) {
         key={draft.key}
         draft={draft}
         title={getDraftTitle(draft)}
-        onContinue={() => navigation.navigate('GameEditor', { leagueId, gameId: draft.gameId })}
+        onContinue={() =>
+          navigation.navigate(RouteName.GAME_EDITOR, { leagueId, gameId: draft.gameId })
+        }
       />
     ));
 }

@@ -6,6 +6,7 @@ import { FloatingButton } from '../../../components/FloatingButton';
 import { QueryState } from '../../../components/QueryState';
 import { ScreenList, ScreenScrollView } from '../../../components/ScreenContent';
 import { SectionHeading } from '../../../components/SectionHeading';
+import { RouteName } from '../../../navigation/routeNames';
 import { spacing } from '../../../theme';
 import { formatMonth } from '../../../utils/dates';
 import { useGetGamesQuery } from '../gamesApi';
@@ -27,7 +28,7 @@ function NoGames({ league, onRecordGame }) {
         <Button
           title="Import from a spreadsheet"
           variant="text"
-          onPress={() => navigation.navigate('Import', { leagueId: league.id })}
+          onPress={() => navigation.navigate(RouteName.IMPORT, { leagueId: league.id })}
         />
       </EmptyState>
     </ScreenScrollView>
@@ -45,7 +46,7 @@ function GameList({ league, games, onRecordGame }) {
         {isFirstOfMonth && <SectionHeading title={month} />}
         <GameRow
           game={game}
-          onPress={() => navigation.navigate('GameDetail', { gameId: game.id })}
+          onPress={() => navigation.navigate(RouteName.GAME_DETAIL, { gameId: game.id })}
         />
       </View>
     );
@@ -75,7 +76,7 @@ export function GamesSegment({ league }) {
   const gamesQuery = useGetGamesQuery(league.id);
 
   function openEditor() {
-    navigation.navigate('GameEditor', { leagueId: league.id });
+    navigation.navigate(RouteName.GAME_EDITOR, { leagueId: league.id });
   }
 
   return (

@@ -39,7 +39,7 @@ function StatColumn({ stat, index, rows }) {
       </Cell>
       {rows.map(({ id, name, values, color }) => {
         const value = values[index];
-        const text = formatValue(value, stat.valueType);
+        const text = formatValue(value, stat);
         return (
           <Cell
             key={id}

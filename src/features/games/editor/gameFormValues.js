@@ -4,6 +4,7 @@ import { indexById } from '../../../utils/collections';
 import { getToday } from '../../../utils/dates';
 import { findCellErrors, getCellKey, parseCells } from '../../../utils/gridTexts';
 import { formatValueInput } from '../../../utils/numberFormatting';
+import { COUNT_DEFINITION } from '../../../utils/numberParsing';
 import { createGameSchema, parseGameFields } from '../gameSchema';
 import { findProportionErrors } from './findProportionErrors';
 
@@ -50,14 +51,14 @@ export function convertGameToValues(game, league) {
   const hasDerivedResult = hasScoreUnit(league) && game.ourScore !== null;
   const cellEntries = game.statValues.map(({ playerId, statId, value }) => [
     getCellKey(playerId, statId),
-    formatValueInput(value, statsById.get(statId).valueType),
+    formatValueInput(value, statsById.get(statId)),
   ]);
   return {
     opponent: game.opponent,
     date: game.date,
     venue: game.venue,
-    ourScore: formatValueInput(game.ourScore),
-    theirScore: formatValueInput(game.theirScore),
+    ourScore: formatValueInput(game.ourScore, COUNT_DEFINITION),
+    theirScore: formatValueInput(game.theirScore, COUNT_DEFINITION),
     result: hasDerivedResult ? '' : game.result,
     notes: game.notes,
     attendeeIds: game.attendeeIds,

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { getCellKey, stepCellText } from '../../../utils/gridTexts';
+import { COUNT_DEFINITION } from '../../../utils/numberParsing';
 
 const SCORE_NAMES = ['ourScore', 'theirScore'];
 
@@ -27,7 +28,7 @@ export function useLiveCount(form, grid) {
     const previousTexts = form.getValues(SCORE_NAMES);
     setScoreTexts(
       SCORE_NAMES.map((name, index) =>
-        stepCellText(previousTexts[index], 'count', name === scoreName ? step : 0),
+        stepCellText(previousTexts[index], COUNT_DEFINITION, name === scoreName ? step : 0),
       ),
     );
     recordTap(`${teamName} ${step > 0 ? '+1' : '−1'}`, () => setScoreTexts(previousTexts));
@@ -36,7 +37,7 @@ export function useLiveCount(form, grid) {
   function countStat(player, stat) {
     const cellKey = getCellKey(player.id, stat.id);
     const previousText = form.getValues('cells')[cellKey] ?? '';
-    grid.setCellText(cellKey, stepCellText(previousText, 'count', 1));
+    grid.setCellText(cellKey, stepCellText(previousText, COUNT_DEFINITION, 1));
     recordTap(`${player.shortName} · ${stat.name}`, () => grid.setCellText(cellKey, previousText));
   }
 

@@ -6,6 +6,7 @@ import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { ScreenList } from '../../../components/ScreenContent';
 import { SectionHeading } from '../../../components/SectionHeading';
+import { RouteName } from '../../../navigation/routeNames';
 import { joinDetails } from '../../../utils/text';
 import { GameDraftBanners } from '../components/GameDraftBanners';
 import { GameSummary } from '../components/GameSummary';
@@ -27,7 +28,7 @@ function GameDetail({ gameId, league, snapshot, revisions }) {
         icon="pencil-outline"
         label="Edit game"
         variant="primary"
-        onPress={() => navigation.navigate('GameEditor', { leagueId: league.id, gameId })}
+        onPress={() => navigation.navigate(RouteName.GAME_EDITOR, { leagueId: league.id, gameId })}
       />
     </>
   );
@@ -52,7 +53,9 @@ function GameDetail({ gameId, league, snapshot, revisions }) {
           <RevisionRow
             revision={item}
             isCurrent={index === 0}
-            onPress={() => navigation.navigate('GameRevision', { gameId, revision: item.revision })}
+            onPress={() =>
+              navigation.navigate(RouteName.GAME_REVISION, { gameId, revision: item.revision })
+            }
           />
         )}
       />

@@ -3,6 +3,7 @@ import { BottomBar } from '../../../components/BottomBar';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ScreenScrollView } from '../../../components/ScreenContent';
+import { RouteName } from '../../../navigation/routeNames';
 import { openLeagueDetail } from '../../leagues/leagueNavigation';
 import { ChangeSummary } from './ChangeSummary';
 
@@ -25,7 +26,7 @@ export function ImportResult({ kind, league, changes, onImportMore }) {
     if (league) {
       openLeagueDetail(navigation, league.id);
     } else {
-      navigation.popTo('Tabs', { screen: 'PlayersTab' });
+      navigation.popTo(RouteName.TABS, { screen: RouteName.PLAYERS_TAB });
     }
   }
 

@@ -59,7 +59,7 @@ export function createRowReader({ columns, clock, dateOrder, decimalSeparator })
 
   function createValueParser(valueType) {
     return memoizeByText(text =>
-      parseValue(normalizeNumberCell(text, decimalSeparator), valueType),
+      parseValue(normalizeNumberCell(text, decimalSeparator), { valueType }),
     );
   }
 

@@ -3,6 +3,7 @@ import { IconButton } from '../../../components/IconButton';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { UnderlineTabs } from '../../../components/UnderlineTabs';
+import { RouteName } from '../../../navigation/routeNames';
 import { joinDetails } from '../../../utils/text';
 import { AnalysisSegment } from '../../analysis/components/AnalysisSegment';
 import { GamesSegment } from '../../games/components/GamesSegment';
@@ -25,12 +26,12 @@ export function LeagueDetailScreen({ navigation, route }) {
       <IconButton
         icon="export-variant"
         label="Export"
-        onPress={() => navigation.navigate('Export', { leagueId })}
+        onPress={() => navigation.navigate(RouteName.EXPORT, { leagueId })}
       />
       <IconButton
         icon="pencil-outline"
         label="Edit league"
-        onPress={() => navigation.navigate('LeagueEditor', { leagueId })}
+        onPress={() => navigation.navigate(RouteName.LEAGUE_EDITOR, { leagueId })}
       />
     </>
   );

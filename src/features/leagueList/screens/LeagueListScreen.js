@@ -3,6 +3,7 @@ import { IconButton } from '../../../components/IconButton';
 import { QueryState } from '../../../components/QueryState';
 import { TabScreen } from '../../../components/Screen';
 import { ScreenList } from '../../../components/ScreenContent';
+import { RouteName } from '../../../navigation/routeNames';
 import { BackupReminder } from '../../backup/components/BackupReminder';
 import { FirstRunState } from '../components/FirstRunState';
 import { LeagueCard } from '../components/LeagueCard';
@@ -10,12 +11,15 @@ import { useGetLeagueSummariesQuery } from '../leagueListApi';
 
 export function LeagueListScreen({ navigation }) {
   const summariesQuery = useGetLeagueSummariesQuery();
-  const openEditor = () => navigation.navigate('LeagueEditor');
+  const openEditor = () => navigation.navigate(RouteName.LEAGUE_EDITOR);
 
   function renderLeagues(leagues) {
     if (leagues.length === 0) {
       return (
-        <FirstRunState onCreate={openEditor} onRestore={() => navigation.navigate('Backup')} />
+        <FirstRunState
+          onCreate={openEditor}
+          onRestore={() => navigation.navigate(RouteName.BACKUP)}
+        />
       );
     }
     return (
@@ -27,7 +31,7 @@ export function LeagueListScreen({ navigation }) {
         renderItem={({ item: league }) => (
           <LeagueCard
             league={league}
-            onPress={() => navigation.navigate('LeagueDetail', { leagueId: league.id })}
+            onPress={() => navigation.navigate(RouteName.LEAGUE_DETAIL, { leagueId: league.id })}
           />
         )}
       />

@@ -8,6 +8,7 @@ import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormSave } from '../../../hooks/useFormSave';
+import { RouteName } from '../../../navigation/routeNames';
 import { buildLeagueChanges } from '../leagueFormValues';
 import { openLeagueDetail, openLeagueList } from '../leagueNavigation';
 import { useSaveLeagueMutation } from '../leaguesApi';
@@ -88,7 +89,7 @@ export function LeagueForm({
             detail="Same sport, stats and active roster"
             leading={<Icon name="calendar-arrow-right" color="accentText" />}
             onPress={() =>
-              navigation.replace('LeagueEditor', { previousLeagueId: storedLeague.id })
+              navigation.replace(RouteName.LEAGUE_EDITOR, { previousLeagueId: storedLeague.id })
             }
           />
         </RowCard>

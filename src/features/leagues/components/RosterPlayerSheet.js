@@ -5,6 +5,7 @@ import { ListRow } from '../../../components/ListRow';
 import { useToast } from '../../../components/overlay/OverlayProvider';
 import { Sheet } from '../../../components/overlay/Sheet';
 import { useWriteAction } from '../../../hooks/useWriteAction';
+import { RouteName } from '../../../navigation/routeNames';
 import { formatCount } from '../../../utils/text';
 import { formatPositions } from '../../players/positions';
 import { useRemoveFromRosterMutation } from '../leaguesApi';
@@ -39,18 +40,18 @@ export function RosterPlayerSheet({ leagueId, player, onClose }) {
             title="Stats in this league"
             detail={formatCount(player.gameCount, 'game')}
             leading={<Icon name="chart-bar" color="accentText" />}
-            onPress={() => openScreen('LeaguePlayer', { leagueId, playerId })}
+            onPress={() => openScreen(RouteName.LEAGUE_PLAYER, { leagueId, playerId })}
           />
         )}
         <ListRow
           title="Profile and assessments"
           leading={<Icon name="account-outline" color="accentText" />}
-          onPress={() => openScreen('PlayerProfile', { playerId })}
+          onPress={() => openScreen(RouteName.PLAYER_PROFILE, { playerId })}
         />
         <ListRow
           title="Edit player"
           leading={<Icon name="pencil-outline" color="accentText" />}
-          onPress={() => openScreen('PlayerEditor', { playerId })}
+          onPress={() => openScreen(RouteName.PLAYER_EDITOR, { playerId })}
         />
         {hasGames ? (
           <ListRow

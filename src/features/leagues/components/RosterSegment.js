@@ -9,6 +9,7 @@ import { QueryState } from '../../../components/QueryState';
 import { ScreenList, ScreenScrollView } from '../../../components/ScreenContent';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { useWriteAction } from '../../../hooks/useWriteAction';
+import { RouteName } from '../../../navigation/routeNames';
 import {
   useGetRosterQuery,
   useReactivatePlayerMutation,
@@ -56,7 +57,7 @@ function RosterList({ league, roster, onAdd }) {
         label="Record assessments for this roster"
         icon="timer-outline"
         variant="text"
-        onPress={() => navigation.navigate('BatchEntry', { leagueId })}
+        onPress={() => navigation.navigate(RouteName.BATCH_ENTRY, { leagueId })}
       />
     </SectionHeading>
   );

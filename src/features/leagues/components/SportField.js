@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { SelectField } from '../../../components/form/SelectField';
+import { RouteName } from '../../../navigation/routeNames';
 import { PopularSports } from '../../sports/components/PopularSports';
 import { SportPickerSheet } from '../../sports/components/SportPickerSheet';
 import { getRecommendedStatIds } from '../leagueFormValues';
@@ -75,7 +76,7 @@ export function SportField({ form, sports, sport, isLocked }) {
           title="Edit this sport"
           icon="pencil-outline"
           variant="text"
-          onPress={() => navigation.navigate('SportEditor', { sportId: sport.id })}
+          onPress={() => navigation.navigate(RouteName.SPORT_EDITOR, { sportId: sport.id })}
           style={styles.link}
         />
       )}

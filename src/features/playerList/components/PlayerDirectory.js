@@ -8,6 +8,7 @@ import { ScreenList } from '../../../components/ScreenContent';
 import { SearchField } from '../../../components/SearchField';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { useToday } from '../../../hooks/useToday';
+import { RouteName } from '../../../navigation/routeNames';
 import { SCREEN_GUTTER, spacing } from '../../../theme';
 import { formatCount } from '../../../utils/text';
 import { BatchDraftBanner } from '../../assessments/components/BatchDraftBanner';
@@ -31,7 +32,7 @@ export function PlayerDirectory({ players, leagues, layout }) {
   const search = usePlayerSearch({ players, leagues, today });
   const classifyFreshness = useMemo(() => createFreshnessClassifier(today), [today]);
   const openProfile = useCallback(
-    playerId => navigation.navigate('PlayerProfile', { playerId }),
+    playerId => navigation.navigate(RouteName.PLAYER_PROFILE, { playerId }),
     [navigation],
   );
   const { PlayerItem, initialItemCount } = LAYOUTS[layout];
@@ -40,14 +41,14 @@ export function PlayerDirectory({ players, leagues, layout }) {
   const header = (
     <View style={styles.header}>
       <BatchDraftBanner
-        onContinue={() => navigation.navigate('BatchEntry', { continuesDraft: true })}
+        onContinue={() => navigation.navigate(RouteName.BATCH_ENTRY, { continuesDraft: true })}
       />
       <SectionHeading title={formatCount(search.matches.length, 'player')}>
         <Button
           variant="text"
           icon="account-multiple-outline"
           title="Groups"
-          onPress={() => navigation.navigate('Groups')}
+          onPress={() => navigation.navigate(RouteName.GROUPS)}
         />
         <SortButton value={search.sortOption} onChange={search.setSortOption} />
       </SectionHeading>
@@ -97,7 +98,7 @@ export function PlayerDirectory({ players, leagues, layout }) {
         <FloatingButton
           icon="timer-outline"
           title="Testing day"
-          onPress={() => navigation.navigate('BatchEntry')}
+          onPress={() => navigation.navigate(RouteName.BATCH_ENTRY)}
         />
       )}
     </>

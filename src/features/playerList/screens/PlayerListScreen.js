@@ -4,6 +4,7 @@ import { IconButton } from '../../../components/IconButton';
 import { QueryState } from '../../../components/QueryState';
 import { TabScreen } from '../../../components/Screen';
 import { ScreenScrollView } from '../../../components/ScreenContent';
+import { RouteName } from '../../../navigation/routeNames';
 import { useGetLeaguesQuery } from '../../leagues/leaguesApi';
 import { usePreference } from '../../preferences/usePreference';
 import { PlayerDirectory } from '../components/PlayerDirectory';
@@ -19,7 +20,7 @@ export function PlayerListScreen({ navigation }) {
   const leaguesQuery = useGetLeaguesQuery();
   const [layout, setLayout] = usePreference('playerLayout', 'list');
   const { nextLayout, ...layoutToggle } = LAYOUT_TOGGLES[layout];
-  const openEditor = () => navigation.navigate('PlayerEditor');
+  const openEditor = () => navigation.navigate(RouteName.PLAYER_EDITOR);
 
   const actions = (
     <>
@@ -48,12 +49,12 @@ export function PlayerListScreen({ navigation }) {
                   variant="secondary"
                   icon="format-list-bulleted"
                   title="Add a list of names"
-                  onPress={() => navigation.navigate('NewPlayers')}
+                  onPress={() => navigation.navigate(RouteName.NEW_PLAYERS)}
                 />
                 <Button
                   variant="text"
                   title="Import results from a spreadsheet"
-                  onPress={() => navigation.navigate('Import')}
+                  onPress={() => navigation.navigate(RouteName.IMPORT)}
                 />
               </EmptyState>
             </ScreenScrollView>

@@ -4,6 +4,7 @@ import { Button } from '../../../components/Button';
 import { RowCard } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { SectionHeading } from '../../../components/SectionHeading';
+import { RouteName } from '../../../navigation/routeNames';
 import { PersonalBestRow } from '../../assessments/components/PersonalBestRow';
 import { TestingDayCard } from '../../assessments/components/TestingDayCard';
 import { groupResultsByDate } from '../../assessments/resultHistory';
@@ -14,7 +15,7 @@ export function AssessmentSections({ playerId, personalBests }) {
   const navigation = useNavigation();
   const { editResult, resultEditor } = useResultEditor();
   const [latestDay] = groupResultsByDate(personalBests);
-  const openHistory = typeId => navigation.navigate('MetricHistory', { playerId, typeId });
+  const openHistory = typeId => navigation.navigate(RouteName.METRIC_HISTORY, { playerId, typeId });
 
   return (
     <>

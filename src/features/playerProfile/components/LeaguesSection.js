@@ -3,6 +3,7 @@ import { Avatar } from '../../../components/Avatar';
 import { RowCard } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { SectionHeading } from '../../../components/SectionHeading';
+import { RouteName } from '../../../navigation/routeNames';
 import { formatCount, joinDetails } from '../../../utils/text';
 import { useGetLeaguesQuery } from '../../leagues/leaguesApi';
 
@@ -17,8 +18,8 @@ function NoLeagueRow({ playerId }) {
       leading={<Avatar icon="trophy-outline" />}
       onPress={() =>
         hasLeague
-          ? navigation.navigate('PlayerEditor', { playerId })
-          : navigation.navigate('LeagueEditor')
+          ? navigation.navigate(RouteName.PLAYER_EDITOR, { playerId })
+          : navigation.navigate(RouteName.LEAGUE_EDITOR)
       }
     />
   );
@@ -42,7 +43,9 @@ export function LeaguesSection({ playerId, leagues }) {
               !league.isRosterActive && 'Inactive',
             )}
             leading={<Avatar icon={league.sport.icon} />}
-            onPress={() => navigation.navigate('LeaguePlayer', { leagueId: league.id, playerId })}
+            onPress={() =>
+              navigation.navigate(RouteName.LEAGUE_PLAYER, { leagueId: league.id, playerId })
+            }
           />
         ))}
       </RowCard>

@@ -9,6 +9,7 @@ import { ToggleField } from '../../../components/form/ToggleField';
 import { useToast } from '../../../components/overlay/OverlayProvider';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormSave } from '../../../hooks/useFormSave';
+import { RouteName } from '../../../navigation/routeNames';
 import { useSavePlayerMutation } from '../../players/playersApi';
 import { addTypedPositions, playerFormSchema } from '../playerFormSchema';
 import { DuplicateNameWarning } from './DuplicateNameWarning';
@@ -57,7 +58,7 @@ export function PlayerForm({ leagues, player = NEW_PLAYER, playerLeagues = [] })
           <Button
             variant="text"
             title="Add a list"
-            onPress={() => navigation.replace('NewPlayers')}
+            onPress={() => navigation.replace(RouteName.NEW_PLAYERS)}
           />
         )
       }

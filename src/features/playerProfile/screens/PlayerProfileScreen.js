@@ -9,6 +9,7 @@ import { Screen } from '../../../components/Screen';
 import { ScreenScrollView } from '../../../components/ScreenContent';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { useIsFirstRender } from '../../../hooks/useIsFirstRender';
+import { RouteName } from '../../../navigation/routeNames';
 import { useGetPersonalBestsQuery } from '../../assessments/assessmentsApi';
 import { useGetRadarQuery } from '../../comparison/comparisonApi';
 import { RadarCard } from '../../comparison/components/RadarCard';
@@ -57,12 +58,12 @@ export function PlayerProfileScreen({ navigation, route }) {
       <IconButton
         icon="compare-horizontal"
         label="Compare"
-        onPress={() => navigation.navigate('Compare', { playerId })}
+        onPress={() => navigation.navigate(RouteName.COMPARE, { playerId })}
       />
       <IconButton
         icon="pencil-outline"
         label="Edit player"
-        onPress={() => navigation.navigate('PlayerEditor', { playerId })}
+        onPress={() => navigation.navigate(RouteName.PLAYER_EDITOR, { playerId })}
       />
     </>
   );
@@ -80,7 +81,7 @@ export function PlayerProfileScreen({ navigation, route }) {
             <Button
               icon="timer-outline"
               title="Record assessments"
-              onPress={() => navigation.navigate('BatchEntry', { playerIds: [playerId] })}
+              onPress={() => navigation.navigate(RouteName.BATCH_ENTRY, { playerIds: [playerId] })}
             />
           </BottomBar>
         </Screen>

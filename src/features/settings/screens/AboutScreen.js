@@ -7,6 +7,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
 import { ScreenScrollView } from '../../../components/ScreenContent';
 import { SectionHeading } from '../../../components/SectionHeading';
+import { RouteName } from '../../../navigation/routeNames';
 import { spacing } from '../../../theme';
 import { LinkRow } from '../components/LinkRow';
 import { FONT_LICENCES } from '../fontLicences';
@@ -56,7 +57,7 @@ export function AboutScreen() {
               icon={icon}
               title={fontName}
               detail={licenceName}
-              routeName="Licence"
+              routeName={RouteName.LICENCE}
               params={{ fontName }}
             />
           ))}

@@ -2,6 +2,7 @@ import { RowCard } from '../../../components/Card';
 import { TabScreen } from '../../../components/Screen';
 import { ScreenScrollView } from '../../../components/ScreenContent';
 import { SectionHeading } from '../../../components/SectionHeading';
+import { RouteName } from '../../../navigation/routeNames';
 import { formatTimestamp } from '../../../utils/dates';
 import { useGetBackupStatusQuery } from '../../backup/backupApi';
 import { LinkRow } from '../components/LinkRow';
@@ -30,19 +31,19 @@ export function SettingsScreen() {
             icon="shield-check-outline"
             title="Backup and restore"
             detail={describeLastBackup(backupStatus)}
-            routeName="Backup"
+            routeName={RouteName.BACKUP}
           />
           <LinkRow
             icon="export-variant"
             title="Export"
             detail="Spreadsheets and a dashboard image"
-            routeName="Export"
+            routeName={RouteName.EXPORT}
           />
           <LinkRow
             icon="import"
             title="Import"
             detail="Bring in a spreadsheet"
-            routeName="Import"
+            routeName={RouteName.IMPORT}
           />
         </RowCard>
 
@@ -52,19 +53,19 @@ export function SettingsScreen() {
             icon="timer-outline"
             title="Assessment types"
             detail="Built in, and your own"
-            routeName="AssessmentTypes"
+            routeName={RouteName.ASSESSMENT_TYPES}
           />
           <LinkRow
             icon="account-multiple-outline"
             title="Groups"
             detail="Players to compare against"
-            routeName="Groups"
+            routeName={RouteName.GROUPS}
           />
           <LinkRow
             icon="spider-web"
             title="Default radar"
             detail="Its metrics and their order"
-            routeName="RadarSettings"
+            routeName={RouteName.RADAR_SETTINGS}
           />
         </RowCard>
 
@@ -74,13 +75,13 @@ export function SettingsScreen() {
             icon="help-circle-outline"
             title="How these numbers work"
             detail="Win rates, intervals and warnings"
-            routeName="StatisticsGuide"
+            routeName={RouteName.STATISTICS_GUIDE}
           />
           <LinkRow
             icon="information-outline"
             title="About"
             detail="Privacy, version and licences"
-            routeName="About"
+            routeName={RouteName.ABOUT}
           />
         </RowCard>
       </ScreenScrollView>

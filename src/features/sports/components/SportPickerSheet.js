@@ -9,6 +9,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Sheet } from '../../../components/overlay/Sheet';
 import { SearchField } from '../../../components/SearchField';
 import { SectionHeading } from '../../../components/SectionHeading';
+import { RouteName } from '../../../navigation/routeNames';
 import { spacing } from '../../../theme';
 import { formatCount } from '../../../utils/text';
 import { groupSportsByFamily, searchSports } from '../sportSearch';
@@ -44,7 +45,7 @@ export function SportPickerSheet({ sports, selectedId, onSelect, onClose }) {
 
   function openEditor(params) {
     onClose();
-    navigation.navigate('SportEditor', params);
+    navigation.navigate(RouteName.SPORT_EDITOR, params);
   }
 
   function renderSport(sport) {
