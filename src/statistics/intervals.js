@@ -1,3 +1,4 @@
+import { studentt } from 'jstat';
 import { probit } from 'simple-statistics';
 
 const Z_95 = 1.96;
@@ -43,6 +44,11 @@ export function computeNewcombeInterval(firstSample, secondSample, zScore = Z_95
 /** Returns the two-sided z-score of confidence level 1 − 0.05 ÷ `comparisonCount`. */
 export function computeBonferroniZScore(comparisonCount) {
   return probit(1 - SIGNIFICANCE_LEVEL / comparisonCount / 2);
+}
+
+/** Returns the quantile of Student's t distribution that bounds a two-sided 95% interval. */
+export function computeTQuantile(degreesOfFreedom) {
+  return studentt.inv(1 - SIGNIFICANCE_LEVEL / 2, degreesOfFreedom);
 }
 
 export function excludesZero(interval) {

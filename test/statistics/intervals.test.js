@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import {
   computeBonferroniZScore,
   computeNewcombeInterval,
+  computeTQuantile,
   computeWilsonInterval,
 } from '../../src/statistics/intervals';
 
@@ -81,4 +82,12 @@ describe('computeBonferroniZScore', () => {
   ])('for %d comparisons is %d', (comparisonCount, expectedZScore) => {
     expect(computeBonferroniZScore(comparisonCount)).toBeCloseTo(expectedZScore, 3);
   });
+});
+
+test.each([
+  [1, 12.706],
+  [4, 2.776],
+  [30, 2.042],
+])('the t quantile for %i degrees of freedom is the tabulated %f', (degreesOfFreedom, expected) => {
+  expect(computeTQuantile(degreesOfFreedom)).toBeCloseTo(expected, 3);
 });
