@@ -4,15 +4,39 @@ import { NO_CHOICES } from '../../src/features/import/planning/choices';
 import { planImport } from '../../src/features/import/planning/planImport';
 import { readTable } from '../../src/features/import/reading/readTable';
 import { saveLeague } from '../../src/features/leagues/leaguesRepository';
-import { saveCustomSport } from '../../src/features/sports/sportsRepository';
+import { saveCustomSport, selectSports } from '../../src/features/sports/sportsRepository';
 import { normalizeName } from '../../src/utils/text';
-import { selectAssessmentReport } from './selectAssessmentReport';
-import { selectLeagueReport } from './selectLeagueReport';
+import { UserFacingError } from '../../src/utils/UserFacingError';
+import { REPORT_VIEWS } from './reportViews';
+import { selectBoardReport } from './selectBoardReport';
 
-async function createEmptyLeague(services) {
-  const name = 'Report';
-  const sportId = await saveCustomSport(services, { name, scoreUnit: 'points', stats: [] });
-  return saveLeague(services, { name, season: '', sportId, enabledStatIds: [] });
+const LEAGUE_NAME = 'Report';
+
+async function selectTemplateSport(services, sportKey) {
+  const sports = await selectSports(services);
+  const sport = sports.find(({ key }) => key === sportKey);
+  if (!sport) {
+    throw new UserFacingError(`--sport must be one of: ${sports.map(({ key }) => key).join(', ')}`);
+  }
+  return sport;
+}
+
+async function createEmptySport(services) {
+  const sport = { name: LEAGUE_NAME, scoreUnit: 'points', stats: [] };
+  return { ...sport, id: await saveCustomSport(services, sport) };
+}
+
+/** Creates a league with every stat of the template `sportKey`, or with no stats without one. */
+async function createLeague(services, sportKey) {
+  const sport = await (sportKey
+    ? selectTemplateSport(services, sportKey)
+    : createEmptySport(services));
+  return saveLeague(services, {
+    name: LEAGUE_NAME,
+    season: '',
+    sportId: sport.id,
+    enabledStatIds: sport.stats.map(stat => stat.id),
+  });
 }
 
 /** Every new stat is a higher-is-better count, except that minutes and seconds stay a duration. */
@@ -41,13 +65,16 @@ async function importFile(services, { table, kind, leagueId, scoringNames, forma
 }
 
 /**
- * Imports the CSV `texts`, games first, and returns what the screens would show: the league's
- * analysis, or each player's assessment scores when every file holds assessments.
+ * Imports the CSV `texts`, games first, and returns what the screens would show: the leaderboard
+ * `boardName`, or else the entry `viewName` of REPORT_VIEWS.
  */
-export async function createReport(services, { texts, scoringNames = [], formats = {} }) {
+export async function createReport(
+  services,
+  { texts, sportKey, boardName, viewName = 'summary', scoringNames = [], formats = {} },
+) {
   const files = texts.map(readTable).map(table => ({ table, kind: detectFileKind(table.headers) }));
   const needsLeague = files.some(({ kind }) => FILE_KINDS[kind].needsLeague);
-  const leagueId = needsLeague ? await createEmptyLeague(services) : undefined;
+  const leagueId = needsLeague ? await createLeague(services, sportKey) : undefined;
   const typeMatches = [];
   for (const kind of Object.keys(FILE_KINDS)) {
     for (const file of files.filter(other => other.kind === kind)) {
@@ -55,7 +82,7 @@ export async function createReport(services, { texts, scoringNames = [], formats
       typeMatches.push(...plan.typeMatches);
     }
   }
-  return needsLeague
-    ? selectLeagueReport(services, leagueId)
-    : selectAssessmentReport(services, typeMatches);
+  return boardName
+    ? selectBoardReport(services, leagueId ?? null, boardName)
+    : REPORT_VIEWS[viewName](services, { leagueId, typeMatches });
 }

@@ -6,11 +6,15 @@ import { BY_RESULT, OURS_FIRST, THEIRS_FIRST } from '../../src/features/import/r
 import { UserFacingError } from '../../src/utils/UserFacingError';
 import { createNodeServices } from '../services/createNodeServices';
 import { createReport } from './createReport';
+import { REPORT_VIEWS } from './reportViews';
 
 const DATE_ORDERS = { dmy: DAY_FIRST, mdy: MONTH_FIRST };
 const SCORE_ORDERS = [OURS_FIRST, THEIRS_FIRST, BY_RESULT];
 
 const USAGE = `Usage: npm run --silent report -- FILE... [options]
+  --sport KEY                Sport template of the league, with all of its stats enabled
+  --board KEY                One leaderboard, by stat key or rate code
+  --view NAME                One of: ${Object.keys(REPORT_VIEWS).join(', ')}
   --scoring NAMES            Comma-separated stats that count as scoring
   --date-order dmy|mdy       Order of ambiguous dates such as 03/04/2026
   --decimal-separator .|,    Decimal separator of ambiguous numbers such as 1,500
@@ -20,6 +24,9 @@ function parseArguments() {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
     options: {
+      sport: { type: 'string' },
+      board: { type: 'string' },
+      view: { type: 'string' },
       scoring: { type: 'string', default: '' },
       'date-order': { type: 'string' },
       'decimal-separator': { type: 'string' },
@@ -29,6 +36,7 @@ function parseArguments() {
   const { scoring, 'date-order': dateOrder, 'decimal-separator': decimalSeparator } = values;
   const scoreOrder = values['score-order'];
   const areOptionsValid =
+    [undefined, ...Object.keys(REPORT_VIEWS)].includes(values.view) &&
     [undefined, ...Object.keys(DATE_ORDERS)].includes(dateOrder) &&
     [undefined, '.', ','].includes(decimalSeparator) &&
     [undefined, ...SCORE_ORDERS].includes(scoreOrder);
@@ -37,6 +45,9 @@ function parseArguments() {
   }
   return {
     paths: positionals,
+    sportKey: values.sport,
+    boardName: values.board,
+    viewName: values.view,
     scoringNames: scoring.split(',').filter(Boolean),
     formats: { dateOrder: DATE_ORDERS[dateOrder], decimalSeparator, scoreOrder },
   };

@@ -37,3 +37,24 @@ test("an assessment is keyed by the file's spelling", async () => {
 
   expect(Object.keys(report.players.Maya)).toEqual(['SQUAT']);
 });
+
+test('boardName gives the default ranking of a stat of the template sportKey', async () => {
+  const texts = [GAMES_TEXT, 'Date,Player,Goals\n2027-01-03,Maya,2\n2027-01-03,Theo,3'];
+  const options = { texts, sportKey: 'soccer', boardName: 'goals' };
+
+  const { ranking } = await createReport(await createTestServices(), options);
+
+  expect(ranking).toEqual({
+    Theo: { rank: 1, value: 3, isSmallSample: false },
+    Maya: { rank: 2, value: 2, isSmallSample: false },
+  });
+});
+
+test.each([
+  [{ sportKey: 'chess960' }, /--sport must be one of: .*soccer/],
+  [{ sportKey: 'soccer', boardName: 'wickets' }, /--board must be one of: goals/],
+])('%j is refused with the valid values', async (options, expectedMessage) => {
+  const report = createReport(await createTestServices(), { texts: [GAMES_TEXT], ...options });
+
+  await expect(report).rejects.toThrow(expectedMessage);
+});

@@ -1,0 +1,13 @@
+import { selectAssessmentReport } from './selectAssessmentReport';
+import { selectLeagueReport } from './selectLeagueReport';
+
+/**
+ * The values of `--view`. Each function receives the services and `{leagueId, typeMatches}`;
+ * `leagueId` is undefined when every file holds assessments.
+ */
+export const REPORT_VIEWS = {
+  summary: (services, { leagueId, typeMatches }) =>
+    leagueId === undefined
+      ? selectAssessmentReport(services, typeMatches)
+      : selectLeagueReport(services, leagueId),
+};
