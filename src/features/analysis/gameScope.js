@@ -1,3 +1,5 @@
+import { NEWEST_FIRST_SQL } from '../games/gameOrder';
+
 /**
  * Returns the SQL condition and parameters that limit Attendance or StatEntry rows to a league's
  * games: all of them, or the latest `recentGameCount`. `statEntryTable` names the table with the
@@ -9,8 +11,7 @@ export function buildGameScope(leagueId, recentGameCount) {
   }
   return {
     leagueId,
-    condition:
-      'gameId IN (SELECT id FROM Game WHERE leagueId = ? ORDER BY date DESC, id DESC LIMIT ?)',
+    condition: `gameId IN (SELECT id FROM Game WHERE leagueId = ? ORDER BY ${NEWEST_FIRST_SQL} LIMIT ?)`,
     params: [leagueId, recentGameCount],
     statEntryTable: 'StatEntry INDEXED BY StatEntryByGame',
   };

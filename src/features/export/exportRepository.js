@@ -1,6 +1,7 @@
 import { sortByName } from '../../utils/text';
 import { UserFacingError } from '../../utils/UserFacingError';
 import { selectTypeDefinitions } from '../assessments/assessmentTypesRepository';
+import { OLDEST_FIRST_SQL } from '../games/gameOrder';
 import { selectLeague, selectLeagues } from '../leagues/leaguesRepository';
 import { parsePlayerRow } from '../players/playersRepository';
 import { buildFileName } from './buildFileName';
@@ -71,7 +72,7 @@ export async function buildLeagueCsvFiles(services, leagueId) {
     games: await database.selectRows(
       `SELECT id, sourceId, date, opponent, venue, ourScore, theirScore, result, notes, revision,
         updatedAt
-      FROM Game WHERE leagueId = ? ORDER BY date, id`,
+      FROM Game WHERE leagueId = ? ORDER BY ${OLDEST_FIRST_SQL}`,
       [leagueId],
     ),
     attendance: await selectAttendance(database, leagueId, stats),

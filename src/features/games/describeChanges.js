@@ -1,7 +1,7 @@
 import { indexById } from '../../utils/collections';
 import { formatDate } from '../../utils/dates';
 import { formatValue } from '../../utils/numberFormatting';
-import { formatScore, RESULT_LABELS } from './gameRecord';
+import { formatScore, RESULT_LABELS } from './gameOutcome';
 
 const FIELD_FORMATTERS = {
   Opponent: game => game.opponent,

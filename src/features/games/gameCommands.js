@@ -1,27 +1,21 @@
 import { buildInsertCommand } from '../../database/buildInsertCommand';
 import { indexById } from '../../utils/collections';
-import { deriveResult } from './gameRecord';
-import { createSnapshot } from './gameSnapshot';
+import { deriveResult, REGULAR_OUTCOME } from './gameOutcome';
+import { createSnapshot, SNAPSHOT_FIELDS } from './gameSnapshot';
 
-const REVISED_COLUMNS = [
-  'opponent',
-  'date',
-  'venue',
-  'ourScore',
-  'theirScore',
-  'result',
-  'notes',
-  'revision',
-  'updatedAt',
-];
+const REVISED_COLUMNS = [...SNAPSHOT_FIELDS, 'revision', 'updatedAt'];
 
+// A game that moves to another date leaves the order of its old one.
 const UPSERT_CLAUSE = `ON CONFLICT (id) DO UPDATE SET sourceId = coalesce(excluded.sourceId, sourceId),
+  dayOrder = iif(date = excluded.date, dayOrder, 0),
   ${REVISED_COLUMNS.map(column => `${column} = excluded.${column}`).join(', ')}`;
 
 function completeGame(game, savedAt) {
   const { ourScore = null, theirScore = null } = game;
   return {
+    ...REGULAR_OUTCOME,
     ...game,
+    isForfeit: Boolean(game.isForfeit),
     sourceId: game.sourceId ?? null,
     revision: game.revision ?? 1,
     updatedAt: game.updatedAt ?? savedAt,
@@ -35,11 +29,11 @@ function completeGame(game, savedAt) {
  * Builds the commands that store one new revision of each of `games`.
  *
  * @param games Each is `{id, leagueId, opponent, date, venue, ourScore, theirScore, result, notes,
- *   attendeeIds, statValues: [{playerId, statId, value}], revision = 1, sourceId?, updatedAt?}`.
- *   `statValues` holds every value of the revision, only for attendees, and no null. A `revision`
- *   above 1 replaces the stored game with that id.
+ *   attendeeIds, statValues: [{playerId, statId, value}], revision = 1, sourceId?, updatedAt?}`,
+ *   and the fields of REGULAR_OUTCOME where they differ. `statValues` holds every value of the
+ *   revision, only for attendees, and no null. A `revision` above 1 replaces the stored game.
  * @param players The `{id, name}` of every attendee.
- * @param stats The `{id, code, name, valueType}` of every stat with a value, in display order.
+ * @param stats The definition of every stat with a value, in display order.
  * @param savedAt The ISO 8601 instant for games without `updatedAt`.
  */
 export function buildGameCommands({ games, players, stats, savedAt }) {

@@ -1,37 +1,35 @@
-export const RESULT_LABELS = { W: 'Win', L: 'Loss', D: 'Draw' };
+// A record is `{winCount, lossCount, drawCount, gameCount, winRate}`. A forfeit counts as its
+// result, and a game that a shoot-out decided counts as a draw.
 
-/** Returns "W", "L" or "D", or null unless both scores are present. */
-export function deriveResult(ourScore, theirScore) {
-  if (ourScore === null || theirScore === null) {
-    return null;
-  }
-  if (ourScore === theirScore) {
-    return 'D';
-  }
-  return ourScore > theirScore ? 'W' : 'L';
+const COUNT_NAMES_BY_RESULT = { W: 'winCount', L: 'lossCount', D: 'drawCount' };
+
+/** The SQL aggregates over Game rows that give the three counts of createRecord. */
+export const RECORD_COUNTS_SQL = Object.entries(COUNT_NAMES_BY_RESULT)
+  .map(([result, countName]) => `count(*) FILTER (WHERE result = '${result}') AS ${countName}`)
+  .join(', ');
+
+/** Converts a record into a binomial sample, in which a draw is half a win. */
+export function buildWinSample({ winCount, drawCount, gameCount }) {
+  return { successCount: winCount + drawCount / 2, trialCount: gameCount };
 }
 
-/** Completes the three counts of a record. A draw is half a win; no games give a null winRate. */
+/** Completes the three counts of a record. No games give a null winRate. */
 export function createRecord({ winCount, lossCount, drawCount }) {
   const gameCount = winCount + lossCount + drawCount;
-  const winRate = gameCount === 0 ? null : (winCount + drawCount / 2) / gameCount;
+  const { successCount } = buildWinSample({ winCount, drawCount, gameCount });
+  const winRate = gameCount === 0 ? null : successCount / gameCount;
   return { winCount, lossCount, drawCount, gameCount, winRate };
 }
 
 export function computeRecord(games) {
-  const counts = { W: 0, L: 0, D: 0 };
+  const counts = { winCount: 0, lossCount: 0, drawCount: 0 };
   for (const game of games) {
-    counts[game.result] += 1;
+    counts[COUNT_NAMES_BY_RESULT[game.result]] += 1;
   }
-  return createRecord({ winCount: counts.W, lossCount: counts.L, drawCount: counts.D });
+  return createRecord(counts);
 }
 
 /** "12–5–3", in win–loss–draw order. */
 export function formatRecord({ winCount, lossCount, drawCount }) {
   return `${winCount}–${lossCount}–${drawCount}`;
-}
-
-/** "3–1", or null for a game without scores. */
-export function formatScore({ ourScore, theirScore }) {
-  return ourScore === null ? null : `${ourScore}–${theirScore}`;
 }

@@ -1,14 +1,24 @@
+import { OUTCOME_FIELDS, REGULAR_OUTCOME } from './gameOutcome';
+
+const SNAPSHOT_FORMAT = 2;
+
+/** The columns of Game that a revision records. */
+export const SNAPSHOT_FIELDS = ['opponent', 'date', 'venue', ...OUTCOME_FIELDS, 'notes'];
+
+export function pickGameFields(game) {
+  return Object.fromEntries(SNAPSHOT_FIELDS.map(field => [field, game[field]]));
+}
+
 /**
  * A snapshot is one revision of a game, with the names that it had then:
  *
- *   {opponent, date, venue, ourScore, theirScore, result, notes,
- *    stats: [{id, code, name, valueType}], attendees: [{id, name, values}]}
+ *   {format, ...SNAPSHOT_FIELDS,
+ *    stats: [{id, code, name, valueType, notation}], attendees: [{id, name, values}]}
  *
  * `stats` holds only the stats that have a value, in the order of `stats` given here.
  * `values[index]` belongs to `stats[index]`, and is null for a blank.
  */
 export function createSnapshot(game, { playersById, stats }) {
-  const { opponent, date, venue, ourScore, theirScore, result, notes } = game;
   const recordedStatIds = new Set(game.statValues.map(entry => entry.statId));
   const recordedStats = stats.filter(stat => recordedStatIds.has(stat.id));
   const indexByStatId = new Map(recordedStats.map((stat, index) => [stat.id, index]));
@@ -20,20 +30,30 @@ export function createSnapshot(game, { playersById, stats }) {
   }
 
   return {
-    opponent,
-    date,
-    venue,
-    ourScore,
-    theirScore,
-    result,
-    notes,
-    stats: recordedStats.map(({ id, code, name, valueType }) => ({ id, code, name, valueType })),
+    format: SNAPSHOT_FORMAT,
+    ...pickGameFields(game),
+    stats: recordedStats.map(({ id, code, name, valueType, notation }) => ({
+      id,
+      code,
+      name,
+      valueType,
+      notation,
+    })),
     attendees: game.attendeeIds.map(id => ({
       id,
       name: playersById.get(id).name,
       values: valuesByPlayerId.get(id),
     })),
   };
+}
+
+/**
+ * Reads a stored snapshot. One without a `format` is format 1, which has no forfeit, shoot-out or
+ * notation; its values are in the same units.
+ */
+export function parseSnapshot(json) {
+  const snapshot = JSON.parse(json);
+  return snapshot.format === SNAPSHOT_FORMAT ? snapshot : { ...snapshot, ...REGULAR_OUTCOME };
 }
 
 /** Returns the `{playerId, statId, value}` of each value that is not blank. */

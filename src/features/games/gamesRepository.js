@@ -5,17 +5,24 @@ import { buildDraftDeleteCommand } from '../drafts/draftsRepository';
 import { selectLeague } from '../leagues/leaguesRepository';
 import { buildRosterInsertCommand } from '../leagues/rosterRepository';
 import { buildGameCommands } from './gameCommands';
+import { NEWEST_FIRST_SQL } from './gameOrder';
+import { OUTCOME_FIELDS } from './gameOutcome';
 import { getGameDraftKey } from './getGameDraftKey';
 
 export const MISSING_GAME_MESSAGE = 'This game has been deleted.';
 
-/** Returns the league's games, newest first. */
-export function selectGames({ database }, leagueId) {
-  return database.selectRows(
-    `SELECT id, opponent, date, venue, ourScore, theirScore, result FROM Game
-      WHERE leagueId = ? ORDER BY date DESC, id DESC`,
+function parseGameRow(row) {
+  return { ...row, isForfeit: row.isForfeit === 1 };
+}
+
+/** Returns the league's games with their outcomes (see gameOutcome.js), newest first. */
+export async function selectGames({ database }, leagueId) {
+  const rows = await database.selectRows(
+    `SELECT id, opponent, date, venue, ${OUTCOME_FIELDS.join(', ')} FROM Game
+      WHERE leagueId = ? ORDER BY ${NEWEST_FIRST_SQL}`,
     [leagueId],
   );
+  return rows.map(parseGameRow);
 }
 
 /**
@@ -37,7 +44,12 @@ export async function selectGame({ database }, gameId) {
     'SELECT playerId, statId, value FROM StatEntry WHERE gameId = ?',
     [gameId],
   );
-  return { ...game, attendees, attendeeIds: attendees.map(player => player.id), statValues };
+  return {
+    ...parseGameRow(game),
+    attendees,
+    attendeeIds: attendees.map(player => player.id),
+    statValues,
+  };
 }
 
 /** Returns the `{id, name}` of those of `playerIds` that exist. */

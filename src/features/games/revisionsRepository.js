@@ -1,7 +1,7 @@
 import { UserFacingError } from '../../utils/UserFacingError';
 import { selectLeague } from '../leagues/leaguesRepository';
 import { describeChanges } from './describeChanges';
-import { listSnapshotValues } from './gameSnapshot';
+import { listSnapshotValues, parseSnapshot } from './gameSnapshot';
 import { buildRevisionCommands, MISSING_GAME_MESSAGE, selectGame } from './gamesRepository';
 
 async function selectRevisionRange(database, gameId, [firstRevision, lastRevision]) {
@@ -10,7 +10,7 @@ async function selectRevisionRange(database, gameId, [firstRevision, lastRevisio
       WHERE gameId = ? AND revision BETWEEN ? AND ? ORDER BY revision DESC`,
     [gameId, firstRevision, lastRevision],
   );
-  const snapshots = rows.map(row => JSON.parse(row.snapshot));
+  const snapshots = rows.map(row => parseSnapshot(row.snapshot));
   return rows.map((row, index) => ({
     ...row,
     snapshot: snapshots[index],

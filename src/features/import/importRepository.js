@@ -43,7 +43,7 @@ async function selectPlayerCandidates(database, leagueId) {
 function selectGamesWithSnapshots(database, leagueId) {
   return database.selectRows(
     `SELECT id, leagueId, sourceId, opponent, date, venue, ourScore, theirScore, result, notes,
-      Game.revision, snapshot
+      isForfeit, ourShootoutScore, theirShootoutScore, Game.revision, snapshot
     FROM Game JOIN GameRevision ON gameId = id AND GameRevision.revision = Game.revision
     WHERE leagueId = ?`,
     [leagueId],

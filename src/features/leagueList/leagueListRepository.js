@@ -1,7 +1,8 @@
 import { indexById } from '../../utils/collections';
 import { formatIsoDate } from '../../utils/dates';
 import { compareText } from '../../utils/text';
-import { createRecord } from '../games/gameRecord';
+import { NEWEST_FIRST_SQL, OLDEST_FIRST_SQL } from '../games/gameOrder';
+import { createRecord, RECORD_COUNTS_SQL } from '../games/gameRecord';
 import { selectLeagues } from '../leagues/leaguesRepository';
 
 const RECENT_RESULT_COUNT = 5;
@@ -13,13 +14,10 @@ const RECENT_RESULT_COUNT = 5;
 export async function selectLeagueSummaries(services) {
   const leagues = await selectLeagues(services);
   const rows = await services.database.selectRows(
-    `SELECT League.id, max(date) AS lastGameDate,
-      count(*) FILTER (WHERE result = 'W') AS winCount,
-      count(*) FILTER (WHERE result = 'L') AS lossCount,
-      count(*) FILTER (WHERE result = 'D') AS drawCount,
-      (SELECT json_group_array(result ORDER BY date, id) FROM (
-        SELECT id, date, result FROM Game WHERE leagueId = League.id
-        ORDER BY date DESC, id DESC LIMIT ${RECENT_RESULT_COUNT})) AS recentResults
+    `SELECT League.id, max(date) AS lastGameDate, ${RECORD_COUNTS_SQL},
+      (SELECT json_group_array(result ORDER BY ${OLDEST_FIRST_SQL}) FROM (
+        SELECT id, date, dayOrder, result FROM Game WHERE leagueId = League.id
+        ORDER BY ${NEWEST_FIRST_SQL} LIMIT ${RECENT_RESULT_COUNT}) AS Game) AS recentResults
     FROM League LEFT JOIN Game ON leagueId = League.id GROUP BY League.id`,
   );
   const rowsById = indexById(rows);

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { computeRecord, deriveResult, formatRecord } from '../../../src/features/games/gameRecord';
+import { deriveResult } from '../../../src/features/games/gameOutcome';
+import { computeRecord, formatRecord } from '../../../src/features/games/gameRecord';
 import { createGameSchema, parseGameFields } from '../../../src/features/games/gameSchema';
 import { createSnapshot, listSnapshotValues } from '../../../src/features/games/gameSnapshot';
 import { indexById } from '../../../src/utils/collections';

@@ -1,4 +1,4 @@
-import { formatScore } from '../../../src/features/games/gameRecord';
+import { formatScore } from '../../../src/features/games/gameOutcome';
 import { selectGames } from '../../../src/features/games/gamesRepository';
 import {
   BY_RESULT,

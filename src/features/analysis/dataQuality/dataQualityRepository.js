@@ -1,3 +1,4 @@
+import { OLDEST_FIRST_SQL } from '../../games/gameOrder';
 import { selectLeague } from '../../leagues/leaguesRepository';
 import { findDataGaps } from './findDataGaps';
 
@@ -17,7 +18,7 @@ export async function selectDataGaps(services, leagueId) {
            WHERE gameId = Game.id AND leagueId = Game.leagueId AND statId = EnabledStat.statId
          )
        ) AS recordedStatIds
-     FROM Game WHERE leagueId = ? ORDER BY date, id`,
+     FROM Game WHERE leagueId = ? ORDER BY ${OLDEST_FIRST_SQL}`,
     [leagueId],
   );
   const games = rows.map(row => ({

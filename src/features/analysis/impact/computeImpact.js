@@ -4,15 +4,11 @@ import {
   computeWilsonInterval,
   excludesZero,
 } from '../../../statistics/intervals';
+import { buildWinSample } from '../../games/gameRecord';
 import { listSampleSizeWarnings, Warning } from '../warnings';
 
 const MAXIMUM_CONFIDENT_INTERVAL_WIDTH = 0.5;
 const RARELY_ABSENT_PERCENTAGE = 90;
-
-/** Converts a record into a binomial sample in which a draw is half a success. */
-export function buildWinSample({ winCount, drawCount, gameCount }) {
-  return { successCount: winCount + drawCount / 2, trialCount: gameCount };
-}
 
 function comparePlayer(player, leagueSample) {
   const sampleWith = buildWinSample(player);

@@ -7,7 +7,7 @@ import { spacing } from '../../../theme';
 import { formatFullDate } from '../../../utils/dates';
 import { formatValue } from '../../../utils/numberFormatting';
 import { ResultBadge } from '../../games/components/ResultBadge';
-import { formatScore, RESULT_LABELS } from '../../games/gameRecord';
+import { formatScore, RESULT_LABELS } from '../../games/gameOutcome';
 
 export function GameLogRow({ game, stats, onPress }) {
   const recordedStats = stats.filter(stat => stat.id in game.values);

@@ -14,15 +14,14 @@ function describeScoring({ gameCount, scoringLikelihood }) {
 }
 
 export function SummaryCard({ player }) {
-  const { gameCount, winCount, drawCount, scoringLikelihood } = player;
-  const lossCount = gameCount - winCount - drawCount;
+  const { gameCount, scoringLikelihood } = player;
   return (
     <Card style={styles.card}>
       <StatStrip
         valueVariant="heading"
         items={[
           { label: 'Played', value: gameCount },
-          { label: 'Record', value: formatRecord({ winCount, lossCount, drawCount }) },
+          { label: 'Record', value: formatRecord(player) },
           { label: 'Scores in', value: formatEstimate(scoringLikelihood), color: 'accentText' },
         ]}
       />

@@ -1,10 +1,13 @@
+import { getOrderKey, NEWEST_FIRST_SQL, OLDEST_FIRST_SQL } from '../../games/gameOrder';
+import { OUTCOME_FIELDS } from '../../games/gameOutcome';
+
 /**
  * Returns the player's `games` in the league, newest first, each with `values` keyed by stat id,
  * and `earlierGameCount`, the number of league games before the first of them.
  */
 export async function selectGameLog({ database }, { leagueId, playerId }) {
   const rows = await database.selectRows(
-    `SELECT Game.id, opponent, date, ourScore, theirScore, result,
+    `SELECT Game.id, opponent, date, dayOrder, ${OUTCOME_FIELDS.join(', ')},
        (
          SELECT json_group_object(statId, value) FROM StatEntry
          WHERE leagueId = Attendance.leagueId AND playerId = Attendance.playerId
@@ -13,7 +16,7 @@ export async function selectGameLog({ database }, { leagueId, playerId }) {
        ) AS statValues
      FROM Attendance JOIN Game ON Game.id = gameId
      WHERE Attendance.leagueId = ? AND playerId = ?
-     ORDER BY date DESC, Game.id DESC`,
+     ORDER BY ${NEWEST_FIRST_SQL}`,
     [leagueId, leagueId, playerId],
   );
   if (rows.length === 0) {
@@ -21,8 +24,9 @@ export async function selectGameLog({ database }, { leagueId, playerId }) {
   }
   const firstGame = rows.at(-1);
   const [{ earlierGameCount }] = await database.selectRows(
-    'SELECT COUNT(*) AS earlierGameCount FROM Game WHERE leagueId = ? AND (date, id) < (?, ?)',
-    [leagueId, firstGame.date, firstGame.id],
+    `SELECT COUNT(*) AS earlierGameCount FROM Game
+     WHERE leagueId = ? AND (${OLDEST_FIRST_SQL}) < (?, ?, ?)`,
+    [leagueId, ...getOrderKey(firstGame)],
   );
   const games = rows.map(({ statValues, ...game }) => ({
     ...game,

@@ -1,8 +1,7 @@
 import { computeWilsonInterval } from '../../../statistics/intervals';
 import { groupBy } from '../../../utils/collections';
 import { collapseWhitespace, compareText, normalizeName } from '../../../utils/text';
-import { computeRecord } from '../../games/gameRecord';
-import { buildWinSample } from '../impact/computeImpact';
+import { buildWinSample, computeRecord } from '../../games/gameRecord';
 import { listSampleSizeWarnings } from '../warnings';
 
 function summarizeResults(games) {

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme';
-import { RESULT_LABELS } from '../gameRecord';
+import { RESULT_LABELS } from '../gameOutcome';
 import { ResultBadge } from './ResultBadge';
 
 const FORM_GAME_COUNT = 5;

@@ -4,7 +4,7 @@ import { Card } from '../../../components/Card';
 import { spacing } from '../../../theme';
 import { formatWeekdayDate } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
-import { formatScore, RESULT_LABELS } from '../gameRecord';
+import { formatScore, RESULT_LABELS } from '../gameOutcome';
 import { ResultBadge } from './ResultBadge';
 
 export function GameRow({ game, onPress }) {

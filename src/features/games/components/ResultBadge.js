@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { radii, useAppTheme } from '../../../theme';
-import { RESULT_LABELS } from '../gameRecord';
+import { RESULT_LABELS } from '../gameOutcome';
 
 const RESULT_COLORS = {
   W: { fill: 'successTint', content: 'success' },

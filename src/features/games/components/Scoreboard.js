@@ -4,7 +4,7 @@ import { Card, Divider } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { spacing } from '../../../theme';
 import { formatFullDate } from '../../../utils/dates';
-import { RESULT_LABELS } from '../gameRecord';
+import { RESULT_LABELS } from '../gameOutcome';
 import { ResultBadge } from './ResultBadge';
 
 function TeamScore({ teamName, score, isWinner }) {

@@ -1,14 +1,13 @@
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { parseScore } from '../../../utils/numberParsing';
 import { ResultBadge } from '../components/ResultBadge';
-import { deriveResult } from '../gameRecord';
+import { deriveResultFromTexts } from '../gameSchema';
 
 /** Shows the result that the form's scores give, or "vs" until both are valid. */
 export function DerivedResultBadge({ control }) {
   const scoreTexts = useWatch({ control, name: ['ourScore', 'theirScore'] });
-  const result = deriveResult(...scoreTexts.map(text => parseScore(text).value ?? null));
+  const result = deriveResultFromTexts(...scoreTexts);
   return (
     <View style={styles.slot}>
       {result ? (

@@ -1,5 +1,5 @@
 import { ChoiceField } from '../../../components/form/ChoiceField';
-import { RESULT_LABELS } from '../gameRecord';
+import { RESULT_LABELS } from '../gameOutcome';
 
 const RESULT_OPTIONS = Object.entries(RESULT_LABELS).map(([value, label]) => ({ value, label }));
 

@@ -4,22 +4,22 @@ import { selectDraft } from '../../drafts/draftsRepository';
 import { selectLeague } from '../../leagues/leaguesRepository';
 import { selectRoster } from '../../leagues/rosterRepository';
 import { createPlayerRows } from '../../players/createPlayerRows';
+import { getOrderKey, NEWEST_FIRST_SQL, OLDEST_FIRST_SQL } from '../gameOrder';
 import { selectGame, selectGames, selectPlayerNames } from '../gamesRepository';
 import { getGameDraftKey } from '../getGameDraftKey';
 
 // A new game sorts after every stored one.
-const LAST_SORT_KEY = { date: '9999-12-31', id: 0 };
+const LAST_SORT_KEY = { date: '9999-12-31', dayOrder: 0, id: 0 };
 
 /** Returns the attendee ids of the latest game with attendance that precedes `game`. */
 async function selectPreviousAttendeeIds({ database }, leagueId, game) {
-  const { date, id } = game ?? LAST_SORT_KEY;
   const rows = await database.selectRows(
     `SELECT playerId FROM Attendance WHERE gameId = (
       SELECT id FROM Game
-      WHERE leagueId = ? AND (date, id) < (?, ?)
+      WHERE leagueId = ? AND (${OLDEST_FIRST_SQL}) < (?, ?, ?)
         AND EXISTS (SELECT 1 FROM Attendance WHERE gameId = id)
-      ORDER BY date DESC, id DESC LIMIT 1)`,
-    [leagueId, date, id],
+      ORDER BY ${NEWEST_FIRST_SQL} LIMIT 1)`,
+    [leagueId, ...getOrderKey(game ?? LAST_SORT_KEY)],
   );
   return rows.map(row => row.playerId);
 }

@@ -1,6 +1,6 @@
 import { ListRow } from '../../../components/ListRow';
 import { formatCount, joinDetails } from '../../../utils/text';
-import { formatScore, RESULT_LABELS } from '../../games/gameRecord';
+import { formatScore, RESULT_LABELS } from '../../games/gameOutcome';
 import { describeGame } from '../planning/createGameIndex';
 import { formatSamples } from '../planning/planSummary';
 import { ListSheet } from './ListSheet';

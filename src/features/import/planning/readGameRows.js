@@ -1,5 +1,5 @@
 import { normalizeName } from '../../../utils/text';
-import { formatScore, RESULT_LABELS } from '../../games/gameRecord';
+import { formatScore, RESULT_LABELS } from '../../games/gameOutcome';
 import { createGameSchema, parseGameFields } from '../../games/gameSchema';
 import { playerNameSchema } from '../../players/playerSchema';
 import { createSchemaParser, memoizeByText, validateInput } from '../reading/createRowReader';

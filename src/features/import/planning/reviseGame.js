@@ -1,14 +1,10 @@
 import { groupBy } from '../../../utils/collections';
 import { formatDate } from '../../../utils/dates';
 import { formatCount, normalizeName } from '../../../utils/text';
-import { formatScore, RESULT_LABELS } from '../../games/gameRecord';
-import { listSnapshotValues } from '../../games/gameSnapshot';
+import { formatOutcome, formatScore } from '../../games/gameOutcome';
+import { listSnapshotValues, parseSnapshot } from '../../games/gameSnapshot';
 
 const TEXT_FIELDS = ['opponent', 'venue', 'notes'];
-
-function formatOutcome(game) {
-  return formatScore(game) ?? RESULT_LABELS[game.result];
-}
 
 /** A blank cell keeps the stored value, and so does a change of letter case or spacing. */
 function mergeFields(game, fields) {
@@ -57,7 +53,7 @@ function mergeValues(storedValues, fileValues) {
  */
 export function reviseGame(storedGame, { fields, attendeeIds, statValues: fileValues = [] }) {
   const { snapshot: snapshotJson, ...game } = storedGame;
-  const snapshot = JSON.parse(snapshotJson);
+  const snapshot = parseSnapshot(snapshotJson);
   const storedAttendeeIds = snapshot.attendees.map(attendee => attendee.id);
   const addedAttendeeIds = attendeeIds.filter(id => !storedAttendeeIds.includes(id));
   const { changedFields, changes } = mergeFields(game, fields ?? game);
