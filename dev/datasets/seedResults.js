@@ -1,6 +1,6 @@
 import { createIdGenerator } from '../../src/database/createIdGenerator';
 import { selectTypeDefinitions } from '../../src/features/assessments/assessmentTypesRepository';
-import { buildResultInsertCommand } from '../../src/features/assessments/resultsRepository';
+import { buildResultInsertCommand } from '../../src/features/assessments/resultCommands';
 import { addCalendarDays, getToday } from '../../src/utils/dates';
 
 /** The worst and best values of recreational players, by assessment type key. */
@@ -8,7 +8,7 @@ export const RESULT_RANGES = {
   sprint20m: { worst: 3.75, best: 3, decimalCount: 2 },
   verticalJumpCm: { worst: 32, best: 62, decimalCount: 0 },
   squatKg: { worst: 50, best: 130, decimalCount: 0 },
-  beepTest: { worst: 6, best: 12.5, decimalCount: 1 },
+  beepTest: { worst: 41, best: 112, decimalCount: 0 },
   proAgility: { worst: 5.7, best: 4.5, decimalCount: 2 },
   pushUps: { worst: 10, best: 48, decimalCount: 0 },
   run1Mile: { worst: 520, best: 340, decimalCount: 0 },

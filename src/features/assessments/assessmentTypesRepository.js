@@ -2,28 +2,43 @@ import { buildInsertCommand } from '../../database/buildInsertCommand';
 import { createIdGenerator } from '../../database/createIdGenerator';
 import { normalizeName } from '../../utils/text';
 import { UserFacingError } from '../../utils/UserFacingError';
+import { DURATION_UNIT } from './assessmentTypeSchema';
+import { BUILT_IN_TYPES } from './builtInTypes';
 import { CATEGORY_KEYS } from './categories';
 import { formatTypeLabel } from './formatResult';
 
-const COLUMNS = [
-  'id',
+export const TYPE_COLUMNS = [
   'key',
   'name',
   'category',
   'unit',
   'valueType',
+  'notation',
   'higherIsBetter',
+  'isNeutral',
   'isCustom',
 ];
 
+const BUILT_IN_TYPE_BY_KEY = new Map(BUILT_IN_TYPES.map(type => [type.key, type]));
+
 function parseTypeRow(row) {
-  return { ...row, higherIsBetter: row.higherIsBetter === 1, isCustom: row.isCustom === 1 };
+  const builtInType = BUILT_IN_TYPE_BY_KEY.get(row.key);
+  return {
+    ...row,
+    higherIsBetter: row.higherIsBetter === 1,
+    isNeutral: row.isNeutral === 1,
+    isCustom: row.isCustom === 1,
+    isTimed: row.unit === DURATION_UNIT,
+    isLift: builtInType?.isLift ?? false,
+    isBodyWeight: builtInType?.isBodyWeight ?? false,
+    plausibleRange: builtInType?.plausibleRange ?? null,
+  };
 }
 
 /** Returns types in category order, then creation order, with the columns in `extraColumns`. */
 async function selectTypes(database, extraColumns = []) {
   const rows = await database.selectRows(
-    `SELECT ${[...COLUMNS, ...extraColumns].join(', ')} FROM AssessmentType ORDER BY id`,
+    `SELECT ${['id', ...TYPE_COLUMNS, ...extraColumns].join(', ')} FROM AssessmentType ORDER BY id`,
   );
   return CATEGORY_KEYS.flatMap(category =>
     rows.filter(row => row.category === category).map(parseTypeRow),
@@ -46,10 +61,22 @@ export function getTypeIdentity({ name, unit }) {
   return `${normalizeName(name)}\n${normalizeName(unit)}`;
 }
 
-/** Inserts custom types: `[{id, name, category, unit, valueType, higherIsBetter}]`. */
+function addTypeDefaults(type) {
+  const notation = type.valueType === 'duration' ? (type.notation ?? 'minutes') : null;
+  return { ...type, notation, isNeutral: type.isNeutral ?? false };
+}
+
+/**
+ * Inserts custom types: `[{id, name, category, unit, valueType, higherIsBetter}]`, optionally with
+ * `isNeutral` and the `notation` of a duration.
+ */
 export function buildTypeInsertCommand(types) {
-  const rows = types.map(type => ({ ...type, key: `custom.${type.id}`, isCustom: true }));
-  return buildInsertCommand('AssessmentType', COLUMNS, rows);
+  const rows = types.map(type => ({
+    ...addTypeDefaults(type),
+    key: `custom.${type.id}`,
+    isCustom: true,
+  }));
+  return buildInsertCommand('AssessmentType', ['id', ...TYPE_COLUMNS], rows);
 }
 
 function assertCustom(type) {
@@ -58,7 +85,9 @@ function assertCustom(type) {
   }
 }
 
-function buildTypeUpdateCommand(storedType, { name, category, unit, valueType, higherIsBetter }) {
+function buildTypeUpdateCommand(storedType, fields) {
+  const { name, category, unit, valueType, notation, higherIsBetter, isNeutral } =
+    addTypeDefaults(fields);
   assertCustom(storedType);
   const isUnitChanged = unit !== storedType.unit || valueType !== storedType.valueType;
   if (isUnitChanged && storedType.resultCount > 0) {
@@ -66,8 +95,10 @@ function buildTypeUpdateCommand(storedType, { name, category, unit, valueType, h
   }
   return {
     sql: `UPDATE AssessmentType
-      SET name = ?, category = ?, unit = ?, valueType = ?, higherIsBetter = ? WHERE id = ?`,
-    params: [name, category, unit, valueType, higherIsBetter, storedType.id],
+      SET name = ?, category = ?, unit = ?, valueType = ?, notation = ?, higherIsBetter = ?,
+        isNeutral = ?
+      WHERE id = ?`,
+    params: [name, category, unit, valueType, notation, higherIsBetter, isNeutral, storedType.id],
   };
 }
 
@@ -75,17 +106,19 @@ function buildTypeUpdateCommand(storedType, { name, category, unit, valueType, h
 export async function saveCustomType(services, { id, ...fields }) {
   const { database } = services;
   const types = await selectAssessmentTypes(services);
+  const storedType = types.find(type => type.id === id);
+  // A type may keep a name that a later built-in type also has.
+  const isRenamed = !storedType || getTypeIdentity(storedType) !== getTypeIdentity(fields);
   const duplicate = types.find(
     type => type.id !== id && getTypeIdentity(type) === getTypeIdentity(fields),
   );
-  if (duplicate) {
+  if (isRenamed && duplicate) {
     throw new UserFacingError(
       `There is already an assessment called ${formatTypeLabel(duplicate)}.`,
     );
   }
 
   const typeId = id ?? (await createIdGenerator(database, 'AssessmentType'))();
-  const storedType = types.find(type => type.id === id);
   await database.executeTransaction([
     id
       ? buildTypeUpdateCommand(storedType, fields)

@@ -1,4 +1,4 @@
-/** The assessment categories in display order. */
+/** The stored assessment categories in display order. */
 export const CATEGORIES = [
   { key: 'speed', label: 'Speed', icon: 'run-fast' },
   { key: 'power', label: 'Power', icon: 'lightning-bolt' },
@@ -8,16 +8,25 @@ export const CATEGORIES = [
   { key: 'custom', label: 'Custom', icon: 'star-outline' },
 ];
 
+const BODY_CATEGORY = { key: 'body', label: 'Body', icon: 'human-male-height' };
+
 export const CATEGORY_KEYS = CATEGORIES.map(category => category.key);
 
 export function getCategory(categoryKey) {
   return CATEGORIES.find(category => category.key === categoryKey);
 }
 
-/** Returns each category that has one of `types`, with those types. */
+/** Returns the category that `type` is shown in. Body weight and height are stored as "custom". */
+export function getDisplayCategory(type) {
+  return type.isNeutral && !type.isCustom ? BODY_CATEGORY : getCategory(type.category);
+}
+
+/** Returns each display category that has one of `types`, with those types. */
 export function groupTypesByCategory(types) {
-  return CATEGORIES.map(category => ({
-    ...category,
-    types: types.filter(type => type.category === category.key),
-  })).filter(category => category.types.length > 0);
+  return [...CATEGORIES, BODY_CATEGORY]
+    .map(category => ({
+      ...category,
+      types: types.filter(type => getDisplayCategory(type) === category),
+    }))
+    .filter(category => category.types.length > 0);
 }

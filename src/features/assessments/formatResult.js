@@ -23,5 +23,8 @@ export function formatTypeLabel(type) {
 }
 
 export function formatDirection(type) {
+  if (type.isNeutral) {
+    return 'Neither is better';
+  }
   return type.higherIsBetter ? 'Higher is better' : 'Lower is better';
 }

@@ -1,16 +1,14 @@
-import { buildInsertCommand } from '../../database/buildInsertCommand';
 import { createIdGenerator } from '../../database/createIdGenerator';
 import { groupBy, indexById } from '../../utils/collections';
 import { buildDraftDeleteCommand } from '../drafts/draftsRepository';
 import { selectTypeDefinitions } from './assessmentTypesRepository';
 import { isBetter, summarizeResults } from './personalBests';
+import {
+  buildCorrectionCommands,
+  buildResultDeleteCommand,
+  buildResultInsertCommand,
+} from './resultCommands';
 import { findUnusualResults } from './unusualResults';
-
-const COLUMNS = ['id', 'playerId', 'typeId', 'date', 'value', 'batchId'];
-
-export function buildResultInsertCommand(results) {
-  return buildInsertCommand('AssessmentResult', COLUMNS, results);
-}
 
 /**
  * Extends each of the unsaved `results` with its `type` and with the player's stored `latestValue`
@@ -70,7 +68,7 @@ async function selectPlayerResults(database, playerId) {
     [playerId],
   );
   const corrections = await database.selectRows(
-    `SELECT resultId, previousDate, previousValue FROM ResultCorrection
+    `SELECT resultId, previousDate, previousValue, isPlainNumber FROM ResultCorrection
     WHERE resultId IN (SELECT id FROM AssessmentResult WHERE playerId = ?) ORDER BY id`,
     [playerId],
   );
@@ -94,23 +92,13 @@ export async function selectPersonalBests(services, playerId) {
     .map(type => summarizeResults(resultsByTypeId.get(type.id), type));
 }
 
-/** Replaces a result's date and value. The previous ones are recorded if either differs. */
-export async function correctResult({ database, clock }, { resultId, date, value }) {
-  await database.executeTransaction([
-    {
-      sql: `INSERT INTO ResultCorrection (resultId, previousDate, previousValue, correctedAt)
-        SELECT id, date, value, ? FROM AssessmentResult WHERE id = ? AND (date <> ? OR value <> ?)`,
-      params: [clock.getCurrentTime().toISOString(), resultId, date, value],
-    },
-    {
-      sql: 'UPDATE AssessmentResult SET date = ?, value = ? WHERE id = ?',
-      params: [date, value, resultId],
-    },
-  ]);
+/** `correction` is `{resultId, date, value}`. */
+export async function correctResult({ database, clock }, correction) {
+  await database.executeTransaction(
+    buildCorrectionCommands([correction], clock.getCurrentTime().toISOString()),
+  );
 }
 
 export async function deleteResult({ database }, resultId) {
-  await database.executeTransaction([
-    { sql: 'DELETE FROM AssessmentResult WHERE id = ?', params: [resultId] },
-  ]);
+  await database.executeTransaction([buildResultDeleteCommand([resultId])]);
 }

@@ -1,7 +1,6 @@
 import { buildInsertCommand } from '../../database/buildInsertCommand';
+import { TYPE_COLUMNS } from './assessmentTypesRepository';
 import { BUILT_IN_TYPES } from './builtInTypes';
-
-const COLUMNS = ['key', 'name', 'category', 'unit', 'valueType', 'higherIsBetter', 'isCustom'];
 
 /**
  * Inserts the built-in types that are missing and updates the name and category of the others.
@@ -22,7 +21,7 @@ export async function synchronizeBuiltInTypes({ database }, builtInTypes = BUILT
   await database.executeTransaction([
     buildInsertCommand(
       'AssessmentType',
-      COLUMNS,
+      TYPE_COLUMNS,
       changedTypes.map(type => ({ ...type, isCustom: false })),
       'ON CONFLICT (key) DO UPDATE SET name = excluded.name, category = excluded.category',
     ),

@@ -1,6 +1,6 @@
 import { buildInsertCommand } from '../../database/buildInsertCommand';
 import { buildTypeInsertCommand } from '../assessments/assessmentTypesRepository';
-import { buildResultInsertCommand } from '../assessments/resultsRepository';
+import { buildResultInsertCommand } from '../assessments/resultCommands';
 import { buildGameCommands } from '../games/gameCommands';
 import { buildEnabledStatInsertCommand } from '../leagues/leaguesRepository';
 import { buildRosterInsertCommand } from '../leagues/rosterRepository';

@@ -33,9 +33,16 @@ describe('built-in types', () => {
     expect((await selectAssessmentTypes(services)).length).toBeGreaterThanOrEqual(20);
   });
 
-  test('they cover the five categories', async () => {
+  test('they cover every category', async () => {
     const categories = new Set((await selectAssessmentTypes(services)).map(type => type.category));
-    expect([...categories]).toEqual(['speed', 'power', 'strength', 'agility', 'endurance']);
+    expect([...categories]).toEqual([
+      'speed',
+      'power',
+      'strength',
+      'agility',
+      'endurance',
+      'custom',
+    ]);
   });
 
   test('no two share a name and unit', () => {

@@ -10,7 +10,7 @@ import { SectionHeading } from '../../../components/SectionHeading';
 import { RouteName } from '../../../navigation/routeNames';
 import { formatCount, joinDetails } from '../../../utils/text';
 import { useGetAssessmentTypesQuery } from '../assessmentsApi';
-import { getCategory, groupTypesByCategory } from '../categories';
+import { getDisplayCategory, groupTypesByCategory } from '../categories';
 import { formatDirection, formatTypeLabel } from '../formatResult';
 
 function listSections(types) {
@@ -31,11 +31,11 @@ function TypeSection({ section, onEditType }) {
             key={type.id}
             title={formatTypeLabel(type)}
             detail={joinDetails(
-              type.isCustom && getCategory(type.category).label,
+              type.isCustom && getDisplayCategory(type).label,
               formatDirection(type),
               type.resultCount > 0 && formatCount(type.resultCount, 'result'),
             )}
-            leading={<Avatar icon={getCategory(type.category).icon} />}
+            leading={<Avatar icon={getDisplayCategory(type).icon} />}
             onPress={type.isCustom ? () => onEditType(type.id) : undefined}
           />
         ))}
