@@ -1,8 +1,5 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
-import { prepareDatabase } from '../../src/app/prepareDatabase';
+import { readdirSync } from 'node:fs';
 import { selectPersonalBests } from '../../src/features/assessments/resultsRepository';
-import { restoreBackup } from '../../src/features/backup/restoreRepository';
 import { selectGroups } from '../../src/features/comparison/groupsRepository';
 import { selectRadarConfig } from '../../src/features/comparison/radarConfigRepository';
 import { selectDraft } from '../../src/features/drafts/draftsRepository';
@@ -11,28 +8,15 @@ import { selectRevision } from '../../src/features/games/revisionsRepository';
 import { selectLeague } from '../../src/features/leagues/leaguesRepository';
 import { selectPlayer } from '../../src/features/players/playersRepository';
 import { selectPreferences } from '../../src/features/preferences/preferencesRepository';
-import { createTestServices, createUnopenedServices } from '../support/createTestServices';
+import { FIXTURE_DIRECTORY, openFixture } from '../support/openFixture';
 
 const RELEASED_VERSION = 1;
-const FIXTURE_DIRECTORY = path.join(__dirname, '../fixtures');
-const fixtureNames = readdirSync(FIXTURE_DIRECTORY).filter(name => name.startsWith('version'));
+const fixtureNames = readdirSync(FIXTURE_DIRECTORY).filter(name => /^version\d+\./.test(name));
 
 // The values that writeFixtures.js stores.
 const name = 'Zoë’s "XI" ⚽';
 const notes = 'Two\nlines';
 const value = 4.52;
-
-async function openFixture(fileName) {
-  const content = readFileSync(path.join(FIXTURE_DIRECTORY, fileName));
-  if (fileName.endsWith('.json')) {
-    const services = await createTestServices();
-    await restoreBackup(services, content.toString());
-    return services;
-  }
-  const services = createUnopenedServices(content);
-  await prepareDatabase(services);
-  return services;
-}
 
 test('the released schema version has a database and a backup fixture', () => {
   expect(fixtureNames).toEqual(
