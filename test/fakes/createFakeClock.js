@@ -5,6 +5,7 @@ export function createFakeClock() {
   let currentTime = DEFAULT_TIME;
   return {
     getCurrentTime: () => currentTime,
+    yieldToEventLoop: async () => {},
     setCurrentTime(time) {
       currentTime = time;
     },

@@ -41,7 +41,7 @@ export function buildGameCommands({ games, players, stats, savedAt }) {
   const names = { playersById: indexById(players), stats };
   const revisedIdRows = rows.filter(game => game.revision > 1).map(game => [game.id]);
   const attendanceRows = rows.flatMap(({ id, leagueId, attendeeIds }) =>
-    attendeeIds.map(playerId => [leagueId, playerId, id]),
+    attendeeIds.map(playerId => ({ leagueId, playerId, gameId: id })),
   );
 
   return [
@@ -53,29 +53,35 @@ export function buildGameCommands({ games, players, stats, savedAt }) {
     ),
     // This cascades to the stat values.
     { sql: 'DELETE FROM Attendance WHERE gameId = ?', paramRows: revisedIdRows },
-    {
-      sql: 'INSERT INTO Attendance (leagueId, playerId, gameId) VALUES (?, ?, ?)',
-      paramRows: attendanceRows,
-    },
-    {
-      sql: `INSERT OR IGNORE INTO RevisionAttendee (gameId, playerId)
-        SELECT gameId, playerId FROM Attendance WHERE gameId = ?`,
-      paramRows: rows.map(game => [game.id]),
-    },
-    {
-      sql: 'INSERT INTO StatEntry (leagueId, statId, playerId, gameId, value) VALUES (?, ?, ?, ?, ?)',
-      paramRows: rows.flatMap(({ id, leagueId, statValues }) =>
-        statValues.map(({ statId, playerId, value }) => [leagueId, statId, playerId, id, value]),
+    buildInsertCommand('Attendance', ['leagueId', 'playerId', 'gameId'], attendanceRows),
+    buildInsertCommand(
+      'RevisionAttendee',
+      ['gameId', 'playerId'],
+      attendanceRows,
+      'ON CONFLICT DO NOTHING',
+    ),
+    buildInsertCommand(
+      'StatEntry',
+      ['leagueId', 'statId', 'playerId', 'gameId', 'value'],
+      rows.flatMap(({ id: gameId, leagueId, statValues }) =>
+        statValues.map(({ statId, playerId, value }) => ({
+          leagueId,
+          statId,
+          playerId,
+          gameId,
+          value,
+        })),
       ),
-    },
-    {
-      sql: 'INSERT INTO GameRevision (gameId, revision, snapshot, savedAt) VALUES (?, ?, ?, ?)',
-      paramRows: rows.map(game => [
-        game.id,
-        game.revision,
-        JSON.stringify(createSnapshot(game, names)),
-        game.updatedAt,
-      ]),
-    },
+    ),
+    buildInsertCommand(
+      'GameRevision',
+      ['gameId', 'revision', 'snapshot', 'savedAt'],
+      rows.map(game => ({
+        gameId: game.id,
+        revision: game.revision,
+        snapshot: JSON.stringify(createSnapshot(game, names)),
+        savedAt: game.updatedAt,
+      })),
+    ),
   ];
 }
