@@ -11,15 +11,24 @@ function getInitialsVariant(size) {
   return size >= 48 ? 'subheading' : 'labelStrong';
 }
 
-/** A tinted disc with an `icon`, or with the initials of `name`. */
-export function Avatar({ name, icon, size = 40, style }) {
+/**
+ * A tinted disc with an `icon`, or with the initials of `name`. `solidColors` of `{fill, text}`
+ * replace the colours of the disc and the initials.
+ */
+export function Avatar({ name, icon, size = 40, solidColors, style }) {
   const styles = useStyles();
+  const fillStyle = solidColors && { backgroundColor: solidColors.fill, borderWidth: 0 };
   return (
-    <View aria-hidden style={[styles.disc, { height: size, width: size }, style]}>
+    <View aria-hidden style={[styles.disc, { height: size, width: size }, fillStyle, style]}>
       {icon ? (
         <Icon name={icon} size={Math.round(size * 0.52)} color="accentText" />
       ) : (
-        <AppText variant={getInitialsVariant(size)} color="accentText" allowFontScaling={false}>
+        <AppText
+          variant={getInitialsVariant(size)}
+          color="accentText"
+          allowFontScaling={false}
+          style={solidColors && { color: solidColors.text }}
+        >
           {getInitials(name)}
         </AppText>
       )}

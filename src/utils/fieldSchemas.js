@@ -1,6 +1,6 @@
 import { string } from 'yup';
 import { formatIsoDate, getLatestAllowedDate, parseIsoDate } from './dates';
-import { collapseWhitespace } from './text';
+import { cleanName } from './text';
 
 export const MAX_NAME_LENGTH = 60;
 const MAX_NOTES_LENGTH = 2000;
@@ -20,9 +20,9 @@ function createTextSchema(maxLength) {
   );
 }
 
-/** A single line with collapsed whitespace. Append `.required(message)` to reject a blank. */
+/** A single line; see cleanName. Append `.required(message)` to reject a blank. */
 export function createNameSchema(maxLength = MAX_NAME_LENGTH) {
-  return createTextSchema(maxLength).transform(collapseWhitespace);
+  return createTextSchema(maxLength).transform(cleanName);
 }
 
 export function createNotesSchema() {

@@ -12,20 +12,48 @@ export function collapseWhitespace(text) {
   return text.trim().replace(/\s+/g, ' ');
 }
 
-/** Returns a key that is equal for names that differ only by letter case or spacing. */
+// Excludes the tag characters U+E0020 to U+E007F, which distinguish the flags of England and Wales.
+const INVISIBLE_PATTERN = /(?![\u{e0020}-\u{e007f}])\p{Default_Ignorable_Code_Point}/gu;
+// Joiners and variation selectors shape the preceding character in Persian, Indic and emoji text.
+const SHAPING_PATTERN = /[\p{Join_Control}\p{Variation_Selector}]/u;
+const LEADING_INVISIBLE_PATTERN = /(^|\s)\p{Default_Ignorable_Code_Point}+/gu;
+const APOSTROPHE_PATTERN = /[‘’‛ʻʼ`´′＇]/g;
+const HYPHEN_PATTERN = / ?[-‐‑‒–—―−﹣－] ?/g;
+
+/** Returns `name` as it is stored: single-spaced, without invisible characters that shape nothing. */
+export function cleanName(name) {
+  return collapseWhitespace(
+    name
+      .replace(INVISIBLE_PATTERN, character => (SHAPING_PATTERN.test(character) ? character : ''))
+      .replace(LEADING_INVISIBLE_PATTERN, '$1'),
+  );
+}
+
+/**
+ * Returns a key that is equal for names that differ only by letter case, spacing, the kind of
+ * apostrophe or hyphen, or invisible characters.
+ */
 export function normalizeName(name) {
-  return collapseWhitespace(name).normalize('NFC').toLowerCase();
+  return collapseWhitespace(name.replace(INVISIBLE_PATTERN, ''))
+    .replace(APOSTROPHE_PATTERN, "'")
+    .replace(HYPHEN_PATTERN, '-')
+    .toLowerCase()
+    .normalize('NFC');
+}
+
+export function isSameName(left, right) {
+  return normalizeName(left) === normalizeName(right);
 }
 
 // Letters whose stroke or ligature is not a separate mark in Unicode decomposition.
-const LETTER_REPLACEMENTS = { æ: 'ae', đ: 'd', ı: 'i', ł: 'l', ø: 'o', œ: 'oe', ß: 'ss', '’': "'" };
+const LETTER_REPLACEMENTS = { æ: 'ae', đ: 'd', ı: 'i', ł: 'l', ø: 'o', œ: 'oe', ß: 'ss' };
 
 /** Returns a key for substring search that also ignores accents. */
 export function normalizeSearchText(text) {
   return normalizeName(text)
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[æđıłøœß’]/g, letter => LETTER_REPLACEMENTS[letter]);
+    .replace(/[æđıłøœß]/g, letter => LETTER_REPLACEMENTS[letter]);
 }
 
 export function filterByName(items, searchText) {

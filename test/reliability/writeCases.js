@@ -100,6 +100,7 @@ export const WRITE_CASES = [
   ['saveRadarSettings', () => ({ playerId: id, isDefault: true, typeIds: [3, 2, 1] })],
   ['setPlayerActive', () => ({ playerId: id, active: false })],
   ['setRosterActive', () => ({ ...rosterEntry, active: false })],
+  ['setShirtNumber', () => ({ ...rosterEntry, shirtNumber: '00' })],
   ['undoRestore', createRestorePoint],
   ['validateBackup', () => createPopulatedBackupText()],
 ];

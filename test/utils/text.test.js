@@ -1,4 +1,10 @@
-import { filterByName, getInitials, normalizeName } from '../../src/utils/text';
+import {
+  cleanName,
+  filterByName,
+  getInitials,
+  isSameName,
+  normalizeName,
+} from '../../src/utils/text';
 
 test.each([
   ['Maya Okafor', 'MO'],
@@ -20,4 +26,38 @@ test.each([
 
 test('names that differ by case and spacing have the same key', () => {
   expect(normalizeName(' Red  LION ')).toBe(normalizeName('red lion'));
+});
+
+test.each([
+  ["O'Brien", 'O’Brien'],
+  ['Anne-Marie', 'Anne – Marie'],
+  ['Maya', '\u2060 \u2060Maya\u200b'],
+  ['Zo\u00eb', 'Zoe\u0308'],
+  ['علی\u200cرضا', 'علیرضا'],
+  ['Red ❤\ufe0f', 'Red ❤'],
+])('%p and %p are the same name', (left, right) => {
+  expect(isSameName(left, right)).toBe(true);
+});
+
+test.each([
+  ['Zoë', 'Zoe'],
+  ['Ann A Lee', 'Anna Lee'],
+  ['🏴󠁧󠁢󠁥󠁮󠁧󠁿', '🏴󠁧󠁢󠁷󠁬󠁳󠁿'],
+])('%p and %p are different names', (left, right) => {
+  expect(isSameName(left, right)).toBe(false);
+});
+
+test.each(['علی\u200cرضا', 'ශ්\u200dරී', 'അവന്\u200d', '👩\u200d👩\u200d👧', '❤\ufe0f', '🏴󠁧󠁢󠁷󠁬󠁳󠁿'])(
+  'cleaning keeps the characters that shape %p',
+  name => {
+    expect(cleanName(name)).toBe(name);
+  },
+);
+
+test.each([
+  ['\u2060 \u2060Maya \u200eOkafor\u00ad', 'Maya Okafor'],
+  ['\u200b', ''],
+  ['\u200d \ufe0f', ''],
+])('cleaning %p gives %p', (name, expectedName) => {
+  expect(cleanName(name)).toBe(expectedName);
 });

@@ -1,5 +1,6 @@
 import { joinDetails, sortByName } from '../../utils/text';
 import { selectPlayers } from '../players/playersRepository';
+import { IS_ACTIVE_MEMBER } from '../players/playerStatus';
 import { selectTypeDefinitions } from './assessmentTypesRepository';
 
 function parsePlayerSets(rows) {
@@ -8,12 +9,12 @@ function parsePlayerSets(rows) {
     .filter(playerSet => playerSet.playerIds.length > 0);
 }
 
-/** Returns each league's players with both active flags, newest league first. */
+/** Returns each league's active players, newest league first. */
 async function selectActiveRosters(database) {
   const rows = await database.selectRows(
     `SELECT id, name, season,
       (SELECT json_group_array(playerId) FROM RosterEntry JOIN Player ON Player.id = playerId
-        WHERE leagueId = League.id AND RosterEntry.active AND Player.active) AS playerIds
+        WHERE leagueId = League.id AND ${IS_ACTIVE_MEMBER}) AS playerIds
     FROM League ORDER BY id DESC`,
   );
   return parsePlayerSets(rows).map(({ season, ...roster }) => ({

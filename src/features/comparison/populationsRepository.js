@@ -1,5 +1,6 @@
 import { normalizeName } from '../../utils/text';
 import { selectPlayer } from '../players/playersRepository';
+import { IS_ACTIVE_MEMBER } from '../players/playerStatus';
 import { selectGroups } from './groupsRepository';
 import {
   describePopulation,
@@ -12,7 +13,7 @@ import {
 const MEMBER_SQL_BY_KIND = {
   roster: 'SELECT playerId AS id FROM RosterEntry WHERE leagueId = ?',
   activeRoster: `SELECT Player.id FROM RosterEntry JOIN Player ON Player.id = playerId
-                 WHERE leagueId = ? AND RosterEntry.active AND Player.active`,
+                 WHERE leagueId = ? AND ${IS_ACTIVE_MEMBER}`,
   sport: `SELECT DISTINCT playerId AS id FROM RosterEntry WHERE leagueId IN
             (SELECT id FROM League WHERE sportId = (SELECT sportId FROM League WHERE id = ?))`,
   all: 'SELECT id FROM Player',

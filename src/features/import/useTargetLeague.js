@@ -1,25 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useCreatedItems } from '../../hooks/useCreatedItems';
 import { RouteName } from '../../navigation/routeNames';
 
 /**
  * Returns `{league, selectLeague(leagueId), createLeague()}`. `league` is undefined until one is
- * chosen, unless `leagues`, which are newest first, hold only one.
+ * chosen, unless `leagues` holds only one.
  */
 export function useTargetLeague(leagues, initialLeagueId) {
   const navigation = useNavigation();
-  const [selection, setSelection] = useState({ leagueId: initialLeagueId });
+  const [leagueId, selectLeague] = useState(initialLeagueId);
+  const beginCreation = useCreatedItems(leagues, ([league]) => selectLeague(league.id));
 
   function createLeague() {
-    setSelection({ ...selection, newestKnownId: leagues[0]?.id ?? 0 });
+    beginCreation();
     navigation.navigate(RouteName.LEAGUE_EDITOR, { returnsToCaller: true });
   }
 
-  const createdLeague = leagues.find(({ id }) => id > selection.newestKnownId);
-  const selectedLeague = leagues.find(({ id }) => id === selection.leagueId);
+  const selectedLeague = leagues.find(({ id }) => id === leagueId);
   return {
-    league: createdLeague ?? selectedLeague ?? (leagues.length === 1 ? leagues[0] : undefined),
-    selectLeague: leagueId => setSelection({ leagueId }),
+    league: selectedLeague ?? (leagues.length === 1 ? leagues[0] : undefined),
+    selectLeague,
     createLeague,
   };
 }

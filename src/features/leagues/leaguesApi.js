@@ -13,6 +13,7 @@ import {
   removeFromRoster,
   selectRoster,
   setRosterActive,
+  setShirtNumber,
 } from './rosterRepository';
 
 const { COMPARISON, DRAFTS, GAMES, LEAGUES, PLAYERS, SPORTS } = CacheTag;
@@ -34,6 +35,7 @@ export const leaguesApi = baseApi.injectEndpoints({
     getRoster: defineQuery(builder, selectRoster, [GAMES, PLAYERS]),
     addToRoster: defineMutation(builder, addToRoster, [PLAYERS]),
     setRosterActive: defineMutation(builder, setRosterActive, [PLAYERS]),
+    setShirtNumber: defineMutation(builder, setShirtNumber, [PLAYERS]),
     reactivatePlayer: defineMutation(builder, reactivatePlayer, [PLAYERS]),
     removeFromRoster: defineMutation(builder, removeFromRoster, [PLAYERS]),
   }),
@@ -50,4 +52,5 @@ export const {
   useRemoveFromRosterMutation,
   useSaveLeagueMutation,
   useSetRosterActiveMutation,
+  useSetShirtNumberMutation,
 } = leaguesApi;

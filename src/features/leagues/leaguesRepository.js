@@ -17,15 +17,19 @@ import {
 import { buildRosterInsertCommand } from './rosterRepository';
 
 const LEAGUE_QUERY = `
-  SELECT League.id, League.name, season, createdAt,
+  SELECT League.id, League.name, season, teamName, teamColor, createdAt,
     sportId, Sport.key AS sportKey, Sport.name AS sportName, isCustom, scoreUnit
   FROM League JOIN Sport ON Sport.id = sportId`;
 
-function parseLeagueRow({ id, name, season, createdAt, sportId, sportKey, sportName, ...sport }) {
+function parseLeagueRow(row) {
+  const { id, name, season, teamName, teamColor, createdAt, ...sportColumns } = row;
+  const { sportId, sportKey, sportName, ...sport } = sportColumns;
   return {
     id,
     name,
     season,
+    teamName,
+    teamColor,
     createdAt,
     sport: parseSportRow({ ...sport, id: sportId, key: sportKey, name: sportName }),
   };
@@ -59,10 +63,11 @@ export async function selectLeague({ database }, leagueId) {
 function buildLeagueUpsertCommand(league) {
   return buildInsertCommand(
     'League',
-    ['id', 'name', 'season', 'sportId', 'createdAt'],
+    ['id', 'name', 'season', 'teamName', 'teamColor', 'sportId', 'createdAt'],
     [league],
     `ON CONFLICT (id) DO UPDATE
-      SET name = excluded.name, season = excluded.season, sportId = excluded.sportId`,
+      SET name = excluded.name, season = excluded.season, teamName = excluded.teamName,
+        teamColor = excluded.teamColor, sportId = excluded.sportId`,
   );
 }
 
@@ -111,6 +116,8 @@ export async function saveLeague(
     id,
     name,
     season,
+    teamName = '',
+    teamColor = null,
     sportId,
     enabledStatIds,
     newStats = [],
@@ -135,7 +142,15 @@ export async function saveLeague(
   const enabledAddedIds = addedStats.filter(stat => stat.isEnabled).map(stat => stat.id);
 
   await database.executeTransaction([
-    buildLeagueUpsertCommand({ id: leagueId, name, season, sportId, createdAt }),
+    buildLeagueUpsertCommand({
+      id: leagueId,
+      name,
+      season,
+      teamName,
+      teamColor,
+      sportId,
+      createdAt,
+    }),
     buildStatDeleteCommand(deletedStats),
     buildStatInsertCommand([...editedStats, ...addedStats].map(stat => ({ ...stat, leagueId }))),
     { sql: 'DELETE FROM EnabledStat WHERE leagueId = ?', params: [leagueId] },

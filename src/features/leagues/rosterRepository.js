@@ -2,43 +2,59 @@ import { buildInsertCommand } from '../../database/buildInsertCommand';
 import { createIdGenerator } from '../../database/createIdGenerator';
 import { sortByName } from '../../utils/text';
 import { UserFacingError } from '../../utils/UserFacingError';
-import { buildPlayerInsertCommand } from '../players/playersRepository';
+import { addDisplayNames } from '../players/displayNames';
+import { buildPlayerInsertCommand, parsePlayerRow } from '../players/playersRepository';
+import { IS_ACTIVE_MEMBER } from '../players/playerStatus';
 
-const SET_ENTRY_ACTIVE = 'UPDATE RosterEntry SET active = ? WHERE leagueId = ? AND playerId = ?';
+// Switching a guest on or off makes them a member of the roster.
+const SET_ENTRY_ACTIVE =
+  'UPDATE RosterEntry SET active = ?, isGuest = 0 WHERE leagueId = ? AND playerId = ?';
 
-/** Returns the league's players by name. `active` requires both the player and the entry to be. */
+/** Returns the league's players by name, guests included, each with a `displayName`. */
 export async function selectRoster({ database }, leagueId) {
   const rows = await database.selectRows(
-    `SELECT Player.id, name, positions, Player.active AS isPlayerActive, entry.active AS isRosterActive,
+    `SELECT Player.id, name, positions, shirtNumber, isGuest, ${IS_ACTIVE_MEMBER} AS active,
+      Player.active AS isPlayerActive, RosterEntry.active AS isRosterActive,
       (SELECT count(*) FROM Attendance
-        WHERE leagueId = entry.leagueId AND playerId = entry.playerId) AS gameCount
-    FROM RosterEntry AS entry JOIN Player ON Player.id = entry.playerId
-    WHERE entry.leagueId = ?`,
+        WHERE leagueId = RosterEntry.leagueId AND playerId = Player.id) AS gameCount
+    FROM RosterEntry JOIN Player ON Player.id = RosterEntry.playerId
+    WHERE RosterEntry.leagueId = ?`,
     [leagueId],
   );
-  return sortByName(rows).map(row => ({
-    ...row,
-    positions: JSON.parse(row.positions),
+  const players = sortByName(rows).map(row => ({
+    ...parsePlayerRow(row),
+    isGuest: Boolean(row.isGuest),
     isPlayerActive: Boolean(row.isPlayerActive),
     isRosterActive: Boolean(row.isRosterActive),
-    active: Boolean(row.isPlayerActive && row.isRosterActive),
   }));
+  return addDisplayNames(players);
 }
 
-/** Inserts active roster entries, leaving existing entries unchanged. */
+/**
+ * Inserts `entries` of `{leagueId, playerId, shirtNumber?, isGuest?}`. An existing entry changes
+ * only by taking a given `shirtNumber`.
+ */
 export function buildRosterInsertCommand(entries) {
   return buildInsertCommand(
     'RosterEntry',
-    ['leagueId', 'playerId', 'active'],
-    entries.map(entry => ({ active: true, ...entry })),
-    'ON CONFLICT DO NOTHING',
+    ['leagueId', 'playerId', 'active', 'shirtNumber', 'isGuest'],
+    entries.map(({ shirtNumber = null, isGuest = false, ...entry }) => ({
+      active: !isGuest,
+      ...entry,
+      shirtNumber,
+      isGuest,
+    })),
+    'ON CONFLICT DO UPDATE SET shirtNumber = ifnull(excluded.shirtNumber, shirtNumber)',
   );
 }
 
-/** Adds `playerIds` and one new player for each of `newPlayerNames`. Returns all of their ids. */
+/**
+ * Adds `playerIds` and one new player for each of `newPlayerNames`, as guests with `isGuest`.
+ * Returns all of their ids.
+ */
 export async function addToRoster(
   { database, clock },
-  { leagueId, playerIds = [], newPlayerNames = [] },
+  { leagueId, playerIds = [], newPlayerNames = [], isGuest = false },
 ) {
   const generatePlayerId = await createIdGenerator(database, 'Player');
   const createdAt = clock.getCurrentTime().toISOString();
@@ -46,9 +62,19 @@ export async function addToRoster(
   const addedIds = [...playerIds, ...newPlayers.map(player => player.id)];
   await database.executeTransaction([
     buildPlayerInsertCommand(newPlayers),
-    buildRosterInsertCommand(addedIds.map(playerId => ({ leagueId, playerId }))),
+    buildRosterInsertCommand(addedIds.map(playerId => ({ leagueId, playerId, isGuest }))),
   ]);
   return addedIds;
+}
+
+/** `shirtNumber` is text of up to 3 digits, or null for none. */
+export async function setShirtNumber({ database }, { leagueId, playerId, shirtNumber }) {
+  await database.executeTransaction([
+    {
+      sql: 'UPDATE RosterEntry SET shirtNumber = ? WHERE leagueId = ? AND playerId = ?',
+      params: [shirtNumber, leagueId, playerId],
+    },
+  ]);
 }
 
 export async function setRosterActive({ database }, { leagueId, playerId, active }) {

@@ -1,7 +1,9 @@
 import { buildInsertCommand } from '../../database/buildInsertCommand';
 import { createIdGenerator } from '../../database/createIdGenerator';
+import { indexById } from '../../utils/collections';
 import { formatCount, sortByName } from '../../utils/text';
 import { UserFacingError } from '../../utils/UserFacingError';
+import { addDisplayNames, listSameNameGroups } from './displayNames';
 
 const PLAYER_COLUMNS = ['id', 'name', 'positions', 'active', 'notes', 'createdAt'];
 
@@ -10,9 +12,25 @@ export function parsePlayerRow(row) {
   return { ...row, positions: JSON.parse(row.positions), active: row.active === 1 };
 }
 
-export async function selectPlayers({ database }) {
-  const rows = await database.selectRows('SELECT id, name, positions, active FROM Player');
-  return sortByName(rows.map(parsePlayerRow));
+/**
+ * Returns `players` with a `displayName`, for a list that spans leagues. Those who share a name are
+ * described by their newest roster entry.
+ */
+export async function selectWithDisplayNames({ database }, players) {
+  const sharedNameIds = listSameNameGroups(players).flatMap(group => group.map(({ id }) => id));
+  const entries = await database.selectRows(
+    `SELECT playerId AS id, max(leagueId) AS leagueId, shirtNumber, League.name AS leagueName
+    FROM RosterEntry JOIN League ON League.id = leagueId
+    WHERE playerId IN (SELECT value FROM json_each(?)) GROUP BY playerId`,
+    [JSON.stringify(sharedNameIds)],
+  );
+  const entryByPlayerId = indexById(entries);
+  return addDisplayNames(players, player => entryByPlayerId.get(player.id) ?? {});
+}
+
+export async function selectPlayers(services) {
+  const rows = await services.database.selectRows('SELECT id, name, positions, active FROM Player');
+  return selectWithDisplayNames(services, sortByName(rows.map(parsePlayerRow)));
 }
 
 /**

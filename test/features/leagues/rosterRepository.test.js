@@ -4,6 +4,7 @@ import {
   removeFromRoster,
   selectRoster,
   setRosterActive,
+  setShirtNumber,
 } from '../../../src/features/leagues/rosterRepository';
 import { selectPlayers, setPlayerActive } from '../../../src/features/players/playersRepository';
 import { recordGame } from '../../builders/gameBuilders';
@@ -82,4 +83,30 @@ test('an entry with a game cannot be removed', async () => {
   await expect(removeFromRoster(services, { leagueId, playerId })).rejects.toThrow(
     'Make them inactive instead',
   );
+});
+
+test('a guest is on the roster without being active', async () => {
+  await addToRoster(services, { leagueId, newPlayerNames: ['Ada'], isGuest: true });
+
+  const [guest] = await selectRoster(services, leagueId);
+  expect(guest).toMatchObject({ name: 'Ada', isGuest: true, active: false });
+});
+
+test('switching a guest on makes them a member', async () => {
+  const [guestId] = await addToRoster(services, {
+    leagueId,
+    newPlayerNames: ['Ada'],
+    isGuest: true,
+  });
+
+  await setRosterActive(services, { leagueId, playerId: guestId, active: true });
+
+  const [member] = await selectRoster(services, leagueId);
+  expect(member).toMatchObject({ name: 'Ada', isGuest: false, active: true });
+});
+
+test('a shirt number keeps its leading zero', async () => {
+  await setShirtNumber(services, { leagueId, playerId, shirtNumber: '00' });
+
+  expect(await selectRoster(services, leagueId)).toMatchObject([{ shirtNumber: '00' }]);
 });

@@ -6,6 +6,7 @@ export const leagueChanges = [
   // Text, so that "00" differs from "0".
   `ALTER TABLE RosterEntry ADD COLUMN shirtNumber TEXT
     CHECK (length(shirtNumber) BETWEEN 1 AND 3 AND shirtNumber NOT GLOB '*[^0-9]*')`,
-  `ALTER TABLE RosterEntry ADD COLUMN
-    isGuest INTEGER NOT NULL DEFAULT 0 CHECK (isGuest IN (0, 1))`,
+  // A guest's entry is never active, so a guest is not offered for another game.
+  `ALTER TABLE RosterEntry ADD COLUMN isGuest INTEGER NOT NULL DEFAULT 0
+    CHECK (isGuest = 0 OR (isGuest = 1 AND active = 0))`,
 ];

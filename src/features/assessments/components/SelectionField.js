@@ -1,30 +1,13 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Chip, ChipRow } from '../../../components/Chip';
 import { SelectField } from '../../../components/form/SelectField';
 import { Sheet } from '../../../components/overlay/Sheet';
+import { useCreatedItems } from '../../../hooks/useCreatedItems';
 import { spacing } from '../../../theme';
 import { hasEveryItem, toggleItems } from '../../../utils/collections';
-
-/** Returns `beginCreation()`. The next `items` that appear after that call are added to `field`. */
-function useCreatedItemSelection(items, { value: selectedIds, onChange }) {
-  const previousIdsRef = useRef(null);
-
-  useEffect(() => {
-    const previousIds = previousIdsRef.current;
-    const createdItems = previousIds ? items.filter(item => !previousIds.has(item.id)) : [];
-    if (createdItems.length > 0) {
-      previousIdsRef.current = null;
-      onChange([...selectedIds, ...createdItems.map(item => item.id)]);
-    }
-  }, [items, onChange, selectedIds]);
-
-  return function beginCreation() {
-    previousIdsRef.current = new Set(items.map(item => item.id));
-  };
-}
 
 /**
  * A form field whose value is a list of ids of `items`, edited in a sheet.
@@ -44,7 +27,9 @@ export function SelectionField({
 }) {
   const { field, fieldState } = useController({ control, name });
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const beginCreation = useCreatedItemSelection(items, field);
+  const beginCreation = useCreatedItems(items, createdItems =>
+    field.onChange([...field.value, ...createdItems.map(item => item.id)]),
+  );
   const closeSheet = () => setIsSheetVisible(false);
 
   function createItem() {

@@ -1,54 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { FlatList } from 'react-native';
-import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
-import { Divider } from '../../../components/Card';
-import { CheckRow } from '../../../components/CheckRow';
 import { EmptyState } from '../../../components/EmptyState';
 import { Sheet } from '../../../components/overlay/Sheet';
 import { QueryState } from '../../../components/QueryState';
-import { SearchField } from '../../../components/SearchField';
+import { SearchableList } from '../../../components/SearchableList';
 import { RouteName } from '../../../navigation/routeNames';
-import { filterByName, joinDetails } from '../../../utils/text';
+import { PlayerCheckRow } from '../../players/components/PlayerCheckRow';
 import { useGetPlayersQuery } from '../../players/playersApi';
-import { formatPositions } from '../../players/positions';
 import { listMembersFirst } from '../listMembersFirst';
 
 function CandidateList({ candidates, radar: { population, otherPlayer }, onSelect }) {
-  const [searchText, setSearchText] = useState('');
-
-  function renderCandidate({ item: player }) {
-    return (
-      <CheckRow
-        role="radio"
-        label={player.name}
-        title={player.name}
-        detail={joinDetails(
-          formatPositions(player),
-          !player.active && 'Inactive',
-          !population.memberIds.includes(player.id) && 'Outside this group',
-        )}
-        leading={<Avatar name={player.name} />}
-        isChecked={player.id === otherPlayer?.id}
-        onPress={() => onSelect(player.id)}
-      />
-    );
-  }
-
   return (
-    <>
-      <SearchField label="Search players" value={searchText} onChangeText={setSearchText} />
-      <FlatList
-        data={listMembersFirst(filterByName(candidates, searchText), population.memberIds)}
-        renderItem={renderCandidate}
-        keyboardShouldPersistTaps="handled"
-        ItemSeparatorComponent={Divider}
-        ListEmptyComponent={
-          <EmptyState icon="magnify" title="No match" message="Try another spelling." />
-        }
-      />
-    </>
+    <SearchableList
+      items={listMembersFirst(candidates, population.memberIds)}
+      searchLabel="Search players"
+      renderItem={player => (
+        <PlayerCheckRow
+          role="radio"
+          player={player}
+          note={!population.memberIds.includes(player.id) && 'Outside this group'}
+          isChecked={player.id === otherPlayer?.id}
+          onPress={() => onSelect(player.id)}
+        />
+      )}
+    />
   );
 }
 

@@ -1,10 +1,8 @@
-import { Fragment, useState } from 'react';
-import { FlatList, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
+import { Fragment } from 'react';
+import { View } from 'react-native';
 import { Divider } from '../../../components/Card';
 import { Sheet } from '../../../components/overlay/Sheet';
-import { SearchField } from '../../../components/SearchField';
-import { filterByName } from '../../../utils/text';
+import { SearchableList } from '../../../components/SearchableList';
 
 const MAX_UNSEARCHED_COUNT = 8;
 
@@ -13,7 +11,6 @@ const MAX_UNSEARCHED_COUNT = 8;
  * virtualised and searchable. `children`, such as a nested sheet, follow the list.
  */
 export function ListSheet({ items, renderItem, children, ...sheetProps }) {
-  const [searchText, setSearchText] = useState('');
   if (items.length <= MAX_UNSEARCHED_COUNT) {
     return (
       <Sheet {...sheetProps}>
@@ -31,19 +28,7 @@ export function ListSheet({ items, renderItem, children, ...sheetProps }) {
   }
   return (
     <Sheet hasList {...sheetProps}>
-      <SearchField label="Search" value={searchText} onChangeText={setSearchText} />
-      <FlatList
-        data={searchText === '' ? items : filterByName(items, searchText)}
-        keyboardShouldPersistTaps="handled"
-        keyExtractor={item => String(item.key)}
-        renderItem={({ item }) => renderItem(item)}
-        ItemSeparatorComponent={Divider}
-        ListEmptyComponent={
-          <AppText color="textSecondary" align="center">
-            Nothing matches. Try fewer letters.
-          </AppText>
-        }
-      />
+      <SearchableList items={items} searchLabel="Search" renderItem={renderItem} />
       {children}
     </Sheet>
   );

@@ -1,26 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { SelectField } from '../../../components/form/SelectField';
+import { useCreatedItems } from '../../../hooks/useCreatedItems';
 import { RouteName } from '../../../navigation/routeNames';
 import { PopularSports } from '../../sports/components/PopularSports';
 import { SportPickerSheet } from '../../sports/components/SportPickerSheet';
 import { getRecommendedStatIds } from '../leagueFormValues';
-
-/** Calls `onCreated` with those of `items` whose ids were not in an earlier render's. */
-function useCreatedItems(items, onCreated) {
-  const knownIdsRef = useRef(null);
-  useEffect(() => {
-    const knownIds = knownIdsRef.current;
-    knownIdsRef.current = new Set(items.map(item => item.id));
-    const createdItems = knownIds ? items.filter(item => !knownIds.has(item.id)) : [];
-    if (createdItems.length > 0) {
-      onCreated(createdItems);
-    }
-  }, [items, onCreated]);
-}
 
 function describeScore(sport) {
   if (!sport) {
@@ -50,12 +38,23 @@ export function SportField({ form, sports, sport, isLocked }) {
   }
 
   // The sport editor opens above this form, which adopts the sport or stats that it creates.
-  useCreatedItems(sports, ([createdSport]) => selectSport(createdSport));
-  useCreatedItems(
+  const beginSportCreation = useCreatedItems(sports, ([createdSport]) => selectSport(createdSport));
+  const beginStatCreation = useCreatedItems(
     sports.flatMap(({ stats }) => stats),
     createdStats =>
       enableRecommendedStats(createdStats.filter(stat => sport?.stats.includes(stat))),
   );
+
+  function openPicker() {
+    beginSportCreation();
+    beginStatCreation();
+    setIsPickerOpen(true);
+  }
+
+  function editSport() {
+    beginStatCreation();
+    navigation.navigate(RouteName.SPORT_EDITOR, { sportId: sport.id });
+  }
 
   return (
     <View>
@@ -68,7 +67,7 @@ export function SportField({ form, sports, sport, isLocked }) {
         hint={isLocked ? 'The sport is fixed once a league has games.' : describeScore(sport)}
         error={fieldState.error?.message}
         isDisabled={isLocked}
-        onPress={() => setIsPickerOpen(true)}
+        onPress={openPicker}
       />
       {!sport && <PopularSports sports={sports} onSelect={selectSport} />}
       {sport?.isCustom && (
@@ -76,7 +75,7 @@ export function SportField({ form, sports, sport, isLocked }) {
           title="Edit this sport"
           icon="pencil-outline"
           variant="text"
-          onPress={() => navigation.navigate(RouteName.SPORT_EDITOR, { sportId: sport.id })}
+          onPress={editSport}
           style={styles.link}
         />
       )}

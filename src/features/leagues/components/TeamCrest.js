@@ -1,0 +1,13 @@
+import { Avatar } from '../../../components/Avatar';
+import { getTeamColors } from '../../../theme';
+
+/** The initials of the team, or else of the league, on the team's colour. */
+export function TeamCrest({ league, size }) {
+  return (
+    <Avatar
+      name={league.teamName || league.name}
+      size={size}
+      solidColors={getTeamColors(league.teamColor)}
+    />
+  );
+}

@@ -1,0 +1,65 @@
+import { groupBy } from '../../utils/collections';
+import { joinDetails, normalizeName } from '../../utils/text';
+import { formatPositions } from './positions';
+
+// Excludes a shirt number, an initial ("J. Smith") and a leading surname ("Okafor, Maya").
+const FIRST_NAME_PATTERN = /^[\p{L}\p{M}'’-]{2,}(?= )/u;
+const SURNAME_PARTICLE_PATTERN =
+  /^(abu|al|bin|da|das|de|del|della|den|der|di|do|dos|du|el|ibn|la|le|mac|mc|st|te|ten|ter|van|von)$/i;
+
+/** Returns "#7", or null for a player without a number. */
+export function formatShirtNumber({ shirtNumber }) {
+  return shirtNumber ? `#${shirtNumber}` : null;
+}
+
+/** Returns the groups of two or more of `players` whose names are equal. */
+export function listSameNameGroups(players) {
+  const groups = groupBy(players, player => normalizeName(player.name));
+  return [...groups.values()].filter(group => group.length > 1);
+}
+
+/** Returns `[id, qualifier]` for each of `players`, who share a name. One qualifier may be blank. */
+function listQualifiers(players) {
+  const playersInIdOrder = [...players].sort((left, right) => left.id - right.id);
+  const qualifiers = [
+    playersInIdOrder.map(formatShirtNumber),
+    playersInIdOrder.map(player => player.leagueName),
+    playersInIdOrder.map(formatPositions),
+  ].find(texts => new Set(texts.map(text => normalizeName(text ?? ''))).size === players.length);
+  return playersInIdOrder.map((player, index) => [
+    player.id,
+    qualifiers ? qualifiers[index] : `${index + 1} of ${players.length}`,
+  ]);
+}
+
+/**
+ * Returns `players` with a `displayName`: the name, followed for those who share it by the first of
+ * shirt number, league and positions that tells them apart ("Sam Lee · #7"), or else by the order
+ * in which they were added. `getEntry(player)` supplies `shirtNumber` and `leagueName`.
+ */
+export function addDisplayNames(players, getEntry = player => player) {
+  const qualifierById = new Map(
+    listSameNameGroups(players).flatMap(group =>
+      listQualifiers(group.map(player => ({ ...player, ...getEntry(player) }))),
+    ),
+  );
+  return players.map(player => ({
+    ...player,
+    displayName: joinDetails(player.name, qualifierById.get(player.id)),
+  }));
+}
+
+function extractFirstName({ name }) {
+  const firstWord = FIRST_NAME_PATTERN.exec(name)?.[0];
+  return firstWord && !SURNAME_PARTICLE_PATTERN.test(firstWord) ? firstWord : name;
+}
+
+/** Returns `players` with a `shortName`: the first name, or `displayName` if another shares it. */
+export function addShortNames(players) {
+  const playersByFirstName = groupBy(players, player => normalizeName(extractFirstName(player)));
+  return players.map(player => {
+    const firstName = extractFirstName(player);
+    const isUnique = playersByFirstName.get(normalizeName(firstName)).length === 1;
+    return { ...player, shortName: isUnique ? firstName : player.displayName };
+  });
+}
