@@ -1,7 +1,7 @@
 import { buildInsertCommand } from '../../database/buildInsertCommand';
 import { createIdGenerator } from '../../database/createIdGenerator';
 import { UserFacingError } from '../../utils/UserFacingError';
-import { resolveRates } from '../sports/resolveRates';
+import { resolveSportModel } from '../sports/resolveSportModel';
 import { parseSportRow, selectSportStats } from '../sports/sportsRepository';
 import {
   assertStatsAreDeletable,
@@ -41,7 +41,7 @@ export async function selectLeagues({ database }) {
   return rows.map(parseLeagueRow);
 }
 
-/** Returns the league with its sport's stats followed by its own, and its available rates. */
+/** Returns the league with its sport's stats followed by its own, and how they relate. */
 export async function selectLeague({ database }, leagueId) {
   const [leagueRow] = await database.selectRows(`${LEAGUE_QUERY} WHERE League.id = ?`, [leagueId]);
   if (!leagueRow) {
@@ -55,8 +55,8 @@ export async function selectLeague({ database }, leagueId) {
   );
   const stats = statRows.map(row => ({ ...parseStatRow(row), isEnabled: Boolean(row.isEnabled) }));
   const enabledStats = stats.filter(stat => stat.isEnabled);
-  const rates = resolveRates(leagueRow.sportKey, enabledStats);
-  return { ...parseLeagueRow(leagueRow), stats, enabledStats, rates };
+  const model = resolveSportModel(leagueRow.sportKey, stats);
+  return { ...parseLeagueRow(leagueRow), stats, enabledStats, ...model };
 }
 
 /** Inserts `league`. If its id exists, it is updated and keeps its `createdAt`. */

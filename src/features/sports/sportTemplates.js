@@ -1,3 +1,4 @@
+import { expandTemplate } from './expandTemplate';
 import { courtSports } from './templates/courtSports';
 import { cricketSports } from './templates/cricketSports';
 import { diamondSports } from './templates/diamondSports';
@@ -28,45 +29,6 @@ const SPORT_FAMILIES = [
   { name: 'Racing', sports: racingSports },
 ];
 
-const STAT_DEFAULTS = {
-  valueType: 'count',
-  higherIsBetter: true,
-  recommended: false,
-  isScoring: false,
-};
-
-function expandRate(sport, { numerators, denominators, qualifiers = denominators, ...rate }) {
-  const getStatKeys = localKeys => localKeys.map(localKey => `${sport.key}.${localKey}`);
-  const format = rate.format ?? 'percent';
-  return {
-    key: `${sport.key}.${rate.code}`,
-    format,
-    multiplier: 1,
-    isProportion: format === 'percent',
-    higherIsBetter: true,
-    denominatorLabel: sport.stats.find(stat => stat.key === denominators[0]).name.toLowerCase(),
-    ...rate,
-    inputKeys: getStatKeys([...numerators, ...denominators, ...qualifiers]),
-    numeratorKeys: getStatKeys(numerators),
-    denominatorKeys: getStatKeys(denominators),
-    qualifyingKeys: getStatKeys(qualifiers),
-  };
-}
-
-function expandTemplate(sport, family) {
-  return {
-    aliases: [],
-    ...sport,
-    family,
-    stats: sport.stats.map(stat => ({
-      ...STAT_DEFAULTS,
-      ...stat,
-      key: `${sport.key}.${stat.key}`,
-    })),
-    rates: sport.rates.map(rate => expandRate(sport, rate)),
-  };
-}
-
 /** The built-in sports, with defaults applied and qualified keys. See docs/sports.md. */
 export const SPORT_TEMPLATES = SPORT_FAMILIES.flatMap(family =>
   family.sports.map(sport => expandTemplate(sport, family.name)),
@@ -74,15 +36,18 @@ export const SPORT_TEMPLATES = SPORT_FAMILIES.flatMap(family =>
 
 const TEMPLATES_BY_KEY = new Map(SPORT_TEMPLATES.map(template => [template.key, template]));
 
-const CUSTOM_SPORT_TEMPLATE = {
-  family: 'Your sports',
-  aliases: [],
-  icon: 'whistle',
-  positions: [],
-  rates: [],
-};
+const STAT_TEMPLATES_BY_KEY = new Map(
+  SPORT_TEMPLATES.flatMap(template => template.stats).map(stat => [stat.key, stat]),
+);
 
-/** Returns the attributes of a sport that are not stored: family, aliases, icon, positions, rates. */
+const CUSTOM_SPORT_TEMPLATE = expandTemplate({ key: 'custom', icon: 'whistle' }, 'Your sports');
+
+/** Returns the template of a built-in sport, or the defaults that every custom sport shares. */
 export function getSportTemplate(sportKey) {
   return TEMPLATES_BY_KEY.get(sportKey) ?? CUSTOM_SPORT_TEMPLATE;
+}
+
+/** Returns the template of a built-in stat, or undefined for a custom one. */
+export function getStatTemplate(statKey) {
+  return STAT_TEMPLATES_BY_KEY.get(statKey);
 }

@@ -17,8 +17,18 @@ import {
 } from './statRows';
 
 export function parseSportRow({ id, key, name, isCustom, scoreUnit }) {
-  const { icon, positions } = getSportTemplate(key);
-  return { id, key, name, isCustom: Boolean(isCustom), scoreUnit, icon, positions };
+  const { icon, positions, hasComparableMargins, shootOut } = getSportTemplate(key);
+  return {
+    id,
+    key,
+    name,
+    isCustom: Boolean(isCustom),
+    scoreUnit,
+    icon,
+    positions,
+    hasComparableMargins,
+    shootOut,
+  };
 }
 
 /** Returns the built-in and custom sports by name, each with its stats in display order. */

@@ -1,6 +1,7 @@
 import { buildInsertCommand } from '../../database/buildInsertCommand';
+import { getStatTemplate } from './sportTemplates';
 
-const EDITABLE_COLUMNS = [
+export const EDITABLE_COLUMNS = [
   'code',
   'name',
   'valueType',
@@ -8,6 +9,8 @@ const EDITABLE_COLUMNS = [
   'higherIsBetter',
   'recommended',
   'isScoring',
+  'ranksByBest',
+  'pointValue',
   'sortOrder',
 ];
 
@@ -15,10 +18,12 @@ const UPDATE_ON_CONFLICT = `ON CONFLICT (id) DO UPDATE SET
   ${EDITABLE_COLUMNS.map(column => `${column} = excluded.${column}`).join(', ')}`;
 
 /** The select list that parseStatRow expects. */
-export const STAT_COLUMNS =
-  'id, key, code, name, valueType, notation, higherIsBetter, recommended, isScoring, leagueId';
+export const STAT_COLUMNS = `id, key, code, name, valueType, notation, higherIsBetter, recommended,
+  isScoring, ranksByBest, pointValue, leagueId`;
 
+/** Returns the stored attributes of a stat, with those that only its template declares. */
 export function parseStatRow(row) {
+  const template = getStatTemplate(row.key);
   return {
     id: row.id,
     key: row.key,
@@ -29,7 +34,13 @@ export function parseStatRow(row) {
     higherIsBetter: Boolean(row.higherIsBetter),
     recommended: Boolean(row.recommended),
     isScoring: Boolean(row.isScoring),
+    ranksByBest: Boolean(row.ranksByBest),
+    pointValue: row.pointValue,
     leagueId: row.leagueId,
+    hasTotal: template?.hasTotal ?? (row.valueType === 'count' && !row.ranksByBest),
+    isWorkload: template?.isWorkload ?? false,
+    roleKey: template?.roleKey ?? null,
+    plausibleRange: template?.plausibleRange ?? null,
   };
 }
 
@@ -44,6 +55,8 @@ export function buildStatInsertCommand(stats) {
     sportId: stat.sportId ?? null,
     leagueId: stat.leagueId ?? null,
     notation: stat.notation ?? null,
+    ranksByBest: stat.ranksByBest ?? false,
+    pointValue: stat.pointValue ?? null,
     recommended: stat.recommended ?? false,
     sortOrder: stat.sortOrder ?? 0,
   }));

@@ -1,7 +1,7 @@
 import { createIdGenerator } from '../../database/createIdGenerator';
 import { buildSportInsertCommand } from './sportsRepository';
 import { SPORT_TEMPLATES } from './sportTemplates';
-import { buildStatInsertCommand } from './statRows';
+import { buildStatInsertCommand, EDITABLE_COLUMNS } from './statRows';
 
 /**
  * Gives each of `expectedRows` the id of the stored row with its key, or a new id.
@@ -41,7 +41,8 @@ export async function synchronizeBuiltInSports({ database }, templates = SPORT_T
     'StatDef',
     templates.flatMap((template, index) =>
       template.stats.map((stat, sortOrder) => ({
-        ...stat,
+        ...Object.fromEntries(EDITABLE_COLUMNS.map(column => [column, stat[column]])),
+        key: stat.key,
         sortOrder,
         sportId: sports.rows[index].id,
       })),

@@ -2,6 +2,7 @@ import { RowCard } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { SectionHeading } from '../../../components/SectionHeading';
+import { listMissingInputKeys } from '../../sports/resolveSportModel';
 import { getSportTemplate } from '../../sports/sportTemplates';
 
 function listStatNames(stats) {
@@ -11,10 +12,14 @@ function listStatNames(stats) {
 /** Lists the rates of `sport`. Pressing one that lacks inputs passes their ids to `onEnable`. */
 export function RateList({ sport, enabledStatIds, onEnable }) {
   const { rates } = getSportTemplate(sport.key);
+  const enabledKeys = sport.stats
+    .filter(stat => enabledStatIds.includes(stat.id))
+    .map(stat => stat.key);
 
   function renderRate(rate) {
     const inputStats = sport.stats.filter(stat => rate.inputKeys.includes(stat.key));
-    const missingStats = inputStats.filter(stat => !enabledStatIds.includes(stat.id));
+    const missingKeys = listMissingInputKeys(rate, enabledKeys);
+    const missingStats = sport.stats.filter(stat => missingKeys.includes(stat.key));
     if (missingStats.length === 0) {
       return (
         <ListRow

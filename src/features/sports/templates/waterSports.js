@@ -1,3 +1,5 @@
+import { createSavePercentage } from './sharedParts';
+
 export const waterSports = [
   {
     key: 'waterPolo',
@@ -25,13 +27,7 @@ export const waterSports = [
     ],
     rates: [
       { code: 'SH%', name: 'Shooting percentage', numerators: ['goals'], denominators: ['shots'] },
-      {
-        code: 'SV%',
-        name: 'Save percentage',
-        numerators: ['saves'],
-        denominators: ['saves', 'goalsAgainst'],
-        denominatorLabel: 'shots faced',
-      },
+      createSavePercentage('goalsAgainst'),
     ],
   },
   {
@@ -40,9 +36,18 @@ export const waterSports = [
     icon: 'swim',
     scoreUnit: 'points',
     positions: ['Freestyle', 'Backstroke', 'Breaststroke', 'Butterfly', 'Medley'],
+    scoringLabel: 'Meets with points',
+    shootOut: { name: 'Swim-off', phrase: 'in a swim-off' },
     stats: [
       { key: 'points', code: 'PTS', name: 'Points', recommended: true, isScoring: true },
-      { key: 'eventsSwum', code: 'EV', name: 'Events swum', recommended: true },
+      {
+        key: 'eventsSwum',
+        code: 'EV',
+        name: 'Events swum',
+        recommended: true,
+        isWorkload: true,
+        range: [0, 12],
+      },
       { key: 'eventWins', code: 'WIN', name: 'Event wins', recommended: true },
       { key: 'personalBests', code: 'PB', name: 'Personal bests', recommended: true },
       {
@@ -52,6 +57,9 @@ export const waterSports = [
         valueType: 'duration',
         higherIsBetter: false,
         recommended: true,
+        ranksByBest: true,
+        notation: 'seconds',
+        range: [18, 300],
       },
       {
         key: 'freestyle100',
@@ -59,6 +67,9 @@ export const waterSports = [
         name: '100 freestyle',
         valueType: 'duration',
         higherIsBetter: false,
+        ranksByBest: true,
+        notation: 'seconds',
+        range: [40, 480],
       },
       {
         key: 'backstroke100',
@@ -66,6 +77,9 @@ export const waterSports = [
         name: '100 backstroke',
         valueType: 'duration',
         higherIsBetter: false,
+        ranksByBest: true,
+        notation: 'seconds',
+        range: [44, 480],
       },
       {
         key: 'breaststroke100',
@@ -73,6 +87,9 @@ export const waterSports = [
         name: '100 breaststroke',
         valueType: 'duration',
         higherIsBetter: false,
+        ranksByBest: true,
+        notation: 'seconds',
+        range: [50, 480],
       },
       {
         key: 'butterfly100',
@@ -80,6 +97,9 @@ export const waterSports = [
         name: '100 butterfly',
         valueType: 'duration',
         higherIsBetter: false,
+        ranksByBest: true,
+        notation: 'seconds',
+        range: [43, 480],
       },
       {
         key: 'medley200',
@@ -87,8 +107,35 @@ export const waterSports = [
         name: '200 individual medley',
         valueType: 'duration',
         higherIsBetter: false,
+        ranksByBest: true,
+        notation: 'minutes',
+        range: [100, 900],
       },
       { key: 'disqualifications', code: 'DQ', name: 'Disqualifications', higherIsBetter: false },
+    ],
+    roles: [
+      {
+        key: 'swimming',
+        name: 'Swimming',
+        stats: [
+          'points',
+          'eventsSwum',
+          'eventWins',
+          'personalBests',
+          'freestyle50',
+          'freestyle100',
+          'backstroke100',
+          'breaststroke100',
+          'butterfly100',
+          'medley200',
+          'disqualifications',
+        ],
+        gameLabel: 'meet swum',
+        absenceLabel: 'didn’t swim',
+      },
+    ],
+    constraints: [
+      { parts: ['eventWins', 'disqualifications'], whole: 'eventsSwum', isWholeOptional: true },
     ],
     rates: [
       {

@@ -1,0 +1,154 @@
+export const SPORT_DEFAULTS = {
+  aliases: [],
+  positions: [],
+  hasComparableMargins: true,
+  shootOut: { name: 'Shoot-out', phrase: 'on penalties' },
+  scoringLabel: 'Games with a score',
+  stats: [],
+  roles: [],
+  constraints: [],
+  rates: [],
+  figures: [],
+  differences: [],
+};
+
+const STAT_DEFAULTS = {
+  valueType: 'count',
+  higherIsBetter: true,
+  recommended: false,
+  isScoring: false,
+  ranksByBest: false,
+  pointValue: null,
+};
+
+function qualifyKey(sport, localKey) {
+  return `${sport.key}.${localKey}`;
+}
+
+function qualifyKeys(sport, localKeys) {
+  return localKeys.map(localKey => qualifyKey(sport, localKey));
+}
+
+/** Expands a list of stat keys, or an object from stat key to weight, to `{statKey, weight}`. */
+function expandTerms(sport, terms) {
+  const entries = Array.isArray(terms) ? terms.map(key => [key, 1]) : Object.entries(terms);
+  return entries.map(([key, weight]) => ({ statKey: qualifyKey(sport, key), weight }));
+}
+
+function expandRole(sport, { key, stats, workload, ...labels }) {
+  return {
+    ...labels,
+    key: qualifyKey(sport, key),
+    statKeys: qualifyKeys(sport, stats),
+    workloadKey: workload ? qualifyKey(sport, workload) : null,
+  };
+}
+
+function expandStat(sport, roles, { key, sumOf, range, ...stat }) {
+  const statKey = qualifyKey(sport, key);
+  return {
+    ...STAT_DEFAULTS,
+    notation: stat.valueType === 'duration' ? 'minutes' : null,
+    ...stat,
+    key: statKey,
+    roleKey: roles.find(role => role.statKeys.includes(statKey))?.key ?? null,
+    terms: sumOf ? expandTerms(sport, sumOf) : null,
+    plausibleRange: range ? { min: range[0], max: range[1] } : null,
+  };
+}
+
+function expandRatio(sport, { stats, roles }, rate) {
+  const { numerators, denominators, requiresDenominator, format = 'percent', ...options } = rate;
+  const findStat = term => stats.find(stat => stat.key === term.statKey);
+  const numeratorTerms = expandTerms(sport, numerators);
+  const denominatorTerms = expandTerms(sport, denominators);
+  const denominatorStat = findStat(denominatorTerms[0]);
+  const role = roles.find(({ key }) => key === denominatorStat.roleKey);
+  const isProportion = options.isProportion ?? format === 'percent';
+  const countsEveryRoleGame = role && !isProportion && !requiresDenominator;
+  return {
+    format,
+    multiplier: 1,
+    higherIsBetter: true,
+    denominatorLabel: denominatorStat.name.toLowerCase(),
+    zeroDenominatorLabel: null,
+    ...options,
+    key: qualifyKey(sport, rate.code),
+    isProportion,
+    roleKey: denominatorStat.roleKey,
+    numeratorTerms,
+    denominatorTerms,
+    inputKeys: [...new Set([...numeratorTerms, ...denominatorTerms].map(term => term.statKey))],
+    countedKeys: countsEveryRoleGame ? role.statKeys : denominatorTerms.map(term => term.statKey),
+    // A blank count adds nothing, whereas a blank measurement is unknown.
+    requiredKeys: numeratorTerms
+      .map(findStat)
+      .filter(stat => stat.valueType !== 'count')
+      .map(stat => stat.key),
+    addends: [],
+  };
+}
+
+function expandRate(sport, model, rate) {
+  if (!rate.sumOf) {
+    return expandRatio(sport, model, rate);
+  }
+  const addends = sport.rates
+    .filter(other => rate.sumOf.includes(other.code))
+    .map(other => expandRatio(sport, model, other));
+  return {
+    ...addends[0],
+    key: qualifyKey(sport, rate.code),
+    code: rate.code,
+    name: rate.name,
+    isProportion: false,
+    numeratorTerms: [],
+    denominatorTerms: [],
+    inputKeys: [...new Set(addends.flatMap(addend => addend.inputKeys))],
+    addends,
+  };
+}
+
+function expandConstraint(sport, { parts, whole, isWholeOptional = false }) {
+  return { parts: expandTerms(sport, parts), wholeKey: qualifyKey(sport, whole), isWholeOptional };
+}
+
+/** Successes cannot exceed attempts. The attempts may be blank, as the rate then omits the game. */
+function listImpliedConstraints(rates) {
+  return rates
+    .filter(rate => rate.isProportion && rate.denominatorTerms.length === 1)
+    .map(rate => ({
+      parts: rate.numeratorTerms,
+      wholeKey: rate.denominatorTerms[0].statKey,
+      isWholeOptional: true,
+    }));
+}
+
+/** Applies the defaults of docs/sports.md to `template`, and prefixes its keys with the sport's. */
+export function expandTemplate(template, family) {
+  const sport = { ...SPORT_DEFAULTS, ...template, family };
+  const roles = sport.roles.map(role => expandRole(sport, role));
+  const stats = sport.stats.map(stat => expandStat(sport, roles, stat));
+  const rates = sport.rates.map(rate => expandRate(sport, { stats, roles }, rate));
+  return {
+    ...sport,
+    roles,
+    stats,
+    rates,
+    constraints: [
+      ...sport.constraints.map(constraint => expandConstraint(sport, constraint)),
+      ...listImpliedConstraints(rates),
+    ],
+    figures: sport.figures.map(({ key, stats: statKeys, ...figure }) => ({
+      ...figure,
+      key: qualifyKey(sport, key),
+      statKeys: qualifyKeys(sport, statKeys),
+    })),
+    differences: sport.differences.map(({ key, sumOf, ...difference }) => ({
+      ...difference,
+      key: qualifyKey(sport, key),
+      terms: expandTerms(sport, sumOf),
+    })),
+    concededKey: sport.concededStat ? qualifyKey(sport, sport.concededStat) : null,
+  };
+}

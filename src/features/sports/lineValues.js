@@ -1,0 +1,43 @@
+import { roundValue } from '../../utils/numberParsing';
+
+// A line holds one player's values in one game, by stat id. A blank is null or absent.
+
+export function hasValue(line, statId) {
+  return typeof line[statId] === 'number';
+}
+
+/** Returns the weighted sum of `terms`, or null when all of them are blank. */
+export function sumTerms(terms, line) {
+  if (!terms.some(term => hasValue(line, term.statId))) {
+    return null;
+  }
+  return roundValue(
+    terms.reduce((sum, { statId, weight }) => sum + weight * (line[statId] ?? 0), 0),
+  );
+}
+
+/** Returns, by stat id, the value of each derived stat that is blank in `line` and has an input. */
+export function computeDerivedValues({ derivedStats }, line) {
+  return Object.fromEntries(
+    derivedStats
+      .filter(({ statId }) => !hasValue(line, statId))
+      .map(({ statId, terms }) => [statId, sumTerms(terms, line)])
+      .filter(([, value]) => value !== null),
+  );
+}
+
+export function withDerivedValues(league, line) {
+  return { ...line, ...computeDerivedValues(league, line) };
+}
+
+export function hasRole(role, line) {
+  return role.statIds.some(statId => hasValue(line, statId));
+}
+
+/** Returns whether the game of `line`, which includes its derived values, counts toward `rate`. */
+export function isCountedInRate({ countedStatIds, requiredStatIds }, line) {
+  return (
+    countedStatIds.some(statId => hasValue(line, statId)) &&
+    requiredStatIds.every(statId => hasValue(line, statId))
+  );
+}

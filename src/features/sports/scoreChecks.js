@@ -1,0 +1,38 @@
+import { formatNumber } from '../../utils/numberFormatting';
+import { sumTerms, withDerivedValues } from './lineValues';
+
+function findScoreViolation({ field, scoreLabel, score, terms }, league, lines) {
+  const total = lines.reduce((sum, line) => sum + (sumTerms(terms, line) ?? 0), 0);
+  if (typeof score !== 'number' || total <= score) {
+    return [];
+  }
+  const stats = league.stats.filter(
+    stat => terms.some(term => term.statId === stat.id) && lines.some(line => line[stat.id] > 0),
+  );
+  const namesText = stats
+    .map(stat => `${stat.name.toLowerCase()}${stat.isEnabled ? '' : ' (hidden)'}`)
+    .join(' and ');
+  return [
+    {
+      field,
+      statIds: stats.map(stat => stat.id),
+      message: `The players’ ${namesText} make ${formatNumber(total)}, more than ${scoreLabel} of ${score}`,
+    },
+  ];
+}
+
+/**
+ * Returns `{field, statIds, message}` when the `lines` of a game account for more than `ourScore`,
+ * or concede more than `theirScore`. A blank score is not checked.
+ */
+export function findScoreViolations(league, lines, { ourScore, theirScore }) {
+  const completeLines = lines.map(line => withDerivedValues(league, line));
+  const scoredTerms = league.stats
+    .filter(stat => stat.pointValue > 0)
+    .map(stat => ({ statId: stat.id, weight: stat.pointValue }));
+  const concededTerms = league.concededStatId ? [{ statId: league.concededStatId, weight: 1 }] : [];
+  return [
+    { field: 'ourScore', scoreLabel: 'our score', score: ourScore, terms: scoredTerms },
+    { field: 'theirScore', scoreLabel: 'their score', score: theirScore, terms: concededTerms },
+  ].flatMap(side => findScoreViolation(side, league, completeLines));
+}

@@ -1,0 +1,87 @@
+export const GAME_MINUTES = {
+  key: 'minutes',
+  code: 'MIN',
+  name: 'Minutes',
+  isWorkload: true,
+  range: [0, 130],
+};
+
+export const FINISHING_PLACE = {
+  key: 'finishingPlace',
+  code: 'PL',
+  name: 'Finishing place',
+  valueType: 'measurement',
+  higherIsBetter: false,
+  recommended: true,
+  range: [1, 5000],
+};
+
+export const PLUS_MINUS = {
+  key: 'plusMinus',
+  code: '+/-',
+  name: 'Plus-minus',
+  sumOf: { scoredWhileOn: 1, concededWhileOn: -1 },
+};
+
+/** The two counts behind plus-minus. `unit` names the score, capitalized: "Goals". */
+export function createPlusMinusStats(unit, options) {
+  return [
+    { key: 'scoredWhileOn', code: 'ON+', name: `${unit} for while on`, ...options },
+    {
+      key: 'concededWhileOn',
+      code: 'ON-',
+      name: `${unit} against while on`,
+      higherIsBetter: false,
+      ...options,
+    },
+  ];
+}
+
+export const TRACKED_ROLE = {
+  key: 'tracked',
+  name: 'Substitutions tracked',
+  stats: ['scoredWhileOn', 'concededWhileOn'],
+  gameLabel: 'tracked game',
+  absenceLabel: 'had no tracked game',
+};
+
+export function createGoalkeepingRole(concededStat) {
+  return {
+    key: 'goalkeeping',
+    name: 'Goalkeeping',
+    stats: ['saves', concededStat],
+    gameLabel: 'game in goal',
+    absenceLabel: 'didn’t play in goal',
+  };
+}
+
+export function createSavePercentage(concededStat) {
+  return {
+    code: 'SV%',
+    name: 'Save percentage',
+    numerators: ['saves'],
+    denominators: ['saves', concededStat],
+    denominatorLabel: 'shots faced',
+  };
+}
+
+/** The role of those who took part, in a sport where an attendee may only watch. */
+export function createPlayingRole(stats) {
+  return {
+    key: 'playing',
+    name: 'Playing',
+    stats,
+    gameLabel: 'fixture played',
+    absenceLabel: 'didn’t play',
+  };
+}
+
+export function createRacingRole(stats) {
+  return {
+    key: 'racing',
+    name: 'Racing',
+    stats,
+    gameLabel: 'event entered',
+    absenceLabel: 'didn’t race',
+  };
+}
