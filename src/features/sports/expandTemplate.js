@@ -2,6 +2,7 @@ export const SPORT_DEFAULTS = {
   aliases: [],
   positions: [],
   hasComparableMargins: true,
+  hasTwoPartScore: false,
   shootOut: { name: 'Shoot-out', phrase: 'on penalties' },
   scoringLabel: 'Games with a score',
   stats: [],

@@ -17,7 +17,8 @@ import {
 } from './statRows';
 
 export function parseSportRow({ id, key, name, isCustom, scoreUnit }) {
-  const { icon, positions, hasComparableMargins, shootOut } = getSportTemplate(key);
+  const { icon, positions, hasComparableMargins, hasTwoPartScore, shootOut } =
+    getSportTemplate(key);
   return {
     id,
     key,
@@ -27,6 +28,7 @@ export function parseSportRow({ id, key, name, isCustom, scoreUnit }) {
     icon,
     positions,
     hasComparableMargins,
+    hasTwoPartScore,
     shootOut,
   };
 }

@@ -7,6 +7,7 @@ export const cricketSports = [
     positions: ['Batter', 'Pace bowler', 'Spin bowler', 'All-rounder', 'Wicketkeeper'],
     scoringLabel: 'Games with a run',
     hasComparableMargins: false,
+    hasTwoPartScore: true,
     shootOut: { name: 'Super over', phrase: 'in the super over' },
     concededStat: 'runsConceded',
     stats: [

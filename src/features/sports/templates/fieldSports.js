@@ -1,3 +1,5 @@
+import { createSavePercentage } from './sharedParts';
+
 export const fieldSports = [
   {
     key: 'fieldHockey',
@@ -21,13 +23,7 @@ export const fieldSports = [
     ],
     rates: [
       { code: 'G%', name: 'Shot conversion', numerators: ['goals'], denominators: ['shots'] },
-      {
-        code: 'SV%',
-        name: 'Save percentage',
-        numerators: ['saves'],
-        denominators: ['saves', 'goalsAgainst'],
-        denominatorLabel: 'shots faced',
-      },
+      createSavePercentage('goalsAgainst'),
     ],
   },
   {
@@ -58,13 +54,7 @@ export const fieldSports = [
         denominators: ['faceoffsTaken'],
         denominatorLabel: 'taken',
       },
-      {
-        code: 'SV%',
-        name: 'Save percentage',
-        numerators: ['saves'],
-        denominators: ['saves', 'goalsAgainst'],
-        denominatorLabel: 'shots faced',
-      },
+      createSavePercentage('goalsAgainst'),
     ],
   },
   {
@@ -81,6 +71,7 @@ export const fieldSports = [
       'Half-forward',
       'Full-forward',
     ],
+    hasTwoPartScore: true,
     stats: [
       { key: 'goals', code: 'G', name: 'Goals', recommended: true, isScoring: true },
       { key: 'points', code: 'PT', name: 'Points', recommended: true, isScoring: true },

@@ -1,3 +1,5 @@
+import { createSavePercentage } from './sharedParts';
+
 export const footballSports = [
   {
     key: 'soccer',
@@ -35,13 +37,7 @@ export const footballSports = [
         numerators: ['shotsOnTarget'],
         denominators: ['shots'],
       },
-      {
-        code: 'SV%',
-        name: 'Save percentage',
-        numerators: ['saves'],
-        denominators: ['saves', 'goalsConceded'],
-        denominatorLabel: 'shots faced',
-      },
+      createSavePercentage('goalsConceded'),
     ],
   },
   {
@@ -77,13 +73,7 @@ export const footballSports = [
     ],
     rates: [
       { code: 'G%', name: 'Shot conversion', numerators: ['goals'], denominators: ['shots'] },
-      {
-        code: 'SV%',
-        name: 'Save percentage',
-        numerators: ['saves'],
-        denominators: ['saves', 'goalsConceded'],
-        denominatorLabel: 'shots faced',
-      },
+      createSavePercentage('goalsConceded'),
     ],
   },
   {
@@ -100,6 +90,7 @@ export const footballSports = [
       'Half-forward',
       'Full-forward',
     ],
+    hasTwoPartScore: true,
     stats: [
       { key: 'goals', code: 'G', name: 'Goals', recommended: true, isScoring: true },
       { key: 'twoPointers', code: '2PT', name: 'Two-pointers', recommended: true, isScoring: true },
