@@ -1,56 +1,73 @@
-import { roundValue } from './numberParsing';
+import { getNotation } from './notations';
+import { formatDecimal } from './notations/decimalNotation';
+import { parseValue } from './numberParsing';
+import { roundHalfUp } from './rounding';
+import { capitalizeText } from './text';
+
+// Each function that takes a value shows null as a dash. `definition` is a stat or assessment type.
 
 export const BLANK_TEXT = '–';
 
-/** Formats with up to 3 decimals, or with exactly `decimalCount`. Null gives a dash. */
+/** Formats with up to 3 decimals, or with exactly `decimalCount`. */
 export function formatNumber(value, decimalCount) {
-  if (value === null) {
-    return BLANK_TEXT;
-  }
-  return decimalCount === undefined ? String(roundValue(value)) : value.toFixed(decimalCount);
+  return value === null ? BLANK_TEXT : formatDecimal(value, decimalCount);
 }
 
-function splitDuration(totalSeconds) {
-  const milliseconds = Math.round(totalSeconds * 1000);
-  const seconds = (milliseconds % 60000) / 1000;
-  return {
-    minutes: Math.floor(milliseconds / 60000),
-    secondsText: seconds < 10 ? `0${seconds}` : String(seconds),
-  };
-}
-
-/** Formats 390 as "6:30" and 3725.5 as "1:02:05.5". Null gives a dash. */
-export function formatDuration(totalSeconds) {
-  if (totalSeconds === null) {
-    return BLANK_TEXT;
-  }
-  const { minutes, secondsText } = splitDuration(totalSeconds);
-  if (minutes < 60) {
-    return `${minutes}:${secondsText}`;
-  }
-  return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}:${secondsText}`;
-}
-
-/** Formats a value of a stat or assessment type. */
-export function formatValue(value, { valueType }) {
-  return valueType === 'duration' ? formatDuration(value) : formatNumber(value);
+/** Formats in the notation of `definition`: "4.52", "6:30", "7.3". */
+export function formatValue(value, definition, decimalCount) {
+  return value === null ? BLANK_TEXT : getNotation(definition).format(value, decimalCount);
 }
 
 /** Returns the text of an input that holds `value`; the inverse of parseValue. */
-export function formatValueInput(value, { valueType }) {
-  if (value === null) {
-    return '';
-  }
-  if (valueType !== 'duration') {
-    return formatNumber(value);
-  }
-  const { minutes, secondsText } = splitDuration(value);
-  return `${minutes}:${secondsText}`;
+export function formatValueInput(value, definition) {
+  return value === null ? '' : formatValue(value, definition);
 }
 
-/** Formats a proportion: 0.833 gives "83%". Null gives a dash. */
-export function formatPercent(proportion) {
-  return proportion === null ? BLANK_TEXT : `${Math.round(proportion * 100)}%`;
+/** Formats a mean of values: "2.00", "26.25", "6:30.5", or overs to the nearest ball. */
+export function formatMean(mean, definition) {
+  const { meanDecimalCount } = getNotation(definition);
+  return mean === null
+    ? BLANK_TEXT
+    : formatValue(roundHalfUp(mean, meanDecimalCount), definition, meanDecimalCount);
+}
+
+/** Formats the size of a difference between two values, without a sign: "0:12", "3 shuttles". */
+export function formatDifference(difference, definition, decimalCount) {
+  return difference === null
+    ? BLANK_TEXT
+    : getNotation(definition).formatDifference(Math.abs(difference), decimalCount);
+}
+
+/** Returns a value in words: "6 minutes 30 seconds", "7 overs and 3 balls", "82.5 kg". */
+export function describeValue(value, definition) {
+  return getNotation(definition).describe(value, definition.unit);
+}
+
+/** Returns how to type a value of `definition`, or null for a plain number. */
+export function getTypingHint(definition) {
+  return getNotation(definition).hint;
+}
+
+/** Returns the read-back of typed `text`: its value in words, or else how to type one. */
+export function describeInput(text, definition) {
+  const { value = null, error, isIncomplete } = parseValue(text, definition);
+  if (value !== null) {
+    return capitalizeText(describeValue(value, definition));
+  }
+  return isIncomplete ? error : getTypingHint(definition);
+}
+
+/** Returns the `decimalCount` that shows each of a column's `values` in full: 2 for 3 and 3.05. */
+export function countDecimals(values) {
+  return values.reduce(
+    (count, value) => Math.max(count, formatNumber(value).split('.')[1]?.length ?? 0),
+    0,
+  );
+}
+
+/** Formats a proportion: 0.575 gives "58%". */
+export function formatPercent(proportion, decimalCount = 0) {
+  return proportion === null ? BLANK_TEXT : `${formatDecimal(proportion * 100, decimalCount)}%`;
 }
 
 const ORDINAL_SUFFIXES = { 1: 'st', 2: 'nd', 3: 'rd' };

@@ -80,12 +80,11 @@ test('next at the end of a column moves to the top of the following one', async 
   await pressControl('Theo, Goals: blank');
   await pressControl('Next player');
 
-  expect(screen.getByLabelText('Maya, Time, minutes')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Maya, Time')).toBeOnTheScreen();
 });
 
 test('a duration is typed as minutes and seconds', async () => {
-  await typeCell('Maya', 'Time', '6');
-  await typeText('Maya, Time, seconds', '5');
+  await typeCell('Maya', 'Time', '6.05');
 
   expect(screen.getByLabelText('Maya, Time: 6:05')).toBeOnTheScreen();
 });

@@ -41,5 +41,5 @@ export async function typeCell(rowName, columnName, text) {
   const cellName = `${rowName}, ${columnName}`;
   const cell = await screen.findByLabelText(`${cellName}:`, { exact: false });
   await act(async () => fireEvent.press(cell));
-  await typeText(new RegExp(`^${cellName.replace(/[()]/g, '\\$&')}(, minutes)?$`), text);
+  await typeText(cellName, text);
 }

@@ -1,7 +1,8 @@
 import { useImperativeHandle, useRef, useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
+import { describeInput, getTypingHint } from '../../utils/numberFormatting';
 import { AppText } from '../AppText';
 import { AppTextInput } from '../AppTextInput';
 import { NumberInput } from '../NumberInput';
@@ -51,14 +52,16 @@ export function TextField({ control, name, label, hint, style, children, ...inpu
   return <InputField {...{ control, name, label, hint, style, renderInput, children }} />;
 }
 
-/** The form value is the typed text; parse it with parseValue. */
-export function NumberField({ label, valueType, unit, ...props }) {
+/** The form value is the typed text; parse it with parseValue and the same `definition`. */
+export function NumberField({ label, definition, unit, ...props }) {
+  const text = useWatch({ control: props.control, name: props.name });
+  const hint = getTypingHint(definition) && describeInput(text, definition);
+
   function renderInput(field, focusProps) {
     return (
       <>
         <NumberInput
           label={label}
-          valueType={valueType}
           text={field.value}
           onChangeText={field.onChange}
           {...focusProps}
@@ -67,7 +70,7 @@ export function NumberField({ label, valueType, unit, ...props }) {
       </>
     );
   }
-  return <InputField label={label} renderInput={renderInput} {...props} />;
+  return <InputField label={label} hint={hint} renderInput={renderInput} {...props} />;
 }
 
 const styles = StyleSheet.create({

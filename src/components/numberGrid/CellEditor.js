@@ -53,7 +53,6 @@ export function CellEditor({ grid, text, hasError }) {
         // On Android, focus() opens no keyboard before the input is attached to the window.
         autoFocus
         label={`${row.name}, ${column.name}`}
-        valueType={column.valueType}
         text={text}
         isTextSelected={editedRequest !== focusRequest}
         onChangeText={changeText}

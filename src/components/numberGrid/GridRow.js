@@ -2,22 +2,20 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { createStyleHook, radii } from '../../theme';
-import { formatDuration } from '../../utils/numberFormatting';
-import { parseDuration } from '../../utils/numberParsing';
+import { formatValueInput } from '../../utils/numberFormatting';
+import { parseValue } from '../../utils/numberParsing';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 import { CELL_GAP, CELL_HEIGHT, getCellWidth, ROW_HEIGHT } from './gridMetrics';
 
-function getDisplayText(text, valueType, error) {
-  if (text === '' || error || valueType !== 'duration') {
-    return text;
-  }
-  return formatDuration(parseDuration(text).value);
+function getDisplayText(text, column) {
+  const { value } = parseValue(text, column);
+  return value === undefined ? text : formatValueInput(value, column);
 }
 
 const GridCell = memo(function GridCellView({ row, column, text, error, onFocusCell }) {
   const styles = useStyles();
-  const displayText = getDisplayText(text, column.valueType, error);
+  const displayText = getDisplayText(text, column);
   const description = [displayText || 'blank', error].filter(Boolean).join(', ');
   return (
     <Touchable

@@ -24,6 +24,7 @@ export function ConfirmDialog({
   message,
   confirmLabel,
   cancelLabel = 'Cancel',
+  alternatives = [],
   isDestructive,
   onAnswer,
 }) {
@@ -46,6 +47,9 @@ export function ConfirmDialog({
           variant={isDestructive ? 'destructive' : 'primary'}
           onPress={() => onAnswer(true)}
         />
+        {alternatives.map(({ label, answer }) => (
+          <Button key={label} title={label} variant="secondary" onPress={() => onAnswer(answer)} />
+        ))}
         <Button title={cancelLabel} variant="secondary" onPress={() => onAnswer(false)} />
       </View>
     </View>

@@ -27,9 +27,9 @@ export function OverlayProvider({ children }) {
       confirm(options) {
         Keyboard.dismiss();
         return new Promise(resolve => {
-          function answerDialog(isConfirmed) {
+          function answerDialog(answer) {
             setDialog(null);
-            resolve(isConfirmed);
+            resolve(answer);
           }
           setDialog({ ...options, onAnswer: answerDialog });
         });
@@ -53,7 +53,10 @@ export function OverlayProvider({ children }) {
   );
 }
 
-/** Returns `confirm({title, message, confirmLabel, cancelLabel, isDestructive})` → Promise<boolean>. */
+/**
+ * Returns `confirm({title, message, confirmLabel, cancelLabel, isDestructive})` → Promise<boolean>.
+ * Each of the optional `alternatives`, `{label, answer}`, adds a button that resolves to `answer`.
+ */
 export function useConfirm() {
   return useContext(OverlayActionsContext).confirm;
 }

@@ -1,4 +1,5 @@
 import { BLANK_TEXT, formatPercent } from '../../utils/numberFormatting';
+import { roundHalfUp } from '../../utils/rounding';
 
 /** Formats the estimate of a proportion: "83%". Null gives a dash. */
 export function formatEstimate(interval) {
@@ -9,12 +10,12 @@ export function formatEstimate(interval) {
 export function formatInterval(interval) {
   return interval === null
     ? BLANK_TEXT
-    : `${Math.round(interval.lower * 100)}–${formatPercent(interval.upper)}`;
+    : `${roundHalfUp(interval.lower * 100)}–${formatPercent(interval.upper)}`;
 }
 
 /** Formats a difference of proportions as signed percentage points: "+35", "−2" or "0". */
 export function formatPoints(difference) {
-  const points = Math.round(Math.abs(difference) * 100);
+  const points = roundHalfUp(Math.abs(difference) * 100);
   if (points === 0) {
     return '0';
   }

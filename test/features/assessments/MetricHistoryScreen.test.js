@@ -17,7 +17,7 @@ beforeEach(async () => {
 });
 
 test('a corrected result shows its earlier value', async () => {
-  await typeText('Result, seconds', '13');
+  await typeText('Result', '6.13');
   await pressControl('Save correction');
   expect(await screen.findByRole('button', { name: /Corrected from 6:30$/ })).toHaveTextContent(
     /6:13/,
@@ -32,18 +32,17 @@ test('a result moved to another date shows its earlier date', async () => {
 });
 
 test('a blank correction is refused', async () => {
-  await typeText('Result, minutes', '');
-  await typeText('Result, seconds', '');
+  await typeText('Result', '');
   await pressControl('Save correction');
   expect(await screen.findByText('Enter a result')).toBeOnTheScreen();
 });
 
 test('a failed correction keeps the entry', async () => {
-  await typeText('Result, minutes', '7');
+  await typeText('Result', '7');
   services.database.failWrites();
   await pressControl('Save correction');
   await screen.findByText("Couldn't save; your entry is kept");
-  expect(screen.getByLabelText('Result, minutes')).toHaveDisplayValue('7');
+  expect(screen.getByLabelText('Result')).toHaveDisplayValue('7');
 });
 
 test('deleting the only result leaves the empty state', async () => {

@@ -1,4 +1,5 @@
-import { BLANK_TEXT, formatDuration, formatNumber } from '../../../utils/numberFormatting';
+import { BLANK_TEXT, formatNumber, formatValue } from '../../../utils/numberFormatting';
+import { roundHalfUp } from '../../../utils/rounding';
 import { formatCount, joinDetails } from '../../../utils/text';
 import { formatInterval } from '../intervalFormatting';
 
@@ -7,7 +8,7 @@ export function formatAverage(average, valueType) {
     return BLANK_TEXT;
   }
   return valueType === 'duration'
-    ? formatDuration(Math.round(average * 100) / 100)
+    ? formatValue(roundHalfUp(average, 2), { valueType })
     : formatNumber(average, 2);
 }
 

@@ -62,7 +62,7 @@ export function ResultSheet({ entry, onClose }) {
         control={form.control}
         name="valueText"
         label="Result"
-        valueType={type.valueType}
+        definition={type}
         unit={getValueSuffix(type)}
       />
       <DateField control={form.control} name="date" />

@@ -57,16 +57,16 @@ export function createRowReader({ columns, clock, dateOrder, decimalSeparator })
     return date.error ? date : validateInput(dateSchema, date.value);
   });
 
-  function createValueParser(valueType) {
+  function createValueParser(valueType, notation) {
     return memoizeByText(text =>
-      parseValue(normalizeNumberCell(text, decimalSeparator), { valueType }),
+      parseValue(normalizeNumberCell(text, decimalSeparator), { valueType, notation }),
     );
   }
 
   const valueParsers = {
     count: createValueParser('count'),
     measurement: createValueParser('measurement'),
-    duration: createValueParser('duration'),
+    duration: createValueParser('duration', 'seconds'),
   };
 
   function reportCell(row, column, message) {
