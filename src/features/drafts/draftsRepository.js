@@ -1,11 +1,19 @@
+import { buildInsertCommand } from '../../database/buildInsertCommand';
+
+const DRAFT_FORMAT = 2;
+
 function parseDraftRow(row) {
-  return { ...row, content: JSON.parse(row.content) };
+  return { ...row, content: JSON.parse(row.content), notations: JSON.parse(row.notations) };
 }
 
-/** Returns `{key, leagueId, gameId, content, savedAt}`, or null. */
+/** Returns `{key, leagueId, gameId, format, content, notations, savedAt}`, or null. */
 export async function selectDraft({ database }, key) {
   const [row] = await database.selectRows('SELECT * FROM Draft WHERE key = ?', [key]);
   return row ? parseDraftRow(row) : null;
+}
+
+export async function selectDrafts({ database }) {
+  return (await database.selectRows('SELECT * FROM Draft')).map(parseDraftRow);
 }
 
 /** Returns the drafts that were saved with `leagueId`, newest first. */
@@ -17,22 +25,23 @@ export async function selectLeagueDrafts({ database }, leagueId) {
   return rows.map(parseDraftRow);
 }
 
+/** `notations` maps the id of each grid column to the notation of its texts in `content`. */
 export async function saveDraft(
   { database, clock },
-  { key, leagueId = null, gameId = null, content },
+  { key, leagueId = null, gameId = null, content, notations = {} },
 ) {
+  const row = {
+    key,
+    leagueId,
+    gameId,
+    format: DRAFT_FORMAT,
+    content: JSON.stringify(content),
+    notations: JSON.stringify(notations),
+    savedAt: clock.getCurrentTime().toISOString(),
+  };
   await database.executeTransaction([
-    {
-      sql: `INSERT OR REPLACE INTO Draft (key, leagueId, gameId, content, savedAt)
-        VALUES (?, ?, ?, ?, ?)`,
-      params: [
-        key,
-        leagueId,
-        gameId,
-        JSON.stringify(content),
-        clock.getCurrentTime().toISOString(),
-      ],
-    },
+    buildDraftDeleteCommand(key),
+    buildInsertCommand('Draft', Object.keys(row), [row]),
   ]);
 }
 

@@ -7,8 +7,8 @@ import { ChoiceField } from '../../../components/form/ChoiceField';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { TextField } from '../../../components/form/TextField';
 import { useConfirm } from '../../../components/overlay/OverlayProvider';
-import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormSave } from '../../../hooks/useFormSave';
+import { useFormLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useWriteAction } from '../../../hooks/useWriteAction';
 import { formatCount } from '../../../utils/text';
 import { useDeleteCustomTypeMutation, useSaveCustomTypeMutation } from '../assessmentsApi';
@@ -71,7 +71,7 @@ export function AssessmentTypeForm({ type = NEW_TYPE }) {
     save: values => saveCustomType({ ...values, id }).unwrap(),
     onSaved: () => navigation.goBack(),
   });
-  const disableGuard = useDiscardGuard(form, formSave);
+  const { disableGuard } = useFormLeaveGuard(form, { formSave });
 
   async function confirmDeletion() {
     const isConfirmed = await confirm({

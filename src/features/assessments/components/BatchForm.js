@@ -6,15 +6,16 @@ import { FormScreen } from '../../../components/form/FormScreen';
 import { NumberGridBar } from '../../../components/numberGrid/NumberGridBar';
 import { useNumberGrid } from '../../../components/numberGrid/useNumberGrid';
 import { useFormSave } from '../../../hooks/useFormSave';
+import { useFormLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useServices } from '../../../services/ServicesContext';
 import { DraftFailureBanner } from '../../drafts/components/DraftFailureBanner';
 import { useDraftAutosave } from '../../drafts/useDraftAutosave';
-import { useDraftGuard } from '../../drafts/useDraftGuard';
 import { createPlayerRows } from '../../players/createPlayerRows';
 import { useSaveBatchMutation } from '../assessmentsApi';
 import {
   BATCH_DRAFT_KEY,
   buildBatch,
+  countEntries,
   createBatchSchema,
   listBatchPlayers,
   listBatchTypes,
@@ -47,8 +48,12 @@ export const BatchForm = memo(function BatchFormView({ options, initialValues, o
   const columns = useMemo(() => types.map(createColumn), [types]);
   const grid = useNumberGrid({ form, name: 'texts', rows, columns });
 
-  const autosave = useDraftAutosave(form, { key: BATCH_DRAFT_KEY });
-  useDraftGuard(form, autosave);
+  const autosave = useDraftAutosave(form, {
+    key: BATCH_DRAFT_KEY,
+    definitions: options.types,
+    hasEntry: ({ texts }) => countEntries(texts) > 0,
+  });
+  useFormLeaveGuard(form, { autosave });
 
   async function saveValues(values) {
     const { data, error } = await autosave.finishDraft(() =>

@@ -7,7 +7,7 @@ import { NumberField } from '../../../components/form/TextField';
 import { useConfirm, useToast } from '../../../components/overlay/OverlayProvider';
 import { Sheet } from '../../../components/overlay/Sheet';
 import { useFormSave } from '../../../hooks/useFormSave';
-import { useSheetDiscardGuard } from '../../../hooks/useSheetDiscardGuard';
+import { useFormLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useWriteAction } from '../../../hooks/useWriteAction';
 import { useServices } from '../../../services/ServicesContext';
 import { formatDate } from '../../../utils/dates';
@@ -36,7 +36,7 @@ export function ResultSheet({ entry, onClose }) {
       correctResult({ resultId, date, value: parseValue(valueText, type).value }).unwrap(),
     onSaved: onClose,
   });
-  const confirmClose = useSheetDiscardGuard(form, onClose);
+  const { requestClose } = useFormLeaveGuard(form, { onClose });
 
   async function confirmDeletion() {
     const isConfirmed = await confirm({
@@ -55,7 +55,7 @@ export function ResultSheet({ entry, onClose }) {
     <Sheet
       title={type.name}
       subtitle="The earlier value stays in the history, but only the new one counts."
-      onClose={confirmClose}
+      onClose={requestClose}
       footer={<SaveButton formSave={formSave} title="Save correction" />}
     >
       <NumberField

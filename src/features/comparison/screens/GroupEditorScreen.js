@@ -12,8 +12,8 @@ import { useConfirm } from '../../../components/overlay/OverlayProvider';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { useBottomInset } from '../../../hooks/useBottomInset';
-import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormSave } from '../../../hooks/useFormSave';
+import { useFormLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useWriteAction } from '../../../hooks/useWriteAction';
 import { SCREEN_GUTTER, spacing } from '../../../theme';
 import { PlayerChecklist } from '../../players/components/PlayerChecklist';
@@ -41,7 +41,7 @@ function GroupForm({ title, groupId, groups, players }) {
     save: values => saveGroup(values).unwrap(),
     onSaved: () => navigation.goBack(),
   });
-  const disableGuard = useDiscardGuard(form, formSave);
+  const { disableGuard } = useFormLeaveGuard(form, { formSave });
 
   async function confirmDeletion() {
     const isConfirmed = await confirm({

@@ -12,8 +12,8 @@ import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormSave } from '../../../hooks/useFormSave';
+import { useFormLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useWriteAction } from '../../../hooks/useWriteAction';
 import { SCREEN_GUTTER, spacing } from '../../../theme';
 import { indexById } from '../../../utils/collections';
@@ -54,7 +54,7 @@ function RadarSettingsForm({ settings }) {
     save: values => saveRadarSettings({ playerId: player?.id, ...values }).unwrap(),
     onSaved: () => navigation.goBack(),
   });
-  const disableGuard = useDiscardGuard(form, formSave);
+  const { disableGuard } = useFormLeaveGuard(form, { formSave });
   const typesById = indexById(types);
 
   async function restoreDefault() {

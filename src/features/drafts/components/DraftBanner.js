@@ -7,13 +7,16 @@ import { spacing } from '../../../theme';
 import { formatTimestamp } from '../../../utils/dates';
 import { useDeleteDraftMutation } from '../draftsApi';
 
-export const DISCARD_DRAFT_DIALOG = {
-  title: 'Discard this draft?',
-  message: 'What you entered in it hasn’t been saved, and can’t be brought back.',
-  confirmLabel: 'Discard draft',
-  cancelLabel: 'Keep it',
-  isDestructive: true,
-};
+/** `draftTitle` says which draft is meant: "Unfinished game vs Old Foundry". */
+export function createDiscardDraftDialog(draftTitle) {
+  return {
+    title: 'Discard this draft?',
+    message: `${draftTitle}\n\nWhat you entered in it hasn’t been saved, and can’t be brought back.`,
+    confirmLabel: 'Discard draft',
+    cancelLabel: 'Keep it',
+    isDestructive: true,
+  };
+}
 
 /** Offers to continue `draft`, or to discard it after a confirmation. */
 export function DraftBanner({ draft, title, onContinue }) {
@@ -22,7 +25,7 @@ export function DraftBanner({ draft, title, onContinue }) {
   const [deleteDraft] = useDeleteDraftMutation();
 
   async function discardDraft() {
-    if (await confirm(DISCARD_DRAFT_DIALOG)) {
+    if (await confirm(createDiscardDraftDialog(title))) {
       await runWrite(deleteDraft(draft.key));
     }
   }

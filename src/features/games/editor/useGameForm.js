@@ -1,17 +1,18 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useConfirm, useToast } from '../../../components/overlay/OverlayProvider';
 import { useFormSave } from '../../../hooks/useFormSave';
+import { useFormLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useServices } from '../../../services/ServicesContext';
 import { formatDate } from '../../../utils/dates';
 import { normalizeName } from '../../../utils/text';
-import { DISCARD_DRAFT_DIALOG } from '../../drafts/components/DraftBanner';
+import { createDiscardDraftDialog } from '../../drafts/components/DraftBanner';
 import { useDraftAutosave } from '../../drafts/useDraftAutosave';
-import { useDraftGuard } from '../../drafts/useDraftGuard';
 import { useSaveGameMutation } from '../gamesApi';
 import { getGameDraftKey } from '../getGameDraftKey';
+import { getGameDraftTitle } from '../getGameDraftTitle';
 import {
   areValuesEqual,
   convertGameToValues,
@@ -53,16 +54,13 @@ export function useGameForm({ league, game, draft, otherGames }) {
   });
 
   const draftScope = { leagueId: league.id, gameId: game?.id };
-  const isPristine = useCallback(
-    values => areValuesEqual(values, pristineValues),
-    [pristineValues],
-  );
   const autosave = useDraftAutosave(form, {
     ...draftScope,
     key: getGameDraftKey(draftScope),
-    isPristine,
+    definitions: league.stats,
+    hasEntry: values => !areValuesEqual(values, pristineValues),
   });
-  useDraftGuard(form, autosave);
+  useFormLeaveGuard(form, { autosave });
 
   const formSave = useFormSave({
     form,
@@ -86,7 +84,7 @@ export function useGameForm({ league, game, draft, otherGames }) {
   });
 
   async function discardResumedDraft() {
-    if (await confirm(DISCARD_DRAFT_DIALOG)) {
+    if (await confirm(createDiscardDraftDialog(getGameDraftTitle(resumedDraft)))) {
       setResumedDraft(null);
       form.reset(pristineValues);
       autosave.flushChanges();

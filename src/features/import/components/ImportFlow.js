@@ -1,9 +1,7 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
-import { useConfirm } from '../../../components/overlay/OverlayProvider';
 import { QueryState } from '../../../components/QueryState';
-import { DISCARD_DIALOG } from '../../../hooks/useDiscardGuard';
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { detectFileKind, FILE_KINDS } from '../fileKinds';
 import { useGetImportContextQuery } from '../importApi';
 import { NO_CHOICES } from '../planning/choices';
@@ -24,17 +22,6 @@ function useChoices(kind, leagueId) {
     state.scope === scope ? state.choices : NO_CHOICES,
     choices => setState({ scope, choices }),
   ];
-}
-
-/** Asks before the screen is left while `hasUnsavedWork`. */
-function useLeaveGuard(hasUnsavedWork) {
-  const navigation = useNavigation();
-  const confirm = useConfirm();
-  usePreventRemove(hasUnsavedWork, async ({ data }) => {
-    if (await confirm(DISCARD_DIALOG)) {
-      navigation.dispatch(data.action);
-    }
-  });
 }
 
 /** Takes `table` from the choice of a league, through the review, to the result. */

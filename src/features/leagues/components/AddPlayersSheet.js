@@ -7,7 +7,7 @@ import { Sheet } from '../../../components/overlay/Sheet';
 import { QueryState } from '../../../components/QueryState';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useFormSave } from '../../../hooks/useFormSave';
-import { useSheetDiscardGuard } from '../../../hooks/useSheetDiscardGuard';
+import { useFormLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { formatCount } from '../../../utils/text';
 import { PlayerChecklist } from '../../players/components/PlayerChecklist';
 import { useGetPlayersQuery } from '../../players/playersApi';
@@ -42,7 +42,7 @@ function AddPlayersForm({ leagueId, players, roster, onClose, onAdded }) {
       onAdded?.(addedIds);
     },
   });
-  const requestClose = useSheetDiscardGuard(form, onClose);
+  const { requestClose } = useFormLeaveGuard(form, { onClose });
 
   const rosterIds = roster.map(player => player.id);
   const otherPlayers = players.filter(player => !rosterIds.includes(player.id));

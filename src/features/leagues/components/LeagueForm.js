@@ -6,8 +6,8 @@ import { FormScreen } from '../../../components/form/FormScreen';
 import { TextField } from '../../../components/form/TextField';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
-import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormSave } from '../../../hooks/useFormSave';
+import { useFormLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { RouteName } from '../../../navigation/routeNames';
 import { buildLeagueChanges } from '../leagueFormValues';
 import { openLeagueDetail, openLeagueList } from '../leagueNavigation';
@@ -48,7 +48,7 @@ export function LeagueForm({
     onSaved: leagueId =>
       returnsToCaller ? navigation.goBack() : openLeagueDetail(navigation, leagueId),
   });
-  const disableGuard = useDiscardGuard(form, formSave);
+  const { disableGuard } = useFormLeaveGuard(form, { formSave });
 
   function closeDeletedLeague() {
     disableGuard();

@@ -5,8 +5,8 @@ import { Banner } from '../../../components/Banner';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { useToast } from '../../../components/overlay/OverlayProvider';
 import { QueryState } from '../../../components/QueryState';
-import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormSave } from '../../../hooks/useFormSave';
+import { useFormLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { formatCount } from '../../../utils/text';
 import { NamesField } from '../../players/components/NamesField';
 import { useAddPlayersMutation, useGetPlayersQuery } from '../../players/playersApi';
@@ -32,7 +32,7 @@ function NewPlayersForm({ players }) {
       navigation.goBack();
     },
   });
-  useDiscardGuard(form, formSave);
+  useFormLeaveGuard(form, { formSave });
 
   return (
     <FormScreen

@@ -7,8 +7,8 @@ import { FormScreen } from '../../../components/form/FormScreen';
 import { TextField } from '../../../components/form/TextField';
 import { ToggleField } from '../../../components/form/ToggleField';
 import { useToast } from '../../../components/overlay/OverlayProvider';
-import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormSave } from '../../../hooks/useFormSave';
+import { useFormLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { RouteName } from '../../../navigation/routeNames';
 import { useSavePlayerMutation } from '../../players/playersApi';
 import { addTypedPositions, playerFormSchema } from '../playerFormSchema';
@@ -41,7 +41,7 @@ export function PlayerForm({ leagues, player = NEW_PLAYER, playerLeagues = [] })
       navigation.goBack();
     },
   });
-  useDiscardGuard(form, formSave);
+  useFormLeaveGuard(form, { formSave });
 
   const selectedLeagueIds = useWatch({ control, name: 'leagueIds' });
   const suggestedPositions = leagues

@@ -9,7 +9,7 @@ import { TextField } from '../../../components/form/TextField';
 import { ToggleField } from '../../../components/form/ToggleField';
 import { Sheet } from '../../../components/overlay/Sheet';
 import { useFormSave } from '../../../hooks/useFormSave';
-import { useSheetDiscardGuard } from '../../../hooks/useSheetDiscardGuard';
+import { useFormLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { createStatSchema, MAX_STAT_CODE_LENGTH, VALUE_TYPE_OPTIONS } from '../statSchema';
 import { suggestStatCode } from '../suggestStatCode';
 
@@ -68,7 +68,7 @@ export function StatSheet({ stat, otherStats, hasValues, onSubmit, onDelete, onC
   const { changeName, changeCode } = useSuggestedCode(form, otherStats, !stat);
   const valueType = useWatch({ control, name: 'valueType' });
   useSuggestedDirection(form, valueType === 'duration', !stat);
-  const requestClose = useSheetDiscardGuard(form, onClose);
+  const { requestClose } = useFormLeaveGuard(form, { onClose });
 
   return (
     <Sheet

@@ -8,8 +8,8 @@ import { TextField } from '../../../components/form/TextField';
 import { ToggleField } from '../../../components/form/ToggleField';
 import { QueryState } from '../../../components/QueryState';
 import { SectionHeading } from '../../../components/SectionHeading';
-import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useFormSave } from '../../../hooks/useFormSave';
+import { useFormLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { DeleteSportButton } from '../components/DeleteSportButton';
 import { EditableStatList } from '../components/EditableStatList';
 import {
@@ -56,7 +56,7 @@ function SportForm({ title, sports, storedSport, initialName = '' }) {
       }).unwrap(),
     onSaved: () => navigation.goBack(),
   });
-  const disableGuard = useDiscardGuard(form, formSave);
+  const { disableGuard } = useFormLeaveGuard(form, { formSave });
 
   function closeDeletedSport() {
     disableGuard();

@@ -1,0 +1,21 @@
+import { selectDrafts } from './draftsRepository';
+
+// A game draft has a league and keeps its grid in `cells`; the testing day's is in `texts`.
+// A cell key starts with the player's id and the id of the stat or assessment type.
+function listCells({ leagueId, content }) {
+  const isGame = leagueId !== null;
+  return Object.entries((isGame ? content.cells : content.texts) ?? {})
+    .filter(([, text]) => text.trim() !== '')
+    .map(([cellKey]) => {
+      const [playerId, columnId] = cellKey.split('_').map(Number);
+      return { leagueId, playerId, [isGame ? 'statId' : 'typeId']: columnId };
+    });
+}
+
+/**
+ * Returns `{leagueId, playerId, statId}` for each value typed in a game draft, and
+ * `{playerId, typeId}` for each in the testing-day draft.
+ */
+export async function selectDraftCells(services) {
+  return (await selectDrafts(services)).flatMap(listCells);
+}
