@@ -6,6 +6,7 @@ import { parseSportRow, selectSportStats } from '../sports/sportsRepository';
 import {
   assertStatsAreDeletable,
   assertStatsAreDistinct,
+  assertValueTypesAreKept,
   selectRecordedStatIds,
 } from '../sports/statGuards';
 import {
@@ -131,6 +132,7 @@ export async function saveLeague(
     await assertSportIsAllowed(services, id, sportId);
   }
   await assertStatsAreDeletable(database, deletedStats);
+  await assertValueTypesAreKept(services, editedStats);
   const sportStats = await selectSportStats(database, sportId);
   assertStatsAreDistinct([...editedStats, ...newStats], sportStats, 'This sport');
 

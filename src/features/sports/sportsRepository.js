@@ -7,6 +7,7 @@ import { getSportTemplate } from './sportTemplates';
 import {
   assertStatsAreDeletable,
   assertStatsAreDistinct,
+  assertValueTypesAreKept,
   selectRecordedStatIds,
 } from './statGuards';
 import {
@@ -111,6 +112,7 @@ async function checkSportEdit(services, { id, scoreUnit, stats }) {
   const keptIds = stats.map(stat => stat.id);
   const deletedStats = storedSport.stats.filter(stat => !keptIds.includes(stat.id));
   await assertStatsAreDeletable(database, deletedStats);
+  await assertValueTypesAreKept(services, stats);
   return deletedStats;
 }
 
