@@ -17,6 +17,13 @@ function consumeDatasetName() {
   return datasetName;
 }
 
+/** react-native-web ignores `submitBehavior`, and blurs the grid's input after Enter. */
+function keepNumberInputFocused({ key, target }) {
+  if (key === 'Enter' && target.inputMode === 'decimal') {
+    target.addEventListener('blur', () => target.focus(), { once: true });
+  }
+}
+
 async function startPreview() {
   const services = {
     ...createBrowserFiles(),
@@ -34,4 +41,5 @@ async function startPreview() {
   );
 }
 
+document.addEventListener('keydown', keepNumberInputFocused, { capture: true });
 startPreview();

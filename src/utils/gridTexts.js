@@ -2,7 +2,7 @@ import { formatValueInput } from './numberFormatting';
 import { parseValue } from './numberParsing';
 
 // The form value of a number grid is an object from cell key to the text typed in that cell.
-// A row has an `id`, and a column has an `id` and a `valueType`.
+// A row has an `id`, and a column has an `id`, a `valueType` and a `notation`.
 
 export function getCellKey(rowId, columnId) {
   return `${rowId}_${columnId}`;

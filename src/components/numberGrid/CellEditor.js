@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard, Platform, View } from 'react-native';
 import { createStyleHook, radii } from '../../theme';
+import { formatValueInput } from '../../utils/numberFormatting';
 import { useFormScroll } from '../form/FormScrollView';
 import { NumberInput } from '../NumberInput';
 import { focusNextCell } from './focusNextCell';
@@ -12,9 +13,10 @@ import {
   HEADER_HEIGHT,
   ROW_HEIGHT,
 } from './gridMetrics';
+import { readFocusedCell, useGridTexts } from './useNumberGrid';
 
 /** The grid's only text input. It moves over the focused cell, so the keyboard stays open. */
-export function CellEditor({ grid, text, hasError }) {
+export function CellEditor({ grid }) {
   const styles = useStyles();
   const { revealView } = useFormScroll();
   const containerRef = useRef(null);
@@ -22,6 +24,7 @@ export function CellEditor({ grid, text, hasError }) {
   const [editedRequest, setEditedRequest] = useState(null);
   const { columns, focusedCell, focusRequest } = grid;
   const { key, row, column, rowIndex, columnIndex } = focusedCell;
+  const { text, error, derivedValue } = readFocusedCell(grid, useGridTexts(grid));
 
   useEffect(() => {
     // Android's Back button hides the keyboard but leaves the input focused.
@@ -46,7 +49,7 @@ export function CellEditor({ grid, text, hasError }) {
     <View
       ref={containerRef}
       collapsable={false}
-      style={[styles.editor, position, hasError && styles.invalidEditor]}
+      style={[styles.editor, position, error && styles.invalidEditor]}
     >
       <NumberInput
         ref={inputRef}
@@ -54,12 +57,12 @@ export function CellEditor({ grid, text, hasError }) {
         autoFocus
         label={`${row.name}, ${column.name}`}
         text={text}
+        placeholder={formatValueInput(derivedValue, column)}
         isTextSelected={editedRequest !== focusRequest}
         onChangeText={changeText}
         onPressIn={() => setEditedRequest(focusRequest)}
         onSubmitEditing={() => focusNextCell(grid, 'right')}
         submitBehavior="submit"
-        blurOnSubmit={false}
       />
     </View>
   );

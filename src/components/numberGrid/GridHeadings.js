@@ -2,9 +2,6 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { createStyleHook, spacing } from '../../theme';
-import { groupBy } from '../../utils/collections';
-import { parseCells } from '../../utils/gridTexts';
-import { BLANK_TEXT, formatValue } from '../../utils/numberFormatting';
 import { AppText } from '../AppText';
 import { CELL_GAP, getCellWidth, HEADER_HEIGHT, ROW_HEIGHT } from './gridMetrics';
 
@@ -16,16 +13,29 @@ export const RowNames = memo(function RowNamesView({
   stickyStyle,
 }) {
   const styles = useStyles();
+  const hasShirtNumbers = rows.some(row => row.shirtNumber);
   return (
     <View style={{ width }}>
       <Animated.View style={[styles.header, stickyStyle]} />
       {rows.map(row => (
         <View key={row.id} style={styles.name}>
+          {hasShirtNumbers && (
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              isTabular
+              maxFontSizeMultiplier={1.2}
+              style={styles.shirtNumber}
+            >
+              {row.shirtNumber}
+            </AppText>
+          )}
           <AppText
             variant="labelStrong"
             color={row.id === focusedRowId ? 'accentText' : 'text'}
             numberOfLines={2}
             maxFontSizeMultiplier={1.2}
+            style={styles.nameText}
           >
             {row.name}
           </AppText>
@@ -61,41 +71,6 @@ export const ColumnHeadings = memo(function ColumnHeadingsView({
   );
 });
 
-function formatTotal(cells, column) {
-  const total = cells?.reduce((sum, cell) => sum + cell.value, 0);
-  return cells ? formatValue(total, column) : BLANK_TEXT;
-}
-
-const ColumnTotal = memo(function ColumnTotalView({ column, total }) {
-  return (
-    <AppText
-      aria-label={`Total ${column.name}: ${total}`}
-      variant="labelStrong"
-      align="center"
-      numberOfLines={1}
-      style={{ width: getCellWidth(column) }}
-    >
-      {total}
-    </AppText>
-  );
-});
-
-export function ColumnTotals({ rows, columns, texts }) {
-  const validCells = parseCells(texts, rows, columns).filter(cell => !cell.error);
-  const cellsByColumnId = groupBy(validCells, cell => cell.columnId);
-  return (
-    <View style={useStyles().totals}>
-      {columns.map(column => (
-        <ColumnTotal
-          key={column.id}
-          column={column}
-          total={formatTotal(cellsByColumnId.get(column.id), column)}
-        />
-      ))}
-    </View>
-  );
-}
-
 const useStyles = createStyleHook(colors => ({
   header: {
     alignItems: 'center',
@@ -106,10 +81,13 @@ const useStyles = createStyleHook(colors => ({
     zIndex: 1,
   },
   name: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.xs,
     height: ROW_HEIGHT,
-    justifyContent: 'center',
     paddingBottom: CELL_GAP,
     paddingRight: spacing.sm,
   },
-  totals: { flexDirection: 'row', gap: CELL_GAP },
+  shirtNumber: { minWidth: 20 },
+  nameText: { flexShrink: 1 },
 }));

@@ -2,32 +2,47 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { createStyleHook, radii } from '../../theme';
-import { formatValueInput } from '../../utils/numberFormatting';
-import { parseValue } from '../../utils/numberParsing';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 import { CELL_GAP, CELL_HEIGHT, getCellWidth, ROW_HEIGHT } from './gridMetrics';
 
-function getDisplayText(text, column) {
-  const { value } = parseValue(text, column);
-  return value === undefined ? text : formatValueInput(value, column);
+// The width of a digit in the "bodyStrong" variant. Longer text is set smaller, on two lines.
+const DIGIT_WIDTH = 9;
+
+function CellText({ text, width, error, isDerived }) {
+  const isLong = text.length * DIGIT_WIDTH > width;
+  const shortVariant = isDerived ? 'body' : 'bodyStrong';
+  const validColor = isDerived ? 'textSecondary' : 'text';
+  return (
+    <AppText
+      variant={isLong ? 'captionStrong' : shortVariant}
+      color={error ? 'error' : validColor}
+      align="center"
+      numberOfLines={isLong ? 2 : 1}
+      maxFontSizeMultiplier={1.2}
+    >
+      {text}
+    </AppText>
+  );
 }
 
-const GridCell = memo(function GridCellView({ row, column, text, error, onFocusCell }) {
+const GridCell = memo(function GridCellView({ row, column, onFocusCell, ...cell }) {
   const styles = useStyles();
-  const displayText = getDisplayText(text, column);
-  const description = [displayText || 'blank', error].filter(Boolean).join(', ');
+  const { text, note, error, isDerived } = cell;
+  const width = getCellWidth(column);
+  const description = [text || 'blank', note, isDerived && 'from the other stats', error];
   return (
     <Touchable
-      label={`${row.name}, ${column.name}: ${description}`}
+      label={`${row.name}, ${column.name}: ${description.filter(Boolean).join(', ')}`}
       onPress={() => onFocusCell(row.id, column.id)}
-      style={[styles.cell, { width: getCellWidth(column) }, error && styles.invalidCell]}
+      style={[styles.cell, { width }, isDerived && styles.derivedCell, error && styles.invalidCell]}
     >
-      {displayText !== '' && (
-        <AppText variant="bodyStrong" color={error ? 'error' : 'text'} numberOfLines={1}>
-          {displayText}
+      {text !== '' && <CellText text={text} width={width} error={error} isDerived={isDerived} />}
+      {note ? (
+        <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1}>
+          {note}
         </AppText>
-      )}
+      ) : null}
     </Touchable>
   );
 });
@@ -36,13 +51,12 @@ function areRowPropsEqual(previous, next) {
   return (
     shallowEqual(previous.row, next.row) &&
     shallowEqual(previous.columns, next.columns) &&
-    shallowEqual(previous.texts, next.texts) &&
-    shallowEqual(previous.errors, next.errors)
+    previous.cells.every((cell, index) => shallowEqual(cell, next.cells[index]))
   );
 }
 
-/** `texts` and `errors` are in the order of `columns`. A cell is a button, not a text input. */
-export const GridRow = memo(function GridRowView({ row, columns, texts, errors, onFocusCell }) {
+/** `cells` is a result of buildRowCells. A cell is a button, not a text input. */
+export const GridRow = memo(function GridRowView({ row, columns, cells, onFocusCell }) {
   return (
     <View style={useStyles().row}>
       {columns.map((column, index) => (
@@ -50,9 +64,8 @@ export const GridRow = memo(function GridRowView({ row, columns, texts, errors, 
           key={column.id}
           row={row}
           column={column}
-          text={texts[index]}
-          error={errors[index]}
           onFocusCell={onFocusCell}
+          {...cells[index]}
         />
       ))}
     </View>
@@ -68,5 +81,6 @@ const useStyles = createStyleHook(colors => ({
     height: CELL_HEIGHT,
     justifyContent: 'center',
   },
+  derivedCell: { backgroundColor: colors.card, borderColor: colors.divider, borderWidth: 1 },
   invalidCell: { backgroundColor: colors.errorTint, borderColor: colors.error, borderWidth: 2 },
 }));

@@ -1,15 +1,14 @@
-import { useDeferredValue, useEffect, useImperativeHandle, useRef } from 'react';
+import { useEffect, useImperativeHandle, useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useLayoutWidth } from '../../hooks/useLayoutWidth';
 import { SCREEN_GUTTER, spacing } from '../../theme';
-import { getCellKey } from '../../utils/gridTexts';
 import { Card } from '../Card';
+import { buildRowCells } from './buildRowCells';
 import { CellEditor } from './CellEditor';
-import { ColumnHeadings, ColumnTotals, RowNames } from './GridHeadings';
+import { GridBody, hasTotal } from './GridBody';
+import { ColumnHeadings, RowNames } from './GridHeadings';
 import { CELL_GAP, getCellWidth, getColumnOffset, getNamesWidth, ROW_HEIGHT } from './gridMetrics';
-import { GridRow } from './GridRow';
-import { useGridTexts } from './useNumberGrid';
 import { useStickyHeaderStyle } from './useStickyHeaderStyle';
 
 // The card's left padding and both of its borders.
@@ -38,66 +37,51 @@ function useColumnScrollProps({ columns, focusedCell, focusRequest }) {
   };
 }
 
-/** Focuses the first invalid cell when the form asks the grid's field for the focus. */
-function useFocusOnError({ control, name, rows, columns, focusCell }, errors) {
+/**
+ * Focuses the first invalid cell when the form asks the grid's field for the focus. A component,
+ * because useController re-renders its caller on every keystroke.
+ */
+function ErrorFocusHandler({ grid }) {
+  const { control, name, rows, columns } = grid;
   const { field } = useController({ control, name });
   useImperativeHandle(field.ref, () => ({
     focus() {
+      const ruleErrors = grid.findErrors?.(field.value) ?? {};
       for (const row of rows) {
-        const invalidColumn = columns.find(column => errors[getCellKey(row.id, column.id)]);
+        const cells = buildRowCells(grid, row, field.value, ruleErrors);
+        const invalidColumn = columns.find((_column, index) => cells[index].error);
         if (invalidColumn) {
-          focusCell(row.id, invalidColumn.id);
+          grid.focusCell(row.id, invalidColumn.id);
           return;
         }
       }
     },
   }));
-}
-
-/** Added rows mount in a background render, so a full box score does not delay the screen. */
-function GridRows({ grid: { rows, columns, focusCell }, texts, errors }) {
-  const mountedRowCount = useDeferredValue(rows.length, 0);
-  return (
-    <View style={{ height: rows.length * ROW_HEIGHT }}>
-      {rows.slice(0, mountedRowCount).map(row => {
-        const cellKeys = columns.map(column => getCellKey(row.id, column.id));
-        return (
-          <GridRow
-            key={row.id}
-            row={row}
-            columns={columns}
-            texts={cellKeys.map(key => texts[key] ?? '')}
-            errors={cellKeys.map(key => errors[key])}
-            onFocusCell={focusCell}
-          />
-        );
-      })}
-    </View>
-  );
+  return null;
 }
 
 /**
  * Number cells for a FormScreen: names stay at the left, columns scroll, and headings stay on top.
- * `grid` comes from useNumberGrid. With `totalsLabel`, a row of column totals follows.
+ * `grid` comes from useNumberGrid. With `totalsLabel`, the columns that have a total show it.
  */
 export function NumberGrid({ grid, totalsLabel }) {
   const { rows, columns, focusedCell } = grid;
-  const { texts, errors } = useGridTexts(grid);
+  const hasTotals = Boolean(totalsLabel) && columns.some(hasTotal);
   const containerRef = useRef(null);
   const [cardWidth, handleCardLayout] = useLayoutWidth(
     useWindowDimensions().width - 2 * SCREEN_GUTTER,
   );
   const stickyStyle = useStickyHeaderStyle(containerRef, (rows.length - 1) * ROW_HEIGHT);
   const scrollProps = useColumnScrollProps(grid);
-  useFocusOnError(grid, errors);
 
   return (
     <Card ref={containerRef} collapsable={false} onLayout={handleCardLayout} style={styles.card}>
+      <ErrorFocusHandler grid={grid} />
       <RowNames
         rows={rows}
         width={getNamesWidth(columns, cardWidth - CARD_INSET)}
         focusedRowId={focusedCell?.row.id}
-        totalsLabel={totalsLabel}
+        totalsLabel={hasTotals && totalsLabel}
         stickyStyle={stickyStyle}
       />
       <ScrollView horizontal keyboardShouldPersistTaps="handled" {...scrollProps}>
@@ -107,15 +91,8 @@ export function NumberGrid({ grid, totalsLabel }) {
             focusedColumnId={focusedCell?.column.id}
             stickyStyle={stickyStyle}
           />
-          <GridRows grid={grid} texts={texts} errors={errors} />
-          {totalsLabel && <ColumnTotals rows={rows} columns={columns} texts={texts} />}
-          {focusedCell && (
-            <CellEditor
-              grid={grid}
-              text={texts[focusedCell.key] ?? ''}
-              hasError={focusedCell.key in errors}
-            />
-          )}
+          <GridBody grid={grid} hasTotals={hasTotals} />
+          {focusedCell && <CellEditor grid={grid} />}
         </View>
       </ScrollView>
     </Card>

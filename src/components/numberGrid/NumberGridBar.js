@@ -1,13 +1,17 @@
+import { memo } from 'react';
 import { View } from 'react-native';
-import { createStyleHook, radii, spacing } from '../../theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { createStyleHook, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
 import { stepCellText } from '../../utils/gridTexts';
-import { joinDetails } from '../../utils/text';
+import { describeInput, describeValue } from '../../utils/numberFormatting';
+import { formatCount, joinDetails } from '../../utils/text';
 import { AppText } from '../AppText';
 import { FieldError } from '../form/Field';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 import { focusNextCell } from './focusNextCell';
-import { useGridTexts } from './useNumberGrid';
+import { useColumnFill } from './useColumnFill';
+import { readFocusedCell, useGridTexts } from './useNumberGrid';
 
 function BarKey({ icon, isAccented, ...props }) {
   const styles = useStyles();
@@ -18,43 +22,74 @@ function BarKey({ icon, isAccented, ...props }) {
   );
 }
 
-function FocusedCellBar({ grid }) {
-  const styles = useStyles();
-  const { key, row, column } = grid.focusedCell;
-  const { texts, errors } = useGridTexts({ ...grid, rows: [row] });
-  const isCount = column.valueType === 'count';
-
-  function addStep(step) {
-    grid.setCellText(key, stepCellText(texts[key] ?? '', column, step));
-  }
-
+const StepAndMoveKeys = memo(function StepAndMoveKeysView({ grid }) {
+  const { key, column } = grid.focusedCell;
+  const isTally = column.valueType === 'count' && !column.notation;
+  const addStep = step => grid.setCellText(key, stepCellText(grid.getCellText(key), column, step));
   return (
     <>
-      <FieldError message={errors[key]} />
-      <View style={styles.bar}>
-        <View style={styles.names}>
-          <AppText variant="labelStrong" numberOfLines={1}>
-            {row.name}
-          </AppText>
-          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-            {joinDetails(column.name, column.valueType !== 'duration' && column.unit)}
-          </AppText>
-        </View>
-        <BarKey icon="minus" label="Subtract one" onPress={() => addStep(-1)} />
-        <BarKey icon="plus" label="Add one" isAccented={isCount} onPress={() => addStep(1)} />
-        <BarKey
-          icon="arrow-down"
-          label="Next player"
-          isAccented={!isCount}
-          onPress={() => focusNextCell(grid, 'down')}
-        />
-        <BarKey
-          icon="arrow-right"
-          label="Next column"
-          onPress={() => focusNextCell(grid, 'right')}
-        />
-      </View>
+      <BarKey icon="minus" label="Subtract one" onPress={() => addStep(-1)} />
+      <BarKey icon="plus" label="Add one" isAccented={isTally} onPress={() => addStep(1)} />
+      <BarKey
+        icon="arrow-down"
+        label="Next player"
+        isAccented={!isTally}
+        onPress={() => focusNextCell(grid, 'down')}
+      />
+      <BarKey icon="arrow-right" label="Next column" onPress={() => focusNextCell(grid, 'right')} />
     </>
+  );
+});
+
+function FillKey({ fill }) {
+  const styles = useStyles();
+  const isUndo = fill.filledCount > 0;
+  return (
+    <Touchable
+      label={isUndo ? 'Undo fill' : 'Fill column'}
+      accessibilityHint={isUndo ? undefined : 'Copies this value to the blank cells of its column'}
+      isDisabled={!isUndo && !fill.canFill}
+      onPress={isUndo ? fill.undoFill : fill.fillColumn}
+      style={[styles.key, styles.fillKey]}
+    >
+      <AppText variant="detailStrong" align="center" maxFontSizeMultiplier={1.2}>
+        {isUndo ? 'Undo fill' : 'Fill column'}
+      </AppText>
+    </Touchable>
+  );
+}
+
+function describeCell({ text, error, derivedValue }, column) {
+  if (derivedValue !== null) {
+    return `${describeValue(derivedValue, column)}, from the other stats`;
+  }
+  return error ? null : (describeInput(text, column) ?? column.unit);
+}
+
+function FocusedCellBar({ grid }) {
+  const styles = useStyles();
+  const { row, column } = grid.focusedCell;
+  const texts = useGridTexts(grid);
+  const cell = readFocusedCell(grid, texts);
+  const fill = useColumnFill(grid, texts);
+  const fillMessage =
+    fill.filledCount > 0 ? `Copied to ${formatCount(fill.filledCount, 'player')}` : null;
+  useAnnouncement(fillMessage);
+
+  return (
+    <View style={styles.bar}>
+      <FieldError message={cell.error} />
+      <View style={styles.texts}>
+        <AppText variant="detail" color="textSecondary" numberOfLines={1}>
+          {joinDetails(row.name, column.name)}
+        </AppText>
+        <AppText variant="labelStrong">{fillMessage ?? describeCell(cell, column)}</AppText>
+      </View>
+      <View style={styles.keys}>
+        <FillKey fill={fill} />
+        <StepAndMoveKeys grid={grid} />
+      </View>
+    </View>
   );
 }
 
@@ -64,15 +99,24 @@ export function NumberGridBar({ grid }) {
 }
 
 const useStyles = createStyleHook(colors => ({
-  bar: { alignItems: 'center', flexDirection: 'row', gap: 6 },
-  names: { flex: 1, paddingRight: spacing.xs },
+  bar: { gap: 6 },
+  texts: {
+    alignItems: 'center',
+    columnGap: spacing.md,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    minHeight: 20,
+  },
+  keys: { flexDirection: 'row', gap: 6 },
   key: {
     alignItems: 'center',
     backgroundColor: colors.muted,
     borderRadius: radii.md,
-    height: 48,
+    flexBasis: MIN_TOUCH_SIZE,
+    flexGrow: 1,
     justifyContent: 'center',
-    width: '14%',
   },
+  fillKey: { flexBasis: 2 * MIN_TOUCH_SIZE },
   accentedKey: { backgroundColor: colors.accent },
 }));

@@ -3,7 +3,7 @@ export const CELL_GAP = 5;
 export const ROW_HEIGHT = CELL_HEIGHT + CELL_GAP;
 export const HEADER_HEIGHT = 44;
 
-const CELL_WIDTHS = { count: 52, measurement: 76, duration: 104 };
+const CELL_WIDTHS = { count: 52, measurement: 76, duration: 92 };
 
 export function getCellWidth(column) {
   return Math.max(CELL_WIDTHS[column.valueType], column.minWidth ?? 0);

@@ -1,6 +1,8 @@
 import { useCallback, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { findCellErrors, getCellKey } from '../../utils/gridTexts';
+import { getCellKey } from '../../utils/gridTexts';
+import { parseValue } from '../../utils/numberParsing';
+import { buildRowCells } from './buildRowCells';
 
 function locateCell(rows, columns, ids) {
   const rowIndex = rows.findIndex(row => row.id === ids?.rowId);
@@ -16,38 +18,73 @@ function locateCell(rows, columns, ids) {
  * Creates the `grid` that a NumberGrid and its NumberGridBar share. The field `name` of `form`
  * holds the cell texts (see gridTexts.js). Typing does not re-render the caller of this hook.
  *
- * @param rows List of `{id, name}`.
- * @param columns List of `{id, name, valueType}`, optionally with a short `code`, a `unit` and a
- *   `minWidth`.
+ * @param rows List of `{id, name}`, optionally with a `shirtNumber`.
+ * @param columns List of `{id, name, valueType}`, optionally with a `notation`, a short `code`, a
+ *   `unit`, a `minWidth` and `hasTotal`.
  * @param findErrors Optional; maps the texts to further errors by cell key.
+ * @param deriveValues Optional; maps a row's values by column id to those of its blank cells.
+ * @param getCellSummary Optional; maps `(rowId, column, texts)` to the `{text, note}` that a closed
+ *   cell shows instead of its own text, or to null.
  */
-export function useNumberGrid({ form, name, rows, columns, findErrors }) {
+export function useNumberGrid({ form, name, rows, columns, ...callbacks }) {
+  const { control, getValues, setValue } = form;
   // A new object on every focusCell call, even for the cell that already has the focus.
   const [focusRequest, setFocusRequest] = useState(null);
-  const focusCell = useCallback((rowId, columnId) => setFocusRequest({ rowId, columnId }), []);
+  const focusCell = useCallback(
+    (rowId, columnId) => {
+      const initialText = getValues(name)[getCellKey(rowId, columnId)];
+      setFocusRequest({ rowId, columnId, initialText });
+    },
+    [getValues, name],
+  );
 
-  function setCellText(cellKey, text) {
-    const { [cellKey]: _previousText, ...otherTexts } = form.getValues(name);
-    const texts = text === '' ? otherTexts : { ...otherTexts, [cellKey]: text };
-    form.setValue(name, texts, { shouldDirty: true });
+  /** Sets `text` in each of `cellKeys` as one change of the form. */
+  function fillCells(cellKeys, text) {
+    const texts = { ...getValues(name) };
+    for (const key of cellKeys) {
+      if (text === '') {
+        delete texts[key];
+      } else {
+        texts[key] = text;
+      }
+    }
+    setValue(name, texts, { shouldDirty: true });
   }
 
   return {
-    control: form.control,
+    ...callbacks,
+    control,
     name,
     rows,
     columns,
-    findErrors,
     focusRequest,
     focusedCell: locateCell(rows, columns, focusRequest),
     focusCell,
     clearFocus: () => setFocusRequest(null),
-    setCellText,
+    fillCells,
+    getCellText: cellKey => getValues(name)[cellKey] ?? '',
+    setCellText: (cellKey, text) => fillCells([cellKey], text),
   };
 }
 
-/** Subscribes to the texts of `grid`, and returns them with their errors by cell key. */
-export function useGridTexts({ control, name, rows, columns, findErrors }) {
-  const texts = useWatch({ control, name });
-  return { texts, errors: { ...findErrors?.(texts), ...findCellErrors(texts, rows, columns) } };
+/** Subscribes to the texts of `grid`, by cell key. */
+export function useGridTexts({ control, name }) {
+  return useWatch({ control, name });
+}
+
+/**
+ * Returns the focused cell's `{text, error, derivedValue}`. Text on its way to a valid value, such
+ * as "6.3" for 6:30, has no error until the cell is left or the form is saved.
+ */
+export function readFocusedCell(grid, texts) {
+  const { key, row, column, columnIndex } = grid.focusedCell;
+  const text = texts[key] ?? '';
+  const cell = buildRowCells(grid, row, texts, grid.findErrors?.(texts) ?? {})[columnIndex];
+  const isBeingTyped =
+    text !== grid.focusRequest.initialText && parseValue(text, column).isIncomplete;
+  return {
+    text,
+    error: isBeingTyped ? undefined : cell.error,
+    derivedValue: cell.isDerived ? cell.value : null,
+  };
 }

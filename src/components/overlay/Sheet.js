@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useContext } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Modal, StyleSheet, TouchableWithoutFeedback, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -57,12 +57,9 @@ function OpenSheet(props) {
       onRequestClose={dialog ? () => dialog.onAnswer(false) : props.onClose}
     >
       <OverlayHost>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={props.onClose}
-          style={[StyleSheet.absoluteFill, styles.scrim]}
-        />
+        <TouchableWithoutFeedback accessible={false} focusable={false} onPress={props.onClose}>
+          <View style={[StyleSheet.absoluteFill, styles.scrim]} />
+        </TouchableWithoutFeedback>
         <KeyboardAvoidingView
           behavior="padding"
           keyboardVerticalOffset={-bottom}

@@ -33,7 +33,7 @@ function DashboardContent({ dashboard, onSelectPlayer }) {
 
   return (
     <Screen title="Share dashboard" subtitle={league.name} isClosable>
-      <ScreenScrollView tabIndex={0} contentContainerStyle={styles.content}>
+      <ScreenScrollView focusable contentContainerStyle={styles.content}>
         <DashboardPreview dashboard={dashboard} captureProps={captureProps} />
         {!radar && (
           <Banner

@@ -9,7 +9,7 @@ export function LicenceScreen({ route }) {
   );
   return (
     <Screen title={fontName} subtitle={`By ${author}`}>
-      <ScreenScrollView tabIndex={0}>
+      <ScreenScrollView focusable>
         {paragraphs.map(paragraph => (
           <AppText key={paragraph} variant="label">
             {paragraph}
