@@ -1,3 +1,4 @@
+import { selectAdjustedImpactReport } from './selectAdjustedImpactReport';
 import { selectAssessmentReport } from './selectAssessmentReport';
 import { selectLeagueReport } from './selectLeagueReport';
 
@@ -6,6 +7,7 @@ import { selectLeagueReport } from './selectLeagueReport';
  * `leagueId` is undefined when every file holds assessments.
  */
 export const REPORT_VIEWS = {
+  adjustedImpact: selectAdjustedImpactReport,
   summary: (services, { leagueId, typeMatches }) =>
     leagueId === undefined
       ? selectAssessmentReport(services, typeMatches)

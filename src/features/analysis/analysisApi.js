@@ -1,7 +1,9 @@
 import { baseApi, defineQuery } from '../../store/baseApi';
 import { CacheTag } from '../../store/cacheTags';
 import { selectDataGaps } from './dataQuality/dataQualityRepository';
+import { selectAdjustedImpact } from './impact/adjustedImpactRepository';
 import { selectImpact } from './impact/impactRepository';
+import { selectPlayerContext } from './impact/playerContextRepository';
 import { selectLeaderboards } from './leaderboards/leaderboardsRepository';
 import { selectGameLog } from './player/gameLogRepository';
 
@@ -10,6 +12,8 @@ const ANALYSIS_TAGS = [CacheTag.GAMES, CacheTag.LEAGUES, CacheTag.PLAYERS, Cache
 export const analysisApi = baseApi.injectEndpoints({
   endpoints: builder => ({
     getImpact: defineQuery(builder, selectImpact, [CacheTag.GAMES, CacheTag.PLAYERS]),
+    getAdjustedImpact: defineQuery(builder, selectAdjustedImpact, ANALYSIS_TAGS),
+    getPlayerContext: defineQuery(builder, selectPlayerContext, [CacheTag.GAMES, CacheTag.PLAYERS]),
     getLeaderboards: defineQuery(builder, selectLeaderboards, ANALYSIS_TAGS),
     getDataGaps: defineQuery(builder, selectDataGaps, ANALYSIS_TAGS),
     getGameLog: defineQuery(builder, selectGameLog, [CacheTag.GAMES, CacheTag.LEAGUES]),
@@ -17,8 +21,10 @@ export const analysisApi = baseApi.injectEndpoints({
 });
 
 export const {
+  useGetAdjustedImpactQuery,
   useGetDataGapsQuery,
   useGetGameLogQuery,
   useGetImpactQuery,
   useGetLeaderboardsQuery,
+  useGetPlayerContextQuery,
 } = analysisApi;

@@ -27,9 +27,14 @@ export const GUIDE_TOPICS = [
     text: `Below ${MINIMUM_MEANINGFUL_GAME_COUNT} games on either side, the difference is hidden. Below ${MINIMUM_CONFIDENT_GAME_COUNT}, or with a very wide interval, confidence is low. Someone who plays more than 9 games in 10 leaves few to compare with.`,
   },
   {
+    icon: 'tune-vertical',
+    title: 'Adjusted impact',
+    text: 'Someone who only meets weak teams looks better than they are. The adjusted figure weighs every game at once, allowing for the opponent and who else played, and gives the change in the score margin that goes with a player. Without comparable scores it uses the win rate. Estimates are pulled toward zero on purpose, so a few lucky games count for little, and two players who always come together share the credit. They remain associations.',
+  },
+  {
     icon: 'trending-up',
     title: 'When a player stands out',
-    text: 'In a whole squad, someone will look special by luck alone. A difference is only coloured when it has no warning and passes a stricter test that allows for how many players were compared.',
+    text: 'In a whole squad, someone will look special by luck alone. A difference is only coloured when it has no warning, passes a stricter test that allows for how many players were compared, and is still there after allowing for opponents and teammates.',
   },
   {
     icon: 'podium',

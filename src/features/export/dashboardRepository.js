@@ -1,4 +1,6 @@
 import { sortByName } from '../../utils/text';
+import { selectAdjustedImpact } from '../analysis/impact/adjustedImpactRepository';
+import { applyAdjustment } from '../analysis/impact/applyAdjustment';
 import { selectImpact } from '../analysis/impact/impactRepository';
 import { selectRadar } from '../comparison/radarRepository';
 import { computeRecord } from '../games/gameRecord';
@@ -27,7 +29,7 @@ function chooseRadarPlayerId(playerId, impact, assessedPlayers) {
 
 /**
  * Returns the dashboard card's `{league, record, results, latestGameDate, impactRows,
- * assessedPlayers, radar}`, or null for a missing league. `results` has the oldest game first.
+ * adjustment, assessedPlayers, radar}`, or null for a missing league. `results` has the oldest game first.
  * `radar` is null when nobody on the roster has an assessment result.
  */
 export async function selectDashboard(services, { leagueId, playerId }) {
@@ -37,6 +39,7 @@ export async function selectDashboard(services, { leagueId, playerId }) {
   }
   const games = await selectGames(services, leagueId);
   const impact = await selectImpact(services, leagueId);
+  const adjustment = await selectAdjustedImpact(services, leagueId);
   const assessedPlayers = await selectAssessedPlayers(services, leagueId);
   const radarPlayerId = chooseRadarPlayerId(playerId, impact, assessedPlayers);
   const population = { kind: 'roster', leagueId };
@@ -45,7 +48,8 @@ export async function selectDashboard(services, { leagueId, playerId }) {
     record: computeRecord(games),
     results: games.map(game => game.result).reverse(),
     latestGameDate: games[0]?.date ?? null,
-    impactRows: impact.slice(0, IMPACT_ROW_COUNT),
+    impactRows: applyAdjustment(impact.slice(0, IMPACT_ROW_COUNT), adjustment),
+    adjustment,
     assessedPlayers,
     radar: radarPlayerId
       ? await selectRadar(services, { playerId: radarPlayerId, population })

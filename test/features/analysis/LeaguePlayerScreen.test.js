@@ -35,7 +35,7 @@ test('games before the first appearance are counted', async () => {
     ...buildGames('L', {}),
   ]);
 
-  expect(screen.getByText(/^Of the games without, 2 came before/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Of the games without, 2 came before/)).toBeOnTheScreen();
 });
 
 test('a count with blanks has both averages', async () => {

@@ -46,7 +46,9 @@ test('an inactive player keeps a row and is marked', async () => {
     active: false,
   });
 
-  expect(await selectImpact(services, league.id)).toMatchObject([{ name: 'Maya', active: false }]);
+  expect(await selectImpact(services, league.id)).toMatchObject([
+    { name: 'Maya', status: 'Inactive' },
+  ]);
 });
 
 test('two leagues with the same players and sport have separate impact rows', async () => {

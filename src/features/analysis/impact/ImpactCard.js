@@ -8,14 +8,14 @@ import { WARNING_TEXTS } from '../warnings';
 import { describeImpact } from './describeImpact';
 import { ImpactComparison, ImpactDifference } from './ImpactComparison';
 
-function buildLabel(row) {
-  const { name, active, difference, warnings } = row;
+function buildLabel(row, adjustment) {
+  const { name, status, difference, warnings } = row;
   const differenceText =
     difference &&
     `Difference ${formatPoints(difference.estimate)} percentage points, ${formatDifferenceInterval(difference)}.`;
   return [
-    active ? `${name}.` : `${name}, inactive.`,
-    describeImpact(row),
+    status ? `${name}, ${status}.` : `${name}.`,
+    describeImpact(row, adjustment),
     differenceText,
     ...warnings.map(warning => `${WARNING_TEXTS[warning]}.`),
   ]
@@ -23,18 +23,18 @@ function buildLabel(row) {
     .join(' ');
 }
 
-export function ImpactCard({ row, onPress }) {
+export function ImpactCard({ row, adjustment, onPress }) {
   return (
-    <Card label={buildLabel(row)} onPress={onPress} style={styles.card}>
+    <Card label={buildLabel(row, adjustment)} onPress={onPress} style={styles.card}>
       <View style={styles.header}>
         <Avatar name={row.name} />
         <View style={styles.identity}>
           <AppText variant="bodyStrong" numberOfLines={2}>
             {row.name}
           </AppText>
-          {!row.active && (
+          {row.status && (
             <AppText variant="caption" color="textSecondary">
-              Inactive
+              {row.status}
             </AppText>
           )}
         </View>

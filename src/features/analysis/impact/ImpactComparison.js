@@ -3,14 +3,7 @@ import { AppText } from '../../../components/AppText';
 import { Note, WarningNotes } from '../components/Note';
 import { RateRow } from '../components/RateRow';
 import { formatDifferenceInterval, formatPoints } from '../intervalFormatting';
-
-/** Only a significant difference is coloured as good or bad. */
-function getDifferenceColor({ difference, isSignificant }) {
-  if (!isSignificant) {
-    return 'text';
-  }
-  return difference.estimate > 0 ? 'success' : 'error';
-}
+import { describeEarlierGames, getImpactColor, getImpactVerdict } from './describeImpact';
 
 export function ImpactDifference({ row }) {
   if (row.difference === null) {
@@ -19,7 +12,7 @@ export function ImpactDifference({ row }) {
   return (
     <View style={styles.difference}>
       <AppText variant="caption" color="textSecondary">
-        <AppText variant="heading" color={getDifferenceColor(row)}>
+        <AppText variant="heading" color={getImpactColor(row)}>
           {formatPoints(row.difference.estimate)}
         </AppText>{' '}
         % points
@@ -31,20 +24,32 @@ export function ImpactDifference({ row }) {
   );
 }
 
-/** Both win rates of an impact row with their intervals, followed by its warnings. */
+export function EarlierGamesNote({ row }) {
+  const text = describeEarlierGames(row);
+  return text && <Note icon="calendar-start-outline" text={text} />;
+}
+
+/** What a row claims, if anything, with the note that qualifies the claim. */
+export function ImpactVerdict({ row }) {
+  const verdict = getImpactVerdict(row);
+  return (
+    verdict && (
+      <>
+        <Note {...verdict} />
+        <EarlierGamesNote row={row} />
+      </>
+    )
+  );
+}
+
+/** Both win rates of an impact row with their intervals, followed by its warnings and verdict. */
 export function ImpactComparison({ row }) {
   return (
     <View style={styles.comparison}>
       <RateRow label={`With · ${row.gameCountWith}`} interval={row.winRateWith} />
       <RateRow label={`Without · ${row.gameCountWithout}`} interval={row.winRateWithout} isMuted />
       <WarningNotes warnings={row.warnings} />
-      {row.isSignificant && (
-        <Note
-          icon={row.difference.estimate > 0 ? 'trending-up' : 'trending-down'}
-          color={getDifferenceColor(row)}
-          text="Stands out: unlikely to be chance"
-        />
-      )}
+      <ImpactVerdict row={row} />
     </View>
   );
 }

@@ -1,95 +1,65 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { OptionSheet } from '../../../components/overlay/OptionSheet';
-import { ScreenList } from '../../../components/ScreenContent';
-import { SectionHeading } from '../../../components/SectionHeading';
+import { Chip } from '../../../components/Chip';
+import { QueryState } from '../../../components/QueryState';
+import { ScreenScrollView } from '../../../components/ScreenContent';
 import { RouteName } from '../../../navigation/routeNames';
 import { spacing } from '../../../theme';
-import { sortByName } from '../../../utils/text';
 import { NoAttendanceState } from '../components/emptyStates';
 import { GapType } from '../dataQuality/findDataGaps';
 import { GapBanners } from '../dataQuality/GapBanners';
-import { summarizeImpact } from './describeImpact';
-import { ImpactCard } from './ImpactCard';
+import { AdjustedList } from './AdjustedList';
+import { useAdjustedRows } from './useAdjustedRows';
+import { WithAndWithoutList } from './WithAndWithoutList';
 
-const SORT_OPTIONS = [
-  { value: 'difference', label: 'Difference', detail: 'Highest first', sortRows: rows => rows },
-  {
-    value: 'games',
-    label: 'Games',
-    detail: 'Most played first',
-    sortRows: rows =>
-      sortByName(rows).sort((left, right) => right.gameCountWith - left.gameCountWith),
-  },
-  { value: 'name', label: 'Name', detail: 'A to Z', sortRows: sortByName },
-];
+function ViewChips({ isAdjusted, onChange }) {
+  return (
+    <View role="radiogroup" aria-label="Impact view" style={styles.chips}>
+      <Chip
+        role="radio"
+        title="With and without"
+        isSelected={!isAdjusted}
+        onPress={() => onChange(false)}
+      />
+      <Chip role="radio" title="Adjusted" isSelected={isAdjusted} onPress={() => onChange(true)} />
+    </View>
+  );
+}
 
 export function ImpactView({ league, impact, games, gaps }) {
   const navigation = useNavigation();
-  const [sortName, setSortName] = useState('difference');
-  const [isSortSheetVisible, setIsSortSheetVisible] = useState(false);
-  const sortOption = SORT_OPTIONS.find(option => option.value === sortName);
+  const [isAdjusted, setIsAdjusted] = useState(false);
+  const { rows, adjustment, query } = useAdjustedRows(league.id, impact);
 
   if (impact.length === 0) {
     return <NoAttendanceState league={league} games={games} />;
   }
 
-  const header = (
-    <View>
-      <SectionHeading title="Win rate with and without">
-        <Button
-          variant="text"
-          icon="sort"
-          title={sortOption.label}
-          label={`Sort by: ${sortOption.label}`}
-          onPress={() => setIsSortSheetVisible(true)}
-        />
-      </SectionHeading>
-      <View style={styles.notices}>
-        <AppText variant="detail" color="textSecondary">
-          {summarizeImpact(impact)}
-        </AppText>
-        <GapBanners gaps={gaps.filter(gap => gap.type === GapType.NO_ATTENDANCE)} games={games} />
-      </View>
-    </View>
-  );
+  const viewChips = <ViewChips isAdjusted={isAdjusted} onChange={setIsAdjusted} />;
+  const listProps = {
+    rows,
+    adjustment,
+    gapBanners: (
+      <GapBanners gaps={gaps.filter(gap => gap.type === GapType.NO_ATTENDANCE)} games={games} />
+    ),
+    onOpenPlayer: playerId =>
+      navigation.navigate(RouteName.LEAGUE_PLAYER, { leagueId: league.id, playerId }),
+  };
 
-  return (
-    <>
-      <ScreenList
-        data={sortOption.sortRows(impact)}
-        keyExtractor={row => String(row.playerId)}
-        initialNumToRender={3}
-        ListHeaderComponent={header}
-        contentContainerStyle={styles.list}
-        renderItem={({ item }) => (
-          <ImpactCard
-            row={item}
-            onPress={() =>
-              navigation.navigate(RouteName.LEAGUE_PLAYER, {
-                leagueId: league.id,
-                playerId: item.playerId,
-              })
-            }
-          />
-        )}
-      />
-      <OptionSheet
-        title="Sort players by"
-        isVisible={isSortSheetVisible}
-        options={SORT_OPTIONS}
-        value={sortName}
-        onSelect={setSortName}
-        onClose={() => setIsSortSheetVisible(false)}
-      />
-    </>
+  return isAdjusted ? (
+    <ScreenScrollView contentContainerStyle={styles.content}>
+      {viewChips}
+      <QueryState queries={[{ ...query, data: adjustment }]}>
+        {() => <AdjustedList {...listProps} />}
+      </QueryState>
+    </ScreenScrollView>
+  ) : (
+    <WithAndWithoutList viewChips={viewChips} {...listProps} />
   );
 }
 
 const styles = StyleSheet.create({
-  list: { paddingTop: 0 },
-  notices: { gap: spacing.sm },
+  content: { gap: spacing.xs, paddingTop: 0 },
+  chips: { columnGap: spacing.sm, flexDirection: 'row', flexShrink: 1, flexWrap: 'wrap' },
 });

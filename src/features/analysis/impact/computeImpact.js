@@ -5,6 +5,7 @@ import {
   excludesZero,
 } from '../../../statistics/intervals';
 import { buildWinSample } from '../../games/gameRecord';
+import { formatPlayerStatus } from '../../players/playerStatus';
 import { listSampleSizeWarnings, Warning } from '../warnings';
 
 const MAXIMUM_CONFIDENT_INTERVAL_WIDTH = 0.5;
@@ -56,8 +57,8 @@ export function computeImpact(leagueRecord, players) {
   return comparisons
     .map(({ player, sampleWith, sampleWithout, difference, warnings }) => ({
       playerId: player.id,
-      name: player.name,
-      active: player.active,
+      name: player.displayName ?? player.name,
+      status: formatPlayerStatus(player),
       gameCountWith: sampleWith.trialCount,
       gameCountWithout: sampleWithout.trialCount,
       winRateWith: computeWilsonInterval(sampleWith),

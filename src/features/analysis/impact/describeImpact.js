@@ -1,39 +1,108 @@
 import { formatCount } from '../../../utils/text';
+import { describeGap } from '../dataQuality/describeGap';
+import { GapType } from '../dataQuality/findDataGaps';
 import { formatEstimate, formatPoints } from '../intervalFormatting';
 import { MINIMUM_MEANINGFUL_GAME_COUNT } from '../warnings';
+import { formatAdjustedImpact } from './adjustedFormatting';
 
-function describeRates({ name, gameCountWith, gameCountWithout, winRateWith, winRateWithout }) {
-  const withText = `The team’s win rate is ${formatEstimate(winRateWith)} in ${formatCount(gameCountWith, 'game')} with ${name}`;
-  return gameCountWithout === 0
-    ? `${withText}, who has not missed a game.`
-    : `${withText}, and ${formatEstimate(winRateWithout)} in ${formatCount(gameCountWithout, 'game')} without.`;
+// A `row` comes from applyAdjustment, and an `adjustment` from selectAdjustedImpact.
+
+export const REQUIREMENT_TEXT = `${MINIMUM_MEANINGFUL_GAME_COUNT} games with a player and ${MINIMUM_MEANINGFUL_GAME_COUNT} without`;
+
+/** Only a standout is coloured as good or bad. */
+export function getImpactColor({ isStandout, difference }) {
+  if (!isStandout) {
+    return 'text';
+  }
+  return difference.estimate > 0 ? 'success' : 'error';
 }
 
-function describeEvidence({ difference, isSignificant }) {
+/** Returns the `{text, icon, color}` of what a row claims, or null. */
+export function getImpactVerdict(row) {
+  if (row.isStandout) {
+    return {
+      text: 'Stands out, even allowing for opponents',
+      icon: row.difference.estimate > 0 ? 'trending-up' : 'trending-down',
+      color: getImpactColor(row),
+    };
+  }
+  if (row.isConfounded) {
+    return {
+      text: `Opponents or teammates may explain the ${formatPoints(row.difference.estimate)}`,
+      icon: 'alert-outline',
+      color: 'warning',
+    };
+  }
+  return null;
+}
+
+/** Returns the note on games without attendance, which qualifies every row, or null. */
+export function describeUnattendedGames({ unattendedGameIds: gameIds }) {
+  if (gameIds.length === 0) {
+    return null;
+  }
+  const { title, message } = describeGap({ type: GapType.NO_ATTENDANCE, gameIds });
+  return `${title}. ${message}`;
+}
+
+export function describeEarlierGames({ earlierGameCount }) {
+  return earlierGameCount > 0
+    ? `Of the games without, ${earlierGameCount} came before this player’s first appearance.`
+    : null;
+}
+
+function describeRates(row) {
+  const { name, gameCountWith, gameCountWithout, winRateWith, winRateWithout } = row;
+  const withText = `The team’s win rate is ${formatEstimate(winRateWith)} in ${formatCount(gameCountWith, 'game')} with ${name}`;
+  return gameCountWithout === 0
+    ? `${withText}, who has not missed a game`
+    : `${withText}, and ${formatEstimate(winRateWithout)} in ${formatCount(gameCountWithout, 'game')} without`;
+}
+
+function describeEvidence({ difference, isSignificant, isStandout, isConfounded }) {
   if (difference === null) {
-    return `A comparison needs at least ${MINIMUM_MEANINGFUL_GAME_COUNT} games with and ${MINIMUM_MEANINGFUL_GAME_COUNT} without.`;
+    return `A comparison needs at least ${REQUIREMENT_TEXT}.`;
+  }
+  if (isStandout) {
+    return 'That is unlikely to be chance, but it does not show what caused it.';
+  }
+  if (isConfounded) {
+    return 'The gap in win rate may come from opponents or teammates.';
   }
   if (isSignificant) {
-    return 'That gap is unlikely to be chance, but it does not show what caused it.';
+    return '';
   }
   return formatPoints(difference.estimate) === '0'
     ? 'So far the results are the same either way.'
     : 'That gap could be chance.';
 }
 
-/** Explains one impact row in two sentences. */
-export function describeImpact(row) {
-  return `${describeRates(row)} ${describeEvidence(row)}`;
+/** Explains a row: one sentence with its plain and adjusted figures, and one on their strength. */
+export function describeImpact(row, adjustment) {
+  const adjustedClause = row.adjustedImpact
+    ? `; allowing for opponents and teammates, the difference is ${formatAdjustedImpact(row.adjustedImpact, adjustment.scoreUnit)}`
+    : '';
+  return `${describeRates(row)}${adjustedClause}. ${describeEvidence(row)}`.trim();
 }
 
-/** Says what, if anything, the impact rows of a league support. */
-export function summarizeImpact(rows) {
-  const significantCount = rows.filter(row => row.isSignificant).length;
-  if (significantCount > 0) {
-    const verb = significantCount === 1 ? 'stands' : 'stand';
-    return `${formatCount(significantCount, 'player')} ${verb} out. Any other difference could be chance.`;
+/** Says what, if anything, the rows of a league support. */
+export function summarizeImpact(rows, playedGameCount) {
+  const standoutCount = rows.filter(row => row.isStandout).length;
+  if (standoutCount > 0) {
+    const verb = standoutCount === 1 ? 'stands' : 'stand';
+    return `${formatCount(standoutCount, 'player')} ${verb} out. Any other difference could be chance, opponents or teammates.`;
   }
-  return rows.some(row => row.difference !== null)
-    ? 'Nobody stands out yet: these differences could be chance.'
-    : `Too early to compare. It takes ${MINIMUM_MEANINGFUL_GAME_COUNT} games with a player and ${MINIMUM_MEANINGFUL_GAME_COUNT} without.`;
+  if (rows.some(row => row.isConfounded)) {
+    return 'Nobody stands out yet: these differences could be chance, opponents or teammates.';
+  }
+  if (rows.some(row => row.isSignificant)) {
+    return 'Allowing for opponents and teammates…';
+  }
+  if (rows.some(row => row.difference !== null)) {
+    return 'Nobody stands out yet: these differences could be chance.';
+  }
+  const missingGameCount = 2 * MINIMUM_MEANINGFUL_GAME_COUNT - playedGameCount;
+  return missingGameCount > 0
+    ? `Too early to compare. It takes ${REQUIREMENT_TEXT}, so at least ${formatCount(missingGameCount, 'more game')}.`
+    : `Too early to compare. It takes ${REQUIREMENT_TEXT}.`;
 }

@@ -5,15 +5,24 @@ import { SectionHeading } from '../../../components/SectionHeading';
 import { spacing } from '../../../theme';
 import { AssociationBanner } from '../components/AssociationBanner';
 import { Note } from '../components/Note';
-import { describeImpact } from '../impact/describeImpact';
-import { ImpactComparison, ImpactDifference } from '../impact/ImpactComparison';
+import {
+  describeImpact,
+  describeUnattendedGames,
+  getImpactVerdict,
+} from '../impact/describeImpact';
+import { EarlierGamesNote, ImpactComparison, ImpactDifference } from '../impact/ImpactComparison';
+import { useAdjustedRows } from '../impact/useAdjustedRows';
 
-export function ImpactSection({ row, earlierGameCount }) {
+/** `impactRow` is the player's row of selectImpact. */
+export function ImpactSection({ leagueId, impactRow }) {
+  const { rows, adjustment } = useAdjustedRows(leagueId, [impactRow]);
+  const [row] = rows;
+  const unattendedText = adjustment && describeUnattendedGames(adjustment);
   return (
     <>
       <SectionHeading title="Win rate with and without" />
       <Card style={styles.card}>
-        <AppText>{describeImpact(row)}</AppText>
+        <AppText>{describeImpact(row, adjustment)}</AppText>
         <Divider />
         {row.difference && (
           <View style={styles.difference}>
@@ -22,12 +31,8 @@ export function ImpactSection({ row, earlierGameCount }) {
           </View>
         )}
         <ImpactComparison row={row} />
-        {earlierGameCount > 0 && (
-          <Note
-            icon="calendar-start-outline"
-            text={`Of the games without, ${earlierGameCount} came before this player’s first appearance.`}
-          />
-        )}
+        {getImpactVerdict(row) === null && <EarlierGamesNote row={row} />}
+        {unattendedText && <Note icon="alert-outline" color="warning" text={unattendedText} />}
       </Card>
       <AssociationBanner />
     </>

@@ -1,10 +1,7 @@
-import { getOrderKey, NEWEST_FIRST_SQL, OLDEST_FIRST_SQL } from '../../games/gameOrder';
+import { NEWEST_FIRST_SQL } from '../../games/gameOrder';
 import { OUTCOME_FIELDS } from '../../games/gameOutcome';
 
-/**
- * Returns the player's `games` in the league, newest first, each with `values` keyed by stat id,
- * and `earlierGameCount`, the number of league games before the first of them.
- */
+/** Returns the player's `games` in the league, newest first, each with `values` keyed by stat id. */
 export async function selectGameLog({ database }, { leagueId, playerId }) {
   const rows = await database.selectRows(
     `SELECT Game.id, opponent, date, dayOrder, ${OUTCOME_FIELDS.join(', ')},
@@ -19,18 +16,9 @@ export async function selectGameLog({ database }, { leagueId, playerId }) {
      ORDER BY ${NEWEST_FIRST_SQL}`,
     [leagueId, leagueId, playerId],
   );
-  if (rows.length === 0) {
-    return { games: [], earlierGameCount: 0 };
-  }
-  const firstGame = rows.at(-1);
-  const [{ earlierGameCount }] = await database.selectRows(
-    `SELECT COUNT(*) AS earlierGameCount FROM Game
-     WHERE leagueId = ? AND (${OLDEST_FIRST_SQL}) < (?, ?, ?)`,
-    [leagueId, ...getOrderKey(firstGame)],
-  );
   const games = rows.map(({ statValues, ...game }) => ({
     ...game,
     values: JSON.parse(statValues),
   }));
-  return { games, earlierGameCount };
+  return { games };
 }

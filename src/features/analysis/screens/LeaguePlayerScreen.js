@@ -11,6 +11,7 @@ import { useGetLeagueQuery } from '../../leagues/leaguesApi';
 import { useGetPlayerQuery } from '../../players/playersApi';
 import { useGetGameLogQuery, useGetImpactQuery, useGetLeaderboardsQuery } from '../analysisApi';
 import { GameEditorEmptyState } from '../components/emptyStates';
+import { ContextSections } from '../player/ContextSections';
 import { GameLogRow } from '../player/GameLogRow';
 import { ImpactSection } from '../player/ImpactSection';
 import { StandingsSection } from '../player/StandingsSection';
@@ -19,16 +20,17 @@ import { SummaryCard } from '../player/SummaryCard';
 
 function PlayerAnalysis({ league, impactRow, leaderboards, gameLog, statId, navigation }) {
   const { playerId } = impactRow;
-  const { games, earlierGameCount } = gameLog;
+  const { games } = gameLog;
   const isFirstRender = useIsFirstRender();
   const header = (
     <View style={styles.header}>
       <SummaryCard player={leaderboards.players.find(({ id }) => id === playerId)} />
-      <ImpactSection row={impactRow} earlierGameCount={earlierGameCount} />
+      <ImpactSection leagueId={league.id} impactRow={impactRow} />
       {!isFirstRender && (
         <>
           <StandingsSection boards={leaderboards.boards} playerId={playerId} />
           <StatChartSection stats={league.enabledStats} games={games} initialStatId={statId} />
+          <ContextSections leagueId={league.id} playerId={playerId} />
           <SectionHeading title="Game log" />
         </>
       )}

@@ -1,19 +1,15 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { RowCard } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { formatCount, joinDetails } from '../../../utils/text';
 import { formatRecord } from '../../games/gameRecord';
 import { GameListSheet } from '../components/GameListSheet';
 import { Note } from '../components/Note';
+import { PagedRowCard } from '../components/PagedRowCard';
 import { formatEstimate, formatInterval } from '../intervalFormatting';
 import { MINIMUM_MEANINGFUL_GAME_COUNT, Warning, WARNING_TEXTS } from '../warnings';
-
-const INITIAL_ROW_COUNT = 5;
-const ROW_COUNT_INCREMENT = 20;
 
 function hasInsufficientData(group) {
   return group.warnings.includes(Warning.INSUFFICIENT_DATA);
@@ -52,9 +48,7 @@ function RecordRow({ group, onPress }) {
 
 /** The team's record in each of `groups`, such as opponents. A row opens the group's games. */
 export function RecordList({ title, groups }) {
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const [openGroup, setOpenGroup] = useState(null);
-  const visibleGroups = groups.slice(0, rowCount);
 
   if (groups.length === 0) {
     return null;
@@ -62,20 +56,14 @@ export function RecordList({ title, groups }) {
   return (
     <View style={styles.section}>
       <SectionHeading title={title} />
-      <RowCard>
-        {visibleGroups.map(group => (
+      <PagedRowCard
+        title={title}
+        items={groups}
+        renderItem={group => (
           <RecordRow key={group.key} group={group} onPress={() => setOpenGroup(group)} />
-        ))}
-        {rowCount < groups.length && (
-          <Button
-            variant="text"
-            title="Show more"
-            label={`${title}: show more`}
-            onPress={() => setRowCount(rowCount + ROW_COUNT_INCREMENT)}
-          />
         )}
-      </RowCard>
-      {visibleGroups.some(hasInsufficientData) && (
+      />
+      {groups.some(hasInsufficientData) && (
         <Note
           text={`${WARNING_TEXTS[Warning.INSUFFICIENT_DATA]}: a win rate appears after ${MINIMUM_MEANINGFUL_GAME_COUNT}.`}
         />

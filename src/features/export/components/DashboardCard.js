@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { createStyleHook, radii, spacing } from '../../../theme';
 import { formatDate } from '../../../utils/dates';
+import { describeUnattendedGames } from '../../analysis/impact/describeImpact';
 import { ASSOCIATION_NOTICE } from '../../analysis/warnings';
 import { RadarChart } from '../../comparison/components/RadarChart';
 import { FormGuide } from '../../games/components/FormGuide';
@@ -49,6 +50,7 @@ function Footer({ impactRows, latestGameDate }) {
 export function DashboardCard({ dashboard }) {
   const styles = useStyles();
   const { league, record, results, impactRows, radar } = dashboard;
+  const unattendedText = describeUnattendedGames(dashboard.adjustment);
   return (
     <View style={styles.card}>
       <View style={styles.accentBar} />
@@ -58,6 +60,11 @@ export function DashboardCard({ dashboard }) {
           {impactRows.map(row => (
             <DashboardImpactRow key={row.playerId} row={row} />
           ))}
+          {impactRows.length > 0 && unattendedText && (
+            <AppText variant="caption" color="warning">
+              {unattendedText}
+            </AppText>
+          )}
           {impactRows.length === 0 && (
             <AppText variant="label">Players appear here once games have attendance.</AppText>
           )}

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { createStyleHook, spacing } from '../../../theme';
-import { ImpactDifference } from '../../analysis/impact/ImpactComparison';
+import { ImpactDifference, ImpactVerdict } from '../../analysis/impact/ImpactComparison';
 import { formatEstimate } from '../../analysis/intervalFormatting';
 import { WARNING_TEXTS } from '../../analysis/warnings';
 
@@ -30,7 +30,7 @@ export function DashboardImpactRow({ row }) {
           {WARNING_TEXTS[warning]}
         </AppText>
       ))}
-      {row.isSignificant && <AppText variant="caption">Stands out: unlikely to be chance</AppText>}
+      <ImpactVerdict row={row} />
     </View>
   );
 }
