@@ -66,7 +66,8 @@ function expandRatio(sport, { stats, roles }, rate) {
   const denominatorStat = findStat(denominatorTerms[0]);
   const role = roles.find(({ key }) => key === denominatorStat.roleKey);
   const isProportion = options.isProportion ?? format === 'percent';
-  const countsEveryRoleGame = role && !isProportion && !requiresDenominator;
+  const denominatorKeys = denominatorTerms.map(term => term.statKey);
+  const inputKeys = [...new Set([...numeratorTerms.map(term => term.statKey), ...denominatorKeys])];
   return {
     format,
     multiplier: 1,
@@ -79,8 +80,9 @@ function expandRatio(sport, { stats, roles }, rate) {
     roleKey: denominatorStat.roleKey,
     numeratorTerms,
     denominatorTerms,
-    inputKeys: [...new Set([...numeratorTerms, ...denominatorTerms].map(term => term.statKey))],
-    countedKeys: countsEveryRoleGame ? role.statKeys : denominatorTerms.map(term => term.statKey),
+    inputKeys,
+    countedKeys:
+      isProportion || requiresDenominator ? denominatorKeys : (role?.statKeys ?? inputKeys),
     // A blank count adds nothing, whereas a blank measurement is unknown.
     requiredKeys: numeratorTerms
       .map(findStat)

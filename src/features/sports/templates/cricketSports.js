@@ -81,7 +81,6 @@ export const cricketSports = [
     constraints: [
       { parts: { fours: 4, sixes: 6 }, whole: 'runs' },
       { parts: ['fours', 'sixes'], whole: 'ballsFaced', isWholeOptional: true },
-      { parts: { maidens: 6 }, whole: 'ballsBowled' },
     ],
     rates: [
       {

@@ -95,11 +95,26 @@ export const iceSports = [
     icon: 'curling',
     scoreUnit: 'points',
     positions: ['Lead', 'Second', 'Vice', 'Skip'],
+    shootOut: { name: 'Draw to the button', phrase: 'on the draw to the button' },
     stats: [
       { key: 'drawsMade', code: 'DM', name: 'Draws made', recommended: true },
-      { key: 'drawsThrown', code: 'DA', name: 'Draws thrown', recommended: true },
+      {
+        key: 'drawsThrown',
+        code: 'DA',
+        name: 'Draws thrown',
+        recommended: true,
+        isWorkload: true,
+        range: [0, 24],
+      },
       { key: 'takeoutsMade', code: 'TM', name: 'Takeouts made', recommended: true },
-      { key: 'takeoutsThrown', code: 'TA', name: 'Takeouts thrown', recommended: true },
+      {
+        key: 'takeoutsThrown',
+        code: 'TA',
+        name: 'Takeouts thrown',
+        recommended: true,
+        isWorkload: true,
+        range: [0, 24],
+      },
       { key: 'guardsMade', code: 'GM', name: 'Guards made' },
       { key: 'doubleTakeouts', code: 'DBL', name: 'Double takeouts' },
       { key: 'hoggedStones', code: 'HOG', name: 'Hogged stones', higherIsBetter: false },
@@ -109,7 +124,13 @@ export const iceSports = [
         name: 'Last stone draw (cm)',
         valueType: 'measurement',
         higherIsBetter: false,
+        range: [0, 200],
       },
+    ],
+    constraints: [
+      { parts: ['drawsMade'], whole: 'drawsThrown' },
+      { parts: ['takeoutsMade'], whole: 'takeoutsThrown' },
+      { parts: ['doubleTakeouts'], whole: 'takeoutsMade' },
     ],
     rates: [
       {

@@ -1,3 +1,5 @@
+import { createPlayingRole } from './sharedParts';
+
 export const paddleSports = [
   {
     key: 'padel',
@@ -5,23 +7,47 @@ export const paddleSports = [
     icon: 'racquetball',
     scoreUnit: 'matches',
     positions: ['Left side', 'Right side'],
+    scoringLabel: 'Fixtures with a win',
+    shootOut: { name: 'Tie-break', phrase: 'in a tie-break' },
     stats: [
-      { key: 'matchesWon', code: 'W', name: 'Matches won', recommended: true, isScoring: true },
+      {
+        key: 'matchesWon',
+        code: 'W',
+        name: 'Matches won',
+        recommended: true,
+        isScoring: true,
+        range: [0, 8],
+      },
       {
         key: 'matchesLost',
         code: 'L',
         name: 'Matches lost',
         higherIsBetter: false,
         recommended: true,
+        range: [0, 8],
       },
       { key: 'setsWon', code: 'SW', name: 'Sets won', recommended: true },
       { key: 'gamesWon', code: 'GW', name: 'Games won', recommended: true },
       { key: 'winners', code: 'WIN', name: 'Winners' },
       { key: 'smashWinners', code: 'SMW', name: 'Smash winners' },
-      { key: 'smashes', code: 'SM', name: 'Smashes' },
+      { key: 'smashes', code: 'SM', name: 'Smashes', isWorkload: true },
       { key: 'goldenPointsWon', code: 'GPW', name: 'Golden points won' },
-      { key: 'goldenPointsPlayed', code: 'GP', name: 'Golden points played' },
+      { key: 'goldenPointsPlayed', code: 'GP', name: 'Golden points played', isWorkload: true },
       { key: 'unforcedErrors', code: 'UE', name: 'Unforced errors', higherIsBetter: false },
+    ],
+    roles: [
+      createPlayingRole([
+        'matchesWon',
+        'matchesLost',
+        'setsWon',
+        'gamesWon',
+        'winners',
+        'smashWinners',
+        'smashes',
+        'goldenPointsWon',
+        'goldenPointsPlayed',
+        'unforcedErrors',
+      ]),
     ],
     rates: [
       {
@@ -51,9 +77,25 @@ export const paddleSports = [
     icon: 'racquetball',
     scoreUnit: 'games',
     positions: ['Singles', 'Left side', 'Right side'],
+    scoringLabel: 'Fixtures with a win',
+    shootOut: { name: 'Tie-break', phrase: 'in a tie-break' },
     stats: [
-      { key: 'gamesWon', code: 'W', name: 'Games won', recommended: true, isScoring: true },
-      { key: 'gamesLost', code: 'L', name: 'Games lost', higherIsBetter: false, recommended: true },
+      {
+        key: 'gamesWon',
+        code: 'W',
+        name: 'Games won',
+        recommended: true,
+        isScoring: true,
+        range: [0, 15],
+      },
+      {
+        key: 'gamesLost',
+        code: 'L',
+        name: 'Games lost',
+        higherIsBetter: false,
+        recommended: true,
+        range: [0, 15],
+      },
       { key: 'pointsFor', code: 'PF', name: 'Points for', recommended: true },
       {
         key: 'pointsAgainst',
@@ -64,9 +106,27 @@ export const paddleSports = [
       },
       { key: 'winners', code: 'WIN', name: 'Winners' },
       { key: 'thirdShotDropsMade', code: '3DM', name: 'Third-shot drops made' },
-      { key: 'thirdShotDropsAttempted', code: '3DA', name: 'Third-shot drops attempted' },
+      {
+        key: 'thirdShotDropsAttempted',
+        code: '3DA',
+        name: 'Third-shot drops attempted',
+        isWorkload: true,
+      },
       { key: 'kitchenFaults', code: 'KF', name: 'Kitchen faults', higherIsBetter: false },
       { key: 'unforcedErrors', code: 'UE', name: 'Unforced errors', higherIsBetter: false },
+    ],
+    roles: [
+      createPlayingRole([
+        'gamesWon',
+        'gamesLost',
+        'pointsFor',
+        'pointsAgainst',
+        'winners',
+        'thirdShotDropsMade',
+        'thirdShotDropsAttempted',
+        'kitchenFaults',
+        'unforcedErrors',
+      ]),
     ],
     rates: [
       {
@@ -83,6 +143,13 @@ export const paddleSports = [
         denominators: ['thirdShotDropsAttempted'],
         denominatorLabel: 'attempts',
       },
+      {
+        code: 'PT%',
+        name: 'Share of points won',
+        numerators: ['pointsFor'],
+        denominators: ['pointsFor', 'pointsAgainst'],
+        denominatorLabel: 'points',
+      },
     ],
   },
   {
@@ -92,14 +159,24 @@ export const paddleSports = [
     icon: 'table-tennis',
     scoreUnit: 'matches',
     positions: ['Attacker', 'Defender', 'All-rounder'],
+    scoringLabel: 'Fixtures with a win',
+    shootOut: { name: 'Tie-break', phrase: 'in a tie-break' },
     stats: [
-      { key: 'matchesWon', code: 'W', name: 'Matches won', recommended: true, isScoring: true },
+      {
+        key: 'matchesWon',
+        code: 'W',
+        name: 'Matches won',
+        recommended: true,
+        isScoring: true,
+        range: [0, 10],
+      },
       {
         key: 'matchesLost',
         code: 'L',
         name: 'Matches lost',
         higherIsBetter: false,
         recommended: true,
+        range: [0, 10],
       },
       { key: 'gamesWon', code: 'GW', name: 'Games won', recommended: true },
       {
@@ -111,9 +188,22 @@ export const paddleSports = [
       },
       { key: 'deuceGamesWon', code: 'DW', name: 'Deuce games won' },
       { key: 'servicePointsWon', code: 'SPW', name: 'Service points won' },
-      { key: 'servicePoints', code: 'SP', name: 'Service points' },
+      { key: 'servicePoints', code: 'SP', name: 'Service points', isWorkload: true },
       { key: 'serviceFaults', code: 'SF', name: 'Service faults', higherIsBetter: false },
     ],
+    roles: [
+      createPlayingRole([
+        'matchesWon',
+        'matchesLost',
+        'gamesWon',
+        'gamesLost',
+        'deuceGamesWon',
+        'servicePointsWon',
+        'servicePoints',
+        'serviceFaults',
+      ]),
+    ],
+    constraints: [{ parts: ['deuceGamesWon'], whole: 'gamesWon' }],
     rates: [
       {
         code: 'W%',
@@ -127,6 +217,13 @@ export const paddleSports = [
         name: 'Points won on serve',
         numerators: ['servicePointsWon'],
         denominators: ['servicePoints'],
+      },
+      {
+        code: 'G%',
+        name: 'Game win rate',
+        numerators: ['gamesWon'],
+        denominators: ['gamesWon', 'gamesLost'],
+        denominatorLabel: 'games',
       },
     ],
   },

@@ -1,3 +1,5 @@
+import { createPlayingRole } from './sharedParts';
+
 export const pubSports = [
   {
     key: 'darts',
@@ -5,16 +7,44 @@ export const pubSports = [
     icon: 'bullseye-arrow',
     scoreUnit: 'legs',
     positions: ['Singles', 'Pairs'],
+    scoringLabel: 'Fixtures with a leg won',
+    shootOut: { name: 'Deciding leg', phrase: 'in the deciding leg' },
     stats: [
       { key: 'legsWon', code: 'LW', name: 'Legs won', recommended: true, isScoring: true },
       { key: 'legsLost', code: 'LL', name: 'Legs lost', higherIsBetter: false, recommended: true },
-      { key: 'pointsScored', code: 'PTS', name: 'Points scored', recommended: true },
-      { key: 'dartsThrown', code: 'DT', name: 'Darts thrown', recommended: true },
+      {
+        key: 'pointsScored',
+        code: 'PTS',
+        name: 'Points scored',
+        recommended: true,
+        isWorkload: true,
+      },
+      { key: 'dartsThrown', code: 'DT', name: 'Darts thrown', recommended: true, isWorkload: true },
       { key: 'tons', code: '100+', name: 'Tons', recommended: true },
       { key: 'maximums', code: '180', name: '180s', recommended: true },
       { key: 'checkouts', code: 'CO', name: 'Checkouts' },
-      { key: 'dartsAtADouble', code: 'DD', name: 'Darts at a double' },
-      { key: 'highestCheckout', code: 'HC', name: 'Highest checkout', valueType: 'measurement' },
+      { key: 'dartsAtADouble', code: 'DD', name: 'Darts at a double', isWorkload: true },
+      {
+        key: 'highestCheckout',
+        code: 'HC',
+        name: 'Highest checkout',
+        valueType: 'measurement',
+        ranksByBest: true,
+        range: [2, 170],
+      },
+    ],
+    roles: [
+      createPlayingRole([
+        'legsWon',
+        'legsLost',
+        'pointsScored',
+        'dartsThrown',
+        'tons',
+        'maximums',
+        'checkouts',
+        'dartsAtADouble',
+        'highestCheckout',
+      ]),
     ],
     rates: [
       {
@@ -24,6 +54,7 @@ export const pubSports = [
         denominators: ['dartsThrown'],
         multiplier: 3,
         format: 'decimal2',
+        requiresDenominator: true,
       },
       {
         code: 'CO%',
@@ -47,15 +78,43 @@ export const pubSports = [
     icon: 'billiards',
     scoreUnit: 'racks',
     positions: [],
+    scoringLabel: 'Fixtures with a rack won',
+    shootOut: { name: 'Deciding rack', phrase: 'in the deciding rack' },
     stats: [
-      { key: 'racksWon', code: 'W', name: 'Racks won', recommended: true, isScoring: true },
-      { key: 'racksLost', code: 'L', name: 'Racks lost', higherIsBetter: false, recommended: true },
+      {
+        key: 'racksWon',
+        code: 'W',
+        name: 'Racks won',
+        recommended: true,
+        isScoring: true,
+        range: [0, 25],
+      },
+      {
+        key: 'racksLost',
+        code: 'L',
+        name: 'Racks lost',
+        higherIsBetter: false,
+        recommended: true,
+        range: [0, 25],
+      },
       { key: 'breakAndRuns', code: 'BR', name: 'Break and runs', recommended: true },
       { key: 'eightOnTheBreak', code: '8OB', name: 'Eight on the break' },
       { key: 'ballsPocketed', code: 'BP', name: 'Balls pocketed' },
       { key: 'safeties', code: 'SAF', name: 'Safeties' },
       { key: 'fouls', code: 'F', name: 'Fouls', higherIsBetter: false, recommended: true },
     ],
+    roles: [
+      createPlayingRole([
+        'racksWon',
+        'racksLost',
+        'breakAndRuns',
+        'eightOnTheBreak',
+        'ballsPocketed',
+        'safeties',
+        'fouls',
+      ]),
+    ],
+    constraints: [{ parts: ['breakAndRuns'], whole: 'racksWon' }],
     rates: [
       {
         code: 'W%',
@@ -73,13 +132,26 @@ export const pubSports = [
     icon: 'sack',
     scoreUnit: 'points',
     positions: [],
+    scoringLabel: 'Games with a point',
+    shootOut: { name: 'Tie-break', phrase: 'in a tie-break' },
     stats: [
-      { key: 'bagPoints', code: 'PTS', name: 'Bag points', recommended: true, isScoring: true },
-      { key: 'rounds', code: 'RND', name: 'Rounds', recommended: true },
+      {
+        key: 'bagPoints',
+        code: 'PTS',
+        name: 'Bag points',
+        recommended: true,
+        isScoring: true,
+        sumOf: { bagsIn: 3, bagsOn: 1 },
+      },
+      { key: 'rounds', code: 'RND', name: 'Rounds', recommended: true, isWorkload: true },
       { key: 'bagsIn', code: 'IN', name: 'Bags in', recommended: true },
-      { key: 'bagsOn', code: 'ON', name: 'Bags on' },
-      { key: 'bagsThrown', code: 'BAG', name: 'Bags thrown' },
+      { key: 'bagsOn', code: 'ON', name: 'Bags on', recommended: true },
+      { key: 'bagsThrown', code: 'BAG', name: 'Bags thrown', isWorkload: true },
       { key: 'fourBaggers', code: '4B', name: 'Four-baggers', recommended: true },
+    ],
+    constraints: [
+      { parts: ['bagsIn', 'bagsOn'], whole: 'bagsThrown', isWholeOptional: true },
+      { parts: { fourBaggers: 4 }, whole: 'bagsIn' },
     ],
     rates: [
       {
@@ -88,6 +160,7 @@ export const pubSports = [
         numerators: ['bagPoints'],
         denominators: ['rounds'],
         format: 'decimal2',
+        requiresDenominator: true,
       },
       {
         code: 'IN%',

@@ -1,3 +1,5 @@
+import { createPlayingRole } from './sharedParts';
+
 export const racketSports = [
   {
     key: 'tennis',
@@ -5,18 +7,34 @@ export const racketSports = [
     icon: 'tennis',
     scoreUnit: 'matches',
     positions: ['Singles', 'Doubles'],
+    scoringLabel: 'Fixtures with a win',
+    shootOut: { name: 'Tie-break', phrase: 'in a tie-break' },
     stats: [
-      { key: 'matchesWon', code: 'W', name: 'Matches won', recommended: true, isScoring: true },
+      {
+        key: 'matchesWon',
+        code: 'W',
+        name: 'Matches won',
+        recommended: true,
+        isScoring: true,
+        range: [0, 6],
+      },
       {
         key: 'matchesLost',
         code: 'L',
         name: 'Matches lost',
         higherIsBetter: false,
         recommended: true,
+        range: [0, 6],
       },
       { key: 'setsWon', code: 'SW', name: 'Sets won', recommended: true },
       { key: 'gamesWon', code: 'GW', name: 'Games won', recommended: true },
-      { key: 'gamesLost', code: 'GL', name: 'Games lost', higherIsBetter: false },
+      {
+        key: 'gamesLost',
+        code: 'GL',
+        name: 'Games lost',
+        higherIsBetter: false,
+        recommended: true,
+      },
       { key: 'aces', code: 'ACE', name: 'Aces', recommended: true },
       {
         key: 'doubleFaults',
@@ -26,11 +44,28 @@ export const racketSports = [
         recommended: true,
       },
       { key: 'firstServesIn', code: '1IN', name: 'First serves in' },
-      { key: 'servicePoints', code: 'SP', name: 'Service points' },
+      { key: 'servicePoints', code: 'SP', name: 'Service points', isWorkload: true },
       { key: 'breakPointsWon', code: 'BPW', name: 'Break points won' },
-      { key: 'breakPointChances', code: 'BP', name: 'Break point chances' },
+      { key: 'breakPointChances', code: 'BP', name: 'Break point chances', isWorkload: true },
       { key: 'winners', code: 'WIN', name: 'Winners' },
       { key: 'unforcedErrors', code: 'UE', name: 'Unforced errors', higherIsBetter: false },
+    ],
+    roles: [
+      createPlayingRole([
+        'matchesWon',
+        'matchesLost',
+        'setsWon',
+        'gamesWon',
+        'gamesLost',
+        'aces',
+        'doubleFaults',
+        'firstServesIn',
+        'servicePoints',
+        'breakPointsWon',
+        'breakPointChances',
+        'winners',
+        'unforcedErrors',
+      ]),
     ],
     rates: [
       {
@@ -52,6 +87,13 @@ export const racketSports = [
         numerators: ['breakPointsWon'],
         denominators: ['breakPointChances'],
       },
+      {
+        code: 'G%',
+        name: 'Game win rate',
+        numerators: ['gamesWon'],
+        denominators: ['gamesWon', 'gamesLost'],
+        denominatorLabel: 'games',
+      },
     ],
   },
   {
@@ -60,14 +102,24 @@ export const racketSports = [
     icon: 'badminton',
     scoreUnit: 'matches',
     positions: ['Singles', 'Doubles', 'Mixed doubles'],
+    scoringLabel: 'Fixtures with a win',
+    shootOut: { name: 'Tie-break', phrase: 'in a tie-break' },
     stats: [
-      { key: 'matchesWon', code: 'W', name: 'Matches won', recommended: true, isScoring: true },
+      {
+        key: 'matchesWon',
+        code: 'W',
+        name: 'Matches won',
+        recommended: true,
+        isScoring: true,
+        range: [0, 9],
+      },
       {
         key: 'matchesLost',
         code: 'L',
         name: 'Matches lost',
         higherIsBetter: false,
         recommended: true,
+        range: [0, 9],
       },
       { key: 'gamesWon', code: 'GW', name: 'Games won', recommended: true },
       { key: 'pointsWon', code: 'PW', name: 'Points won', recommended: true },
@@ -82,6 +134,22 @@ export const racketSports = [
       { key: 'netWinners', code: 'NW', name: 'Net winners' },
       { key: 'serviceFaults', code: 'SF', name: 'Service faults', higherIsBetter: false },
       { key: 'unforcedErrors', code: 'UE', name: 'Unforced errors', higherIsBetter: false },
+    ],
+    roles: [
+      createPlayingRole([
+        'matchesWon',
+        'matchesLost',
+        'gamesWon',
+        'pointsWon',
+        'pointsLost',
+        'smashWinners',
+        'netWinners',
+        'serviceFaults',
+        'unforcedErrors',
+      ]),
+    ],
+    constraints: [
+      { parts: ['smashWinners', 'netWinners'], whole: 'pointsWon', isWholeOptional: true },
     ],
     rates: [
       {
@@ -106,14 +174,24 @@ export const racketSports = [
     icon: 'racquetball',
     scoreUnit: 'matches',
     positions: ['First string', 'Second string', 'Third string', 'Fourth string', 'Fifth string'],
+    scoringLabel: 'Fixtures with a win',
+    shootOut: { name: 'Countback', phrase: 'on countback' },
     stats: [
-      { key: 'matchesWon', code: 'W', name: 'Matches won', recommended: true, isScoring: true },
+      {
+        key: 'matchesWon',
+        code: 'W',
+        name: 'Matches won',
+        recommended: true,
+        isScoring: true,
+        range: [0, 5],
+      },
       {
         key: 'matchesLost',
         code: 'L',
         name: 'Matches lost',
         higherIsBetter: false,
         recommended: true,
+        range: [0, 5],
       },
       { key: 'gamesWon', code: 'GW', name: 'Games won', recommended: true },
       {
@@ -128,6 +206,19 @@ export const racketSports = [
       { key: 'tins', code: 'TIN', name: 'Tins', higherIsBetter: false },
       { key: 'strokesConceded', code: 'STR', name: 'Strokes conceded', higherIsBetter: false },
     ],
+    roles: [
+      createPlayingRole([
+        'matchesWon',
+        'matchesLost',
+        'gamesWon',
+        'gamesLost',
+        'pointsWon',
+        'winners',
+        'tins',
+        'strokesConceded',
+      ]),
+    ],
+    constraints: [{ parts: ['winners'], whole: 'pointsWon', isWholeOptional: true }],
     rates: [
       {
         code: 'W%',

@@ -24,15 +24,14 @@ export const PLUS_MINUS = {
 };
 
 /** The two counts behind plus-minus. `unit` names the score, capitalized: "Goals". */
-export function createPlusMinusStats(unit, options) {
+export function createPlusMinusStats(unit) {
   return [
-    { key: 'scoredWhileOn', code: 'ON+', name: `${unit} for while on`, ...options },
+    { key: 'scoredWhileOn', code: 'ON+', name: `${unit} for while on` },
     {
       key: 'concededWhileOn',
       code: 'ON-',
       name: `${unit} against while on`,
       higherIsBetter: false,
-      ...options,
     },
   ];
 }

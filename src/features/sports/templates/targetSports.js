@@ -1,3 +1,5 @@
+import { createPlayingRole } from './sharedParts';
+
 export const targetSports = [
   {
     key: 'archery',
@@ -5,6 +7,7 @@ export const targetSports = [
     icon: 'bow-arrow',
     scoreUnit: 'points',
     positions: ['Recurve', 'Compound', 'Barebow', 'Longbow'],
+    shootOut: { name: 'Shoot-off', phrase: 'in the shoot-off' },
     stats: [
       {
         key: 'roundScore',
@@ -12,12 +15,26 @@ export const targetSports = [
         name: 'Round score',
         valueType: 'measurement',
         recommended: true,
+        range: [1, 1440],
       },
-      { key: 'arrowsShot', code: 'ARR', name: 'Arrows shot', recommended: true },
+      {
+        key: 'arrowsShot',
+        code: 'ARR',
+        name: 'Arrows shot',
+        recommended: true,
+        isWorkload: true,
+        range: [1, 150],
+      },
       { key: 'hits', code: 'HIT', name: 'Hits' },
       { key: 'golds', code: 'GLD', name: 'Golds', recommended: true },
       { key: 'tens', code: '10s', name: 'Tens', recommended: true },
       { key: 'innerTens', code: 'Xs', name: 'Inner tens' },
+    ],
+    constraints: [
+      { parts: ['innerTens'], whole: 'tens', isWholeOptional: true },
+      { parts: ['tens'], whole: 'golds', isWholeOptional: true },
+      { parts: ['golds'], whole: 'hits', isWholeOptional: true },
+      { parts: ['hits'], whole: 'arrowsShot', isWholeOptional: true },
     ],
     rates: [
       {
@@ -26,6 +43,7 @@ export const targetSports = [
         numerators: ['roundScore'],
         denominators: ['arrowsShot'],
         format: 'decimal2',
+        requiresDenominator: true,
       },
       {
         code: 'GLD%',
@@ -121,20 +139,48 @@ export const targetSports = [
     icon: 'circle-multiple',
     scoreUnit: 'shots',
     positions: ['Lead', 'Second', 'Third', 'Skip'],
+    scoringLabel: 'Games with a shot',
+    shootOut: { name: 'Extra end', phrase: 'on an extra end' },
     stats: [
-      { key: 'shotsFor', code: 'SF', name: 'Shots for', recommended: true, isScoring: true },
+      {
+        key: 'shotsFor',
+        code: 'SF',
+        name: 'Shots for',
+        recommended: true,
+        isScoring: true,
+        range: [0, 60],
+      },
       {
         key: 'shotsAgainst',
         code: 'SA',
         name: 'Shots against',
         higherIsBetter: false,
         recommended: true,
+        range: [0, 60],
       },
       { key: 'endsWon', code: 'EW', name: 'Ends won', recommended: true },
-      { key: 'endsPlayed', code: 'EP', name: 'Ends played', recommended: true },
+      {
+        key: 'endsPlayed',
+        code: 'EP',
+        name: 'Ends played',
+        recommended: true,
+        isWorkload: true,
+        range: [1, 40],
+      },
       { key: 'touchers', code: 'TCH', name: 'Touchers' },
       { key: 'effectiveBowls', code: 'EB', name: 'Effective bowls' },
-      { key: 'bowlsDelivered', code: 'BD', name: 'Bowls delivered' },
+      { key: 'bowlsDelivered', code: 'BD', name: 'Bowls delivered', isWorkload: true },
+    ],
+    roles: [
+      createPlayingRole([
+        'shotsFor',
+        'shotsAgainst',
+        'endsWon',
+        'endsPlayed',
+        'touchers',
+        'effectiveBowls',
+        'bowlsDelivered',
+      ]),
     ],
     rates: [
       {

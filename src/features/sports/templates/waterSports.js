@@ -1,4 +1,13 @@
-import { createSavePercentage } from './sharedParts';
+import {
+  createGoalkeepingRole,
+  createPlusMinusStats,
+  createRacingRole,
+  createSavePercentage,
+  FINISHING_PLACE,
+  GAME_MINUTES,
+  PLUS_MINUS,
+  TRACKED_ROLE,
+} from './sharedParts';
 
 export const waterSports = [
   {
@@ -7,8 +16,18 @@ export const waterSports = [
     icon: 'water-polo',
     scoreUnit: 'goals',
     positions: ['Goalkeeper', 'Centre', 'Centre back', 'Point', 'Driver', 'Wing'],
+    scoringLabel: 'Games with a goal',
+    concededStat: 'goalsAgainst',
     stats: [
-      { key: 'goals', code: 'G', name: 'Goals', recommended: true, isScoring: true },
+      {
+        key: 'goals',
+        code: 'G',
+        name: 'Goals',
+        recommended: true,
+        isScoring: true,
+        pointValue: 1,
+        range: [0, 14],
+      },
       { key: 'shots', code: 'SH', name: 'Shots', recommended: true },
       { key: 'assists', code: 'A', name: 'Assists', recommended: true },
       { key: 'steals', code: 'STL', name: 'Steals', recommended: true },
@@ -20,15 +39,27 @@ export const waterSports = [
         name: 'Exclusions',
         higherIsBetter: false,
         recommended: true,
+        range: [0, 3],
       },
-      { key: 'sprintsWon', code: 'SPW', name: 'Sprints won' },
-      { key: 'saves', code: 'SV', name: 'Saves', recommended: true },
-      { key: 'goalsAgainst', code: 'GA', name: 'Goals against', higherIsBetter: false },
+      { key: 'sprintsWon', code: 'SPW', name: 'Sprints won', range: [0, 6] },
+      { key: 'saves', code: 'SV', name: 'Saves', recommended: true, range: [0, 35] },
+      {
+        key: 'goalsAgainst',
+        code: 'GA',
+        name: 'Goals against',
+        higherIsBetter: false,
+        recommended: true,
+        range: [0, 35],
+      },
+      GAME_MINUTES,
+      ...createPlusMinusStats('Goals'),
     ],
+    roles: [createGoalkeepingRole('goalsAgainst'), TRACKED_ROLE],
     rates: [
       { code: 'SH%', name: 'Shooting percentage', numerators: ['goals'], denominators: ['shots'] },
       createSavePercentage('goalsAgainst'),
     ],
+    differences: [PLUS_MINUS],
   },
   {
     key: 'swimming',
@@ -161,6 +192,8 @@ export const waterSports = [
         valueType: 'duration',
         higherIsBetter: false,
         recommended: true,
+        notation: 'minutes',
+        range: [60, 7200],
       },
       {
         key: 'averageSplit',
@@ -169,18 +202,19 @@ export const waterSports = [
         valueType: 'duration',
         higherIsBetter: false,
         recommended: true,
+        notation: 'minutes',
+        range: [70, 300],
       },
+      FINISHING_PLACE,
       {
-        key: 'finishingPlace',
-        code: 'PL',
-        name: 'Finishing place',
+        key: 'strokeRate',
+        code: 'SPM',
+        name: 'Stroke rate',
         valueType: 'measurement',
-        higherIsBetter: false,
-        recommended: true,
+        range: [14, 55],
       },
-      { key: 'strokeRate', code: 'SPM', name: 'Stroke rate', valueType: 'measurement' },
       { key: 'racesWon', code: 'WIN', name: 'Races won' },
-      { key: 'racesRowed', code: 'R', name: 'Races rowed' },
+      { key: 'racesRowed', code: 'R', name: 'Races rowed', isWorkload: true },
     ],
     rates: [
       {
@@ -198,14 +232,7 @@ export const waterSports = [
     scoreUnit: null,
     positions: ['Helm', 'Crew', 'Tactician', 'Trimmer', 'Bow'],
     stats: [
-      {
-        key: 'finishingPlace',
-        code: 'PL',
-        name: 'Finishing place',
-        valueType: 'measurement',
-        higherIsBetter: false,
-        recommended: true,
-      },
+      FINISHING_PLACE,
       {
         key: 'netPoints',
         code: 'NET',
@@ -213,6 +240,7 @@ export const waterSports = [
         valueType: 'measurement',
         higherIsBetter: false,
         recommended: true,
+        range: [0, 1000],
       },
       {
         key: 'correctedTime',
@@ -220,12 +248,33 @@ export const waterSports = [
         name: 'Corrected time',
         valueType: 'duration',
         higherIsBetter: false,
+        notation: 'hours',
+        range: [300, 259200],
       },
-      { key: 'racesSailed', code: 'R', name: 'Races sailed', recommended: true },
+      {
+        key: 'racesSailed',
+        code: 'R',
+        name: 'Races sailed',
+        recommended: true,
+        isWorkload: true,
+        range: [0, 15],
+      },
       { key: 'racesWon', code: 'WIN', name: 'Races won', recommended: true },
       { key: 'penaltyTurns', code: 'PEN', name: 'Penalty turns', higherIsBetter: false },
       { key: 'earlyStarts', code: 'OCS', name: 'Early starts', higherIsBetter: false },
     ],
+    roles: [
+      createRacingRole([
+        'finishingPlace',
+        'netPoints',
+        'correctedTime',
+        'racesSailed',
+        'racesWon',
+        'penaltyTurns',
+        'earlyStarts',
+      ]),
+    ],
+    constraints: [{ parts: ['earlyStarts'], whole: 'racesSailed', isWholeOptional: true }],
     rates: [
       {
         code: 'WIN%',
