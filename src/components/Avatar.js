@@ -12,10 +12,10 @@ function getInitialsVariant(size) {
 }
 
 /**
- * A tinted disc with an `icon`, or with the initials of `name`. `solidColors` of `{fill, text}`
+ * A tinted disc with an `icon`, a short `text` or the initials of `name`. `solidColors` of `{fill, text}`
  * replace the colours of the disc and the initials.
  */
-export function Avatar({ name, icon, size = 40, solidColors, style }) {
+export function Avatar({ name, icon, text, size = 40, solidColors, style }) {
   const styles = useStyles();
   const fillStyle = solidColors && { backgroundColor: solidColors.fill, borderWidth: 0 };
   return (
@@ -29,7 +29,7 @@ export function Avatar({ name, icon, size = 40, solidColors, style }) {
           allowFontScaling={false}
           style={solidColors && { color: solidColors.text }}
         >
-          {getInitials(name)}
+          {text || getInitials(name)}
         </AppText>
       )}
     </View>

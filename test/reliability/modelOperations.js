@@ -35,7 +35,7 @@ async function addPlayer({ model, random, write }) {
   const isNew = playerId === undefined || random.generateBoolean();
   const [addedId] = await write('addToRoster', {
     leagueId: league.id,
-    ...(isNew ? { newPlayerNames: ['Sam'] } : { playerIds: [playerId] }),
+    ...(isNew ? { lines: [{ name: 'Sam' }] } : { playerIds: [playerId] }),
   });
   model.playerIds = [...new Set([...model.playerIds, addedId])];
   league.playerIds = [...new Set([...league.playerIds, addedId])];

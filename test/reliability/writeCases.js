@@ -32,8 +32,8 @@ export const READ_ONLY_MUTATIONS = [
 
 /** Each is a mutation's name and a function that prepares its argument in a populated database. */
 export const WRITE_CASES = [
-  ['addPlayers', () => ['Noah', 'Mei']],
-  ['addToRoster', () => ({ leagueId: id, newPlayerNames: ['Noah', 'Mei'] })],
+  ['addPlayers', () => [{ name: 'Noah' }, { playerId: id, position: 'Sweeper' }]],
+  ['addToRoster', () => ({ leagueId: id, lines: [{ name: 'Noah' }, { name: 'Mei' }] })],
   ['clearPlayerMetrics', () => id],
   ['correctResult', () => ({ resultId: id, date: '2027-01-02', value: 9 })],
   ['deleteCustomSport', async services => (await createCustomSport(services)).id],
@@ -54,7 +54,7 @@ export const WRITE_CASES = [
   [
     'removeFromRoster',
     async services => {
-      const [playerId] = await addToRoster(services, { leagueId: id, newPlayerNames: ['Noah'] });
+      const [playerId] = await addToRoster(services, { leagueId: id, lines: [{ name: 'Noah' }] });
       return { leagueId: id, playerId };
     },
   ],

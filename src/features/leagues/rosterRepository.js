@@ -1,9 +1,8 @@
 import { buildInsertCommand } from '../../database/buildInsertCommand';
-import { createIdGenerator } from '../../database/createIdGenerator';
 import { sortByName } from '../../utils/text';
 import { UserFacingError } from '../../utils/UserFacingError';
 import { addDisplayNames } from '../players/displayNames';
-import { buildPlayerInsertCommand, parsePlayerRow } from '../players/playersRepository';
+import { buildSheetPlayerCommands, parsePlayerRow } from '../players/playersRepository';
 import { IS_ACTIVE_MEMBER } from '../players/playerStatus';
 
 // Switching a guest on or off makes them a member of the roster.
@@ -48,23 +47,37 @@ export function buildRosterInsertCommand(entries) {
   );
 }
 
+/** Sets both active flags of each of `playerIds`. */
+function buildReactivationCommands(leagueId, playerIds) {
+  return [
+    { sql: 'UPDATE Player SET active = 1 WHERE id = ?', paramRows: playerIds.map(id => [id]) },
+    { sql: SET_ENTRY_ACTIVE, paramRows: playerIds.map(id => [true, leagueId, id]) },
+  ];
+}
+
 /**
- * Adds `playerIds` and one new player for each of `newPlayerNames`, as guests with `isGuest`.
- * Returns all of their ids.
+ * Adds `playerIds` and the players of a team sheet's `lines` (see buildSheetPlayerCommands), each
+ * with an optional `shirtNumber`, and returns all of their ids. With `isGuest`, those who are new to
+ * the roster are guests. Those of `reactivatedIds` become active.
  */
 export async function addToRoster(
-  { database, clock },
-  { leagueId, playerIds = [], newPlayerNames = [], isGuest = false },
+  services,
+  { leagueId, playerIds = [], lines = [], isGuest = false, reactivatedIds = [] },
 ) {
-  const generatePlayerId = await createIdGenerator(database, 'Player');
-  const createdAt = clock.getCurrentTime().toISOString();
-  const newPlayers = newPlayerNames.map(name => ({ id: generatePlayerId(), name, createdAt }));
-  const addedIds = [...playerIds, ...newPlayers.map(player => player.id)];
-  await database.executeTransaction([
-    buildPlayerInsertCommand(newPlayers),
-    buildRosterInsertCommand(addedIds.map(playerId => ({ leagueId, playerId, isGuest }))),
+  const sheet = await buildSheetPlayerCommands(services, lines);
+  const entries = [
+    ...playerIds.map(playerId => ({ playerId })),
+    ...lines.map((line, index) => ({
+      playerId: sheet.playerIds[index],
+      shirtNumber: line.shirtNumber || null,
+    })),
+  ];
+  await services.database.executeTransaction([
+    ...sheet.commands,
+    buildRosterInsertCommand(entries.map(entry => ({ ...entry, leagueId, isGuest }))),
+    ...buildReactivationCommands(leagueId, reactivatedIds),
   ]);
-  return addedIds;
+  return [...new Set(entries.map(entry => entry.playerId))];
 }
 
 /** `shirtNumber` is text of up to 3 digits, or null for none. */
@@ -85,10 +98,7 @@ export async function setRosterActive({ database }, { leagueId, playerId, active
 
 /** Sets both active flags, for a player who was marked inactive in every league. */
 export async function reactivatePlayer({ database }, { leagueId, playerId }) {
-  await database.executeTransaction([
-    { sql: 'UPDATE Player SET active = 1 WHERE id = ?', params: [playerId] },
-    { sql: SET_ENTRY_ACTIVE, params: [true, leagueId, playerId] },
-  ]);
+  await database.executeTransaction(buildReactivationCommands(leagueId, [playerId]));
 }
 
 /** Deletes the roster entry, not the player. Refuses when the player has a game in the league. */

@@ -1,11 +1,10 @@
 import { groupBy } from '../../utils/collections';
 import { joinDetails, normalizeName } from '../../utils/text';
 import { formatPositions } from './positions';
+import { isSurnameParticle } from './teamSheet/vocabulary';
 
 // Excludes a shirt number, an initial ("J. Smith") and a leading surname ("Okafor, Maya").
 const FIRST_NAME_PATTERN = /^[\p{L}\p{M}'’-]{2,}(?= )/u;
-const SURNAME_PARTICLE_PATTERN =
-  /^(abu|al|bin|da|das|de|del|della|den|der|di|do|dos|du|el|ibn|la|le|mac|mc|st|te|ten|ter|van|von)$/i;
 
 /** Returns "#7", or null for a player without a number. */
 export function formatShirtNumber({ shirtNumber }) {
@@ -51,7 +50,7 @@ export function addDisplayNames(players, getEntry = player => player) {
 
 function extractFirstName({ name }) {
   const firstWord = FIRST_NAME_PATTERN.exec(name)?.[0];
-  return firstWord && !SURNAME_PARTICLE_PATTERN.test(firstWord) ? firstWord : name;
+  return firstWord && !isSurnameParticle(firstWord) ? firstWord : name;
 }
 
 /** Returns `players` with a `shortName`: the first name, or `displayName` if another shares it. */

@@ -4,6 +4,7 @@ import { indexById } from '../../utils/collections';
 import { formatCount, sortByName } from '../../utils/text';
 import { UserFacingError } from '../../utils/UserFacingError';
 import { addDisplayNames, listSameNameGroups } from './displayNames';
+import { addTypedPositions } from './positions';
 
 const PLAYER_COLUMNS = ['id', 'name', 'positions', 'active', 'notes', 'createdAt'];
 
@@ -99,13 +100,42 @@ export async function savePlayer({ database, clock }, { id, leagueIds, ...fields
   return playerId;
 }
 
-/** Inserts an active player for each of `names`, and returns their ids. */
-export async function addPlayers({ database, clock }, names) {
+/**
+ * Returns the `commands` that store the players of a team sheet's `lines`, and their `playerIds`.
+ * A line has a `name` for a new player or a `playerId`, and may have a `position` to add.
+ */
+export async function buildSheetPlayerCommands({ database, clock }, lines) {
   const generateId = await createIdGenerator(database, 'Player');
   const createdAt = clock.getCurrentTime().toISOString();
-  const players = names.map(name => ({ id: generateId(), name, createdAt }));
-  await database.executeTransaction([buildPlayerInsertCommand(players)]);
-  return players.map(player => player.id);
+  const storedRows = await database.selectRows(
+    'SELECT id, positions, active FROM Player WHERE id IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(lines.map(line => line.playerId))],
+  );
+  const storedById = indexById(storedRows.map(parsePlayerRow));
+  const players = lines.map(({ playerId, name, position = '' }) => ({
+    id: playerId ?? generateId(),
+    name,
+    positions: addTypedPositions(storedById.get(playerId)?.positions ?? [], position),
+    createdAt,
+  }));
+  const positionCommand = {
+    sql: 'UPDATE Player SET positions = ? WHERE id = ?',
+    paramRows: players
+      .filter(({ id, positions }) => positions.length > storedById.get(id)?.positions.length)
+      .map(({ id, positions }) => [JSON.stringify(positions), id]),
+  };
+  const newPlayers = players.filter((_player, index) => !lines[index].playerId);
+  return {
+    commands: [buildPlayerInsertCommand(newPlayers), positionCommand],
+    playerIds: players.map(player => player.id),
+  };
+}
+
+/** Stores the players of `lines` (see buildSheetPlayerCommands), and returns their ids. */
+export async function addPlayers(services, lines) {
+  const { commands, playerIds } = await buildSheetPlayerCommands(services, lines);
+  await services.database.executeTransaction(commands);
+  return playerIds;
 }
 
 export async function setPlayerActive({ database }, { playerId, active }) {

@@ -120,7 +120,8 @@ test('a late arrival who is inactive gets a row in the grid', async () => {
 
   await pressControl('Add player');
   await typeText('Names', 'Theo Lind');
-  await pressControl('Add to roster');
+  await pressControl('Add 1 player');
+  await pressControl('Not now');
 
   expect(await screen.findByLabelText(/^Theo Lind, Goals/)).toBeOnTheScreen();
 });

@@ -23,7 +23,7 @@ beforeEach(async () => {
 });
 
 test('new names become players, and the roster is ordered by name', async () => {
-  await addToRoster(services, { leagueId, newPlayerNames: ['Theo Lind', 'Ángel Ruiz'] });
+  await addToRoster(services, { leagueId, lines: [{ name: 'Theo Lind' }, { name: 'Ángel Ruiz' }] });
 
   const roster = await selectRoster(services, leagueId);
   expect(roster.map(player => player.name)).toEqual(['Ángel Ruiz', 'Maya Okafor', 'Theo Lind']);
@@ -86,7 +86,7 @@ test('an entry with a game cannot be removed', async () => {
 });
 
 test('a guest is on the roster without being active', async () => {
-  await addToRoster(services, { leagueId, newPlayerNames: ['Ada'], isGuest: true });
+  await addToRoster(services, { leagueId, lines: [{ name: 'Ada' }], isGuest: true });
 
   const [guest] = await selectRoster(services, leagueId);
   expect(guest).toMatchObject({ name: 'Ada', isGuest: true, active: false });
@@ -95,7 +95,7 @@ test('a guest is on the roster without being active', async () => {
 test('switching a guest on makes them a member', async () => {
   const [guestId] = await addToRoster(services, {
     leagueId,
-    newPlayerNames: ['Ada'],
+    lines: [{ name: 'Ada' }],
     isGuest: true,
   });
 

@@ -1,8 +1,8 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { FieldError } from '../../../components/form/Field';
 import { SaveButton } from '../../../components/form/SaveButton';
+import { ToggleField } from '../../../components/form/ToggleField';
 import { Sheet } from '../../../components/overlay/Sheet';
 import { QueryState } from '../../../components/QueryState';
 import { SegmentedControl } from '../../../components/SegmentedControl';
@@ -11,9 +11,13 @@ import { useFormLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { formatCount } from '../../../utils/text';
 import { PlayerChecklist } from '../../players/components/PlayerChecklist';
 import { useGetPlayersQuery } from '../../players/playersApi';
+import { createSheetResolver } from '../../players/teamSheet/createSheetResolver';
+import { BLANK_SHEET_VALUES, buildLineFields } from '../../players/teamSheet/reviewTeamSheet';
+import { TeamSheetField } from '../../players/teamSheet/TeamSheetField';
 import { useAddToRosterMutation, useGetRosterQuery } from '../leaguesApi';
-import { createRosterAdditionsSchema, resolveRosterAdditions } from '../rosterAdditions';
-import { NameListField } from './NameListField';
+import { findNumberWarnings } from '../shirtNumbers';
+import { useReactivationQuestion } from '../useReactivationQuestion';
+import { useRosterSheet } from '../useRosterSheet';
 
 const TITLE = 'Add players';
 
@@ -22,21 +26,45 @@ const MODE_OPTIONS = [
   { value: 'existing', label: 'Existing' },
 ];
 
-function AddPlayersForm({ leagueId, players, roster, onClose, onAdded }) {
+function hasAdditions({ selectedIds }, keptLines) {
+  return selectedIds.length + keptLines.length > 0;
+}
+
+function formatSaveLabel(addedCount, isGuest) {
+  const noun = isGuest ? 'guest' : 'player';
+  return addedCount > 0 ? `Add ${formatCount(addedCount, noun)}` : 'Add to roster';
+}
+
+function AddPlayersForm({ leagueId, isForGame, players, roster, onClose, onAdded }) {
   const [addToRoster] = useAddToRosterMutation();
+  const askToReactivate = useReactivationQuestion();
   const [mode, setMode] = useState('new');
+  const { candidates, reviewTeamSheet } = useRosterSheet(players, roster);
   const form = useForm({
-    defaultValues: { namesText: '', selectedIds: [], distinctNames: [] },
-    resolver: yupResolver(createRosterAdditionsSchema(players)),
+    defaultValues: { ...BLANK_SHEET_VALUES, selectedIds: [], isGuest: false },
+    resolver: createSheetResolver(reviewTeamSheet, hasAdditions, 'Enter at least one name'),
   });
   const values = useWatch({ control: form.control });
-  const { error, matchedNames, newPlayerNames, playerIds } = resolveRosterAdditions(
-    values,
-    players,
+  const { selectedIds, isGuest } = values;
+  const review = reviewTeamSheet(values);
+  const storedPlayers = candidates.filter(
+    player =>
+      selectedIds.includes(player.id) || review.keptLines.some(line => line.player === player),
   );
+
   const formSave = useFormSave({
     form,
-    save: () => addToRoster({ leagueId, playerIds, newPlayerNames }).unwrap(),
+    async save() {
+      const reactivatedIds = isGuest ? [] : await askToReactivate(storedPlayers);
+      const lines = review.keptLines.map(buildLineFields);
+      return addToRoster({
+        leagueId,
+        playerIds: selectedIds,
+        lines,
+        isGuest,
+        reactivatedIds,
+      }).unwrap();
+    },
     onSaved(addedIds) {
       onClose();
       onAdded?.(addedIds);
@@ -44,44 +72,57 @@ function AddPlayersForm({ leagueId, players, roster, onClose, onAdded }) {
   });
   const { requestClose } = useFormLeaveGuard(form, { onClose });
 
-  const rosterIds = roster.map(player => player.id);
-  const otherPlayers = players.filter(player => !rosterIds.includes(player.id));
-  const addedCount = newPlayerNames.length + playerIds.filter(id => !rosterIds.includes(id)).length;
+  const offeredPlayers = candidates.filter(player => !(player.isOnRoster && player.active));
+  const addedCount =
+    review.keptLines.filter(line => !line.player).length +
+    storedPlayers.filter(player => offeredPlayers.includes(player)).length;
   const isListShown = mode === 'existing';
   const footer = (
     <>
       {isListShown && form.formState.errors.namesText && (
-        <FieldError message={error ?? 'Tick at least one player'} />
+        <FieldError message={review.error ?? 'Tick at least one player'} />
       )}
-      <SaveButton
-        formSave={formSave}
-        title={addedCount > 0 ? `Add ${formatCount(addedCount, 'player')}` : 'Add to roster'}
-      />
+      {isForGame && (
+        <ToggleField
+          control={form.control}
+          name="isGuest"
+          title="Guest for this game only"
+          detail="Not offered again, or carried into next season"
+        />
+      )}
+      <SaveButton formSave={formSave} title={formatSaveLabel(addedCount, isGuest)} />
     </>
   );
 
   return (
     <Sheet title={TITLE} hasList={isListShown} footer={footer} onClose={requestClose}>
-      {otherPlayers.length > 0 && (
+      {offeredPlayers.length > 0 && (
         <SegmentedControl options={MODE_OPTIONS} value={mode} onChange={setMode} />
       )}
       {isListShown ? (
         <PlayerChecklist
-          players={otherPlayers}
-          selectedIds={values.selectedIds}
-          onChange={selectedIds => {
-            form.setValue('selectedIds', selectedIds, { shouldDirty: true });
+          players={offeredPlayers}
+          selectedIds={selectedIds}
+          onChange={ids => {
+            form.setValue('selectedIds', ids, { shouldDirty: true });
             form.clearErrors();
           }}
         />
       ) : (
-        <NameListField control={form.control} matchedNames={matchedNames} rosterIds={rosterIds} />
+        <TeamSheetField
+          form={form}
+          review={review}
+          numberWarnings={findNumberWarnings(review.keptLines, roster)}
+        />
       )}
     </Sheet>
   );
 }
 
-/** Adds typed names and stored players to the roster. `onAdded` receives all of their ids. */
+/**
+ * Adds typed names and stored players to the roster, or with `isForGame` optionally as guests.
+ * `onAdded` receives all of their ids.
+ */
 export function AddPlayersSheet(props) {
   const playersQuery = useGetPlayersQuery();
   const rosterQuery = useGetRosterQuery(props.leagueId);

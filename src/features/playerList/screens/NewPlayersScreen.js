@@ -1,5 +1,6 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Banner } from '../../../components/Banner';
 import { FormScreen } from '../../../components/form/FormScreen';
@@ -8,58 +9,96 @@ import { QueryState } from '../../../components/QueryState';
 import { useFormSave } from '../../../hooks/useFormSave';
 import { useFormLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { formatCount } from '../../../utils/text';
-import { NamesField } from '../../players/components/NamesField';
+import {
+  useAddToRosterMutation,
+  useGetLeaguesQuery,
+  useGetRosterQuery,
+} from '../../leagues/leaguesApi';
+import { findNumberWarnings } from '../../leagues/shirtNumbers';
+import { useRosterSheet } from '../../leagues/useRosterSheet';
 import { useAddPlayersMutation, useGetPlayersQuery } from '../../players/playersApi';
-import { createNewPlayersSchema, partitionNames } from '../newPlayersSchema';
+import { createSheetResolver } from '../../players/teamSheet/createSheetResolver';
+import { BLANK_SHEET_VALUES, buildLineFields } from '../../players/teamSheet/reviewTeamSheet';
+import { TeamSheetField } from '../../players/teamSheet/TeamSheetField';
+import { RosterField } from '../components/RosterField';
 
 const SCREEN_TITLE = 'New players';
+const EMPTY_ROSTER = [];
 
-function NewPlayersForm({ players }) {
+function hasAdditions(_values, keptLines) {
+  return keptLines.length > 0;
+}
+
+function NewPlayersForm({ players, leagues }) {
   const navigation = useNavigation();
   const showToast = useToast();
   const [addPlayers] = useAddPlayersMutation();
+  const [addToRoster] = useAddToRosterMutation();
+  const [leagueId, setLeagueId] = useState(null);
+  const { currentData: roster = EMPTY_ROSTER } = useGetRosterQuery(leagueId ?? skipToken);
+  const { reviewTeamSheet } = useRosterSheet(players, roster);
   const form = useForm({
-    defaultValues: { namesText: '' },
-    resolver: yupResolver(createNewPlayersSchema(players)),
+    defaultValues: BLANK_SHEET_VALUES,
+    resolver: createSheetResolver(reviewTeamSheet, hasAdditions, 'Enter at least one name'),
   });
-  const namesText = useWatch({ control: form.control, name: 'namesText' });
-  const { existingNames, newNames } = partitionNames(namesText, players);
+  const review = reviewTeamSheet(useWatch({ control: form.control }));
+  const { keptLines } = review;
+  const addedCount = keptLines.filter(
+    ({ player }) => !(leagueId ? player?.isOnRoster : player),
+  ).length;
+  const addedPlayers = formatCount(addedCount, 'player');
+
   const formSave = useFormSave({
     form,
-    save: () => addPlayers(newNames).unwrap(),
-    onSaved(playerIds) {
-      showToast({ message: `${formatCount(playerIds.length, 'player')} added` });
+    save() {
+      const lines = keptLines.map(buildLineFields);
+      return (leagueId ? addToRoster({ leagueId, lines }) : addPlayers(lines)).unwrap();
+    },
+    onSaved() {
+      showToast({ message: `${addedPlayers} added` });
       navigation.goBack();
     },
   });
   useFormLeaveGuard(form, { formSave });
 
+  const numberNotice = !leagueId && keptLines.some(line => line.shirtNumber) && (
+    <Banner
+      tone="warning"
+      title="Shirt numbers belong to a roster."
+      message={
+        leagues.length > 0
+          ? 'Choose one to keep them.'
+          : 'To keep them, create a league and paste this list there.'
+      }
+    />
+  );
+
   return (
     <FormScreen
       title={SCREEN_TITLE}
       formSave={formSave}
-      saveLabel={
-        newNames.length > 0 ? `Add ${formatCount(newNames.length, 'player')}` : 'Add players'
-      }
+      accessory={numberNotice}
+      saveLabel={addedCount > 0 ? `Add ${addedPlayers}` : 'Add players'}
     >
-      <NamesField control={form.control} rows={8} autoFocus />
-      {existingNames.length > 0 && !formSave.isSaved() && (
-        <Banner
-          tone="warning"
-          title={`Already in Players: ${existingNames.join(', ')}.`}
-          message="They won’t be added again. For a different person, add an initial."
-        />
+      {leagues.length > 0 && (
+        <RosterField leagues={leagues} leagueId={leagueId} onChange={setLeagueId} />
       )}
+      <TeamSheetField
+        form={form}
+        review={review}
+        numberWarnings={findNumberWarnings(keptLines, roster)}
+        rows={6}
+        autoFocus
+      />
     </FormScreen>
   );
 }
 
-/** Creates a player for each typed or pasted name. */
+/** Creates a player for each typed or pasted name, optionally on a league's roster. */
 export function NewPlayersScreen() {
-  const playersQuery = useGetPlayersQuery();
   return (
-    <QueryState queries={[playersQuery]} screenTitle={SCREEN_TITLE}>
-      {players => <NewPlayersForm players={players} />}
+    <QueryState queries={[useGetPlayersQuery(), useGetLeaguesQuery()]} screenTitle={SCREEN_TITLE}>
+      {(players, leagues) => <NewPlayersForm players={players} leagues={leagues} />}
     </QueryState>
   );
 }

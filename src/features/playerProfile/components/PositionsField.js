@@ -4,8 +4,7 @@ import { Chip, ChipGroup } from '../../../components/Chip';
 import { Field } from '../../../components/form/Field';
 import { TextField } from '../../../components/form/TextField';
 import { normalizeName } from '../../../utils/text';
-import { listDistinctPositions } from '../../players/positions';
-import { addTypedPositions } from '../playerFormSchema';
+import { addTypedPositions, listDistinctPositions } from '../../players/positions';
 
 /** Chips for `suggestions` and the player's own positions, and an input for any other. */
 export function PositionsField({ form, suggestions }) {

@@ -1,0 +1,80 @@
+import fc from 'fast-check';
+import { parseTeamSheet } from '../../../src/features/players/teamSheet/parseTeamSheet';
+
+function listNames(text) {
+  return parseTeamSheet(text)
+    .filter(line => !line.isHeading)
+    .map(line => line.name);
+}
+
+test.each([
+  ['one per line', 'Maya Okafor\r\n\r\n  Theo  Lind\n'],
+  ['on one line with commas', 'Maya Okafor, Theo Lind,'],
+  ['in a numbered list', '1. Maya Okafor\n2) Theo Lind\n3.'],
+  ['in a list with word joiners', '1.\u2060 \u2060Maya Okafor\n2.\u2060 \u2060Theo Lind\n\u200b'],
+  ['with bullets', '• Maya Okafor\n- Theo Lind'],
+  ['with a comma ending each line', 'Maya Okafor,\nTheo Lind'],
+  ['from two spreadsheet columns', 'Maya\tOkafor\nTheo\tLind'],
+  ['from one spreadsheet row', 'Maya Okafor\tTheo Lind'],
+  ['with the surname first', 'Okafor, Maya\nLind, Theo'],
+  ['with the surname first and semicolons', 'Okafor, Maya; Lind, Theo'],
+  ['with a captain', 'Maya Okafor (c)\nTheo Lind'],
+])('reads names %s', (_description, text) => {
+  expect(parseTeamSheet(text)).toMatchObject([
+    { name: 'Maya Okafor', shirtNumber: '', position: '' },
+    { name: 'Theo Lind', shirtNumber: '', position: '' },
+  ]);
+});
+
+test.each([
+  '7\tMaya Okafor\tGK',
+  '7\tMaya\tOkafor\tGK',
+  'GK\t7\tMaya Okafor',
+  '7, Maya Okafor, GK',
+  '7 Okafor, Maya GK',
+  '7. Maya Okafor (GK)',
+  '#7 - Maya Okafor - GK',
+  'GK: 7 Maya Okafor',
+  'Maya Okafor #7 GK',
+  'Maya Okafor (7): GK',
+])('reads the number, name and position of %p', text => {
+  expect(parseTeamSheet(text)).toMatchObject([
+    { name: 'Maya Okafor', shirtNumber: '7', position: 'GK' },
+  ]);
+});
+
+test('reads a sheet with a section for substitutes', () => {
+  expect(parseTeamSheet('1 Maya Okafor\n00 Li Wei\nSubs:\n12 Eve Dunn')).toMatchObject([
+    { name: 'Maya Okafor', shirtNumber: '1' },
+    { name: 'Li Wei', shirtNumber: '00' },
+    { name: 'Subs', isHeading: true },
+    { name: 'Eve Dunn', shirtNumber: '12' },
+  ]);
+});
+
+test.each([
+  ['Ada, Bea, Cy\nDot, Ed, Flo', ['Ada', 'Bea', 'Cy', 'Dot', 'Ed', 'Flo']],
+  ['Ada, Bea, Cy\nDot, Ed', ['Ada', 'Bea', 'Cy', 'Dot', 'Ed']],
+  ['Okafor, Maya', ['Maya Okafor']],
+  ['van Dijk, Mary Jane', ['Mary Jane van Dijk']],
+  ['Ken Griffey, Jr.', ['Ken Griffey Jr.']],
+  ['Bench: 12 Eve, 14 Al', ['Eve', 'Al']],
+  ['No\tName\tPos\n7\tLi Wei\tCB', ['Li Wei']],
+  ['Player 2\nSam (tall)\nAnne-Marie Roy', ['Player 2', 'Sam (tall)', 'Anne-Marie Roy']],
+])('%p names %p', (text, expectedNames) => {
+  expect(listNames(text)).toEqual(expectedNames);
+});
+
+test('a last column after a full name is a position', () => {
+  expect(parseTeamSheet('4\tLi Wei\tStopper')).toMatchObject([
+    { name: 'Li Wei', position: 'Stopper' },
+  ]);
+});
+
+test('any text gives names without surrounding spaces', () => {
+  fc.assert(
+    fc.property(fc.string({ unit: 'binary', maxLength: 200 }), text =>
+      listNames(text).every(name => name === name.trim()),
+    ),
+  );
+});
