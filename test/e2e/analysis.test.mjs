@@ -17,7 +17,7 @@ testPreview('an impact row leads to the player and on to a game', {}, async prev
   await openAnalysis(preview, 'Northside Rovers');
 
   await preview.press(/^Maya Okafor\./);
-  await preview.waitForText(/That gap is unlikely to be chance/);
+  await preview.waitForText(/That is unlikely to be chance/);
   await preview.page.getByRole('button', { name: /^vs / }).first().click();
 
   await preview.waitForText(/Edit history/);

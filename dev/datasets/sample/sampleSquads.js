@@ -11,7 +11,7 @@ export const SOCCER_SQUAD = [
   ['Hannah Reid', 'Defender', 0.86],
   ['Tomás Silva', 'Defender', 0.8],
   ['Ife Adeyemi', 'Defender', 0.88],
-  ['Callum Frost', 'Midfielder', 0.66],
+  ['Callum Frost', 'Midfielder', 1],
   ['Sam Whitlock', 'Goalkeeper', 1],
   ['Mei Tanaka', 'Defender', 0.6],
   ['Noah Kim', 'Midfielder', 0.07],
@@ -62,3 +62,6 @@ export const OPPONENTS = [
   'Canal Street',
   'Oakfield',
 ];
+
+/** The soccer team usually beats these, and Callum Frost plays only against them. */
+export const WEAK_OPPONENTS = ['Old Foundry', 'Red Lion', 'Oakfield'];

@@ -20,6 +20,9 @@ import {
   simulateSoccerGame,
 } from './simulateGames';
 
+// With this seed, Maya Okafor stands out and easy opponents flatter Callum Frost.
+const RANDOM_SEED = 4;
+
 const LEAGUES = [
   {
     fields: { name: 'Heathside Golf Society', season: 'Autumn cup', sportKey: 'golf' },
@@ -43,7 +46,7 @@ const LEAGUES = [
     fields: { name: 'Northside Rovers', season: 'Division 2', sportKey: 'soccer' },
     squad: SOCCER_SQUAD,
     simulateGame: simulateSoccerGame,
-    schedule: { gameCount: 48, lastGameDaysAgo: 1, homeVenue: 'Mill Lane' },
+    schedule: { gameCount: 63, lastGameDaysAgo: 1, homeVenue: 'Mill Lane' },
   },
 ];
 
@@ -62,12 +65,8 @@ async function seedSamplePlayers(services) {
   return new Map(players.map(player => [player.name, player]));
 }
 
-async function seedSeason(
-  services,
-  random,
-  playersByName,
-  { fields, squad, simulateGame, schedule },
-) {
+async function seedSeason(services, playersByName, { fields, squad, simulateGame, schedule }) {
+  const random = createRandom(RANDOM_SEED);
   const players = squad.map(([name, position, attendanceShare]) => ({
     ...playersByName.get(name),
     position,
@@ -78,11 +77,12 @@ async function seedSeason(
   const games = Array.from({ length: gameCount }, (_, index) => {
     const weeksAgo = gameCount - 1 - index;
     const attendees = players.filter(player => random.generateBoolean(player.attendanceShare));
+    const opponent = OPPONENTS[weeksAgo % OPPONENTS.length];
     return {
       date: addCalendarDays(getToday(services.clock), -lastGameDaysAgo - 7 * weeksAgo),
-      opponent: OPPONENTS[weeksAgo % OPPONENTS.length],
+      opponent,
       venue: weeksAgo % 2 === 0 ? homeVenue : random.pickItem(['Kings Meadow', 'Eastgate Park']),
-      ...simulateGame(random, attendees),
+      ...simulateGame(random, attendees, opponent),
     };
   });
   return { players, games: await seedGames(services, league, games) };
@@ -106,11 +106,11 @@ async function seedAssessments(services, random, { soccer, basketball, cricket }
 
 /** Four leagues in different sports, with every impact warning and a row without one. */
 export async function seedSampleData(services) {
-  const random = createRandom(4);
+  const random = createRandom(RANDOM_SEED);
   const playersByName = await seedSamplePlayers(services);
   const seasons = {};
   for (const league of LEAGUES) {
-    seasons[league.fields.sportKey] = await seedSeason(services, random, playersByName, league);
+    seasons[league.fields.sportKey] = await seedSeason(services, playersByName, league);
   }
   await seedAssessments(services, random, seasons);
 

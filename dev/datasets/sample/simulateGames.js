@@ -1,3 +1,5 @@
+import { WEAK_OPPONENTS } from './sampleSquads';
+
 // Each simulator returns a game's scores or result, and a line of stats for each of `attendees`.
 
 function countSuccesses(random, attemptCount, probability) {
@@ -11,12 +13,16 @@ function sumStat(lines, statKey) {
 
 const MAX_SHOTS_BY_POSITION = { Forward: 5, Winger: 3, Midfielder: 2, Defender: 1, Goalkeeper: 0 };
 
-export function simulateSoccerGame(random, attendees) {
+export function simulateSoccerGame(random, availablePlayers, opponent) {
+  const isWeakOpponent = WEAK_OPPONENTS.includes(opponent);
+  const attendees = availablePlayers.filter(
+    player => isWeakOpponent || player.name !== 'Callum Frost',
+  );
   const lines = attendees.map(player => {
     const shots = random.generateInteger(0, MAX_SHOTS_BY_POSITION[player.position]);
     const values = {
       shots: shots || null,
-      goals: countSuccesses(random, shots, 0.17) || null,
+      goals: countSuccesses(random, shots, isWeakOpponent ? 0.22 : 0.1) || null,
       saves: player.position === 'Goalkeeper' ? random.generateInteger(2, 8) : null,
       yellowCards: random.generateBoolean(0.06) ? 1 : null,
     };
@@ -30,7 +36,8 @@ export function simulateSoccerGame(random, attendees) {
     }
   });
   const hasCaptain = attendees.some(player => player.name === 'Maya Okafor');
-  return { lines, ourScore, theirScore: countSuccesses(random, 5, hasCaptain ? 0.16 : 0.42) };
+  const concedeProbability = (hasCaptain ? 0.05 : 0.5) + (isWeakOpponent ? 0 : 0.3);
+  return { lines, ourScore, theirScore: countSuccesses(random, 5, concedeProbability) };
 }
 
 export function simulateBasketballGame(random, attendees) {

@@ -34,6 +34,11 @@ const REMOVE_EARLY_ASSISTS = `DELETE FROM StatEntry
   WHERE statId = (SELECT id FROM StatDef WHERE key = 'basketball.assists')
     AND gameId IN (SELECT id FROM Game WHERE leagueId = ${basketball} ORDER BY date LIMIT 3)`;
 
+const REMOVE_EARLY_ATTENDANCE = `DELETE FROM Attendance
+  WHERE gameId IN (SELECT id FROM Game WHERE leagueId = ${soccer} ORDER BY date LIMIT 2)`;
+
+const ADJUSTED_CHIP = ['Adjusted', 'radio'];
+
 const LONG_NAMES = { dataset: 'longNames' };
 
 export const scenes = [
@@ -42,6 +47,22 @@ export const scenes = [
   { name: 'analysis-impact-sort', open: createOpener(soccer, 'Impact', /^Sort by/) },
   { name: 'analysis-impact-long-names', ...LONG_NAMES, open: createOpener(1, 'Impact') },
   { name: 'analysis-impact-one-game', ...LONG_NAMES, open: createOpener(2, 'Impact') },
+  { name: 'analysis-adjusted', open: createOpener(soccer, 'Impact', ADJUSTED_CHIP) },
+  {
+    name: 'analysis-adjusted-expanded',
+    height: 1700,
+    open: withChange(
+      REMOVE_EARLY_ATTENDANCE,
+      createOpener(soccer, 'Impact', ADJUSTED_CHIP, /too few games/),
+    ),
+  },
+  { name: 'analysis-adjusted-win-rate', open: createOpener(cricket, 'Impact', ADJUSTED_CHIP) },
+  { name: 'analysis-adjusted-too-early', open: createOpener(golf, 'Impact', ADJUSTED_CHIP) },
+  {
+    name: 'analysis-adjusted-long-names',
+    ...LONG_NAMES,
+    open: createOpener(1, 'Impact', ADJUSTED_CHIP),
+  },
   { name: 'analysis-no-games', ...LONG_NAMES, open: createOpener(3) },
   {
     name: 'analysis-no-attendance',
@@ -91,7 +112,7 @@ export const scenes = [
     name: 'analysis-data-gap-games',
     open: withChange(REMOVE_EARLY_ASSISTS, createOpener(basketball, 'Team', /only recorded from/)),
   },
-  { name: 'analysis-player', height: 1900, open: createOpener(soccer, 'Impact', /^Maya Okafor/) },
+  { name: 'analysis-player', height: 2700, open: createOpener(soccer, 'Impact', /^Maya Okafor/) },
   {
     name: 'analysis-player-golf',
     height: 1500,
