@@ -1,6 +1,7 @@
 import { createIdGenerator } from '../../src/database/createIdGenerator';
 import { buildGameCommands } from '../../src/features/games/gameCommands';
 import { saveLeague, selectLeague } from '../../src/features/leagues/leaguesRepository';
+import { addToRoster } from '../../src/features/leagues/rosterRepository';
 import { buildPlayerInsertCommand } from '../../src/features/players/playersRepository';
 import { selectSports } from '../../src/features/sports/sportsRepository';
 
@@ -23,8 +24,9 @@ export async function seedLeague(
     ...fields,
     sportId: sport.id,
     enabledStatIds: sport.stats.filter(isStatEnabled).map(stat => stat.id),
-    playerIds: players.map(player => player.id),
   });
+  const lines = players.map(({ id, shirtNumber }) => ({ playerId: id, shirtNumber }));
+  await addToRoster(services, { leagueId, lines });
   return { ...(await selectLeague(services, leagueId)), players };
 }
 

@@ -34,10 +34,14 @@ export function TabScreen({ title, ...props }) {
   return <ScreenFrame header={header} {...props} />;
 }
 
-/** A pushed screen with a back button, or with a close button when `isClosable`. */
-export function Screen({ title, subtitle, isClosable, ...props }) {
+/**
+ * A pushed screen with a back button, or with a close button when `isClosable`. Its titles are cut
+ * to one line each, unless it `wrapsTitles`.
+ */
+export function Screen({ title, subtitle, isClosable, wrapsTitles, ...props }) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const lineCount = wrapsTitles ? undefined : 1;
   const header = (
     <>
       <IconButton
@@ -47,12 +51,12 @@ export function Screen({ title, subtitle, isClosable, ...props }) {
       />
       <View style={styles.titles}>
         {title ? (
-          <AppText role="heading" variant="heading" numberOfLines={1}>
+          <AppText role="heading" variant="heading" numberOfLines={lineCount}>
             {title}
           </AppText>
         ) : null}
         {subtitle ? (
-          <AppText variant="detail" color="textSecondary" numberOfLines={1}>
+          <AppText variant="detail" color="textSecondary" numberOfLines={lineCount}>
             {subtitle}
           </AppText>
         ) : null}

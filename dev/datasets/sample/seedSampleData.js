@@ -43,7 +43,12 @@ const LEAGUES = [
     schedule: { gameCount: 14, lastGameDaysAgo: 6, homeVenue: 'Westway Gym' },
   },
   {
-    fields: { name: 'Northside Rovers', season: 'Division 2', sportKey: 'soccer' },
+    fields: {
+      name: 'Northside Rovers',
+      season: 'Division 2',
+      sportKey: 'soccer',
+      teamColor: 'blue',
+    },
     squad: SOCCER_SQUAD,
     simulateGame: simulateSoccerGame,
     schedule: { gameCount: 63, lastGameDaysAgo: 1, homeVenue: 'Mill Lane' },
@@ -67,8 +72,9 @@ async function seedSamplePlayers(services) {
 
 async function seedSeason(services, playersByName, { fields, squad, simulateGame, schedule }) {
   const random = createRandom(RANDOM_SEED);
-  const players = squad.map(([name, position, attendanceShare]) => ({
+  const players = squad.map(([name, position, attendanceShare], index) => ({
     ...playersByName.get(name),
+    shirtNumber: fields.sportKey === 'cricket' ? null : String(index + 1),
     position,
     attendanceShare,
   }));

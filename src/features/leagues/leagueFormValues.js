@@ -6,6 +6,8 @@ import { getNextSeasonLabel } from './getNextSeasonLabel';
 export const BLANK_LEAGUE_VALUES = {
   name: '',
   season: '',
+  teamName: '',
+  teamColor: null,
   sportId: null,
   enabledStatIds: [],
   customStats: [],
@@ -23,6 +25,8 @@ export function createLeagueValues(league) {
   return {
     name: league.name,
     season: league.season,
+    teamName: league.teamName,
+    teamColor: league.teamColor,
     sportId: league.sport.id,
     enabledStatIds: league.enabledStats.filter(stat => stat.leagueId === null).map(stat => stat.id),
     customStats: getCustomStats(league),

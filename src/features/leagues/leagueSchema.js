@@ -1,11 +1,9 @@
-import { array, number, object } from 'yup';
+import { array, number, object, string } from 'yup';
 import { createNameSchema } from '../../utils/fieldSchemas';
-import { normalizeName } from '../../utils/text';
+import { isSameName } from '../../utils/text';
 
-function hasSameTitle(left, right) {
-  return ['name', 'season'].every(
-    field => normalizeName(left[field]) === normalizeName(right[field]),
-  );
+export function hasSameTitle(left, right) {
+  return ['name', 'season'].every(field => isSameName(left[field], right[field]));
 }
 
 /**
@@ -20,6 +18,8 @@ export function createLeagueSchema(sports, previousLeague) {
       'Name the new season, so you can tell the two apart',
       (_season, { parent }) => !previousLeague || !hasSameTitle(parent, previousLeague),
     ),
+    teamName: createNameSchema(),
+    teamColor: string().nullable(),
     sportId: number()
       .nullable()
       .test('exists', 'Choose a sport', sportId => sports.some(sport => sport.id === sportId)),

@@ -23,7 +23,7 @@ export const leaguesApi = baseApi.injectEndpoints({
     getLeagues: defineQuery(builder, selectLeagues, [LEAGUES, SPORTS]),
     getLeague: defineQuery(builder, selectLeague, [LEAGUES, SPORTS]),
     getEditableLeague: defineQuery(builder, selectEditableLeague, [GAMES, LEAGUES, SPORTS]),
-    saveLeague: defineMutation(builder, saveLeague, [LEAGUES, PLAYERS, SPORTS]),
+    saveLeague: defineMutation(builder, saveLeague, [DRAFTS, LEAGUES, PLAYERS, SPORTS]),
     deleteLeague: defineMutation(builder, deleteLeague, [
       COMPARISON,
       DRAFTS,

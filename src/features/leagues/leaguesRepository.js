@@ -15,7 +15,7 @@ import {
   parseStatRow,
   STAT_COLUMNS,
 } from '../sports/statRows';
-import { buildRosterInsertCommand } from './rosterRepository';
+import { buildRosterCopyCommand } from './rosterRepository';
 
 const LEAGUE_QUERY = `
   SELECT League.id, League.name, season, teamName, teamColor, createdAt,
@@ -60,11 +60,11 @@ export async function selectLeague({ database }, leagueId) {
   return { ...parseLeagueRow(leagueRow), stats, enabledStats, ...model };
 }
 
-/** Inserts `league`. If its id exists, it is updated and keeps its `createdAt`. */
+/** Inserts `league`. If its id exists, it is updated and keeps its `createdAt` and `previousLeagueId`. */
 function buildLeagueUpsertCommand(league) {
   return buildInsertCommand(
     'League',
-    ['id', 'name', 'season', 'teamName', 'teamColor', 'sportId', 'createdAt'],
+    ['id', 'name', 'season', 'teamName', 'teamColor', 'sportId', 'previousLeagueId', 'createdAt'],
     [league],
     `ON CONFLICT (id) DO UPDATE
       SET name = excluded.name, season = excluded.season, teamName = excluded.teamName,
@@ -109,7 +109,8 @@ async function assertSportIsAllowed(services, leagueId, sportId) {
 /**
  * Creates or updates a league and returns its id. `newStats`, `editedStats` and `deletedStats` are
  * changes to the league's own stats; a new one is enabled unless its `isEnabled` is false.
- * `playerIds` are added to the roster.
+ * A new league takes the active players of `previousLeagueId`, with their shirt numbers. A change of
+ * sport deletes the league's drafts, whose values are of the old sport's stats.
  */
 export async function saveLeague(
   services,
@@ -124,7 +125,7 @@ export async function saveLeague(
     newStats = [],
     editedStats = [],
     deletedStats = [],
-    playerIds = [],
+    previousLeagueId = null,
   },
 ) {
   const { database, clock } = services;
@@ -144,6 +145,10 @@ export async function saveLeague(
   const enabledAddedIds = addedStats.filter(stat => stat.isEnabled).map(stat => stat.id);
 
   await database.executeTransaction([
+    {
+      sql: 'DELETE FROM Draft WHERE leagueId IN (SELECT id FROM League WHERE id = ? AND sportId <> ?)',
+      params: [leagueId, sportId],
+    },
     buildLeagueUpsertCommand({
       id: leagueId,
       name,
@@ -151,13 +156,14 @@ export async function saveLeague(
       teamName,
       teamColor,
       sportId,
+      previousLeagueId,
       createdAt,
     }),
     buildStatDeleteCommand(deletedStats),
     buildStatInsertCommand([...editedStats, ...addedStats].map(stat => ({ ...stat, leagueId }))),
     { sql: 'DELETE FROM EnabledStat WHERE leagueId = ?', params: [leagueId] },
     buildEnabledStatInsertCommand(leagueId, [...enabledStatIds, ...enabledAddedIds]),
-    buildRosterInsertCommand(playerIds.map(playerId => ({ leagueId, playerId }))),
+    buildRosterCopyCommand(previousLeagueId, leagueId),
   ]);
   return leagueId;
 }

@@ -47,6 +47,16 @@ export function buildRosterInsertCommand(entries) {
   );
 }
 
+/** Copies the active entries of league `sourceId`, with their numbers, to league `targetId`. */
+export function buildRosterCopyCommand(sourceId, targetId) {
+  return {
+    sql: `INSERT INTO RosterEntry (leagueId, playerId, active, shirtNumber)
+      SELECT ?, playerId, 1, shirtNumber FROM RosterEntry JOIN Player ON Player.id = playerId
+      WHERE leagueId = ? AND ${IS_ACTIVE_MEMBER}`,
+    params: [targetId, sourceId],
+  };
+}
+
 /** Sets both active flags of each of `playerIds`. */
 function buildReactivationCommands(leagueId, playerIds) {
   return [

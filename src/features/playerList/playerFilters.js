@@ -43,19 +43,26 @@ export function listFilters(players, leagues) {
   ].filter(filter => filter.options.length > 0);
 }
 
-/** Returns the players that satisfy every filter whose value in `selection` is set. */
+/**
+ * Returns the players that satisfy every filter whose value in `selection` is set. With a league
+ * selected, a player's `active` is their status on its roster.
+ */
 export function filterPlayers(players, selection, { leagues, today }) {
   const { status, freshness, sportId, leagueId, position } = selection;
   const classifyFreshness = createFreshnessClassifier(today);
   const sportLeagueIds = new Set(
     leagues.filter(league => league.sport.id === sportId).map(league => league.id),
   );
-  return players.filter(
+  const leaguePlayers = leagueId
+    ? players
+        .filter(player => player.leagueIds.includes(leagueId))
+        .map(player => ({ ...player, active: player.activeLeagueIds.includes(leagueId) }))
+    : players;
+  return leaguePlayers.filter(
     player =>
       (!status || player.active === (status === 'active')) &&
       (!freshness || classifyFreshness(player.lastAssessedDate) === freshness) &&
       (!sportId || player.leagueIds.some(id => sportLeagueIds.has(id))) &&
-      (!leagueId || player.leagueIds.includes(leagueId)) &&
       (!position || player.positions.some(name => normalizeName(name) === position)),
   );
 }

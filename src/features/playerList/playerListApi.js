@@ -2,11 +2,16 @@ import { baseApi, defineQuery } from '../../store/baseApi';
 import { CacheTag } from '../../store/cacheTags';
 import { selectPlayerSummaries } from './playerListRepository';
 
-const { ASSESSMENTS, GAMES, PLAYERS } = CacheTag;
+const { ASSESSMENTS, GAMES, LEAGUES, PLAYERS } = CacheTag;
 
 export const playerListApi = baseApi.injectEndpoints({
   endpoints: builder => ({
-    getPlayerSummaries: defineQuery(builder, selectPlayerSummaries, [ASSESSMENTS, GAMES, PLAYERS]),
+    getPlayerSummaries: defineQuery(builder, selectPlayerSummaries, [
+      ASSESSMENTS,
+      GAMES,
+      LEAGUES,
+      PLAYERS,
+    ]),
   }),
 });
 

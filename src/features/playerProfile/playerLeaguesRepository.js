@@ -1,10 +1,10 @@
 import { indexById } from '../../utils/collections';
 import { selectLeagues } from '../leagues/leaguesRepository';
 
-/** Returns the leagues whose roster has the player, with `isRosterActive` and `gameCount`. */
+/** Returns the leagues whose roster has the player, with the entry's fields and `gameCount`. */
 export async function selectPlayerLeagues(services, playerId) {
   const entries = await services.database.selectRows(
-    `SELECT leagueId AS id, active,
+    `SELECT leagueId AS id, active, isGuest, shirtNumber,
       (SELECT count(*) FROM Attendance
         WHERE leagueId = RosterEntry.leagueId AND playerId = RosterEntry.playerId) AS gameCount
     FROM RosterEntry WHERE playerId = ?`,
@@ -15,7 +15,13 @@ export async function selectPlayerLeagues(services, playerId) {
   return leagues
     .filter(league => entryByLeagueId.has(league.id))
     .map(league => {
-      const { active, gameCount } = entryByLeagueId.get(league.id);
-      return { ...league, isRosterActive: active === 1, gameCount };
+      const { active, isGuest, shirtNumber, gameCount } = entryByLeagueId.get(league.id);
+      return {
+        ...league,
+        isRosterActive: active === 1,
+        isGuest: isGuest === 1,
+        shirtNumber,
+        gameCount,
+      };
     });
 }

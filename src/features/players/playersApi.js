@@ -9,11 +9,11 @@ import {
   setPlayerActive,
 } from './playersRepository';
 
-const { ASSESSMENTS, COMPARISON, GAMES, PLAYERS } = CacheTag;
+const { ASSESSMENTS, COMPARISON, GAMES, LEAGUES, PLAYERS } = CacheTag;
 
 export const playersApi = baseApi.injectEndpoints({
   endpoints: builder => ({
-    getPlayers: defineQuery(builder, selectPlayers, [PLAYERS]),
+    getPlayers: defineQuery(builder, selectPlayers, [LEAGUES, PLAYERS]),
     getPlayer: defineQuery(builder, selectPlayer, [PLAYERS, ASSESSMENTS, GAMES]),
     addPlayers: defineMutation(builder, addPlayers, [PLAYERS]),
     savePlayer: defineMutation(builder, savePlayer, [PLAYERS]),

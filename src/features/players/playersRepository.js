@@ -35,13 +35,14 @@ export async function selectPlayers(services) {
 }
 
 /**
- * Returns the player with `resultCount`, `leagueIds` and `historyGameCount`, which is the number of
- * games in any revision of which the player appears.
+ * Returns the player with `resultCount`, `leagueIds`, `gameCount` and `historyGameCount`, which is
+ * the number of games in any revision of which the player appears.
  */
 export async function selectPlayer({ database }, playerId) {
   const [row] = await database.selectRows(
     `SELECT id, name, positions, active, notes, createdAt,
       (SELECT count(*) FROM AssessmentResult WHERE playerId = Player.id) AS resultCount,
+      (SELECT count(*) FROM Attendance WHERE playerId = Player.id) AS gameCount,
       (SELECT count(*) FROM RevisionAttendee WHERE playerId = Player.id) AS historyGameCount,
       (SELECT json_group_array(leagueId) FROM RosterEntry WHERE playerId = Player.id) AS leagueIds
     FROM Player WHERE id = ?`,

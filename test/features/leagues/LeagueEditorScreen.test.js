@@ -162,6 +162,26 @@ describe('a stored league', () => {
     expect(await screen.findByRole('heading', { name: 'Southside Rovers' })).toBeOnTheScreen();
   });
 
+  test('keeps its team name and colour', async () => {
+    await typeText('Team name', 'The Rovers');
+    await pressControl('Teal', 'radio');
+    await pressControl('Save league');
+
+    await screen.findByRole('tab', { name: 'Games' });
+    expect(await selectNewestLeague()).toMatchObject({ teamName: 'The Rovers', teamColor: 'teal' });
+  });
+
+  test('warns that its next season already exists', async () => {
+    await createLeague(services, { season: '2027/28' });
+    screen.unmount();
+
+    await renderApp(services, 'LeagueEditor', { previousLeagueId: league.id });
+
+    expect(
+      await screen.findByText(/You already have Northside Rovers · 2027\/28/),
+    ).toBeOnTheScreen();
+  });
+
   test('has a fixed sport once it has a game', async () => {
     expect(await screen.findByRole('button', { name: 'Sport: Soccer' })).toBeDisabled();
   });

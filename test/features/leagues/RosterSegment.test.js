@@ -1,5 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { selectRoster, setRosterActive } from '../../../src/features/leagues/rosterRepository';
+import {
+  addToRoster,
+  selectRoster,
+  setRosterActive,
+} from '../../../src/features/leagues/rosterRepository';
 import { selectPlayers, setPlayerActive } from '../../../src/features/players/playersRepository';
 import { recordGame } from '../../builders/gameBuilders';
 import { createLeague } from '../../builders/leagueBuilders';
@@ -198,4 +202,33 @@ test('a player with a game is not offered for removal', async () => {
 
   expect(await screen.findByText('Stays on this roster')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Remove from roster' })).toBeNull();
+});
+
+test('a shirt number is edited from the player’s disc', async () => {
+  await openRoster();
+  await pressControl('Shirt number of Maya Okafor: none');
+  await typeText('Shirt number', '00');
+
+  await pressControl('Save number');
+
+  expect(await screen.findByLabelText('Shirt number of Maya Okafor: 00')).toBeOnTheScreen();
+});
+
+test.each(['1234', '7a', '-1'])('the shirt number %p is refused', async text => {
+  await openRoster();
+  await pressControl('Shirt number of Maya Okafor: none');
+  await typeText('Shirt number', text);
+
+  await pressControl('Save number');
+
+  expect(await screen.findByText('A shirt number has up to 3 digits')).toBeOnTheScreen();
+});
+
+test('a guest is not counted as a member', async () => {
+  await addToRoster(services, { leagueId, lines: [{ name: 'Ada' }], isGuest: true });
+
+  await openRoster();
+
+  expect(await screen.findByText('1 of 1 active')).toBeOnTheScreen();
+  expect(screen.getByText('1 guest')).toBeOnTheScreen();
 });

@@ -15,7 +15,13 @@ const LEAGUES = [
 ];
 
 function buildPlayer(name, overrides) {
-  const defaults = { active: true, positions: [], leagueIds: [], lastAssessedDate: null };
+  const defaults = {
+    active: true,
+    positions: [],
+    leagueIds: [],
+    activeLeagueIds: [],
+    lastAssessedDate: null,
+  };
   return { name, searchKey: normalizeSearchText(name), gameCount: 0, ...defaults, ...overrides };
 }
 
@@ -23,7 +29,12 @@ const PLAYERS = [
   buildPlayer('Amir', { leagueIds: [1], positions: ['Forward'], lastAssessedDate: '2026-11-20' }),
   buildPlayer('Chloé', { leagueIds: [2, 3], positions: ['Winger', 'forward'], gameCount: 9 }),
   buildPlayer('Noah', { active: false }),
-  buildPlayer('Søren', { leagueIds: [3], lastAssessedDate: '2027-01-05', gameCount: 10 }),
+  buildPlayer('Søren', {
+    leagueIds: [3],
+    activeLeagueIds: [3],
+    lastAssessedDate: '2027-01-05',
+    gameCount: 10,
+  }),
 ];
 
 const getNames = players => players.map(player => player.name);
@@ -37,6 +48,8 @@ test.each([
   [{ freshness: 'stale' }, ['Chloé', 'Noah']],
   [{ sportId: SOCCER.id }, ['Amir', 'Chloé']],
   [{ leagueId: 3 }, ['Chloé', 'Søren']],
+  [{ leagueId: 3, status: 'active' }, ['Søren']],
+  [{ leagueId: 3, status: 'inactive' }, ['Chloé']],
   [{ position: 'forward' }, ['Amir', 'Chloé']],
   [{ position: 'forward', sportId: GOLF.id }, ['Chloé']],
 ])('the selection %j keeps %j', (selection, expectedNames) => {

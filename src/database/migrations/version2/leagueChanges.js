@@ -2,6 +2,8 @@ export const leagueChanges = [
   "ALTER TABLE League ADD COLUMN teamName TEXT NOT NULL DEFAULT ''",
   // A key of the theme's team colours, or NULL for the default.
   'ALTER TABLE League ADD COLUMN teamColor TEXT',
+  // The season from which this one was started.
+  'ALTER TABLE League ADD COLUMN previousLeagueId INTEGER REFERENCES League ON DELETE SET NULL',
 
   // Text, so that "00" differs from "0".
   `ALTER TABLE RosterEntry ADD COLUMN shirtNumber TEXT

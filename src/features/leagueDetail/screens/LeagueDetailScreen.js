@@ -1,14 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { QueryState } from '../../../components/QueryState';
-import { Screen } from '../../../components/Screen';
 import { UnderlineTabs } from '../../../components/UnderlineTabs';
 import { RouteName } from '../../../navigation/routeNames';
-import { joinDetails } from '../../../utils/text';
 import { AnalysisSegment } from '../../analysis/components/AnalysisSegment';
 import { GamesSegment } from '../../games/components/GamesSegment';
 import { RosterSegment } from '../../leagues/components/RosterSegment';
 import { useGetLeagueQuery } from '../../leagues/leaguesApi';
+import { LeagueFrame } from '../components/LeagueFrame';
 
 const SEGMENTS = [
   { value: 'games', label: 'Games', Component: GamesSegment },
@@ -39,11 +38,7 @@ export function LeagueDetailScreen({ navigation, route }) {
   return (
     <QueryState queries={[leagueQuery]} screenTitle="League">
       {league => (
-        <Screen
-          title={league.name}
-          subtitle={joinDetails(league.sport.name, league.season)}
-          actions={actions}
-        >
+        <LeagueFrame league={league} actions={actions}>
           <UnderlineTabs
             options={SEGMENTS}
             value={segment}
@@ -52,7 +47,7 @@ export function LeagueDetailScreen({ navigation, route }) {
           <View style={styles.segment}>
             <Segment key={league.id} league={league} />
           </View>
-        </Screen>
+        </LeagueFrame>
       )}
     </QueryState>
   );

@@ -23,9 +23,9 @@ export function FirstRunState({ onCreate, onRestore }) {
         message="Keep your team’s games, stats and assessments in one place, for any sport."
       >
         <Button title="Create your first league" icon="plus" onPress={onCreate} />
-        <View style={styles.promise}>
+        <View style={styles.privacyNote}>
           <Icon name="lock-outline" size={16} color="textSecondary" />
-          <AppText variant="caption" color="textSecondary" style={styles.promiseText}>
+          <AppText variant="caption" color="textSecondary" style={styles.privacyNoteText}>
             No account. Everything stays on this phone.
           </AppText>
         </View>
@@ -42,12 +42,12 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     marginBottom: spacing.sm,
   },
-  promise: {
+  privacyNote: {
     alignItems: 'center',
     flexDirection: 'row',
     gap: spacing.xs,
     justifyContent: 'center',
     marginTop: spacing.md,
   },
-  promiseText: { flexShrink: 1 },
+  privacyNoteText: { flexShrink: 1 },
 });

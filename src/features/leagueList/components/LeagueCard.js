@@ -8,6 +8,7 @@ import { formatCount, joinDetails } from '../../../utils/text';
 import { FormGuide } from '../../games/components/FormGuide';
 import { RecordBar } from '../../games/components/RecordBar';
 import { formatRecord } from '../../games/gameRecord';
+import { TeamCrest } from '../../leagues/components/TeamCrest';
 
 function describeRecord({ gameCount, winCount, lossCount, drawCount }) {
   return gameCount === 0
@@ -20,6 +21,7 @@ export function LeagueCard({ league, onPress }) {
   const { name, season, sport, record, recentResults } = league;
   const detail = joinDetails(sport.name, season);
   const hasGames = record.gameCount > 0;
+  const hasCrest = league.teamName !== '' || league.teamColor !== null;
   return (
     <Card
       label={`${name}, ${detail}, ${describeRecord(record)}`}
@@ -27,7 +29,11 @@ export function LeagueCard({ league, onPress }) {
       style={styles.card}
     >
       <View style={styles.identity}>
-        <Avatar icon={sport.icon} size={52} />
+        {hasCrest ? (
+          <TeamCrest league={league} size={52} />
+        ) : (
+          <Avatar icon={sport.icon} size={52} />
+        )}
         <View style={styles.titles}>
           <AppText variant="subheading" numberOfLines={2}>
             {name}
@@ -44,7 +50,9 @@ export function LeagueCard({ league, onPress }) {
             {formatRecord(record)}
           </AppText>
           <AppText variant="detail" color="textSecondary">
-            {hasGames ? formatCount(record.gameCount, 'game') : 'No games yet'}
+            {hasGames
+              ? joinDetails('Won–lost–drawn', formatCount(record.gameCount, 'game'))
+              : 'No games yet'}
           </AppText>
         </View>
         {hasGames && <FormGuide results={recentResults} />}
@@ -59,5 +67,5 @@ const styles = StyleSheet.create({
   identity: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
   titles: { flex: 1 },
   results: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
-  record: { alignItems: 'baseline', columnGap: 6, flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
+  record: { flex: 1 },
 });

@@ -2,25 +2,27 @@ import { Button } from '../../../components/Button';
 import { useConfirm } from '../../../components/overlay/OverlayProvider';
 import { useWriteAction } from '../../../hooks/useWriteAction';
 import { joinDetails, formatCount } from '../../../utils/text';
+import { useLeagueDraftWarning } from '../../drafts/useDraftWarning';
 import { useDeleteLeagueMutation } from '../leaguesApi';
 
-function describeDeletion({ gameCount }) {
+function describeDeletion({ gameCount }, draftWarning) {
   const loss =
     gameCount === 0
-      ? 'It has no games.'
+      ? 'It has no saved games.'
       : `Its ${formatCount(gameCount, 'game')} will be deleted for good, with all stats and edit history.`;
-  return `${loss} Players and their assessments are kept.`;
+  return [loss, draftWarning, 'Players and their assessments are kept.'].filter(Boolean).join(' ');
 }
 
 export function DeleteLeagueButton({ league, onDeleted }) {
   const confirm = useConfirm();
   const runWrite = useWriteAction();
   const [deleteLeague] = useDeleteLeagueMutation();
+  const draftWarning = useLeagueDraftWarning(league.id);
 
   async function confirmDeletion() {
     const isConfirmed = await confirm({
       title: `Delete ${joinDetails(league.name, league.season)}?`,
-      message: describeDeletion(league),
+      message: describeDeletion(league, draftWarning),
       confirmLabel: 'Delete',
       isDestructive: true,
     });

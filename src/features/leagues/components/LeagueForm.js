@@ -6,20 +6,24 @@ import { FormScreen } from '../../../components/form/FormScreen';
 import { TextField } from '../../../components/form/TextField';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
+import { useConfirm } from '../../../components/overlay/OverlayProvider';
 import { useFormSave } from '../../../hooks/useFormSave';
 import { useFormLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { RouteName } from '../../../navigation/routeNames';
+import { useLeagueDraftWarning } from '../../drafts/useDraftWarning';
 import { buildLeagueChanges } from '../leagueFormValues';
 import { openLeagueDetail, openLeagueList } from '../leagueNavigation';
 import { useSaveLeagueMutation } from '../leaguesApi';
 import { createLeagueSchema } from '../leagueSchema';
 import { DeleteLeagueButton } from './DeleteLeagueButton';
+import { ExistingSeasonWarning } from './ExistingSeasonWarning';
 import { SportField } from './SportField';
 import { StatSelection } from './StatSelection';
+import { TeamFields } from './TeamFields';
 
 /**
- * Edits `storedLeague`, or creates a league; one that follows `previousLeague` has the roster
- * `playerIds`. `notice` is an element that is shown above the fields. Saving opens the league, or
+ * Edits `storedLeague`, or creates a league; one that follows `previousLeague` has its
+ * active roster. `notice` is an element that is shown above the fields. Saving opens the league, or
  * with `returnsToCaller` goes back.
  */
 export function LeagueForm({
@@ -28,7 +32,6 @@ export function LeagueForm({
   defaultValues,
   storedLeague,
   previousLeague,
-  playerIds,
   notice,
   returnsToCaller,
 }) {
@@ -41,10 +44,30 @@ export function LeagueForm({
   const { control } = form;
   const sportId = useWatch({ control, name: 'sportId' });
   const sport = sports.find(({ id }) => id === sportId);
+  const confirm = useConfirm();
+  const draftWarning = useLeagueDraftWarning(storedLeague?.id);
+
+  function confirmSportChange(values) {
+    return (
+      draftWarning === '' ||
+      values.sportId === storedLeague.sport.id ||
+      confirm({
+        title: `Change the sport to ${sport.name}?`,
+        message: draftWarning,
+        confirmLabel: 'Change sport',
+        isDestructive: true,
+      })
+    );
+  }
+
   const formSave = useFormSave({
     form,
+    confirmSave: confirmSportChange,
     save: values =>
-      saveLeague({ ...buildLeagueChanges(values, sport, storedLeague), playerIds }).unwrap(),
+      saveLeague({
+        ...buildLeagueChanges(values, sport, storedLeague),
+        previousLeagueId: previousLeague?.id,
+      }).unwrap(),
     onSaved: leagueId =>
       returnsToCaller ? navigation.goBack() : openLeagueDetail(navigation, leagueId),
   });
@@ -75,18 +98,22 @@ export function LeagueForm({
         label="Season"
         placeholder="Optional, like Spring or 2026/27"
       />
+      {!formSave.isSaving && !formSave.isSaved() && (
+        <ExistingSeasonWarning control={control} leagueId={storedLeague?.id} />
+      )}
       <SportField
         form={form}
         sports={sports}
         sport={sport}
         isLocked={storedLeague?.gameCount > 0}
       />
+      {sport && <TeamFields control={control} />}
       {storedLeague && (
         <RowCard>
           <ListRow
             label="Start next season"
             title="Start next season"
-            detail="Same sport, stats and active roster"
+            detail="Same sport, stats, roster and opponents"
             leading={<Icon name="calendar-arrow-right" color="accentText" />}
             onPress={() =>
               navigation.replace(RouteName.LEAGUE_EDITOR, { previousLeagueId: storedLeague.id })

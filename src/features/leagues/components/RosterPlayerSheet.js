@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
@@ -7,15 +8,18 @@ import { Sheet } from '../../../components/overlay/Sheet';
 import { useWriteAction } from '../../../hooks/useWriteAction';
 import { RouteName } from '../../../navigation/routeNames';
 import { formatCount } from '../../../utils/text';
+import { formatShirtNumber } from '../../players/displayNames';
 import { formatPositions } from '../../players/positions';
 import { useRemoveFromRosterMutation } from '../leaguesApi';
+import { ShirtNumberSheet } from './ShirtNumberSheet';
 
 /** The actions on one roster entry. */
-export function RosterPlayerSheet({ leagueId, player, onClose }) {
+export function RosterPlayerSheet({ leagueId, player, roster, onClose }) {
   const navigation = useNavigation();
   const runWrite = useWriteAction();
   const showToast = useToast();
   const [removeFromRoster] = useRemoveFromRosterMutation();
+  const [isEditingNumber, setIsEditingNumber] = useState(false);
   const playerId = player.id;
   const hasGames = player.gameCount > 0;
 
@@ -32,8 +36,15 @@ export function RosterPlayerSheet({ leagueId, player, onClose }) {
   }
 
   return (
-    <Sheet title={player.name} subtitle={formatPositions(player)} onClose={onClose}>
+    <Sheet title={player.displayName} subtitle={formatPositions(player)} onClose={onClose}>
       <View>
+        <ListRow
+          label="Shirt number"
+          title="Shirt number"
+          detail={formatShirtNumber(player) ?? 'None yet'}
+          leading={<Icon name="tshirt-crew-outline" color="accentText" />}
+          onPress={() => setIsEditingNumber(true)}
+        />
         {hasGames && (
           <ListRow
             label="Stats in this league"
@@ -70,6 +81,14 @@ export function RosterPlayerSheet({ leagueId, player, onClose }) {
           />
         )}
       </View>
+      {isEditingNumber && (
+        <ShirtNumberSheet
+          leagueId={leagueId}
+          player={player}
+          roster={roster}
+          onClose={() => setIsEditingNumber(false)}
+        />
+      )}
     </Sheet>
   );
 }

@@ -1,16 +1,15 @@
 import { StyleSheet } from 'react-native';
-import { Avatar } from '../../../components/Avatar';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { Toggle } from '../../../components/Toggle';
+import { Touchable } from '../../../components/Touchable';
 import { spacing } from '../../../theme';
 import { normalizeName, formatCount, joinDetails } from '../../../utils/text';
+import { PlayerAvatar } from '../../players/components/PlayerAvatar';
+import { formatPlayerStatus } from '../../players/playerStatus';
 
-function describeStatus({ isPlayerActive, isRosterActive }) {
-  if (!isPlayerActive) {
-    return 'Inactive in all leagues';
-  }
-  return isRosterActive ? null : 'Inactive';
+function describeStatus(player) {
+  return player.isPlayerActive ? formatPlayerStatus(player) : 'Inactive in all leagues';
 }
 
 /** A player of several sports has positions in each; this prefers one that `sport` lists. */
@@ -21,22 +20,33 @@ function getMainPosition({ positions }, sport) {
   );
 }
 
-export function RosterRow({ player, sport, onPress, onChangeActive }) {
+export function RosterRow({ player, sport, numberWarning, onPress, onEditNumber, onChangeActive }) {
+  const { displayName, shirtNumber } = player;
   const games = player.gameCount === 0 ? 'No games yet' : formatCount(player.gameCount, 'game');
-  const detail = joinDetails(describeStatus(player) ?? getMainPosition(player, sport), games);
+  const detail = joinDetails(
+    describeStatus(player) ?? getMainPosition(player, sport),
+    games,
+    numberWarning,
+  );
   return (
     <Card style={styles.card}>
+      <Touchable
+        label={`Shirt number of ${displayName}: ${shirtNumber ?? 'none'}`}
+        onPress={onEditNumber}
+        style={styles.number}
+      >
+        <PlayerAvatar player={player} style={!player.active && styles.inactiveAvatar} />
+      </Touchable>
       <ListRow
-        label={`${player.name}, ${detail}`}
-        title={player.name}
+        label={`${displayName}, ${detail}`}
+        title={displayName}
         titleColor={player.active ? 'text' : 'textSecondary'}
         detail={detail}
-        leading={<Avatar name={player.name} style={!player.active && styles.inactiveAvatar} />}
         trailing={null}
         onPress={onPress}
         style={styles.fill}
       />
-      <Toggle label={`${player.name} is active`} isOn={player.active} onChange={onChangeActive} />
+      <Toggle label={`${displayName} is active`} isOn={player.active} onChange={onChangeActive} />
     </Card>
   );
 }
@@ -45,9 +55,10 @@ const styles = StyleSheet.create({
   card: {
     alignItems: 'center',
     flexDirection: 'row',
-    gap: spacing.md,
+    gap: spacing.sm,
     paddingVertical: spacing.xs,
   },
+  number: { justifyContent: 'center' },
   fill: { flex: 1 },
   inactiveAvatar: { opacity: 0.5 },
 });

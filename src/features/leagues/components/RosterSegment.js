@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
@@ -10,14 +11,18 @@ import { ScreenList, ScreenScrollView } from '../../../components/ScreenContent'
 import { SectionHeading } from '../../../components/SectionHeading';
 import { useWriteAction } from '../../../hooks/useWriteAction';
 import { RouteName } from '../../../navigation/routeNames';
+import { spacing } from '../../../theme';
+import { formatCount } from '../../../utils/text';
 import {
   useGetRosterQuery,
   useReactivatePlayerMutation,
   useSetRosterActiveMutation,
 } from '../leaguesApi';
+import { describeRepeatedNumber } from '../shirtNumbers';
 import { AddPlayersSheet } from './AddPlayersSheet';
 import { RosterPlayerSheet } from './RosterPlayerSheet';
 import { RosterRow } from './RosterRow';
+import { ShirtNumberSheet } from './ShirtNumberSheet';
 
 /** Returns `changeActive(player, active)`, which asks before reactivating a player everywhere. */
 function useChangeActive(leagueId) {
@@ -47,11 +52,15 @@ function RosterList({ league, roster, onAdd }) {
   const leagueId = league.id;
   const navigation = useNavigation();
   const changeActive = useChangeActive(leagueId);
-  const [selectedPlayer, setSelectedPlayer] = useState(null);
+  const [selectedId, setSelectedId] = useState(null);
+  const [renumberedPlayer, setRenumberedPlayer] = useState(null);
+  const selectedPlayer = roster.find(player => player.id === selectedId);
   const activeCount = roster.filter(player => player.active).length;
+  const members = roster.filter(player => !player.isGuest);
+  const guests = roster.filter(player => player.isGuest);
 
   const heading = (
-    <SectionHeading title={`${activeCount} of ${roster.length} active`}>
+    <SectionHeading title={`${activeCount} of ${members.length} active`}>
       <Button
         title="Assess"
         label="Record assessments for this roster"
@@ -63,32 +72,56 @@ function RosterList({ league, roster, onAdd }) {
   );
   const hint = (
     <AppText variant="detail" color="textSecondary" align="center">
-      Inactive players keep their past games and aren’t offered for new ones.
+      Tap a player’s disc to set their shirt number. Inactive players and guests keep their past
+      games and aren’t offered for new ones.
     </AppText>
   );
+
+  function renderPlayer({ item: player }) {
+    const otherPlayers = roster.filter(other => other !== player);
+    return (
+      <>
+        {player === guests[0] && (
+          <View style={styles.guestHeading}>
+            <SectionHeading title={formatCount(guests.length, 'guest')} />
+          </View>
+        )}
+        <RosterRow
+          player={player}
+          sport={league.sport}
+          numberWarning={player.active && describeRepeatedNumber(player.shirtNumber, otherPlayers)}
+          onPress={() => setSelectedId(player.id)}
+          onEditNumber={() => setRenumberedPlayer(player)}
+          onChangeActive={active => changeActive(player, active)}
+        />
+      </>
+    );
+  }
 
   return (
     <>
       <ScreenList
         hasFloatingButton
-        data={roster}
+        data={[...members, ...guests]}
         ListHeaderComponent={heading}
         ListFooterComponent={hint}
-        renderItem={({ item: player }) => (
-          <RosterRow
-            player={player}
-            sport={league.sport}
-            onPress={() => setSelectedPlayer(player)}
-            onChangeActive={active => changeActive(player, active)}
-          />
-        )}
+        renderItem={renderPlayer}
       />
       <FloatingButton title="Add player" onPress={onAdd} />
       {selectedPlayer && (
         <RosterPlayerSheet
           leagueId={leagueId}
           player={selectedPlayer}
-          onClose={() => setSelectedPlayer(null)}
+          roster={roster}
+          onClose={() => setSelectedId(null)}
+        />
+      )}
+      {renumberedPlayer && (
+        <ShirtNumberSheet
+          leagueId={leagueId}
+          player={renumberedPlayer}
+          roster={roster}
+          onClose={() => setRenumberedPlayer(null)}
         />
       )}
     </>
@@ -129,3 +162,5 @@ export function RosterSegment({ league }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ guestHeading: { marginBottom: spacing.sm } });

@@ -5,7 +5,7 @@ import { getTeamColors } from '../../../theme';
 export function TeamCrest({ league, size }) {
   return (
     <Avatar
-      name={league.teamName || league.name}
+      name={league.teamName.trim() || league.name.trim() || '?'}
       size={size}
       solidColors={getTeamColors(league.teamColor)}
     />

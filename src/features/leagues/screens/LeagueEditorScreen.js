@@ -53,12 +53,12 @@ function NextSeasonEditor({ previousLeagueId }) {
   ];
 
   function renderForm(sports, previousLeague, roster) {
-    const playerIds = roster.filter(player => player.active).map(player => player.id);
+    const activeCount = roster.filter(player => player.active).length;
     const notice = (
       <Banner
         icon="calendar-arrow-right"
-        title={`A fresh start with ${formatCount(playerIds.length, 'active player')}.`}
-        message="The earlier season keeps its games and stays in your leagues."
+        title={`A fresh start with ${formatCount(activeCount, 'active player')}.`}
+        message="Shirt numbers, opponents and venues carry over. The earlier season keeps its games."
       />
     );
     return (
@@ -67,7 +67,6 @@ function NextSeasonEditor({ previousLeagueId }) {
         sports={sports}
         defaultValues={createNextSeasonValues(previousLeague)}
         previousLeague={previousLeague}
-        playerIds={playerIds}
         notice={notice}
       />
     );

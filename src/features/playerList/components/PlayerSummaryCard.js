@@ -7,6 +7,7 @@ import { Card } from '../../../components/Card';
 import { StatStrip } from '../../../components/StatStrip';
 import { createStyleHook, radii, spacing } from '../../../theme';
 import { formatDate } from '../../../utils/dates';
+import { formatPlayerStatus } from '../../players/playerStatus';
 import { formatPositions } from '../../players/positions';
 import { FreshnessLabel } from './FreshnessLabel';
 
@@ -17,6 +18,7 @@ export const PlayerSummaryCard = memo(function PlayerSummaryCardView({
 }) {
   const styles = useStyles();
   const { lastAssessedDate } = player;
+  const status = formatPlayerStatus(player);
   return (
     <Card onPress={() => onOpen(player.id)} style={styles.card}>
       <View style={styles.body}>
@@ -24,7 +26,7 @@ export const PlayerSummaryCard = memo(function PlayerSummaryCardView({
         <View style={styles.details}>
           <View>
             <AppText variant="subheading" numberOfLines={2}>
-              {player.name}
+              {player.displayName}
             </AppText>
             {player.positions.length > 0 && (
               <AppText variant="detailStrong" color="accentText" numberOfLines={1}>
@@ -47,7 +49,7 @@ export const PlayerSummaryCard = memo(function PlayerSummaryCardView({
         <AppText variant="detail" color="textSecondary" style={styles.date}>
           {lastAssessedDate ? `Assessed ${formatDate(lastAssessedDate)}` : 'Not assessed'}
         </AppText>
-        {!player.active && <Badge text="Inactive" />}
+        {status && <Badge text={status} />}
       </View>
     </Card>
   );

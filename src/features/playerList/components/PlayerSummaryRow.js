@@ -7,6 +7,7 @@ import { ListRow } from '../../../components/ListRow';
 import { spacing } from '../../../theme';
 import { formatShortList, formatCount, joinDetails } from '../../../utils/text';
 import { formatAssessmentAge } from '../../assessments/freshness';
+import { formatPlayerStatus } from '../../players/playerStatus';
 import { FreshnessLabel } from './FreshnessLabel';
 
 export const PlayerSummaryRow = memo(function PlayerSummaryRowView({
@@ -18,10 +19,10 @@ export const PlayerSummaryRow = memo(function PlayerSummaryRowView({
   return (
     <Card onPress={() => onOpen(player.id)} style={styles.card}>
       <ListRow
-        title={player.name}
+        title={player.displayName}
         titleColor={player.active ? 'text' : 'textSecondary'}
         detail={joinDetails(
-          !player.active && 'Inactive',
+          formatPlayerStatus(player),
           formatShortList(player.positions),
           player.gameCount > 0 && formatCount(player.gameCount, 'game').replace(' ', '\u00a0'),
         )}

@@ -6,6 +6,8 @@ import { SectionHeading } from '../../../components/SectionHeading';
 import { RouteName } from '../../../navigation/routeNames';
 import { formatCount, joinDetails } from '../../../utils/text';
 import { useGetLeaguesQuery } from '../../leagues/leaguesApi';
+import { formatShirtNumber } from '../../players/displayNames';
+import { formatPlayerStatus } from '../../players/playerStatus';
 
 function NoLeagueRow({ playerId }) {
   const navigation = useNavigation();
@@ -40,7 +42,8 @@ export function LeaguesSection({ playerId, leagues }) {
               league.sport.name,
               league.season,
               formatCount(league.gameCount, 'game'),
-              !league.isRosterActive && 'Inactive',
+              formatShirtNumber(league),
+              formatPlayerStatus({ active: league.isRosterActive, isGuest: league.isGuest }),
             )}
             leading={<Avatar icon={league.sport.icon} />}
             onPress={() =>

@@ -6,6 +6,7 @@ import { useConfirm, useToast } from '../../../components/overlay/OverlayProvide
 import { useWriteAction } from '../../../hooks/useWriteAction';
 import { spacing } from '../../../theme';
 import { formatCount } from '../../../utils/text';
+import { useDraftWarning } from '../../drafts/useDraftWarning';
 import { useDeletePlayerMutation, useSetPlayerActiveMutation } from '../../players/playersApi';
 
 function DeleteButton({ player }) {
@@ -14,14 +15,18 @@ function DeleteButton({ player }) {
   const showToast = useToast();
   const runWrite = useWriteAction();
   const [deletePlayer] = useDeletePlayerMutation();
+  const draftWarning = useDraftWarning({ playerId: player.id });
 
   async function confirmDeletion() {
     const results = formatCount(player.resultCount, 'assessment result');
+    const losses = [player.resultCount > 0 && `This also deletes ${results}.`, draftWarning].filter(
+      Boolean,
+    );
     const isConfirmed = await confirm({
       title: `Delete ${player.name}?`,
       message:
-        player.resultCount > 0
-          ? `This also deletes ${results}. It can’t be undone.`
+        losses.length > 0
+          ? `${losses.join(' ')} It can’t be undone.`
           : 'This player has no games or results to lose.',
       confirmLabel: 'Delete',
       isDestructive: true,
@@ -63,6 +68,12 @@ function ActiveFlagButton({ player }) {
   );
 }
 
+function describeGameHistory({ gameCount, historyGameCount }) {
+  return gameCount > 0
+    ? 'A player with game records can’t be deleted. Inactive players stay on their past games.'
+    : `This player has no games now, but is in the edit history of ${formatCount(historyGameCount, 'game')}. They can’t be deleted while an earlier version could be restored.`;
+}
+
 /** Offers deletion, or the active flag instead when the player has game history. */
 export function PlayerStatusActions({ player }) {
   const hasGameHistory = player.historyGameCount > 0;
@@ -71,7 +82,7 @@ export function PlayerStatusActions({ player }) {
       {(hasGameHistory || !player.active) && <ActiveFlagButton player={player} />}
       {hasGameHistory ? (
         <AppText variant="detail" color="textSecondary" align="center">
-          A player with game records can’t be deleted. Inactive players stay on their past games.
+          {describeGameHistory(player)}
         </AppText>
       ) : (
         <DeleteButton player={player} />

@@ -1,8 +1,8 @@
-import { Avatar } from '../../../components/Avatar';
 import { CheckRow } from '../../../components/CheckRow';
 import { joinDetails } from '../../../utils/text';
 import { formatPlayerStatus } from '../playerStatus';
 import { formatPositions } from '../positions';
+import { PlayerAvatar } from './PlayerAvatar';
 
 /** A CheckRow for `player`, whose detail line ends with the optional `note`. */
 export function PlayerCheckRow({ player, note, ...props }) {
@@ -11,7 +11,7 @@ export function PlayerCheckRow({ player, note, ...props }) {
       label={player.displayName}
       title={player.displayName}
       detail={joinDetails(formatPositions(player), formatPlayerStatus(player), note)}
-      leading={<Avatar name={player.name} />}
+      leading={<PlayerAvatar player={player} />}
       {...props}
     />
   );
