@@ -1,3 +1,6 @@
+import { expandLiveScoring } from './expandLiveScoring';
+import { expandTerms, qualifyKey, qualifyKeys } from './templateKeys';
+
 export const SPORT_DEFAULTS = {
   aliases: [],
   positions: [],
@@ -11,6 +14,7 @@ export const SPORT_DEFAULTS = {
   rates: [],
   figures: [],
   differences: [],
+  liveScoring: {},
 };
 
 const STAT_DEFAULTS = {
@@ -21,20 +25,6 @@ const STAT_DEFAULTS = {
   ranksByBest: false,
   pointValue: null,
 };
-
-function qualifyKey(sport, localKey) {
-  return `${sport.key}.${localKey}`;
-}
-
-function qualifyKeys(sport, localKeys) {
-  return localKeys.map(localKey => qualifyKey(sport, localKey));
-}
-
-/** Expands a list of stat keys, or an object from stat key to weight, to `{statKey, weight}`. */
-function expandTerms(sport, terms) {
-  const entries = Array.isArray(terms) ? terms.map(key => [key, 1]) : Object.entries(terms);
-  return entries.map(([key, weight]) => ({ statKey: qualifyKey(sport, key), weight }));
-}
 
 function expandRole(sport, { key, stats, workload, ...labels }) {
   return {
@@ -152,6 +142,7 @@ export function expandTemplate(template, family) {
       key: qualifyKey(sport, key),
       terms: expandTerms(sport, sumOf),
     })),
+    liveScoring: expandLiveScoring(sport),
     concededKey: sport.concededStat ? qualifyKey(sport, sport.concededStat) : null,
   };
 }

@@ -62,7 +62,7 @@ function listExpectedWholes(league) {
   return [
     ...league.constraints.filter(constraint => !constraint.isWholeOptional),
     ...league.partialSums.map(({ statId, terms }) => ({ parts: terms, wholeStatId: statId })),
-  ].filter(({ wholeStatId }) => getStat(league, wholeStatId).isEnabled && !isDerived(wholeStatId));
+  ].filter(({ wholeStatId }) => !isDerived(wholeStatId));
 }
 
 /**
@@ -90,7 +90,7 @@ export function findBlankWholes(league, line) {
       message: `${stat.name} is blank, but must be at least ${formatValue(value, stat)} with ${partsText}.`,
     });
   }
-  return [...findingsByStatId.values()];
+  return [...findingsByStatId.values()].filter(({ statId }) => getStat(league, statId).isEnabled);
 }
 
 /**

@@ -41,3 +41,13 @@ export function isCountedInRate({ countedStatIds, requiredStatIds }, line) {
     requiredStatIds.every(statId => hasValue(line, statId))
   );
 }
+
+/** Returns `line` with the `effects` of a play added. A derived stat that is blank stays blank. */
+export function applyEffects({ derivedStats }, line, effects) {
+  const isComputed = statId =>
+    !hasValue(line, statId) && derivedStats.some(stat => stat.statId === statId);
+  const entries = effects
+    .filter(({ statId }) => !isComputed(statId))
+    .map(({ statId, amount }) => [statId, roundValue((line[statId] ?? 0) + amount)]);
+  return { ...line, ...Object.fromEntries(entries) };
+}

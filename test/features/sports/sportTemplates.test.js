@@ -77,7 +77,7 @@ test('every template recommends at least 3 stats', () => {
 
 test('a template refers only to stats that it has', () => {
   const faults = collectFaults(({ key, stats, ...template }) => {
-    const { roles, constraints, rates, figures, differences, concededKey } = template;
+    const { roles, constraints, rates, figures, differences, concededKey, liveScoring } = template;
     const references = JSON.stringify([
       roles.map(role => [role.statKeys, role.workloadKey]),
       stats.map(stat => stat.terms),
@@ -86,6 +86,7 @@ test('a template refers only to stats that it has', () => {
       differences.map(difference => difference.terms),
       constraints,
       concededKey,
+      liveScoring,
     ]).match(new RegExp(`${key}\\.\\w+`, 'g'));
     return (references ?? []).filter(statKey => !stats.some(stat => stat.key === statKey));
   });

@@ -1,4 +1,10 @@
 import {
+  BASKETBALL_3X3_SCORING,
+  BASKETBALL_SCORING,
+  HANDBALL_SCORING,
+  NETBALL_SCORING,
+} from './plays/courtPlays';
+import {
   createGoalkeepingRole,
   createPlusMinusStats,
   createSavePercentage,
@@ -125,6 +131,7 @@ export const courtSports = [
       },
     ],
     differences: [PLUS_MINUS],
+    liveScoring: BASKETBALL_SCORING,
   },
   {
     key: 'basketball3x3',
@@ -208,6 +215,7 @@ export const courtSports = [
       },
     ],
     differences: [PLUS_MINUS],
+    liveScoring: BASKETBALL_3X3_SCORING,
   },
   {
     key: 'netball',
@@ -271,6 +279,7 @@ export const courtSports = [
       },
     ],
     differences: [PLUS_MINUS],
+    liveScoring: NETBALL_SCORING,
   },
   {
     key: 'handball',
@@ -342,5 +351,6 @@ export const courtSports = [
       createSavePercentage('goalsAgainst'),
     ],
     differences: [PLUS_MINUS],
+    liveScoring: HANDBALL_SCORING,
   },
 ];

@@ -1,3 +1,5 @@
+import { CRICKET_SCORING } from './plays/cricketPlays';
+
 export const cricketSports = [
   {
     key: 'cricket',
@@ -137,5 +139,6 @@ export const cricketSports = [
         separator: '/',
       },
     ],
+    liveScoring: CRICKET_SCORING,
   },
 ];

@@ -1,3 +1,5 @@
+import { BASEBALL_SCORING, KICKBALL_SCORING, SOFTBALL_SCORING } from './plays/diamondPlays';
+
 const AT_BATS = {
   key: 'atBats',
   code: 'AB',
@@ -169,6 +171,7 @@ export const diamondSports = [
     roles: [BATTING_ROLE, PITCHING_ROLE],
     constraints: BATTING_CONSTRAINTS,
     rates: [...BATTING_RATES, ...createPitchingRates(9)],
+    liveScoring: BASEBALL_SCORING,
   },
   {
     key: 'softball',
@@ -197,6 +200,7 @@ export const diamondSports = [
     roles: [BATTING_ROLE, { ...PITCHING_ROLE, stats: [...PITCHING_ROLE.stats, 'illegalPitches'] }],
     constraints: BATTING_CONSTRAINTS,
     rates: [...BATTING_RATES, ...createPitchingRates(7)],
+    liveScoring: SOFTBALL_SCORING,
   },
   {
     key: 'kickball',
@@ -243,5 +247,6 @@ export const diamondSports = [
         isProportion: true,
       },
     ],
+    liveScoring: KICKBALL_SCORING,
   },
 ];

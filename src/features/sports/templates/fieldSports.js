@@ -1,4 +1,10 @@
 import {
+  FIELD_HOCKEY_SCORING,
+  HURLING_SCORING,
+  LACROSSE_SCORING,
+  ULTIMATE_SCORING,
+} from './plays/fieldPlays';
+import {
   createGoalkeepingRole,
   createPlusMinusStats,
   createSavePercentage,
@@ -61,6 +67,7 @@ export const fieldSports = [
       createSavePercentage('goalsAgainst'),
     ],
     differences: [PLUS_MINUS],
+    liveScoring: FIELD_HOCKEY_SCORING,
   },
   {
     key: 'lacrosse',
@@ -121,6 +128,7 @@ export const fieldSports = [
       createSavePercentage('goalsAgainst'),
     ],
     differences: [PLUS_MINUS],
+    liveScoring: LACROSSE_SCORING,
   },
   {
     key: 'hurling',
@@ -193,6 +201,7 @@ export const fieldSports = [
       },
     ],
     differences: [PLUS_MINUS],
+    liveScoring: HURLING_SCORING,
   },
   {
     key: 'ultimate',
@@ -242,5 +251,6 @@ export const fieldSports = [
       },
     ],
     differences: [PLUS_MINUS],
+    liveScoring: ULTIMATE_SCORING,
   },
 ];

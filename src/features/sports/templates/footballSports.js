@@ -1,4 +1,10 @@
 import {
+  AUSTRALIAN_FOOTBALL_SCORING,
+  FUTSAL_SCORING,
+  GAELIC_FOOTBALL_SCORING,
+  SOCCER_SCORING,
+} from './plays/footballPlays';
+import {
   createGoalkeepingRole,
   createPlusMinusStats,
   createSavePercentage,
@@ -74,6 +80,7 @@ export const footballSports = [
       { code: 'G%', name: 'Shot conversion', numerators: ['goals'], denominators: ['shots'] },
     ],
     differences: [PLUS_MINUS],
+    liveScoring: SOCCER_SCORING,
   },
   {
     key: 'futsal',
@@ -144,6 +151,7 @@ export const footballSports = [
       createSavePercentage('goalsConceded'),
     ],
     differences: [PLUS_MINUS],
+    liveScoring: FUTSAL_SCORING,
   },
   {
     key: 'gaelicFootball',
@@ -227,6 +235,7 @@ export const footballSports = [
       },
     ],
     differences: [PLUS_MINUS],
+    liveScoring: GAELIC_FOOTBALL_SCORING,
   },
   {
     key: 'australianFootball',
@@ -290,5 +299,6 @@ export const footballSports = [
       },
     ],
     differences: [PLUS_MINUS],
+    liveScoring: AUSTRALIAN_FOOTBALL_SCORING,
   },
 ];

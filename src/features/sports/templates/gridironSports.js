@@ -1,3 +1,5 @@
+import { AMERICAN_FOOTBALL_SCORING, FLAG_FOOTBALL_SCORING } from './plays/gridironPlays';
+
 export const gridironSports = [
   {
     key: 'americanFootball',
@@ -178,6 +180,7 @@ export const gridironSports = [
         requiresDenominator: true,
       },
     ],
+    liveScoring: AMERICAN_FOOTBALL_SCORING,
   },
   {
     key: 'flagFootball',
@@ -269,5 +272,6 @@ export const gridironSports = [
       },
       { code: 'REC%', name: 'Catch rate', numerators: ['receptions'], denominators: ['targets'] },
     ],
+    liveScoring: FLAG_FOOTBALL_SCORING,
   },
 ];

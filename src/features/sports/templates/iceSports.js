@@ -1,3 +1,4 @@
+import { ICE_HOCKEY_SCORING } from './plays/icePlays';
 import {
   createGoalkeepingRole,
   createPlusMinusStats,
@@ -88,6 +89,7 @@ export const iceSports = [
       { ...createSavePercentage('goalsAgainst'), format: 'average3', isProportion: true },
     ],
     differences: [PLUS_MINUS],
+    liveScoring: ICE_HOCKEY_SCORING,
   },
   {
     key: 'curling',

@@ -1,3 +1,4 @@
+import { FLOORBALL_SCORING, KABADDI_SCORING, KORFBALL_SCORING } from './plays/indoorPlays';
 import {
   createGoalkeepingRole,
   createPlusMinusStats,
@@ -71,6 +72,7 @@ export const indoorSports = [
       createSavePercentage('goalsAgainst'),
     ],
     differences: [PLUS_MINUS],
+    liveScoring: FLOORBALL_SCORING,
   },
   {
     key: 'korfball',
@@ -110,6 +112,7 @@ export const indoorSports = [
       { code: 'SH%', name: 'Shot conversion', numerators: ['goals'], denominators: ['shots'] },
     ],
     differences: [PLUS_MINUS],
+    liveScoring: KORFBALL_SCORING,
   },
   {
     key: 'dodgeball',
@@ -216,5 +219,6 @@ export const indoorSports = [
         denominators: ['tackleAttempts'],
       },
     ],
+    liveScoring: KABADDI_SCORING,
   },
 ];

@@ -1,3 +1,5 @@
+import { BEACH_VOLLEYBALL_SCORING, VOLLEYBALL_SCORING } from './plays/netPlays';
+
 export const netSports = [
   {
     key: 'volleyball',
@@ -109,6 +111,7 @@ export const netSports = [
         requiresDenominator: true,
       },
     ],
+    liveScoring: VOLLEYBALL_SCORING,
   },
   {
     key: 'beachVolleyball',
@@ -176,6 +179,7 @@ export const netSports = [
         requiresDenominator: true,
       },
     ],
+    liveScoring: BEACH_VOLLEYBALL_SCORING,
   },
   {
     key: 'roundnet',

@@ -1,3 +1,4 @@
+import { RUGBY_LEAGUE_SCORING, RUGBY_UNION_SCORING, TOUCH_RUGBY_SCORING } from './plays/rugbyPlays';
 import { createPlusMinusStats, GAME_MINUTES, PLUS_MINUS, TRACKED_ROLE } from './sharedParts';
 
 export const rugbySports = [
@@ -112,6 +113,7 @@ export const rugbySports = [
       },
     ],
     differences: [PLUS_MINUS],
+    liveScoring: RUGBY_UNION_SCORING,
   },
   {
     key: 'rugbyLeague',
@@ -201,6 +203,7 @@ export const rugbySports = [
       },
     ],
     differences: [PLUS_MINUS],
+    liveScoring: RUGBY_LEAGUE_SCORING,
   },
   {
     key: 'touchRugby',
@@ -248,5 +251,6 @@ export const rugbySports = [
       },
     ],
     differences: [PLUS_MINUS],
+    liveScoring: TOUCH_RUGBY_SCORING,
   },
 ];

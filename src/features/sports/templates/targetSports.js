@@ -115,13 +115,13 @@ export const targetSports = [
         format: 'decimal2',
         requiresDenominator: true,
       },
-      // The tenth frame can hold three strikes, so strikes can exceed frames.
+      // Not a percentage: the tenth frame can hold three strikes.
       {
-        code: 'X%',
-        name: 'Strike percentage',
+        code: 'X/F',
+        name: 'Strikes per frame',
         numerators: ['strikes'],
         denominators: ['framesBowled'],
-        isProportion: false,
+        format: 'decimal2',
         requiresDenominator: true,
       },
       {
@@ -130,6 +130,14 @@ export const targetSports = [
         numerators: ['spares'],
         denominators: ['spares', 'openFrames'],
         denominatorLabel: 'chances',
+      },
+      {
+        code: 'X/G',
+        name: 'Strikes per game',
+        numerators: ['strikes'],
+        denominators: ['gamesBowled'],
+        format: 'decimal2',
+        requiresDenominator: true,
       },
     ],
   },

@@ -1,3 +1,4 @@
+import { WATER_POLO_SCORING } from './plays/waterPlays';
 import {
   createGoalkeepingRole,
   createPlusMinusStats,
@@ -60,6 +61,7 @@ export const waterSports = [
       createSavePercentage('goalsAgainst'),
     ],
     differences: [PLUS_MINUS],
+    liveScoring: WATER_POLO_SCORING,
   },
   {
     key: 'swimming',
