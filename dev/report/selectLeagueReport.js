@@ -33,7 +33,7 @@ function describeBoard({ rows }) {
   );
 }
 
-/** Returns the league's analysis, keyed by name. Id order gives namesakes one suffix throughout. */
+/** Returns the league's analysis, keyed by name. Id order keeps a repeated name's suffix. */
 export async function selectLeagueReport(services, leagueId) {
   const record = computeRecord(await selectGames(services, leagueId));
   const impact = await selectImpact(services, leagueId);

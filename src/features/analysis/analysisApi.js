@@ -6,6 +6,7 @@ import { selectImpact } from './impact/impactRepository';
 import { selectPlayerContext } from './impact/playerContextRepository';
 import { selectLeaderboards } from './leaderboards/leaderboardsRepository';
 import { selectGameLog } from './player/gameLogRepository';
+import { selectRecords } from './records/recordsRepository';
 
 const ANALYSIS_TAGS = [CacheTag.GAMES, CacheTag.LEAGUES, CacheTag.PLAYERS, CacheTag.SPORTS];
 
@@ -15,6 +16,7 @@ export const analysisApi = baseApi.injectEndpoints({
     getAdjustedImpact: defineQuery(builder, selectAdjustedImpact, ANALYSIS_TAGS),
     getPlayerContext: defineQuery(builder, selectPlayerContext, [CacheTag.GAMES, CacheTag.PLAYERS]),
     getLeaderboards: defineQuery(builder, selectLeaderboards, ANALYSIS_TAGS),
+    getRecords: defineQuery(builder, selectRecords, ANALYSIS_TAGS),
     getDataGaps: defineQuery(builder, selectDataGaps, ANALYSIS_TAGS),
     getGameLog: defineQuery(builder, selectGameLog, [CacheTag.GAMES, CacheTag.LEAGUES]),
   }),
@@ -27,4 +29,5 @@ export const {
   useGetImpactQuery,
   useGetLeaderboardsQuery,
   useGetPlayerContextQuery,
+  useGetRecordsQuery,
 } = analysisApi;

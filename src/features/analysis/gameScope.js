@@ -1,18 +1,25 @@
 import { NEWEST_FIRST_SQL } from '../games/gameOrder';
 
 /**
- * Returns the SQL condition and parameters that limit Attendance or StatEntry rows to a league's
- * games: all of them, or the latest `recentGameCount`. `statEntryTable` names the table with the
- * index that serves the condition, since the planner would scan every game for the second form.
+ * Returns the SQL condition that limits Attendance or StatEntry rows to a league's games: all of
+ * them, or the latest `recentGameCount` that were played.
  */
 export function buildGameScope(leagueId, recentGameCount) {
+  const leagueCondition = `leagueId = ${Number(leagueId)}`;
   if (recentGameCount === undefined) {
-    return { leagueId, condition: 'leagueId = ?', params: [leagueId], statEntryTable: 'StatEntry' };
+    return { leagueId, condition: leagueCondition };
   }
-  return {
-    leagueId,
-    condition: `gameId IN (SELECT id FROM Game WHERE leagueId = ? ORDER BY ${NEWEST_FIRST_SQL} LIMIT ?)`,
-    params: [leagueId, recentGameCount],
-    statEntryTable: 'StatEntry INDEXED BY StatEntryByGame',
-  };
+  const recentGamesSql = `SELECT id FROM Game WHERE ${leagueCondition} AND NOT isForfeit
+    ORDER BY ${NEWEST_FIRST_SQL} LIMIT ${Number(recentGameCount)}`;
+  return { leagueId, condition: `${leagueCondition} AND gameId IN (${recentGamesSql})` };
+}
+
+/** Limits `scope` to `playerIds`, which also lets SQLite seek each player's recent games. */
+export function limitScopeToPlayers(scope, playerIds) {
+  return { ...scope, condition: `${scope.condition} AND playerId IN (${playerIds})` };
+}
+
+/** Returns those of `games`, given newest first, that buildGameScope covers. */
+export function listScopeGames(games, recentGameCount) {
+  return games.filter(game => !game.isForfeit).slice(0, recentGameCount);
 }

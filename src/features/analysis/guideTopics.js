@@ -1,5 +1,9 @@
-import { MINIMUM_AVERAGE_GAME_COUNT } from './leaderboards/buildBoards';
-import { MINIMUM_CONFIDENT_GAME_COUNT, MINIMUM_MEANINGFUL_GAME_COUNT } from './warnings';
+import {
+  MAX_WORKLOAD_RATIO,
+  MIN_ATTEMPT_COUNT,
+  MIN_AVERAGE_GAME_COUNT,
+} from './leaderboards/buildBoards';
+import { MIN_CONFIDENT_GAME_COUNT, MIN_MEANINGFUL_GAME_COUNT } from './warnings';
 
 export const GUIDE_TOPICS = [
   {
@@ -24,7 +28,7 @@ export const GUIDE_TOPICS = [
   {
     icon: 'alert-outline',
     title: 'The warnings',
-    text: `Below ${MINIMUM_MEANINGFUL_GAME_COUNT} games on either side, the difference is hidden. Below ${MINIMUM_CONFIDENT_GAME_COUNT}, or with a very wide interval, confidence is low. Someone who plays more than 9 games in 10 leaves few to compare with.`,
+    text: `Below ${MIN_MEANINGFUL_GAME_COUNT} games on either side, the difference is hidden. Below ${MIN_CONFIDENT_GAME_COUNT}, or with a very wide interval, confidence is low. Someone who plays more than 9 games in 10 leaves few to compare with.`,
   },
   {
     icon: 'tune-vertical',
@@ -38,12 +42,27 @@ export const GUIDE_TOPICS = [
   },
   {
     icon: 'podium',
-    title: 'Leaderboards',
-    text: `For something you count, such as goals, a blank adds nothing and the average covers every game played. For something you measure, such as a time, blank games are left out. An average from fewer than ${MINIMUM_AVERAGE_GAME_COUNT} games ranks after the others.`,
+    title: 'Per game, and per recorded game',
+    text: 'For something you count, such as goals, a blank adds nothing and “per game” covers every game played. For something you measure, such as a time, blank games are left out. “Recorded” is the number of games in which the stat wasn’t blank. Some stats, such as a high game or a swim, rank by the single best.',
+  },
+  {
+    icon: 'account-star-outline',
+    title: 'Bowlers, pitchers and keepers',
+    text: 'Runs conceded or goals against rank only the players who did that job, over the games in which they did it. Any of the job’s stats, even a 0, counts the game.',
+  },
+  {
+    icon: 'numeric-3-circle-outline',
+    title: 'Small samples',
+    text: `An average from fewer than ${MIN_AVERAGE_GAME_COUNT} games ranks after the others. So does a success rate from fewer than ${MIN_ATTEMPT_COUNT} attempts, and a bowler or pitcher with less than 1/${MAX_WORKLOAD_RATIO} of the biggest workload.`,
   },
   {
     icon: 'percent-outline',
     title: 'Scoring likelihood and rates',
-    text: '“Scores in” is the share of games in which a player scored at least once. Rates such as shooting percentage come from totals: 1 of 1 and then 1 of 9 is 20%.',
+    text: 'Scoring likelihood, such as “Games with a goal”, is the share of a player’s games in which they scored at least once. Rates come from totals: 1 of 1 and then 1 of 9 is 20%. The range under a percentage is its 95% interval.',
+  },
+  {
+    icon: 'flag-outline',
+    title: 'Forfeits and shoot-outs',
+    text: 'A forfeit counts in the team’s record, form and streaks, and nowhere else. A game decided by a shoot-out stays a draw.',
   },
 ];

@@ -1,22 +1,33 @@
-import { sortByName } from '../../utils/text';
 import { RECORD_COUNTS_SQL } from '../games/gameRecord';
+import { selectRoster } from '../leagues/rosterRepository';
 
-/** Returns the players who attended a game in `scope`, by name, with their record in its games. */
-export async function selectParticipants({ database }, scope) {
-  const rows = await database.selectRows(
-    `SELECT Player.id, Player.name, Player.positions,
-       Player.active AND RosterEntry.active IS TRUE AS active, gameCount, winCount, lossCount, drawCount
-     FROM (
-       SELECT playerId, COUNT(*) AS gameCount, ${RECORD_COUNTS_SQL}
-       FROM (SELECT playerId, gameId FROM Attendance WHERE ${scope.condition})
-       JOIN Game ON Game.id = gameId
-       GROUP BY playerId
-     ) AS PlayerRecord
-     JOIN Player ON Player.id = PlayerRecord.playerId
-     LEFT JOIN RosterEntry ON RosterEntry.leagueId = ? AND RosterEntry.playerId = Player.id`,
-    [...scope.params, scope.leagueId],
+async function selectAttendees(services, scope, countsSql) {
+  const roster = await selectRoster(services, scope.leagueId);
+  const rows = await services.database.selectRows(countsSql);
+  const countsByPlayerId = new Map(rows.map(({ playerId, ...counts }) => [playerId, counts]));
+  return roster
+    .filter(player => countsByPlayerId.has(player.id))
+    .map(player => ({ ...player, ...countsByPlayerId.get(player.id) }));
+}
+
+/** Returns the roster's players who attended a game in `scope`, with their `gameCount` in it. */
+export function selectScopePlayers(services, scope) {
+  return selectAttendees(
+    services,
+    scope,
+    `SELECT playerId, COUNT(*) AS gameCount FROM Attendance
+     WHERE ${scope.condition} GROUP BY playerId`,
   );
-  return sortByName(
-    rows.map(row => ({ ...row, positions: JSON.parse(row.positions), active: row.active === 1 })),
+}
+
+/** Returns the same players, also with the counts of their record in those games. */
+export function selectParticipants(services, scope) {
+  return selectAttendees(
+    services,
+    scope,
+    `SELECT playerId, COUNT(*) AS gameCount, ${RECORD_COUNTS_SQL}
+     FROM (SELECT playerId, gameId FROM Attendance WHERE ${scope.condition})
+     JOIN Game ON Game.id = gameId
+     GROUP BY playerId`,
   );
 }

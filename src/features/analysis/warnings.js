@@ -1,5 +1,5 @@
-export const MINIMUM_MEANINGFUL_GAME_COUNT = 5;
-export const MINIMUM_CONFIDENT_GAME_COUNT = 10;
+export const MIN_MEANINGFUL_GAME_COUNT = 5;
+export const MIN_CONFIDENT_GAME_COUNT = 10;
 
 export const Warning = {
   INSUFFICIENT_DATA: 'insufficientData',
@@ -20,8 +20,8 @@ export const ASSOCIATION_NOTICE = {
 
 /** Returns the warnings, none or one, for a win rate that is based on `gameCount` games. */
 export function listSampleSizeWarnings(gameCount) {
-  if (gameCount < MINIMUM_MEANINGFUL_GAME_COUNT) {
+  if (gameCount < MIN_MEANINGFUL_GAME_COUNT) {
     return [Warning.INSUFFICIENT_DATA];
   }
-  return gameCount < MINIMUM_CONFIDENT_GAME_COUNT ? [Warning.LOW_CONFIDENCE] : [];
+  return gameCount < MIN_CONFIDENT_GAME_COUNT ? [Warning.LOW_CONFIDENCE] : [];
 }

@@ -21,18 +21,25 @@ function findScoreViolation({ field, scoreLabel, score, terms }, league, lines) 
   ];
 }
 
-/**
- * Returns `{field, statIds, message}` when the `lines` of a game account for more than `ourScore`,
- * or concede more than `theirScore`. A blank score is not checked.
- */
-export function findScoreViolations(league, lines, { ourScore, theirScore }) {
-  const completeLines = lines.map(line => withDerivedValues(league, line));
+/** Returns the `terms` whose sum over a game's lines cannot exceed the game's `field`. */
+export function listScoreLimits(league) {
   const scoredTerms = league.stats
     .filter(stat => stat.pointValue > 0)
     .map(stat => ({ statId: stat.id, weight: stat.pointValue }));
   const concededTerms = league.concededStatId ? [{ statId: league.concededStatId, weight: 1 }] : [];
   return [
-    { field: 'ourScore', scoreLabel: 'our score', score: ourScore, terms: scoredTerms },
-    { field: 'theirScore', scoreLabel: 'their score', score: theirScore, terms: concededTerms },
-  ].flatMap(side => findScoreViolation(side, league, completeLines));
+    { field: 'ourScore', scoreLabel: 'our score', terms: scoredTerms },
+    { field: 'theirScore', scoreLabel: 'their score', terms: concededTerms },
+  ];
+}
+
+/**
+ * Returns `{field, statIds, message}` when the `lines` of a game account for more than its
+ * `ourScore`, or concede more than its `theirScore`. A blank score is not checked.
+ */
+export function findScoreViolations(league, lines, game) {
+  const completeLines = lines.map(line => withDerivedValues(league, line));
+  return listScoreLimits(league).flatMap(limit =>
+    findScoreViolation({ ...limit, score: game[limit.field] }, league, completeLines),
+  );
 }

@@ -33,14 +33,17 @@ test('a league with no enabled stats is not missing any', async () => {
 });
 
 test('a stat that was started late is reported with the earlier games', async () => {
-  const { gaps, gameIds } = await findGaps([GOAL, GOAL, GOAL_AND_ASSIST, GOAL_AND_ASSIST]);
+  const { gaps, gameIds } = await findGaps([
+    ...Array(4).fill(GOAL),
+    ...Array(7).fill(GOAL_AND_ASSIST),
+  ]);
 
   expect(gaps).toMatchObject([
     {
       type: 'lateStat',
       statName: 'Assists',
-      startDate: '2026-09-03',
-      gameIds: gameIds.slice(0, 2),
+      boundaryDate: '2026-09-05',
+      gameIds: gameIds.slice(0, 4),
     },
   ]);
 });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { getDefaultColumn } from '../../../src/features/analysis/leaderboards/boardColumns';
-import { buildStatBoard } from '../../../src/features/analysis/leaderboards/buildBoards';
+import { buildLeaderboards } from '../../../src/features/analysis/leaderboards/buildBoards';
 import { filterLeaderboards } from '../../../src/features/analysis/leaderboards/filters';
 import { buildPodium, listLeaders } from '../../../src/features/analysis/leaderboards/leaders';
 import {
@@ -8,9 +8,10 @@ import {
   sortRows,
 } from '../../../src/features/analysis/leaderboards/rankBoard';
 
-const GOALS = { valueType: 'count', higherIsBetter: true };
-const CARDS = { valueType: 'count', higherIsBetter: false };
-const STROKES = { valueType: 'measurement', higherIsBetter: false };
+const STAT = { id: 1, hasTotal: true, roleKey: null };
+const GOALS = { ...STAT, valueType: 'count', higherIsBetter: true };
+const CARDS = { ...STAT, valueType: 'count', higherIsBetter: false };
+const STROKES = { ...STAT, valueType: 'measurement', higherIsBetter: false };
 
 /** Players are named A, B, C and so on. An entry is a total, or `{total, ...playerFields}`. */
 function buildBoard(stat, entries) {
@@ -20,13 +21,18 @@ function buildBoard(stat, entries) {
     gameCount: 4,
     active: true,
     positions: [],
-    scoringLikelihood: null,
     ...(entry?.total === undefined ? { total: entry } : entry),
   }));
   const totals = players
     .filter(player => player.total !== null)
-    .map(({ id, total, gameCount }) => ({ playerId: id, total, recordedCount: gameCount }));
-  return buildStatBoard(stat, players, totals);
+    .map(({ id, total, gameCount }) => [id, { total, recordedCount: gameCount }]);
+  const league = { enabledStats: [stat], roles: [], differences: [], rates: [] };
+  const aggregates = {
+    totalsByStatId: new Map([[stat.id, new Map(totals)]]),
+    gameCountsByRoleKey: new Map(),
+    scoringGameCounts: null,
+  };
+  return buildLeaderboards(league, players, aggregates).boards[0];
 }
 
 /** Returns the table as text, rank then name: "1B 2A -C". */

@@ -63,6 +63,6 @@ export function AnalysisSegment({ league }) {
 
 const styles = StyleSheet.create({
   segment: { flex: 1 },
-  banner: { paddingBottom: spacing.sm, paddingHorizontal: SCREEN_GUTTER, paddingTop: 10 },
+  banner: { paddingHorizontal: SCREEN_GUTTER },
   switcher: { paddingBottom: spacing.xs, paddingHorizontal: SCREEN_GUTTER },
 });

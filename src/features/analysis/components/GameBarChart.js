@@ -9,7 +9,7 @@ import { formatNumber } from '../../../utils/numberFormatting';
 const HEIGHT = 140;
 // Half the height of an axis label, which centres each label on its grid line.
 const INSET = 8;
-const MAXIMUM_SLOT_WIDTH = 40;
+const MAX_SLOT_WIDTH = 40;
 const BAR_SHARE_OF_SLOT = 0.7;
 const ZERO_BAR_HEIGHT = 2;
 
@@ -28,19 +28,19 @@ function buildBarPath(values, { slotWidth, baselineY, unitHeight }, direction) {
  * One bar for each game, oldest first. `values` rise from the baseline, and the optional
  * `opposingValues` hang below it on the same scale. `label` is the chart's text equivalent.
  */
-export function GameBarChart({ dates, values, opposingValues, label }) {
+export function GameBarChart({ dates, values, opposingValues, label, formatTick = formatNumber }) {
   const { colors } = useAppTheme();
   const [width, handleLayout] = useLayoutWidth(220);
   const maximum = Math.max(...values, ...(opposingValues ?? [])) || 1;
   const baselineY = opposingValues ? HEIGHT / 2 : HEIGHT - INSET;
-  const slotWidth = Math.min(width / dates.length, MAXIMUM_SLOT_WIDTH);
+  const slotWidth = Math.min(width / dates.length, MAX_SLOT_WIDTH);
   const geometry = { slotWidth, baselineY, unitHeight: (baselineY - INSET) / maximum };
   const ticks = opposingValues ? [maximum, 0, maximum] : [maximum, 0];
   const strokeWidth = slotWidth * BAR_SHARE_OF_SLOT;
 
   return (
     <View accessible role="img" aria-label={label} style={styles.chart}>
-      <AxisLabels texts={ticks.map(tick => formatNumber(tick))} style={styles.valueAxis} />
+      <AxisLabels texts={ticks.map(tick => formatTick(tick))} style={styles.valueAxis} />
       <View onLayout={handleLayout} style={styles.plot}>
         <Svg width={width} height={HEIGHT}>
           {[INSET, HEIGHT / 2, HEIGHT - INSET].map(y => (

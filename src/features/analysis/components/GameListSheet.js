@@ -1,16 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
 import { Sheet } from '../../../components/overlay/Sheet';
 import { RouteName } from '../../../navigation/routeNames';
 import { spacing } from '../../../theme';
 import { GameRow } from '../../games/components/GameRow';
 
-const MAXIMUM_UNVIRTUALIZED_GAME_COUNT = 6;
+const MAX_UNVIRTUALIZED_GAME_COUNT = 6;
 
-/** A sheet that lists `games`; each opens its detail screen. */
-export function GameListSheet({ games, onClose, ...props }) {
+/** A sheet that lists `games`; each opens its detail screen. `getCaption(game)` is optional. */
+export function GameListSheet({ games, getCaption, onClose, ...props }) {
   const navigation = useNavigation();
-  const hasList = games.length > MAXIMUM_UNVIRTUALIZED_GAME_COUNT;
+  const hasList = games.length > MAX_UNVIRTUALIZED_GAME_COUNT;
 
   function openGame(gameId) {
     onClose();
@@ -18,7 +19,13 @@ export function GameListSheet({ games, onClose, ...props }) {
   }
 
   function renderGame(game) {
-    return <GameRow key={game.id} game={game} onPress={() => openGame(game.id)} />;
+    const caption = getCaption?.(game);
+    return (
+      <View key={game.id} style={styles.game}>
+        {caption ? <AppText variant="labelStrong">{caption}</AppText> : null}
+        <GameRow game={game} onPress={() => openGame(game.id)} />
+      </View>
+    );
   }
 
   return (
@@ -36,4 +43,4 @@ export function GameListSheet({ games, onClose, ...props }) {
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: spacing.md } });
+const styles = StyleSheet.create({ list: { gap: spacing.md }, game: { gap: spacing.xs } });

@@ -5,13 +5,13 @@ import { formatEstimate, formatInterval } from '../intervalFormatting';
 import { IntervalBar } from './IntervalBar';
 
 // Below this window width, at the default text size, the bar is too short between the texts.
-const MINIMUM_INLINE_WIDTH = 360;
+const MIN_INLINE_WIDTH = 360;
 
 /** A label, a drawn rate, its value and its bounds. Consecutive rows align in columns. */
 export function RateRow({ label, interval, isMuted }) {
   const { width, fontScale } = useWindowDimensions();
   const scale = Math.min(fontScale, MAX_FONT_SCALE);
-  const isInline = width / scale >= MINIMUM_INLINE_WIDTH;
+  const isInline = width / scale >= MIN_INLINE_WIDTH;
   const bar = <IntervalBar interval={interval} isMuted={isMuted} />;
   return (
     <View>

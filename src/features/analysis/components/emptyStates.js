@@ -15,10 +15,10 @@ export function ActionEmptyState({ actionTitle, onAction, ...props }) {
   );
 }
 
-/** Offers to edit the first of `games`, which is the latest, or to record one if there is none. */
+/** Offers to edit the latest of `games` that was played, or to record one if there is none. */
 export function GameEditorEmptyState({ league, games = [], ...props }) {
   const navigation = useNavigation();
-  const gameId = games[0]?.id;
+  const gameId = games.find(game => !game.isForfeit)?.id;
   return (
     <ActionEmptyState
       actionTitle={gameId ? 'Edit the latest game' : 'Record a game'}

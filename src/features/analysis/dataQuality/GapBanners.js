@@ -17,7 +17,7 @@ function GapBanner({ gap, games }) {
       {isSheetVisible && (
         <GameListSheet
           title={title}
-          subtitle="Open a game to fill in what is missing."
+          subtitle="Open a game to correct it."
           games={games.filter(game => gap.gameIds.includes(game.id))}
           onClose={() => setIsSheetVisible(false)}
         />

@@ -1,72 +1,126 @@
+import { BoardKind, listBoardStatIds } from '../leaderboards/boardKinds';
+import { addInputStatIds } from '../lineSql';
+
+// A gap is `{key, type, gameIds, statIds}`, and the fields that describeGap needs for its type.
+
 export const GapType = {
   NO_ATTENDANCE: 'noAttendance',
   NO_STATS: 'noStats',
   LATE_STAT: 'lateStat',
+  STOPPED_STAT: 'stoppedStat',
+  UNMEASURED: 'unmeasured',
+  BROKEN_CONSTRAINT: 'brokenConstraint',
 };
 
-// A rare event, such as a red card, is also blank in the first games. A stat counts as started late
-// only when it has been recorded regularly since its first value.
-const MINIMUM_GAME_COUNT_PER_SIDE = 2;
-const MINIMUM_RECORDED_SHARE = 0.75;
+// An occasional event, such as a home run, also leaves some games blank in a row. A run of blank
+// games is reported only if the stat is in most other games, and chance rarely explains the run.
+const MIN_BLANK_RUN_LENGTH = 2;
+const MIN_RECORDED_SHARE = 0.75;
+const MAX_CHANCE_PROBABILITY = 0.005;
 
-function listIds(games) {
-  return games.map(game => game.id);
+function listIds(items) {
+  return items.map(item => item.id);
 }
 
-function findLateStatGap(gamesWithStats, stat) {
-  const isRecorded = game => game.recordedStatIds.includes(stat.id);
-  const startIndex = gamesWithStats.findIndex(isRecorded);
-  if (startIndex < MINIMUM_GAME_COUNT_PER_SIDE) {
+/** The probability that `recordedCount` random games of `gameCount` miss the first `runLength`. */
+function computeRunProbability(gameCount, recordedCount, runLength) {
+  let probability = 1;
+  for (let index = 0; index < runLength; index += 1) {
+    probability *= (gameCount - recordedCount - index) / (gameCount - index);
+  }
+  return probability;
+}
+
+/** Returns the gap of `type` for the blank games at the start of `games`, or none. */
+function findBlankRunGap(type, games, stat, league) {
+  const statIds = addInputStatIds(league, [stat.id]);
+  const isRecorded = game => statIds.some(statId => game.recordedStatIds.includes(statId));
+  const runLength = games.findIndex(isRecorded);
+  if (runLength < MIN_BLANK_RUN_LENGTH) {
     return [];
   }
-  const laterGames = gamesWithStats.slice(startIndex);
-  const recordedCount = laterGames.filter(isRecorded).length;
+  const recordedCount = games.filter(isRecorded).length;
   if (
-    recordedCount < MINIMUM_GAME_COUNT_PER_SIDE ||
-    recordedCount < laterGames.length * MINIMUM_RECORDED_SHARE
+    recordedCount < (games.length - runLength) * MIN_RECORDED_SHARE ||
+    computeRunProbability(games.length, recordedCount, runLength) > MAX_CHANCE_PROBABILITY
   ) {
     return [];
   }
   return {
-    key: stat.key,
-    type: GapType.LATE_STAT,
+    key: `${type}.${stat.key}`,
+    type,
+    statIds: [stat.id],
     statName: stat.name,
-    startDate: laterGames[0].date,
-    gameIds: listIds(gamesWithStats.slice(0, startIndex)),
+    boundaryDate: games[runLength].date,
+    gameIds: listIds(games.slice(0, runLength)),
   };
 }
 
 /**
- * Returns a `{key, type, gameIds}` for each kind of missing data in `games`, given oldest first.
- * A late stat also has `statName` and `startDate`, and its key is the stat's. Only a count can be
- * late, because a blank does not lower the average of a measurement or duration.
+ * Returns the gaps that affect whole `games`, given oldest first. Only a count can start late or
+ * stop, because a blank does not lower the average of a measurement or duration.
  */
-export function findDataGaps(games, enabledStats) {
+export function findGameGaps(games, league) {
+  const { enabledStats } = league;
   const gamesWithStats = games.filter(game => game.recordedStatIds.length > 0);
   const gamesWithoutAttendance = games.filter(game => !game.hasAttendance);
   const gamesWithoutStats = games.filter(
     game => enabledStats.length > 0 && game.hasAttendance && game.recordedStatIds.length === 0,
   );
-  const createGap = (type, gapGames) => ({ key: type, type, gameIds: listIds(gapGames) });
+  const countStats = enabledStats.filter(stat => stat.valueType === 'count' && !stat.ranksByBest);
+  const createGap = (type, gapGames) => ({
+    key: type,
+    type,
+    statIds: [],
+    gameIds: listIds(gapGames),
+  });
 
   return [
     createGap(GapType.NO_ATTENDANCE, gamesWithoutAttendance),
-    createGap(GapType.NO_STATS, gamesWithoutStats),
-    ...enabledStats
-      .filter(stat => stat.valueType === 'count')
-      .flatMap(stat => findLateStatGap(gamesWithStats, stat)),
-  ].filter(gap => gap.gameIds.length > 0);
+    { ...createGap(GapType.NO_STATS, gamesWithoutStats), hasCounts: countStats.length > 0 },
+    ...countStats.flatMap(stat => [
+      findBlankRunGap(GapType.LATE_STAT, gamesWithStats, stat, league),
+      findBlankRunGap(GapType.STOPPED_STAT, gamesWithStats.toReversed(), stat, league),
+    ]),
+  ].flat();
 }
 
-/** Returns those of `gaps` that lower the averages of `board` over `games`. */
-export function listBoardGaps(gaps, board, games) {
-  if (board.stat?.valueType !== 'count') {
+/**
+ * Returns the stats of which every attendee should have one. A sport that leads with a count has
+ * none. One that leads with a measurement needs that (strokes), or any one of its events (swims).
+ */
+export function listRequiredStats(enabledStats) {
+  const [firstStat] = enabledStats;
+  if (!firstStat || firstStat.valueType === 'count') {
     return [];
   }
+  return firstStat.ranksByBest
+    ? enabledStats.filter(stat => stat.valueType !== 'count')
+    : [firstStat];
+}
+
+/** Returns the gap for `blankLines`, which lack all of `stats`, in the `games` that have stats. */
+export function findUnmeasuredGap({ stats, blankLines, roster, games }) {
+  const gameIds = new Set(listIds(games.filter(game => game.recordedStatIds.length > 0)));
+  const lines = blankLines.filter(line => gameIds.has(line.gameId));
+  const playerIds = new Set(lines.map(line => line.playerId));
+  return {
+    key: GapType.UNMEASURED,
+    type: GapType.UNMEASURED,
+    statIds: listIds(stats),
+    statName: stats.length === 1 ? stats[0].name : null,
+    playerNames: roster.filter(({ id }) => playerIds.has(id)).map(player => player.displayName),
+    gameIds: [...new Set(lines.map(line => line.gameId))],
+  };
+}
+
+/** Returns those of `gaps` that affect `board` over `games`. */
+export function listBoardGaps(gaps, board, games) {
+  const statIds = listBoardStatIds(board);
   const gameIds = new Set(listIds(games));
-  return gaps.filter(
-    gap =>
-      (gap.type === GapType.NO_STATS || gap.key === board.key) &&
-      gap.gameIds.some(gameId => gameIds.has(gameId)),
-  );
+  const concernsBoard = gap =>
+    gap.type === GapType.NO_STATS
+      ? board.kind === BoardKind.COUNT
+      : gap.statIds.some(statId => statIds.includes(statId));
+  return gaps.filter(gap => concernsBoard(gap) && gap.gameIds.some(id => gameIds.has(id)));
 }

@@ -2,7 +2,7 @@ import { fitRidgeRegression } from '../../../statistics/ridgeRegression';
 import { groupBy } from '../../../utils/collections';
 import { normalizeName } from '../../../utils/text';
 import { computeRecord } from '../../games/gameRecord';
-import { MINIMUM_MEANINGFUL_GAME_COUNT } from '../warnings';
+import { MIN_MEANINGFUL_GAME_COUNT } from '../warnings';
 
 // A player's estimate is pulled toward zero as if by this many further games that showed no effect.
 const PLAYER_PENALTY = 16;
@@ -62,7 +62,7 @@ export function computeAdjustedImpact(playedGames, sport) {
   const playerIds = [...attendancesByPlayerId.keys()];
   const comparablePlayerIds = playerIds.filter(playerId => {
     const gameCountWith = attendancesByPlayerId.get(playerId).length;
-    return Math.min(gameCountWith, games.length - gameCountWith) >= MINIMUM_MEANINGFUL_GAME_COUNT;
+    return Math.min(gameCountWith, games.length - gameCountWith) >= MIN_MEANINGFUL_GAME_COUNT;
   });
   const unavailableReason = findUnavailableReason({ playerIds, comparablePlayerIds, responses });
   const summary = { scoreUnit, gameCount: games.length, unavailableReason };

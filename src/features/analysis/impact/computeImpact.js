@@ -8,7 +8,7 @@ import { buildWinSample } from '../../games/gameRecord';
 import { formatPlayerStatus } from '../../players/playerStatus';
 import { listSampleSizeWarnings, Warning } from '../warnings';
 
-const MAXIMUM_CONFIDENT_INTERVAL_WIDTH = 0.5;
+const MAX_CONFIDENT_INTERVAL_WIDTH = 0.5;
 const RARELY_ABSENT_PERCENTAGE = 90;
 
 function comparePlayer(player, leagueSample) {
@@ -24,10 +24,7 @@ function comparePlayer(player, leagueSample) {
     ? null
     : computeNewcombeInterval(sampleWith, sampleWithout);
 
-  if (
-    warnings.length === 0 &&
-    difference.upper - difference.lower > MAXIMUM_CONFIDENT_INTERVAL_WIDTH
-  ) {
+  if (warnings.length === 0 && difference.upper - difference.lower > MAX_CONFIDENT_INTERVAL_WIDTH) {
     warnings.push(Warning.LOW_CONFIDENCE);
   }
   if (sampleWith.trialCount * 100 > leagueSample.trialCount * RARELY_ABSENT_PERCENTAGE) {

@@ -2,12 +2,12 @@ import { formatCount } from '../../../utils/text';
 import { describeGap } from '../dataQuality/describeGap';
 import { GapType } from '../dataQuality/findDataGaps';
 import { formatEstimate, formatPoints } from '../intervalFormatting';
-import { MINIMUM_MEANINGFUL_GAME_COUNT } from '../warnings';
+import { MIN_MEANINGFUL_GAME_COUNT } from '../warnings';
 import { formatAdjustedImpact } from './adjustedFormatting';
 
 // A `row` comes from applyAdjustment, and an `adjustment` from selectAdjustedImpact.
 
-export const REQUIREMENT_TEXT = `${MINIMUM_MEANINGFUL_GAME_COUNT} games with a player and ${MINIMUM_MEANINGFUL_GAME_COUNT} without`;
+export const REQUIREMENT_TEXT = `${MIN_MEANINGFUL_GAME_COUNT} games with a player and ${MIN_MEANINGFUL_GAME_COUNT} without`;
 
 /** Only a standout is coloured as good or bad. */
 export function getImpactColor({ isStandout, difference }) {
@@ -101,7 +101,7 @@ export function summarizeImpact(rows, playedGameCount) {
   if (rows.some(row => row.difference !== null)) {
     return 'Nobody stands out yet: these differences could be chance.';
   }
-  const missingGameCount = 2 * MINIMUM_MEANINGFUL_GAME_COUNT - playedGameCount;
+  const missingGameCount = 2 * MIN_MEANINGFUL_GAME_COUNT - playedGameCount;
   return missingGameCount > 0
     ? `Too early to compare. It takes ${REQUIREMENT_TEXT}, so at least ${formatCount(missingGameCount, 'more game')}.`
     : `Too early to compare. It takes ${REQUIREMENT_TEXT}.`;

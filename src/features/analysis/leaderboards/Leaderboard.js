@@ -1,10 +1,11 @@
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ScreenList } from '../../../components/ScreenContent';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { spacing } from '../../../theme';
+import { BlankRowsLine } from './BlankRowsLine';
 import { getDefaultColumn } from './boardColumns';
-import { listBoardNotes } from './describeBoard';
+import { groupBlankRows } from './groupBlankRows';
 import { buildPodium } from './leaders';
 import { Podium } from './Podium';
 import { createBestFirstSort, sortRows } from './rankBoard';
@@ -12,63 +13,93 @@ import { TableHeader } from './TableHeader';
 import { useTableLayout } from './tableLayout';
 import { TableRow } from './TableRow';
 
-/** A podium and a sortable table. `caption` goes above them; `notices` and notes on `stats` below. */
-export function Leaderboard({
-  board,
-  selectedSort,
-  caption,
-  stats,
-  notices,
-  onSort,
-  onOpenPlayer,
-}) {
+// In a shorter window the podium would push the table out of view.
+const MIN_PODIUM_WINDOW_HEIGHT = 720;
+
+const HEADER_ITEM = { key: 'header' };
+const BLANK_ROWS_ITEM = { key: 'blankRows' };
+// The list counts its ListHeaderComponent as index 0.
+const STICKY_HEADER_INDICES = [1];
+
+function createRowItems(rows) {
+  return rows.map(row => ({ key: String(row.player.id), row }));
+}
+
+/** A podium and a sortable table, with `caption` above them and `footer` below. */
+export function Leaderboard({ board, selectedSort, caption, footer, onSort, onOpenPlayer }) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const hasPodium = useWindowDimensions().height >= MIN_PODIUM_WINDOW_HEIGHT;
   const defaultColumn = getDefaultColumn(board);
   const sort = selectedSort ?? createBestFirstSort(defaultColumn);
-  const { columns, isStacked } = useTableLayout(board);
-  const rows = sortRows(board, sort);
+  const { columns, isStacked } = useTableLayout(board, sort.columnKey);
+  const { leadingRows, blankRows, trailingRows } = groupBlankRows(sortRows(board, sort), sort);
+  const items = [
+    HEADER_ITEM,
+    ...createRowItems(leadingRows),
+    ...(blankRows.length > 0 ? [BLANK_ROWS_ITEM] : []),
+    ...createRowItems(isExpanded ? blankRows : []),
+    ...createRowItems(trailingRows),
+  ];
+
+  function renderItem({ item }) {
+    const isLast = item === items.at(-1);
+    if (item === HEADER_ITEM) {
+      return <TableHeader board={board} columns={columns} sort={sort} onSort={onSort} />;
+    }
+    if (item === BLANK_ROWS_ITEM) {
+      return (
+        <BlankRowsLine
+          board={board}
+          rows={blankRows}
+          isExpanded={isExpanded}
+          isLast={isLast}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      );
+    }
+    return (
+      <TableRow
+        board={board}
+        row={item.row}
+        columns={columns}
+        sortedColumnKey={sort.columnKey}
+        isStacked={isStacked}
+        isLast={isLast}
+        onPress={() => onOpenPlayer(item.row.player.id)}
+      />
+    );
+  }
 
   const header = (
-    <View style={styles.header}>
-      {caption !== '' && <SectionHeading title={caption} />}
-      <Podium entries={buildPodium(board)} column={defaultColumn} onOpenPlayer={onOpenPlayer} />
-      <TableHeader columns={columns} sort={sort} onSort={onSort} />
-    </View>
-  );
-  const footer = (
-    <View style={styles.footer}>
-      {notices}
-      {listBoardNotes(board, stats).map(({ term, text }) => (
-        <AppText key={term} variant="detail" color="textSecondary">
-          <AppText variant="detailStrong">{term}</AppText> {text}
-        </AppText>
-      ))}
+    <View>
+      {caption && (
+        <View style={styles.caption}>
+          <SectionHeading title={caption} />
+        </View>
+      )}
+      {hasPodium && (
+        <Podium entries={buildPodium(board)} column={defaultColumn} onOpenPlayer={onOpenPlayer} />
+      )}
     </View>
   );
 
   return (
     <ScreenList
-      data={rows}
-      keyExtractor={row => String(row.player.id)}
-      initialNumToRender={6}
+      data={items}
+      initialNumToRender={8}
+      stickyHeaderIndices={STICKY_HEADER_INDICES}
+      // On Android, a list that detaches its clipped rows crashes with a sticky one.
+      removeClippedSubviews={false}
       ListHeaderComponent={header}
-      ListFooterComponent={footer}
+      ListFooterComponent={<View style={styles.footer}>{footer}</View>}
       contentContainerStyle={styles.list}
-      renderItem={({ item, index }) => (
-        <TableRow
-          row={item}
-          columns={columns}
-          sortedColumnKey={sort.columnKey}
-          isStacked={isStacked}
-          isLast={index === rows.length - 1}
-          onPress={() => onOpenPlayer(item.player.id)}
-        />
-      )}
+      renderItem={renderItem}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  list: { gap: 0, paddingTop: spacing.sm },
-  header: { gap: spacing.md },
+  list: { gap: 0, paddingTop: 0 },
+  caption: { paddingBottom: spacing.sm },
   footer: { gap: spacing.sm, paddingTop: spacing.md },
 });

@@ -1,78 +1,65 @@
 import { useNavigation } from '@react-navigation/native';
 import { RouteName } from '../../../navigation/routeNames';
-import { joinDetails } from '../../../utils/text';
-import { ActionEmptyState, GameEditorEmptyState } from '../components/emptyStates';
 import { listBoardGaps } from '../dataQuality/findDataGaps';
 import { GapBanners } from '../dataQuality/GapBanners';
+import { listScopeGames } from '../gameScope';
+import { listBoardStatIds } from './boardKinds';
+import { BoardNotes } from './BoardNotes';
 import { describeFilters, hasFilters } from './filters';
 import { Leaderboard } from './Leaderboard';
+import { listLeaderSummaries } from './leaders';
 import { LeadersOverview } from './LeadersOverview';
+import { NoValuesState } from './NoValuesState';
 import { hasValues } from './rankBoard';
 
-/** Shows the board with `boardKey`, or the overview when there is no such board. */
+/** Shows the one of `boards` with `boardKey`, or the overview when there is no such board. */
 export function LeaderboardContent({
-  league,
-  leaderboards,
+  boards,
   boardKey,
-  filters,
   selectedSort,
-  games,
   gaps,
   onSelectBoard,
   onSort,
-  onClearFilters,
+  ...emptyStateProps
 }) {
   const navigation = useNavigation();
-  const board = leaderboards.boards.find(({ key }) => key === boardKey);
-  const hasContent = board ? hasValues(board) : leaderboards.players.length > 0;
+  const { league, games, filters } = emptyStateProps;
+  const board = boards.find(({ key }) => key === boardKey);
 
-  if (!hasContent && hasFilters(filters)) {
-    return (
-      <ActionEmptyState
-        icon="filter-remove-outline"
-        title="Nothing matches these filters"
-        message={describeFilters(filters)}
-        actionTitle="Clear filters"
-        onAction={onClearFilters}
-      />
-    );
-  }
-  if (!hasContent) {
-    return (
-      <GameEditorEmptyState
-        league={league}
-        games={games}
-        icon="podium"
-        title="Nothing recorded yet"
-        message={`“${board.name}” needs stats from at least one game.`}
-      />
-    );
-  }
   if (!board) {
-    return (
+    const summaries = listLeaderSummaries(boards);
+    return summaries.length === 0 ? (
+      <NoValuesState message="Leaders appear once a game has stats." {...emptyStateProps} />
+    ) : (
       <LeadersOverview
-        boards={leaderboards.boards}
+        summaries={summaries}
         caption={describeFilters(filters)}
         onSelectBoard={onSelectBoard}
       />
     );
   }
-  const statId = board.rate ? board.rate.numeratorStatIds[0] : board.stat.id;
-  const rangeGames = games.slice(0, filters.recentGameCount);
+  if (!hasValues(board)) {
+    const message = `“${board.name}” needs stats from at least one game.`;
+    return <NoValuesState message={message} {...emptyStateProps} />;
+  }
+
+  const boardGaps = listBoardGaps(gaps, board, listScopeGames(games, filters.recentGameCount));
+  const playerParams = { leagueId: league.id, statId: listBoardStatIds(board)[0], filters };
   return (
     <Leaderboard
       key={board.key}
       board={board}
       selectedSort={selectedSort}
+      caption={hasFilters(filters) ? describeFilters(filters) : null}
+      footer={
+        <>
+          <GapBanners gaps={boardGaps} games={games} />
+          <BoardNotes board={board} league={league} />
+        </>
+      }
       onSort={onSort}
-      caption={joinDetails(
-        hasFilters(filters) && describeFilters(filters),
-        !board.higherIsBetter && 'Lower is better',
-      )}
-      stats={league.enabledStats}
-      notices={<GapBanners gaps={listBoardGaps(gaps, board, rangeGames)} games={games} />}
       onOpenPlayer={playerId =>
-        navigation.navigate(RouteName.LEAGUE_PLAYER, { leagueId: league.id, playerId, statId })
+        navigation.navigate(RouteName.LEAGUE_PLAYER, { ...playerParams, playerId })
       }
     />
   );

@@ -8,21 +8,15 @@ import { SCREEN_GUTTER } from '../../../theme';
 import { useGetLeaderboardsQuery } from '../analysisApi';
 import { BoardChips } from '../components/BoardChips';
 import { ActionEmptyState, NoAttendanceState } from '../components/emptyStates';
+import { RecordsView } from '../records/RecordsView';
 import { DEFAULT_FILTERS, filterLeaderboards, hasFilters, listPositions } from './filters';
 import { FilterSheet } from './FilterSheet';
 import { LeaderboardContent } from './LeaderboardContent';
-import { hasValues } from './rankBoard';
+import { findMainBoard } from './leaders';
+import { useBoardSelection } from './useBoardSelection';
 
 const OVERVIEW_OPTION = { key: 'overview', name: 'Leaders' };
-
-/** Prefers a sport's headline stat, such as runs or race time, to one such as at bats. */
-function findInitialBoard(boards) {
-  const recordedBoards = boards.filter(board => board.stat && hasValues(board));
-  const headlineBoard = recordedBoards.find(
-    ({ stat }) => stat.isScoring || stat.valueType !== 'count',
-  );
-  return headlineBoard ?? recordedBoards[0] ?? boards[0];
-}
+const RECORDS_OPTION = { key: 'records', name: 'Records' };
 
 function NoStatsState({ league }) {
   const navigation = useNavigation();
@@ -39,21 +33,23 @@ function NoStatsState({ league }) {
 
 /** `boards` and `players` cover all games, whatever the filters. */
 function LeaderboardBrowser({ league, leaderboards: { boards, players }, games, gaps }) {
-  const [selectedKey, setSelectedKey] = useState(() => findInitialBoard(boards)?.key);
-  const [selectedSort, setSelectedSort] = useState(null);
-  const [filters, setFilters] = useState(DEFAULT_FILTERS);
+  const [{ boardKey: selectedKey, sort, filters }, updateSelection] = useBoardSelection();
   const [isFilterSheetVisible, setIsFilterSheetVisible] = useState(false);
   const rangeQuery = useGetLeaderboardsQuery({
     leagueId: league.id,
     recentGameCount: filters.recentGameCount,
   });
-  // The selected stat can be disabled while this view is open.
-  const boardKey = (boards.find(board => board.key === selectedKey) ?? OVERVIEW_OPTION).key;
-
-  function selectBoard(key) {
-    setSelectedKey(key);
-    setSelectedSort(null);
-  }
+  const options = [OVERVIEW_OPTION, RECORDS_OPTION, ...boards];
+  // The selected stat can have been disabled since.
+  const selectedOption = options.find(({ key }) => key === selectedKey);
+  const boardKey = (selectedOption ?? findMainBoard(boards))?.key;
+  const selectBoard = key => updateSelection({ boardKey: key, sort: null });
+  const contentProps = {
+    league,
+    games,
+    filters,
+    onClearFilters: () => updateSelection({ filters: DEFAULT_FILTERS }),
+  };
 
   if (boards.length === 0) {
     return <NoStatsState league={league} />;
@@ -65,11 +61,7 @@ function LeaderboardBrowser({ league, leaderboards: { boards, players }, games, 
     <>
       <View style={styles.toolbar}>
         <View style={styles.chips}>
-          <BoardChips
-            options={[OVERVIEW_OPTION, ...boards]}
-            selectedKey={boardKey}
-            onSelect={selectBoard}
-          />
+          <BoardChips options={options} selectedKey={boardKey} onSelect={selectBoard} />
         </View>
         <IconButton
           icon="tune-variant"
@@ -79,26 +71,28 @@ function LeaderboardBrowser({ league, leaderboards: { boards, players }, games, 
         />
       </View>
       <QueryState queries={[rangeQuery]}>
-        {rangeLeaderboards => (
-          <LeaderboardContent
-            league={league}
-            leaderboards={filterLeaderboards(rangeLeaderboards, filters)}
-            boardKey={boardKey}
-            filters={filters}
-            selectedSort={selectedSort}
-            games={games}
-            gaps={gaps}
-            onSelectBoard={selectBoard}
-            onSort={setSelectedSort}
-            onClearFilters={() => setFilters(DEFAULT_FILTERS)}
-          />
-        )}
+        {rangeLeaderboards => {
+          const filtered = filterLeaderboards(rangeLeaderboards, filters);
+          return boardKey === RECORDS_OPTION.key ? (
+            <RecordsView players={filtered.players} {...contentProps} />
+          ) : (
+            <LeaderboardContent
+              boards={filtered.boards}
+              boardKey={boardKey}
+              selectedSort={boardKey === selectedKey ? sort : null}
+              gaps={gaps}
+              onSelectBoard={selectBoard}
+              onSort={nextSort => updateSelection({ boardKey, sort: nextSort })}
+              {...contentProps}
+            />
+          );
+        }}
       </QueryState>
       {isFilterSheetVisible && (
         <FilterSheet
           filters={filters}
-          positions={listPositions(players, league.sport)}
-          onChange={setFilters}
+          positions={listPositions(players)}
+          onChange={nextFilters => updateSelection({ filters: nextFilters })}
           onClose={() => setIsFilterSheetVisible(false)}
         />
       )}

@@ -4,7 +4,7 @@ import { Avatar } from '../../../components/Avatar';
 import { Touchable } from '../../../components/Touchable';
 import { createStyleHook, radii, spacing, useAppTheme } from '../../../theme';
 import { formatOrdinal } from '../../../utils/numberFormatting';
-import { formatLeaderNames } from './boardFormatting';
+import { formatTiedNames } from './boardFormatting';
 
 const MEDAL_COLORS = { 1: 'accent', 2: 'medalSilver', 3: 'medalBronze' };
 // The indexes of the entries from left to right, which puts the winner in the middle.
@@ -16,7 +16,7 @@ function PodiumEntry({ rows, column, onOpenPlayer }) {
   const medalColor = useAppTheme().colors[MEDAL_COLORS[row.rank]];
   const isFirst = row.rank === 1;
   const isShared = rows.length > 1;
-  const name = formatLeaderNames(rows);
+  const name = formatTiedNames(rows.map(({ player }) => player));
   const Container = isShared ? View : Touchable;
   return (
     <Container
@@ -27,7 +27,7 @@ function PodiumEntry({ rows, column, onOpenPlayer }) {
     >
       <View style={[styles.ring, { borderColor: medalColor }]}>
         <Avatar
-          name={name}
+          name={row.player.name}
           icon={isShared ? 'account-group' : undefined}
           size={isFirst ? 66 : 52}
         />
@@ -68,7 +68,13 @@ export function Podium({ entries, ...entryProps }) {
 }
 
 const useStyles = createStyleHook(colors => ({
-  podium: { alignItems: 'flex-end', flexDirection: 'row', justifyContent: 'center' },
+  podium: {
+    alignItems: 'flex-end',
+    flexDirection: 'row',
+    justifyContent: 'center',
+    paddingBottom: spacing.md,
+    paddingTop: spacing.sm,
+  },
   entry: { alignItems: 'center', paddingHorizontal: spacing.xs, width: '33.3%' },
   ring: { borderRadius: radii.pill, borderWidth: 2.5, padding: 3 },
   medal: {

@@ -8,12 +8,17 @@ import { useTableStyles } from './tableLayout';
 // higherIsBetter is false so that the first press sorts from A to Z.
 const PLAYER_COLUMN = { key: PLAYER_COLUMN_KEY, label: 'Player', higherIsBetter: false };
 
-function ColumnHeading({ column, sort, onSort, align, style }) {
+const LOWER_IS_BETTER_TEXT = 'Lower is better';
+
+function ColumnHeading({ column, sort, onSort, align, style, children }) {
   const isSorted = sort.columnKey === column.key;
   const directionText = sort.isAscending ? 'ascending' : 'descending';
   return (
     <Touchable
       label={isSorted ? `${column.label}, sorted ${directionText}` : `Sort by ${column.label}`}
+      accessibilityHint={
+        column.higherIsBetter || column === PLAYER_COLUMN ? undefined : LOWER_IS_BETTER_TEXT
+      }
       onPress={() =>
         onSort(isSorted ? { ...sort, isAscending: !sort.isAscending } : createBestFirstSort(column))
       }
@@ -26,6 +31,7 @@ function ColumnHeading({ column, sort, onSort, align, style }) {
         style={styles.label}
       >
         {column.label}
+        {children}
       </AppText>
       {isSorted && (
         <Icon name={sort.isAscending ? 'arrow-up' : 'arrow-down'} size={12} color="accentText" />
@@ -35,20 +41,28 @@ function ColumnHeading({ column, sort, onSort, align, style }) {
 }
 
 /** Pressing a heading sorts by its column, best first; pressing it again reverses the order. */
-export function TableHeader({ columns, ...sortProps }) {
+export function TableHeader({ board, columns, ...sortProps }) {
   const tableStyles = useTableStyles();
   return (
-    <View style={[tableStyles.row, tableStyles.firstRow, tableStyles.line]}>
-      <ColumnHeading column={PLAYER_COLUMN} style={tableStyles.playerCell} {...sortProps} />
-      {columns.map(column => (
-        <ColumnHeading
-          key={column.key}
-          column={column}
-          align="right"
-          style={[styles.valueHeading, column.style]}
-          {...sortProps}
-        />
-      ))}
+    <View style={tableStyles.headerBackground}>
+      <View style={[tableStyles.row, tableStyles.firstRow, tableStyles.line]}>
+        <ColumnHeading column={PLAYER_COLUMN} style={tableStyles.playerCell} {...sortProps}>
+          {!board.higherIsBetter && (
+            <AppText variant="caption" color="textSecondary">
+              {`\n${LOWER_IS_BETTER_TEXT}`}
+            </AppText>
+          )}
+        </ColumnHeading>
+        {columns.map(column => (
+          <ColumnHeading
+            key={column.key}
+            column={column}
+            align="right"
+            style={[styles.valueHeading, { width: column.width }]}
+            {...sortProps}
+          />
+        ))}
+      </View>
     </View>
   );
 }

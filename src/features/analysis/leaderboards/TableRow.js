@@ -1,58 +1,57 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
-import { spacing } from '../../../theme';
 import { formatOrdinal } from '../../../utils/numberFormatting';
 import { joinDetails } from '../../../utils/text';
-import { formatGameCounts } from './boardFormatting';
-import { useTableStyles } from './tableLayout';
+import { formatRowDetail } from './boardFormatting';
+import { RANK_WIDTH, useTableStyles } from './tableLayout';
 
-const RANK_WIDTH = 22;
-
-function buildLabel(row, columns, detail) {
+function buildLabel(row, columns, details) {
   return [
-    row.player.name,
+    row.player.displayName,
     row.rank !== null && formatOrdinal(row.rank),
     ...columns.map(column =>
       joinDetails(`${column.label} ${column.formatValue(row)}`, column.formatInterval?.(row)),
     ),
-    detail,
-    row.isSmallSample && 'Small sample',
+    ...details,
   ]
     .filter(Boolean)
     .join(', ');
 }
 
+export function RankText({ rank }) {
+  return (
+    <AppText
+      variant="detailStrong"
+      color={rank === 1 ? 'accentText' : 'textSecondary'}
+      isTabular
+      style={styles.rank}
+    >
+      {rank}
+    </AppText>
+  );
+}
+
 function RankAndName({ row: { rank, player } }) {
   return (
     <View style={styles.identity}>
-      <AppText
-        variant="detailStrong"
-        color={rank === 1 ? 'accentText' : 'textSecondary'}
-        isTabular
-        style={styles.rank}
-      >
-        {rank}
-      </AppText>
+      <RankText rank={rank} />
       <AppText variant="labelStrong" numberOfLines={2} style={styles.name}>
-        {player.name}
+        {player.displayName}
       </AppText>
     </View>
   );
 }
 
 /** The rank, name and values, above a line with the games and the last column's interval. */
-export function TableRow({ row, columns, sortedColumnKey, isStacked, isLast, onPress }) {
+export function TableRow({ board, row, columns, sortedColumnKey, isStacked, isLast, onPress }) {
   const tableStyles = useTableStyles();
-  const { player, rank } = row;
-  const isNotRecorded = rank === null && row.recordedCount === 0;
-  const detail = joinDetails(
-    isNotRecorded ? 'Not recorded' : formatGameCounts(row),
-    !player.active && 'Inactive',
-  );
+  const detail = formatRowDetail(board, row);
+  // One value is enough for a best.
+  const isSmallSample = row.isSmallSample && sortedColumnKey !== 'best';
   return (
     <Touchable
-      label={buildLabel(row, columns, detail)}
+      label={buildLabel(row, columns, [detail, isSmallSample && 'Small sample'])}
       onPress={onPress}
       style={[tableStyles.row, styles.row, isLast && tableStyles.lastRow]}
     >
@@ -65,7 +64,7 @@ export function TableRow({ row, columns, sortedColumnKey, isStacked, isLast, onP
             variant={column.key === sortedColumnKey ? 'bodyStrong' : 'label'}
             align="right"
             isTabular
-            style={column.style}
+            style={{ width: column.width }}
           >
             {column.formatValue(row)}
           </AppText>
@@ -74,7 +73,7 @@ export function TableRow({ row, columns, sortedColumnKey, isStacked, isLast, onP
       <View style={tableStyles.line}>
         <AppText variant="caption" color="textSecondary" style={styles.detail}>
           {detail}
-          {row.isSmallSample && (
+          {isSmallSample && (
             <AppText variant="caption" color="warning">
               {' · Small\u00a0sample'}
             </AppText>
@@ -89,8 +88,8 @@ export function TableRow({ row, columns, sortedColumnKey, isStacked, isLast, onP
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: spacing.sm },
-  rank: { minWidth: RANK_WIDTH, paddingRight: spacing.xs },
+  row: { paddingVertical: 6 },
+  rank: { minWidth: RANK_WIDTH, paddingRight: 2 },
   identity: { alignItems: 'center', flexDirection: 'row', width: '100%' },
   name: { flex: 1, minWidth: 0 },
   detail: { flex: 1, marginLeft: RANK_WIDTH },

@@ -1,13 +1,15 @@
-import { formatValue } from '../../../utils/numberFormatting';
+import { countDecimals, formatMean, formatValue } from '../../../utils/numberFormatting';
 import { capitalizeText } from '../../../utils/text';
 import { formatEstimate, formatInterval } from '../intervalFormatting';
 import {
-  formatAverage,
   formatDenominator,
   formatRate,
   formatRateInterval,
+  formatSigned,
+  getShownUnit,
 } from './boardFormatting';
-import { MINIMUM_AVERAGE_GAME_COUNT } from './buildBoards';
+import { BoardKind, hasBestColumn } from './boardKinds';
+import { MIN_AVERAGE_GAME_COUNT } from './buildBoards';
 
 /*
  * A column describes one numeric field of a board's rows:
@@ -17,78 +19,113 @@ import { MINIMUM_AVERAGE_GAME_COUNT } from './buildBoards';
  * - formatValue(row) is the cell's text. The last column can also have formatInterval(row).
  */
 
-const SCORING_COLUMN = {
-  key: 'scoring',
-  label: 'Scores in',
-  higherIsBetter: true,
-  isRanked: true,
-  getValue: row => row.player.scoringLikelihood.estimate,
-  isSmallSample: row => row.player.gameCount < MINIMUM_AVERAGE_GAME_COUNT,
-  formatValue: row => formatEstimate(row.player.scoringLikelihood),
-  formatInterval: row => formatInterval(row.player.scoringLikelihood),
-};
+export const SCORING_COLUMN_KEY = 'scoring';
 
-function listStatColumns({ valueType, higherIsBetter }) {
-  const isCount = valueType === 'count';
-  // A player whose counts are all blank ranks with the zeros.
-  return [
-    {
-      key: 'total',
-      label: 'Total',
-      higherIsBetter,
-      isRanked: isCount,
-      getValue: row => row.total ?? 0,
-      formatValue: row => formatValue(row.total, { valueType }),
-    },
-    {
-      key: 'average',
-      label: isCount ? 'Per game' : 'Per recorded game',
-      higherIsBetter,
-      isRanked: true,
-      getValue: row => row.average ?? 0,
-      isSmallSample: row => row.isSmallSample,
-      formatValue: row => formatAverage(row.average, valueType),
-    },
-  ];
+function createScoringColumn(label) {
+  return {
+    key: SCORING_COLUMN_KEY,
+    label,
+    higherIsBetter: true,
+    isRanked: true,
+    getValue: row => row.player.scoringLikelihood.estimate,
+    isSmallSample: row => row.player.gameCount < MIN_AVERAGE_GAME_COUNT,
+    formatValue: row => formatEstimate(row.player.scoringLikelihood),
+    formatInterval: row => formatInterval(row.player.scoringLikelihood),
+  };
 }
 
-function listRateColumns(rate) {
-  return [
-    {
-      key: 'denominator',
-      label: capitalizeText(rate.denominatorLabel),
-      higherIsBetter: true,
-      isRanked: false,
-      getValue: row => row.denominator,
-      formatValue: row => formatDenominator(row, rate),
-    },
-    {
-      key: 'rate',
-      label: rate.code,
-      higherIsBetter: rate.higherIsBetter,
-      isRanked: true,
-      getValue: row => row.value,
-      isSmallSample: row => row.isSmallSample,
-      formatValue: row => formatRate(row.value, rate),
-      formatInterval: row => row.interval && formatRateInterval(row.interval, rate),
-    },
-  ];
+/** A column of the rows' field `key`. A ranked row whose field is blank sorts with the zeros. */
+function createFieldColumn({ kind, higherIsBetter }, key, formatField) {
+  return {
+    key,
+    higherIsBetter,
+    isRanked: true,
+    getValue: row => row[key] ?? 0,
+    formatValue: row =>
+      kind === BoardKind.DIFFERENCE ? formatSigned(row[key], formatField) : formatField(row[key]),
+  };
 }
 
-export function listColumns({ stat, rate, rows }) {
-  if (rate) {
-    return listRateColumns(rate);
+function createValueColumn(board, key) {
+  const decimalCount = countDecimals(board.rows.map(row => row[key]).filter(value => value % 1));
+  return createFieldColumn(board, key, value => formatValue(value, board.stat, decimalCount));
+}
+
+function getAverageLabel({ kind, role }) {
+  if (kind === BoardKind.ROLE_COUNT) {
+    return `Per ${role.gameLabel}`;
   }
-  const hasScoringLikelihood = rows.some(row => row.player.scoringLikelihood !== null);
-  return hasScoringLikelihood ? [...listStatColumns(stat), SCORING_COLUMN] : listStatColumns(stat);
+  return kind === BoardKind.COUNT ? 'Per game' : 'Per recorded game';
 }
 
-export function isCountBoard(board) {
-  return board.stat?.valueType === 'count';
+function createAverageColumn(board) {
+  return {
+    ...createFieldColumn(board, 'average', average => formatMean(average, board.stat)),
+    label: getAverageLabel(board),
+    isSmallSample: row => row.isSmallSample,
+  };
 }
 
-/** Returns the total of a higher-is-better count, and otherwise the average or the rate. */
+function createTotalColumn(board) {
+  return {
+    ...createValueColumn(board, 'total'),
+    label: capitalizeText(getShownUnit(board.stat) ?? 'total'),
+    isRanked: board.kind === BoardKind.COUNT || board.kind === BoardKind.DIFFERENCE,
+  };
+}
+
+function createBestColumn(board) {
+  return { ...createValueColumn(board, 'best'), label: 'Best' };
+}
+
+function createDenominatorColumn(board) {
+  return {
+    key: 'denominator',
+    label: capitalizeText(getShownUnit(board.denominatorStat) ?? board.rate.denominatorLabel),
+    higherIsBetter: true,
+    isRanked: false,
+    getValue: row => row.denominator,
+    formatValue: row => formatDenominator(row, board),
+  };
+}
+
+function createRateColumn({ rate }) {
+  return {
+    key: 'rate',
+    label: rate.code,
+    higherIsBetter: rate.higherIsBetter,
+    isRanked: true,
+    getValue: row => row.value,
+    isSmallSample: row => row.isSmallSample,
+    formatValue: row => formatRate(row.value, rate),
+    formatInterval: row => row.interval && formatRateInterval(row.interval, rate),
+  };
+}
+
+export function listColumns(board) {
+  if (board.kind === BoardKind.RATE) {
+    return [createDenominatorColumn(board), createRateColumn(board)];
+  }
+  return [
+    hasBestColumn(board.stat) ? createBestColumn(board) : createTotalColumn(board),
+    createAverageColumn(board),
+    ...(board.scoringLabel ? [createScoringColumn(board.scoringLabel)] : []),
+  ];
+}
+
+/** Returns the column that decides a board's leader. */
 export function getDefaultColumn(board) {
-  const [totalColumn, averageColumn] = listColumns(board);
-  return isCountBoard(board) && board.higherIsBetter ? totalColumn : averageColumn;
+  switch (board.kind) {
+    case BoardKind.RATE:
+      return createRateColumn(board);
+    case BoardKind.BEST:
+      return createBestColumn(board);
+    case BoardKind.COUNT:
+    case BoardKind.DIFFERENCE:
+      return board.higherIsBetter && board.stat.hasTotal
+        ? createTotalColumn(board)
+        : createAverageColumn(board);
+    default:
+      return createAverageColumn(board);
+  }
 }

@@ -1,26 +1,46 @@
-import { BLANK_TEXT, formatNumber, formatValue } from '../../../utils/numberFormatting';
-import { roundHalfUp } from '../../../utils/rounding';
-import { formatCount, joinDetails } from '../../../utils/text';
+import {
+  BLANK_TEXT,
+  formatNumber,
+  formatPercent,
+  formatValue,
+} from '../../../utils/numberFormatting';
+import { capitalizeText, formatCount, joinDetails } from '../../../utils/text';
+import { formatPlayerStatus } from '../../players/playerStatus';
 import { formatInterval } from '../intervalFormatting';
+import { BoardKind } from './boardKinds';
 
-export function formatAverage(average, valueType) {
-  if (average === null) {
-    return BLANK_TEXT;
+/** Formats `value` as "+3", "−2" or "0", given the function that formats its size. */
+export function formatSigned(value, formatSize) {
+  const sizeText = formatSize(value === null ? null : Math.abs(value));
+  if (!/[1-9]/.test(sizeText)) {
+    return sizeText;
   }
-  return valueType === 'duration'
-    ? formatValue(roundHalfUp(average, 2), { valueType })
-    : formatNumber(average, 2);
+  return `${value > 0 ? '+' : '−'}${sizeText}`;
+}
+
+/** Returns "overs" or "innings" for a count that is shown in another unit than its name says. */
+export function getShownUnit(stat) {
+  return stat?.valueType === 'count' ? stat.notation : null;
+}
+
+/** Adds to `valueText` the unit that the name of `stat` does not give: "7.3 overs". */
+export function appendUnit(valueText, stat) {
+  return [valueText, getShownUnit(stat)].filter(Boolean).join(' ');
 }
 
 const RATE_FORMATTERS = {
-  percent: value => `${formatNumber(value * 100, 1)}%`,
+  percent: value => formatPercent(value, 1),
   decimal2: value => formatNumber(value, 2),
   // A batting average is written without its leading zero: ".312".
   average3: value => formatNumber(value, 3).replace(/^0/, ''),
 };
 
 export function formatRate(value, rate) {
-  return value === null ? BLANK_TEXT : RATE_FORMATTERS[rate.format](value);
+  const formatSize = RATE_FORMATTERS[rate.format];
+  if (value === null) {
+    return BLANK_TEXT;
+  }
+  return value < 0 ? formatSigned(value, formatSize) : formatSize(value);
 }
 
 /** Formats the Wilson interval of a proportion in the rate's own notation. */
@@ -33,21 +53,65 @@ export function formatRateInterval(interval, rate) {
 }
 
 /** Formats "34/71" for successes out of attempts, and the denominator alone for another rate. */
-export function formatDenominator({ numerator, denominator }, rate) {
+export function formatDenominator({ numerator, denominator }, { rate, denominatorStat }) {
   return rate.isProportion && denominator !== null
     ? `${formatNumber(numerator)}/${formatNumber(denominator)}`
-    : formatNumber(denominator);
+    : formatValue(denominator, denominatorStat ?? {});
 }
 
-/** "3 games · 2 recorded", or "3 games" when every game has a value. */
-export function formatGameCounts({ player, recordedCount }) {
+/** "3 of 4 games" on a role board, and otherwise "4 games" or "4 games · 3 recorded". */
+export function formatGameCounts({ kind, rate }, row) {
+  const { player, recordedCount, roleGameCount, sampleSize } = row;
+  const isRoleRate = rate && !rate.isProportion && sampleSize === roleGameCount;
+  if (kind === BoardKind.ROLE_COUNT || isRoleRate) {
+    const gameCountText = formatCount(player.gameCount, 'game');
+    return sampleSize < player.gameCount ? `${sampleSize} of ${gameCountText}` : gameCountText;
+  }
   return joinDetails(
     formatCount(player.gameCount, 'game'),
     recordedCount < player.gameCount && `${recordedCount} recorded`,
   );
 }
 
-/** Returns the name of a sole leader, or "3 tied" for a tie. */
-export function formatLeaderNames(rows) {
-  return rows.length === 1 ? rows[0].player.name : `${rows.length} tied`;
+/** Returns "didn’t bowl" when none of `rows` had the board's role, and otherwise null. */
+function findAbsenceLabel({ kind, role }, rows) {
+  const isMeasured = kind === BoardKind.MEASUREMENT || kind === BoardKind.BEST;
+  return !isMeasured && rows.every(row => row.roleGameCount === 0) ? role.absenceLabel : null;
+}
+
+/** Says why a row with values has no rate: "Runs: 74, not out". */
+function describeUndefinedRate({ rate, numeratorStat }, row) {
+  if (row.denominator > 0) {
+    return `More than the ${rate.denominatorLabel}, so no rate`;
+  }
+  const reason = rate.zeroDenominatorLabel ?? `no ${rate.denominatorLabel}`;
+  return numeratorStat
+    ? `${numeratorStat.name}: ${formatNumber(row.numerator)}, ${reason}`
+    : capitalizeText(reason);
+}
+
+/** Says why `row` has no rank. */
+export function describeUnrankedRow(board, row) {
+  return row.isBlank
+    ? capitalizeText(findAbsenceLabel(board, [row]) ?? 'not recorded')
+    : describeUndefinedRate(board, row);
+}
+
+/** The line under a name: the games behind the value, or why there is no rank, and the status. */
+export function formatRowDetail(board, row) {
+  return joinDetails(
+    row.isRankable ? formatGameCounts(board, row) : describeUnrankedRow(board, row),
+    formatPlayerStatus(row.player),
+  );
+}
+
+/** Names the blank `rows` that share one line: "7 didn’t bowl". */
+export function formatBlankRows(board, rows) {
+  const fallbackLabel = rows[0].isRankable ? 'with none recorded' : 'not recorded';
+  return `${rows.length} ${findAbsenceLabel(board, rows) ?? fallbackLabel}`;
+}
+
+/** Returns the name of the only one of `players`, or "3 tied". */
+export function formatTiedNames(players) {
+  return players.length === 1 ? players[0].displayName : `${players.length} tied`;
 }

@@ -1,89 +1,178 @@
 import { computeWilsonInterval } from '../../../statistics/intervals';
 import { roundValue } from '../../../utils/numberParsing';
+import { BoardKind, getStatBoardKind, listDifferenceStats } from './boardKinds';
 
-export const MINIMUM_AVERAGE_GAME_COUNT = 3;
-export const MINIMUM_ATTEMPT_COUNT = 10;
+export const MIN_AVERAGE_GAME_COUNT = 3;
+export const MIN_ATTEMPT_COUNT = 10;
+// A workload is small when the highest one is more than this many times as large.
+export const MAX_WORKLOAD_RATIO = 5;
 
-function indexByPlayerId(rows) {
-  return new Map(rows.map(row => [row.playerId, row]));
+const NO_TOTALS = { total: null, recordedCount: 0 };
+
+/** Returns the league's rates that divide one sum by another, the addends of OPS included. */
+export function listRatioRates(league) {
+  const rates = league.rates.flatMap(rate => (rate.addends.length > 0 ? rate.addends : rate));
+  return [...new Map(rates.map(rate => [rate.key, rate])).values()];
 }
 
-/** Adds `scoringLikelihood` to each player. It is null when `scorelessGameCounts` is null. */
-export function withScoringLikelihood(players, scorelessGameCounts) {
-  const countsByPlayerId = indexByPlayerId(scorelessGameCounts ?? []);
-  return players.map(player => ({
-    ...player,
-    scoringLikelihood:
-      scorelessGameCounts &&
-      computeWilsonInterval({
-        successCount: player.gameCount - (countsByPlayerId.get(player.id)?.gameCount ?? 0),
-        trialCount: player.gameCount,
-      }),
-  }));
+/** Returns the role with `roleKey`, or null, and for each player the games and workload in it. */
+function summarizeRole({ league, players, aggregates }, roleKey) {
+  const role = league.roles.find(({ key }) => key === roleKey) ?? null;
+  const gameCounts = aggregates.gameCountsByRoleKey.get(roleKey);
+  const workloadTotals = aggregates.totalsByStatId.get(role?.workloadStatId);
+  const getWorkload = player => workloadTotals?.get(player.id)?.total ?? 0;
+  const maxWorkload = Math.max(...players.map(getWorkload));
+  return {
+    role,
+    getGameCount: player => gameCounts?.get(player.id) ?? null,
+    hasSmallWorkload: player => getWorkload(player) * MAX_WORKLOAD_RATIO < maxWorkload,
+  };
+}
+
+function getSampleSize(kind, { player, roleGameCount, recordedCount }) {
+  if (kind === BoardKind.COUNT) {
+    return player.gameCount;
+  }
+  return kind === BoardKind.ROLE_COUNT ? roleGameCount : recordedCount;
 }
 
 /**
- * Builds a stat's board from `totals`, which has `{playerId, total, recordedCount}` for each player
- * with a value. A count is averaged over the games attended. A measurement or duration is averaged
- * over the games recorded, because its blank cannot mean zero.
+ * A row's `sampleSize` is the number of games that its average covers. `isBlank` is true when it has
+ * nothing to show; a blank count is still ranked.
  */
-export function buildStatBoard(stat, players, totals) {
-  const totalsByPlayerId = indexByPlayerId(totals);
+function buildStatBoard(stat, players, totalsByPlayerId, roleSummary) {
+  const kind = getStatBoardKind(stat);
   const rows = players.map(player => {
-    const { total, recordedCount = 0 } = totalsByPlayerId.get(player.id) ?? {};
-    const sampleSize = stat.valueType === 'count' ? player.gameCount : recordedCount;
-    const roundedTotal = recordedCount === 0 ? null : roundValue(total);
+    const totals = totalsByPlayerId.get(player.id) ?? NO_TOTALS;
+    const { recordedCount } = totals;
+    const roleGameCount = roleSummary.getGameCount(player);
+    const sampleSize = getSampleSize(kind, { player, roleGameCount, recordedCount });
+    const total = recordedCount === 0 ? null : roundValue(totals.total);
+    const hasSmallWorkload = kind === BoardKind.ROLE_COUNT && roleSummary.hasSmallWorkload(player);
     return {
       player,
-      total: roundedTotal,
+      total,
+      best: totals.best ?? null,
+      average: total === null ? null : total / sampleSize,
       recordedCount,
-      average: recordedCount === 0 ? null : roundedTotal / sampleSize,
-      isSmallSample: sampleSize > 0 && sampleSize < MINIMUM_AVERAGE_GAME_COUNT,
+      roleGameCount,
+      sampleSize,
+      isRankable: sampleSize > 0,
+      isBlank: kind === BoardKind.ROLE_COUNT ? sampleSize === 0 : recordedCount === 0,
+      isSmallSample: sampleSize > 0 && (sampleSize < MIN_AVERAGE_GAME_COUNT || hasSmallWorkload),
     };
   });
   const { key, name, higherIsBetter } = stat;
-  return { key, name, higherIsBetter, stat, rate: null, rows };
+  return { key, name, kind, higherIsBetter, stat, rate: null, role: roleSummary.role, rows };
 }
 
-function buildRateRow(rate, player, { numerator, denominator, recordedCount }) {
-  const hasValue = denominator > 0;
-  // Successes can exceed attempts in games that were saved while an input stat was disabled.
-  const hasInterval = rate.isProportion && numerator <= denominator;
-  const hasFewAttempts = rate.isProportion && denominator < MINIMUM_ATTEMPT_COUNT;
+function computeRatio(rate, totals) {
+  const numerator = roundValue(totals.numerator);
+  const denominator = roundValue(totals.denominator);
+  // Games saved before their constraints existed can have more successes than attempts.
+  const hasValue = denominator > 0 && !(rate.isProportion && numerator > denominator);
+  return {
+    numerator,
+    denominator,
+    recordedCount: totals.recordedCount,
+    value: hasValue ? (rate.multiplier * numerator) / denominator : null,
+  };
+}
+
+/** A rate with addends is the sum of their values, and has the other fields of the first. */
+function computeRate(rate, getTotals) {
+  if (rate.addends.length === 0) {
+    return computeRatio(rate, getTotals(rate));
+  }
+  const ratios = rate.addends.map(addend => computeRatio(addend, getTotals(addend)));
+  const hasValue = ratios.every(ratio => ratio.value !== null);
+  return {
+    ...ratios[0],
+    value: hasValue ? ratios.reduce((sum, ratio) => sum + ratio.value, 0) : null,
+  };
+}
+
+function buildRateRow(rate, player, { numerator, denominator, recordedCount, value }, roleSummary) {
+  const hasOnlyZeros = numerator === 0 && denominator === 0;
+  const hasSmallVolume = rate.isProportion
+    ? denominator < MIN_ATTEMPT_COUNT
+    : roleSummary.hasSmallWorkload(player);
   return {
     player,
     numerator: recordedCount === 0 ? null : numerator,
     denominator: recordedCount === 0 ? null : denominator,
+    value,
+    interval:
+      rate.isProportion && value !== null
+        ? computeWilsonInterval({ successCount: numerator, trialCount: denominator })
+        : null,
     recordedCount,
-    value: hasValue ? (rate.multiplier * numerator) / denominator : null,
-    interval: hasInterval
-      ? computeWilsonInterval({ successCount: numerator, trialCount: denominator })
-      : null,
-    isSmallSample: hasValue && (recordedCount < MINIMUM_AVERAGE_GAME_COUNT || hasFewAttempts),
+    roleGameCount: roleSummary.getGameCount(player),
+    sampleSize: recordedCount,
+    isRankable: value !== null,
+    isBlank: recordedCount === 0 || (hasOnlyZeros && !rate.zeroDenominatorLabel),
+    isSmallSample: value !== null && (recordedCount < MIN_AVERAGE_GAME_COUNT || hasSmallVolume),
+  };
+}
+
+function findOnlyStat(league, terms) {
+  return terms.length === 1 ? league.stats.find(stat => stat.id === terms[0].statId) : null;
+}
+
+/** `numeratorStat` and `denominatorStat` are null for a sum of several stats. */
+function buildRateBoard(rate, { league, players, aggregates }, roleSummary) {
+  const rows = players.map(player => {
+    const getTotals = ({ key }) => aggregates.totalsByRateKey.get(key).get(player.id);
+    return buildRateRow(rate, player, computeRate(rate, getTotals), roleSummary);
+  });
+  const { key, name, higherIsBetter } = rate;
+  return {
+    key,
+    name,
+    kind: BoardKind.RATE,
+    higherIsBetter,
+    stat: null,
+    rate,
+    numeratorStat: findOnlyStat(league, rate.numeratorTerms),
+    denominatorStat: findOnlyStat(league, rate.denominatorTerms),
+    role: roleSummary.role,
+    rows,
+  };
+}
+
+function addScoringLikelihood(player, scoringGameCounts) {
+  const scoringGameCount = scoringGameCounts?.get(player.id) ?? null;
+  return {
+    ...player,
+    scoringGameCount,
+    scoringLikelihood:
+      scoringGameCounts &&
+      computeWilsonInterval({ successCount: scoringGameCount, trialCount: player.gameCount }),
   };
 }
 
 /**
- * Builds a rate's board from the totals in `statBoards`, less the `exclusions`, which are each
- * player's games without a qualifying value. Such a game has no denominator value to subtract.
+ * Returns `{players, boards}` as plain data. Each enabled stat, difference and rate has a board with
+ * one unranked row per player, in name order. A player's `scoringLikelihood`, and a board's
+ * `scoringLabel`, are null in a league with no scoring stat.
  */
-export function buildRateBoard(rate, players, statBoards, exclusions) {
-  const exclusionsByPlayerId = indexByPlayerId(exclusions);
-  const sumTotals = (statIds, playerIndex) =>
-    statBoards
-      .filter(board => statIds.includes(board.stat.id))
-      .reduce((sum, board) => sum + (board.rows[playerIndex].total ?? 0), 0);
-
-  const rows = players.map((player, index) => {
-    const excluded = exclusionsByPlayerId.get(player.id) ?? { gameCount: 0, numerator: 0 };
-    return buildRateRow(rate, player, {
-      numerator: roundValue(
-        sumTotals(rate.numeratorStatIds, index) - roundValue(excluded.numerator),
-      ),
-      denominator: roundValue(sumTotals(rate.denominatorStatIds, index)),
-      recordedCount: player.gameCount - excluded.gameCount,
-    });
+export function buildLeaderboards(league, scopePlayers, aggregates) {
+  const { totalsByStatId, totalsByDifferenceKey, scoringGameCounts } = aggregates;
+  const players = scopePlayers.map(player => addScoringLikelihood(player, scoringGameCounts));
+  const context = { league, players, aggregates };
+  const scoringLabel = scoringGameCounts && league.scoringLabel;
+  const buildBoard = (stat, totals) => ({
+    ...buildStatBoard(stat, players, totals, summarizeRole(context, stat.roleKey)),
+    scoringLabel,
   });
-  const { key, name, higherIsBetter } = rate;
-  return { key, name, higherIsBetter, stat: null, rate, rows };
+  const boards = [
+    ...league.enabledStats.map(stat => buildBoard(stat, totalsByStatId.get(stat.id))),
+    ...listDifferenceStats(league).map(stat =>
+      buildBoard(stat, totalsByDifferenceKey.get(stat.key)),
+    ),
+    ...league.rates.map(rate =>
+      buildRateBoard(rate, context, summarizeRole(context, rate.roleKey)),
+    ),
+  ];
+  return { players, boards };
 }

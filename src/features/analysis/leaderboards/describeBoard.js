@@ -1,60 +1,40 @@
-import { isCountBoard } from './boardColumns';
-import { MINIMUM_ATTEMPT_COUNT, MINIMUM_AVERAGE_GAME_COUNT } from './buildBoards';
+export const NO_SCORING_STAT_TEXT =
+  'No scoring likelihood: none of this league’s stats counts as scoring.';
 
-export const NO_SCORING_STAT_TEXT = 'None of this league’s stats counts as scoring.';
+/** "hits + 2 × triples − errors" */
+function formatTerms(terms, stats) {
+  return terms
+    .map(({ statId, weight }, index) => {
+      const operator = weight < 0 ? '− ' : '+ ';
+      const factor = Math.abs(weight) === 1 ? '' : `${Math.abs(weight)} × `;
+      const name = stats.find(stat => stat.id === statId).name.toLowerCase();
+      return `${index === 0 && weight > 0 ? '' : operator}${factor}${name}`;
+    })
+    .join(' ');
+}
+
+function formatOperand(terms, stats) {
+  const text = formatTerms(terms, stats);
+  return terms.length === 1 && terms[0].weight === 1 ? text : `(${text})`;
+}
 
 /** "6 × runs conceded ÷ balls bowled" */
-function formatRateFormula({ multiplier, numeratorStatIds, denominatorStatIds }, stats) {
-  function formatSum(statIds) {
-    const names = stats.filter(stat => statIds.includes(stat.id)).map(stat => stat.name);
-    return names.length === 1 ? names[0] : `(${names.join(' + ')})`;
+function formatRateFormula({ addends, multiplier, numeratorTerms, denominatorTerms }, stats) {
+  if (addends.length > 0) {
+    return addends.map(addend => addend.name.toLowerCase()).join(' + ');
   }
-  const factorText = multiplier === 1 ? '' : `${multiplier} × `;
-  return `${factorText}${formatSum(numeratorStatIds)} ÷ ${formatSum(denominatorStatIds)}`.toLowerCase();
+  const factor = multiplier === 1 ? '' : `${multiplier} × `;
+  return `${factor}${formatOperand(numeratorTerms, stats)} ÷ ${formatOperand(denominatorTerms, stats)}`;
 }
 
-function listRateNotes(rate, stats) {
-  return [
-    {
-      term: rate.code,
-      text: `is ${formatRateFormula(rate, stats)}, over the games in which it was recorded.`,
-    },
-    rate.isProportion && { term: 'The range', text: 'under each value is its 95% interval.' },
-  ];
-}
-
-function createScoringNote(stats) {
-  const scoringNames = stats.filter(stat => stat.isScoring).map(stat => stat.name);
-  if (scoringNames.length === 0) {
-    return { term: 'No scoring likelihood.', text: NO_SCORING_STAT_TEXT };
+/** Returns how a board's value is computed from other stats of `league`, or null if it is not. */
+export function describeFormula({ stat, rate }, { stats, derivedStats }) {
+  if (rate) {
+    return `${rate.code} = ${formatRateFormula(rate, stats)}`;
   }
-  return {
-    term: 'Scores in',
-    text: `is scoring likelihood: the share of games with at least 1 in ${scoringNames.join(' or ')}. The range under it is its 95% interval.`,
-  };
-}
-
-function listStatNotes(board, stats) {
-  return [
-    isCountBoard(board)
-      ? { term: 'Per game', text: 'is the total divided by games played. A blank adds nothing.' }
-      : { term: 'Per recorded game', text: 'leaves out the games with a blank.' },
-    createScoringNote(stats),
-  ];
-}
-
-/** Returns the `{term, text}` notes that explain a board of a league with the enabled `stats`. */
-export function listBoardNotes(board, stats) {
-  const attemptsText = board.rate?.isProportion ? ` or ${MINIMUM_ATTEMPT_COUNT} attempts` : '';
-  return [
-    ...(board.rate ? listRateNotes(board.rate, stats) : listStatNotes(board, stats)),
-    board.rows.some(row => row.recordedCount < row.player.gameCount) && {
-      term: 'Recorded',
-      text: 'counts the games in which this stat was not left blank.',
-    },
-    board.rows.some(row => row.isSmallSample) && {
-      term: 'Small sample',
-      text: `means fewer than ${MINIMUM_AVERAGE_GAME_COUNT} games${attemptsText}. Those averages rank after the others.`,
-    },
-  ].filter(Boolean);
+  if (stat.isDifference) {
+    return `${stat.name} = ${formatTerms(stat.terms, stats)}`;
+  }
+  const derived = derivedStats.find(({ statId }) => statId === stat.id);
+  return derived ? `Where blank, ${stat.code} = ${formatTerms(derived.terms, stats)}` : null;
 }

@@ -1,6 +1,5 @@
 import { groupBy } from '../../../utils/collections';
 import { compareText, joinDetails, normalizeName } from '../../../utils/text';
-import { SPORT_TEMPLATES } from '../../sports/sportTemplates';
 
 /** An undefined `recentGameCount` means all games, and a null `position` any position. */
 export const DEFAULT_FILTERS = { recentGameCount: undefined, isActiveOnly: false, position: null };
@@ -18,22 +17,11 @@ export function hasFilters({ recentGameCount, isActiveOnly, position }) {
   return recentGameCount !== undefined || isActiveOnly || position !== null;
 }
 
-const TEMPLATE_POSITION_KEYS = new Set(
-  SPORT_TEMPLATES.flatMap(template => template.positions).map(normalizeName),
-);
-
-/**
- * Returns the distinct positions of `players`, ignoring case, in alphabetical order. Where `sport`
- * has positions of its own, those that belong only to other sports are left out.
- */
-export function listPositions(players, sport) {
-  const sportKeys = sport.positions.map(normalizeName);
-  const isOffered = key =>
-    sportKeys.length === 0 || sportKeys.includes(key) || !TEMPLATE_POSITION_KEYS.has(key);
+/** Returns the distinct positions of `players`, ignoring case, in alphabetical order. */
+export function listPositions(players) {
   const positions = players.flatMap(player => player.positions);
-  return [...groupBy(positions, normalizeName)]
-    .filter(([key]) => isOffered(key))
-    .map(([, spellings]) => spellings[0])
+  return [...groupBy(positions, normalizeName).values()]
+    .map(spellings => spellings[0])
     .sort(compareText);
 }
 

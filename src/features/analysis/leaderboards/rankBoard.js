@@ -1,5 +1,5 @@
 import { assignRanks } from '../../../statistics/ranking';
-import { getDefaultColumn, isCountBoard, listColumns } from './boardColumns';
+import { getDefaultColumn, listColumns } from './boardColumns';
 
 export const PLAYER_COLUMN_KEY = 'player';
 
@@ -8,11 +8,6 @@ const TIE_TOLERANCE = 1e-9;
 
 export function hasValues(board) {
   return board.rows.some(row => row.recordedCount > 0);
-}
-
-/** A blank count ranks as zero. A missing measurement, duration or rate has no rank. */
-function isRankable(board, row) {
-  return board.rate ? row.value !== null : isCountBoard(board) || row.recordedCount > 0;
 }
 
 function createComparator(column, isAscending) {
@@ -27,7 +22,7 @@ function createComparator(column, isAscending) {
 /** Returns the rows that have a rank in `column`, best first, each with its `rank`. */
 export function rankRows(board, column = getDefaultColumn(board)) {
   return assignRanks(
-    board.rows.filter(row => isRankable(board, row)),
+    board.rows.filter(row => row.isRankable),
     createComparator(column, !column.higherIsBetter),
   );
 }
@@ -35,6 +30,15 @@ export function rankRows(board, column = getDefaultColumn(board)) {
 /** Returns the sort that lists the best value of `column` first. */
 export function createBestFirstSort(column) {
   return { columnKey: column.key, isAscending: !column.higherIsBetter };
+}
+
+/** Puts a rate's rows that have values, such as a batter who was never out, before the blank ones. */
+function sortUnrankedRows({ higherIsBetter }, rows) {
+  const direction = higherIsBetter ? -1 : 1;
+  const rowsWithValues = rows
+    .filter(row => !row.isBlank)
+    .sort((left, right) => direction * (left.numerator - right.numerator));
+  return [...rowsWithValues, ...rows.filter(row => row.isBlank)];
 }
 
 /**
@@ -56,5 +60,11 @@ export function sortRows(board, { columnKey, isAscending }) {
   } else if (!isAscending) {
     sortedRows.reverse();
   }
-  return [...sortedRows, ...rows.filter(row => row.rank === null)];
+  return [
+    ...sortedRows,
+    ...sortUnrankedRows(
+      board,
+      rows.filter(row => row.rank === null),
+    ),
+  ];
 }

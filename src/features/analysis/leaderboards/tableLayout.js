@@ -11,43 +11,58 @@ import { listColumns } from './boardColumns';
 
 // Approximate advance widths of the table's two text sizes, in points.
 const VALUE_CHARACTER_WIDTH = 9.5;
-const HEADING_CHARACTER_WIDTH = 6.5;
-const SORT_ICON_WIDTH = 13;
-const PREFERRED_PLAYER_COLUMN_WIDTH = 145;
-const MINIMUM_PLAYER_COLUMN_WIDTH = 96;
-const MAXIMUM_HEADING_LINE_LENGTH = 12;
+const HEADING_CHARACTER_WIDTH = 6.3;
+const SORT_ICON_WIDTH = 12;
 
-function estimateHeadingWidth(characterCount) {
-  return characterCount * HEADING_CHARACTER_WIDTH + SORT_ICON_WIDTH;
+const ROW_PADDING = 10;
+export const RANK_WIDTH = 20;
+const MIN_PLAYER_COLUMN_WIDTH = 84;
+const PREFERRED_PLAYER_COLUMN_WIDTH = 132;
+const MAX_EXTRA_COLUMN_WIDTH = 24;
+
+/** Returns the character count of the longer line of `label`, broken into two at the best space. */
+function countLongerLineLength(label) {
+  const lengths = [...label.matchAll(/ /g)].map(({ index }) =>
+    Math.max(index, label.length - index - 1),
+  );
+  return Math.min(label.length, ...lengths);
 }
 
-/** A column never breaks a value or a word. Spare width is shared by preferred width. */
-function buildColumnStyle(column, rows, scale) {
-  const minWidth = Math.max(
-    MIN_TOUCH_SIZE,
-    ...column.label.split(' ').map(word => estimateHeadingWidth(word.length) * scale),
-    ...rows.map(row => column.formatValue(row).length * VALUE_CHARACTER_WIDTH * scale),
+/** A column never breaks a value, and its heading takes at most two lines. */
+function measureColumn(column, rows, isSorted) {
+  return Math.max(
+    countLongerLineLength(column.label) * HEADING_CHARACTER_WIDTH +
+      (isSorted ? SORT_ICON_WIDTH : 0),
+    ...rows.map(row => column.formatValue(row).length * VALUE_CHARACTER_WIDTH),
   );
-  const headingWidth = estimateHeadingWidth(
-    Math.min(column.label.length, MAXIMUM_HEADING_LINE_LENGTH),
-  );
-  return { flex: Math.max(minWidth + spacing.sm, headingWidth), minWidth };
 }
 
 /**
- * Returns the board's `columns`, each with the `style` that aligns it across virtualised rows.
- * `isStacked` is true when they leave too little width for a name, which then has its own line.
+ * Returns the board's `columns`, each with a `width` in points, and the player's cell takes the
+ * rest. Flexible columns with a minWidth would be sized differently by Yoga and by a browser.
+ * `isStacked` is true when they leave too little for a name, which then has its own line.
  */
-export function useTableLayout(board) {
-  const { width, fontScale } = useWindowDimensions();
+export function computeTableLayout(board, sortedColumnKey, { width, fontScale }) {
   const scale = Math.min(fontScale, MAX_FONT_SCALE);
-  const columns = listColumns(board).map(column => ({
-    ...column,
-    style: buildColumnStyle(column, board.rows, scale),
-  }));
-  const valuesWidth = columns.reduce((sum, { style }) => sum + style.minWidth + spacing.xs, 0);
-  const playerWidth = width - 2 * (SCREEN_GUTTER + spacing.md) - valuesWidth;
-  return { columns, isStacked: playerWidth < MINIMUM_PLAYER_COLUMN_WIDTH * scale };
+  const columns = listColumns(board);
+  const minWidths = columns.map(column =>
+    Math.max(
+      MIN_TOUCH_SIZE,
+      measureColumn(column, board.rows, column.key === sortedColumnKey) * scale,
+    ),
+  );
+  const valuesWidth = minWidths.reduce((sum, minWidth) => sum + minWidth + spacing.xs, 0);
+  const playerWidth = width - 2 * (SCREEN_GUTTER + ROW_PADDING + 1) - valuesWidth;
+  const spareWidth = Math.max(playerWidth - PREFERRED_PLAYER_COLUMN_WIDTH * scale, 0);
+  const extraWidth = Math.min(spareWidth / columns.length, MAX_EXTRA_COLUMN_WIDTH);
+  return {
+    columns: columns.map((column, index) => ({ ...column, width: minWidths[index] + extraWidth })),
+    isStacked: playerWidth < MIN_PLAYER_COLUMN_WIDTH * scale,
+  };
+}
+
+export function useTableLayout(board, sortedColumnKey) {
+  return computeTableLayout(board, sortedColumnKey, useWindowDimensions());
 }
 
 /** The header and the rows are separate list items that together draw one card. */
@@ -57,10 +72,12 @@ export const useTableStyles = createStyleHook(colors => ({
     borderColor: colors.divider,
     borderTopWidth: 0,
     borderWidth: 1,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: ROW_PADDING,
   },
+  // Covers the rows that scroll behind the header's rounded corners.
+  headerBackground: { backgroundColor: colors.screen },
   firstRow: { borderTopLeftRadius: radii.lg, borderTopRightRadius: radii.lg, borderTopWidth: 1 },
   lastRow: { borderBottomLeftRadius: radii.lg, borderBottomRightRadius: radii.lg },
   line: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs },
-  playerCell: { alignItems: 'center', flex: PREFERRED_PLAYER_COLUMN_WIDTH, flexDirection: 'row' },
+  playerCell: { alignItems: 'center', flex: 1, flexDirection: 'row' },
 }));

@@ -6,24 +6,30 @@ import { ListRow } from '../../../components/ListRow';
 import { spacing } from '../../../theme';
 import { formatFullDate } from '../../../utils/dates';
 import { formatValue } from '../../../utils/numberFormatting';
+import { joinDetails } from '../../../utils/text';
 import { ResultBadge } from '../../games/components/ResultBadge';
-import { formatScore, RESULT_LABELS } from '../../games/gameOutcome';
+import { formatDecider, formatScore, RESULT_LABELS } from '../../games/gameOutcome';
+import { appendUnit } from '../leaderboards/boardFormatting';
 
-export function GameLogRow({ game, stats, onPress }) {
-  const recordedStats = stats.filter(stat => stat.id in game.values);
+export function GameLogRow({ game, league, onPress }) {
+  const decider = formatDecider(game, league.sport.shootOut);
+  const recordedStats = league.enabledStats.filter(stat => stat.id in game.values);
   const formatStatValue = stat => formatValue(game.values[stat.id], stat);
   const label = [
     `vs ${game.opponent}`,
     formatFullDate(game.date),
     `${RESULT_LABELS[game.result]} ${formatScore(game) ?? ''}`.trim(),
-    ...recordedStats.map(stat => `${stat.name} ${formatStatValue(stat)}`),
-  ].join(', ');
+    decider,
+    ...recordedStats.map(stat => `${stat.name} ${appendUnit(formatStatValue(stat), stat)}`),
+  ]
+    .filter(Boolean)
+    .join(', ');
 
   return (
     <Card label={label} onPress={onPress} style={styles.card}>
       <ListRow
         title={`vs ${game.opponent}`}
-        detail={formatFullDate(game.date)}
+        detail={joinDetails(formatFullDate(game.date), decider)}
         leading={<ResultBadge result={game.result} />}
         trailing={
           <AppText variant="subheading" isTabular>

@@ -17,7 +17,7 @@ function StatChart({ stat, games }) {
   const recordedPoints = points.filter(point => point.value !== null);
   const values = recordedPoints.map(point => point.value);
   const formatTick = value => formatValue(value, stat);
-  const isCount = stat.valueType === 'count';
+  const isCount = stat.valueType === 'count' && !stat.ranksByBest;
   // The lowest recorded count would ignore the blank games, which count as none.
   const caption = joinDetails(
     stat.higherIsBetter || isCount
@@ -37,6 +37,7 @@ function StatChart({ stat, games }) {
           label={label}
           dates={points.map(point => point.date)}
           values={points.map(point => point.value)}
+          formatTick={formatTick}
         />
       ) : (
         <LineChart label={label} series={[{ points: recordedPoints }]} formatTick={formatTick} />

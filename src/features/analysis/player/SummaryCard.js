@@ -3,31 +3,39 @@ import { Card } from '../../../components/Card';
 import { StatStrip } from '../../../components/StatStrip';
 import { spacing } from '../../../theme';
 import { formatCount } from '../../../utils/text';
-import { formatRecord } from '../../games/gameRecord';
+import { computeRecord, formatRecord } from '../../games/gameRecord';
+import { formatPlayerStatus } from '../../players/playerStatus';
 import { Note } from '../components/Note';
 import { formatEstimate, formatInterval } from '../intervalFormatting';
 import { NO_SCORING_STAT_TEXT } from '../leaderboards/describeBoard';
+import { describeFilters, hasFilters } from '../leaderboards/filters';
 
-function describeScoring({ gameCount, scoringLikelihood }) {
-  const scoringGameCount = Math.round(scoringLikelihood.estimate * gameCount);
+function describeScoring({ gameCount, scoringGameCount, scoringLikelihood }) {
   return `Scored in ${scoringGameCount} of ${formatCount(gameCount, 'game')} (95% CI ${formatInterval(scoringLikelihood)}).`;
 }
 
-export function SummaryCard({ player }) {
-  const { gameCount, scoringLikelihood } = player;
+/** `games` are those that `player` attended. `boardFilters` are those of the board that led here. */
+export function SummaryCard({ player, games, scoringLabel, boardFilters }) {
+  const { scoringLikelihood } = player;
+  const status = formatPlayerStatus(player);
   return (
     <Card style={styles.card}>
       <StatStrip
         valueVariant="heading"
         items={[
-          { label: 'Played', value: gameCount },
-          { label: 'Record', value: formatRecord(player) },
-          { label: 'Scores in', value: formatEstimate(scoringLikelihood), color: 'accentText' },
+          { label: 'Played', value: games.length },
+          { label: 'W–L–D', value: formatRecord(computeRecord(games)) },
+          { label: scoringLabel, value: formatEstimate(scoringLikelihood), color: 'accentText' },
         ]}
       />
       <Note text={scoringLikelihood ? describeScoring(player) : NO_SCORING_STAT_TEXT} />
-      {!player.active && (
-        <Note icon="pause-circle-outline" text="Inactive. Past games still count." />
+      {status && <Note icon="account-outline" text={`${status}. Their games still count.`} />}
+      {boardFilters && hasFilters(boardFilters) && (
+        <Note
+          icon="filter-outline"
+          color="accentText"
+          text={`This screen covers all games and players. The leaderboard was filtered: ${describeFilters(boardFilters)}.`}
+        />
       )}
     </Card>
   );

@@ -1,88 +1,89 @@
+import { BLANK_TEXT, formatMean, formatOrdinal } from '../../../utils/numberFormatting';
+import { joinDetails } from '../../../utils/text';
+import { getDefaultColumn, listColumns, SCORING_COLUMN_KEY } from '../leaderboards/boardColumns';
 import {
-  BLANK_TEXT,
-  formatNumber,
-  formatOrdinal,
-  formatValue,
-} from '../../../utils/numberFormatting';
-import { capitalizeText, formatCount, joinDetails } from '../../../utils/text';
-import { isCountBoard } from '../leaderboards/boardColumns';
-import {
-  formatAverage,
-  formatDenominator,
-  formatRate,
+  appendUnit,
+  describeUnrankedRow,
+  formatGameCounts,
   formatRateInterval,
 } from '../leaderboards/boardFormatting';
+import { BoardKind } from '../leaderboards/boardKinds';
 import { hasValues, rankRows } from '../leaderboards/rankBoard';
 
-function describeCount(row) {
-  const { total, average, recordedCount, player } = row;
+/** "2.00 per game", "Total: 6" or "Overs: 7.3" */
+function describeCell(column, row) {
+  return column.key === 'average'
+    ? `${column.formatValue(row)} ${column.label.toLowerCase()}`
+    : `${column.label}: ${column.formatValue(row)}`;
+}
+
+function describeCount({ stat }, row, [totalColumn, averageColumn]) {
+  const { total, recordedCount, player } = row;
   return {
-    valueText: formatNumber(total),
+    valueText: appendUnit(totalColumn.formatValue(row), stat),
     detail: joinDetails(
-      `${formatAverage(average, 'count')} per game`,
+      describeCell(averageColumn, row),
       recordedCount < player.gameCount &&
-        `${formatAverage(total / recordedCount, 'count')} per recorded game`,
+        `${formatMean(total / recordedCount, stat)} per recorded game`,
     ),
   };
 }
 
-function describeMeasurement({ total, average, recordedCount }, { valueType }) {
+/** The value is that of the default column, and the detail gives the other one. */
+function describeRankedValue(board, row, columns) {
+  const defaultColumn = getDefaultColumn(board);
+  const otherColumn = columns.find(column => column.key !== defaultColumn.key);
   return {
-    valueText: formatAverage(average, valueType),
+    valueText: defaultColumn.formatValue(row),
     detail: joinDetails(
-      `Average of ${formatCount(recordedCount, 'recorded game')}`,
-      `total ${formatValue(total, { valueType })}`,
-    ),
-  };
-}
-
-function describeRate(row, rate) {
-  return {
-    valueText: formatRate(row.value, rate),
-    detail: joinDetails(
-      `${capitalizeText(rate.denominatorLabel)}: ${formatDenominator(row, rate)}`,
-      row.interval && `95% CI ${formatRateInterval(row.interval, rate)}`,
+      board.stat && defaultColumn.label,
+      describeCell(otherColumn, row),
+      row.interval
+        ? `95% CI ${formatRateInterval(row.interval, board.rate)}`
+        : formatGameCounts(board, row),
     ),
   };
 }
 
 function describeRow(board, row) {
-  if (row.recordedCount === 0) {
-    return { valueText: BLANK_TEXT, detail: 'Not recorded' };
+  if (row.isBlank || !row.isRankable) {
+    return { valueText: BLANK_TEXT, detail: describeUnrankedRow(board, row) };
   }
-  if (board.rate) {
-    return describeRate(row, board.rate);
-  }
-  return isCountBoard(board) ? describeCount(row) : describeMeasurement(row, board.stat);
+  const columns = listColumns(board).filter(column => column.key !== SCORING_COLUMN_KEY);
+  const describeValue = board.kind === BoardKind.COUNT ? describeCount : describeRankedValue;
+  return describeValue(board, row, columns);
 }
 
-/** "2nd of 14", "Tied 2nd of 14", or null for a player without a rank. */
+/** "2nd of 14", or "Tied 2nd of 14". */
 function describeRank(board, playerId) {
   const rankedRows = rankRows(board);
-  const rank = rankedRows.find(row => row.player.id === playerId)?.rank;
-  if (rank === undefined) {
-    return null;
-  }
+  const { rank } = rankedRows.find(row => row.player.id === playerId);
   const isTied = rankedRows.filter(row => row.rank === rank).length > 1;
   return `${isTied ? 'Tied ' : ''}${formatOrdinal(rank)} of ${rankedRows.length}`;
 }
 
-/** Describes one player's value and rank on each of `boards` on which anyone has a value. */
+/**
+ * Returns one player's `{key, name, valueText, detail, rankText}` on each of `boards` on which anyone
+ * has a value, except those of a role that the player never had. `rankText` can be null.
+ */
 export function listStandings(boards, playerId) {
-  return boards.filter(hasValues).map(board => {
+  return boards.filter(hasValues).flatMap(board => {
     const row = board.rows.find(({ player }) => player.id === playerId);
+    if (row.roleGameCount === 0) {
+      return [];
+    }
     const { valueText, detail } = describeRow(board, row);
-    const isBlankAtBottom = row.recordedCount === 0 && board.higherIsBetter;
+    const hasRank = row.isRankable && !(row.isBlank && board.higherIsBetter);
     return {
       key: board.key,
       name: board.name,
       valueText,
       detail: joinDetails(
         detail,
-        !board.higherIsBetter && 'lower is better',
-        row.isSmallSample && row.recordedCount > 0 && 'small sample',
+        hasRank && !board.higherIsBetter && 'lower is better',
+        !row.isBlank && row.isSmallSample && board.kind !== BoardKind.BEST && 'small sample',
       ),
-      rankText: isBlankAtBottom ? null : describeRank(board, playerId),
+      rankText: hasRank ? describeRank(board, playerId) : null,
     };
   });
 }

@@ -9,6 +9,7 @@ import { RouteName } from '../../../navigation/routeNames';
 import { joinDetails } from '../../../utils/text';
 import { useGetLeagueQuery } from '../../leagues/leaguesApi';
 import { useGetPlayerQuery } from '../../players/playersApi';
+import { withDerivedValues } from '../../sports/lineValues';
 import { useGetGameLogQuery, useGetImpactQuery, useGetLeaderboardsQuery } from '../analysisApi';
 import { GameEditorEmptyState } from '../components/emptyStates';
 import { ContextSections } from '../player/ContextSections';
@@ -18,13 +19,21 @@ import { StandingsSection } from '../player/StandingsSection';
 import { StatChartSection } from '../player/StatChartSection';
 import { SummaryCard } from '../player/SummaryCard';
 
-function PlayerAnalysis({ league, impactRow, leaderboards, gameLog, statId, navigation }) {
+function PlayerAnalysis({ league, impactRow, leaderboards, gameLog, statId, filters, navigation }) {
   const { playerId } = impactRow;
-  const { games } = gameLog;
+  const games = gameLog.games.map(game => ({
+    ...game,
+    values: withDerivedValues(league, game.values),
+  }));
   const isFirstRender = useIsFirstRender();
   const header = (
     <View style={styles.header}>
-      <SummaryCard player={leaderboards.players.find(({ id }) => id === playerId)} />
+      <SummaryCard
+        player={leaderboards.players.find(({ id }) => id === playerId)}
+        games={games}
+        scoringLabel={league.scoringLabel}
+        boardFilters={filters}
+      />
       <ImpactSection leagueId={league.id} impactRow={impactRow} />
       {!isFirstRender && (
         <>
@@ -44,7 +53,7 @@ function PlayerAnalysis({ league, impactRow, leaderboards, gameLog, statId, navi
       renderItem={({ item }) => (
         <GameLogRow
           game={item}
-          stats={league.enabledStats}
+          league={league}
           onPress={() => navigation.navigate(RouteName.GAME_DETAIL, { gameId: item.id })}
         />
       )}
@@ -52,9 +61,9 @@ function PlayerAnalysis({ league, impactRow, leaderboards, gameLog, statId, navi
   );
 }
 
-/** The optional `statId` parameter selects the stat that is charted first. */
+/** A leaderboard also passes `statId`, the stat that is charted first, and its `filters`. */
 export function LeaguePlayerScreen({ navigation, route }) {
-  const { leagueId, playerId, statId } = route.params;
+  const { leagueId, playerId, statId, filters } = route.params;
   const queries = [
     useGetLeagueQuery(leagueId),
     useGetPlayerQuery(playerId),
@@ -66,10 +75,11 @@ export function LeaguePlayerScreen({ navigation, route }) {
   function renderScreen(league, player, impact, leaderboards, gameLog) {
     const impactRow = impact.find(row => row.playerId === playerId);
     // After a write the two queries reload separately, so only one may have the player.
-    const hasGames = impactRow && leaderboards.players.some(({ id }) => id === playerId);
+    const participant = leaderboards.players.find(({ id }) => id === playerId);
+    const hasGames = impactRow && participant;
     return (
       <Screen
-        title={player.name}
+        title={participant?.displayName ?? player.name}
         subtitle={joinDetails(league.name, league.season)}
         actions={
           <IconButton
@@ -86,6 +96,7 @@ export function LeaguePlayerScreen({ navigation, route }) {
             leaderboards={leaderboards}
             gameLog={gameLog}
             statId={statId}
+            filters={filters}
             navigation={navigation}
           />
         ) : (

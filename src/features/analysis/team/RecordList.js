@@ -3,13 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { ListRow } from '../../../components/ListRow';
 import { SectionHeading } from '../../../components/SectionHeading';
+import { spacing } from '../../../theme';
 import { formatCount, joinDetails } from '../../../utils/text';
 import { formatRecord } from '../../games/gameRecord';
 import { GameListSheet } from '../components/GameListSheet';
 import { Note } from '../components/Note';
 import { PagedRowCard } from '../components/PagedRowCard';
 import { formatEstimate, formatInterval } from '../intervalFormatting';
-import { MINIMUM_MEANINGFUL_GAME_COUNT, Warning, WARNING_TEXTS } from '../warnings';
+import { MIN_MEANINGFUL_GAME_COUNT, Warning, WARNING_TEXTS } from '../warnings';
 
 function hasInsufficientData(group) {
   return group.warnings.includes(Warning.INSUFFICIENT_DATA);
@@ -55,7 +56,11 @@ export function RecordList({ title, groups }) {
   }
   return (
     <View style={styles.section}>
-      <SectionHeading title={title} />
+      <SectionHeading title={title}>
+        <AppText variant="caption" color="textSecondary">
+          Won–lost–drawn
+        </AppText>
+      </SectionHeading>
       <PagedRowCard
         title={title}
         items={groups}
@@ -65,7 +70,7 @@ export function RecordList({ title, groups }) {
       />
       {groups.some(hasInsufficientData) && (
         <Note
-          text={`${WARNING_TEXTS[Warning.INSUFFICIENT_DATA]}: a win rate appears after ${MINIMUM_MEANINGFUL_GAME_COUNT}.`}
+          text={`${WARNING_TEXTS[Warning.INSUFFICIENT_DATA]}: a win rate appears after ${MIN_MEANINGFUL_GAME_COUNT}.`}
         />
       )}
       {openGroup && (
@@ -83,4 +88,4 @@ export function RecordList({ title, groups }) {
   );
 }
 
-const styles = StyleSheet.create({ section: { gap: 10 } });
+const styles = StyleSheet.create({ section: { gap: 10, marginTop: spacing.sm } });

@@ -2,6 +2,8 @@ import { ScreenScrollView } from '../../../components/ScreenContent';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { Note } from '../components/Note';
 import { GapBanners } from '../dataQuality/GapBanners';
+import { summarizeTeamRecords } from '../records/describeRecords';
+import { TeamRecords } from '../records/TeamRecords';
 import { computeTeamSummary } from './computeTeamSummary';
 import { RecordList } from './RecordList';
 import { ScoresCard } from './ScoresCard';
@@ -21,6 +23,7 @@ export function TeamView({ league, games, gaps }) {
           <ScoresCard scores={summary.scores} />
         </>
       )}
+      <TeamRecords summaries={summarizeTeamRecords(games)} />
       <RecordList title="By opponent" groups={summary.opponents} />
       <RecordList title="By venue" groups={summary.venues} />
       <SectionHeading title="Data quality" />

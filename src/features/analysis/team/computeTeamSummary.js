@@ -50,7 +50,7 @@ function computeStreaks(games) {
 }
 
 function summarizeScores(games) {
-  const scoredGames = games.filter(game => game.ourScore !== null).reverse();
+  const scoredGames = games.filter(game => game.ourScore !== null && !game.isForfeit).reverse();
   if (scoredGames.length === 0) {
     return null;
   }
@@ -66,8 +66,8 @@ function summarizeScores(games) {
 }
 
 /**
- * Summarizes one or more `games`, given newest first. `scores` covers the games that have a score,
- * oldest first, and is null when none has.
+ * Summarizes one or more `games`, given newest first. `scores` covers the games that were played and
+ * have a score, oldest first, and is null without any.
  */
 export function computeTeamSummary(games) {
   return {

@@ -1,0 +1,18 @@
+import { SectionHeading } from '../../../components/SectionHeading';
+import { RecordCard } from './RecordCard';
+
+const ICONS_BY_KEY = { biggestWin: 'trending-up', biggestLoss: 'trending-down' };
+
+/** Shows the `summaries` of summarizeTeamRecords, or nothing without any. */
+export function TeamRecords({ summaries }) {
+  return (
+    summaries.length > 0 && (
+      <>
+        <SectionHeading title="Team records" />
+        {summaries.map(summary => (
+          <RecordCard key={summary.key} summary={summary} icon={ICONS_BY_KEY[summary.key]} />
+        ))}
+      </>
+    )
+  );
+}

@@ -1,0 +1,97 @@
+import { OLDEST_FIRST_SQL } from '../../games/gameOrder';
+import { selectLeague } from '../../leagues/leaguesRepository';
+import { buildGameScope, limitScopeToPlayers } from '../gameScope';
+import {
+  BoardKind,
+  getStatBoardKind,
+  isFaultCount,
+  listDifferenceStats,
+} from '../leaderboards/boardKinds';
+import {
+  buildBlankLinesSql,
+  buildComputedValuesSql,
+  buildValueSql,
+  buildValuesSql,
+} from '../lineSql';
+
+/** A query for the value of a role's count in each line of that role. A blank there is a zero. */
+function buildRoleValuesSql(scope, league, stat) {
+  const role = league.roles.find(({ key }) => key === stat.roleKey);
+  return `SELECT playerId, gameId, IFNULL(${buildValueSql(league, stat.id)}, 0) AS value
+    FROM (
+      SELECT leagueId, playerId, gameId FROM Attendance WHERE ${scope.condition}
+      EXCEPT ${buildBlankLinesSql(scope, role.statIds)}
+    ) AS Line`;
+}
+
+function buildRecordValuesSql(scope, league, stat) {
+  if (stat.isDifference) {
+    return buildComputedValuesSql(scope, stat.terms, []);
+  }
+  return getStatBoardKind(stat) === BoardKind.ROLE_COUNT
+    ? buildRoleValuesSql(scope, league, stat)
+    : buildValuesSql(scope, league, stat.id);
+}
+
+/** Returns the `{playerId, gameId, value}` of `valuesSql` with the best value, oldest first. */
+function selectBestValues(database, valuesSql, { higherIsBetter }) {
+  return database.selectRows(
+    `WITH Candidate AS NOT MATERIALIZED (${valuesSql})
+     SELECT playerId, gameId, value FROM Candidate CROSS JOIN Game ON Game.id = gameId
+     WHERE value = (SELECT ${higherIsBetter ? 'MAX' : 'MIN'}(value) FROM Candidate)
+     ORDER BY ${OLDEST_FIRST_SQL}, playerId`,
+  );
+}
+
+/**
+ * Compares `stats` in order: the first picks the lines, and each later one, in which a blank is a
+ * zero, decides between those still tied.
+ */
+async function selectRecord({ database, league, scope }, { key, name, separator = '' }, stats) {
+  const [firstStat, ...laterStats] = stats;
+  let rows = await selectBestValues(
+    database,
+    buildRecordValuesSql(scope, league, firstStat),
+    firstStat,
+  );
+  if (rows.length === 0 || (firstStat.higherIsBetter && rows[0].value <= 0)) {
+    return [];
+  }
+  const values = [rows[0].value];
+  for (const stat of laterStats) {
+    const tiedLines = rows.map(row => `(${league.id}, ${row.playerId}, ${row.gameId})`);
+    rows = await selectBestValues(
+      database,
+      `WITH Line (leagueId, playerId, gameId) AS (VALUES ${tiedLines})
+       SELECT playerId, gameId, IFNULL(${buildValueSql(league, stat.id)}, 0) AS value FROM Line`,
+      stat,
+    );
+    values.push(rows[0].value);
+  }
+  const holders = rows.map(({ playerId, gameId }) => ({ playerId, gameId }));
+  return { key, name, stats, values, separator, holders };
+}
+
+/**
+ * Returns the best single game of each of the league's figures and stats, among `playerIds` and in
+ * all games or the latest `recentGameCount`; null for a missing league. A record is `{key, name,
+ * stats, values, separator, holders}`, with a `{playerId, gameId}` per holder, oldest first.
+ * A workload has no record, and neither has a fault count, whose best is any game without one.
+ */
+export async function selectRecords(services, { leagueId, recentGameCount, playerIds }) {
+  const league = await selectLeague(services, leagueId);
+  if (league === null) {
+    return null;
+  }
+  const scope = limitScopeToPlayers(buildGameScope(leagueId, recentGameCount), playerIds);
+  const context = { database: services.database, league, scope };
+  const findStat = statId => league.stats.find(stat => stat.id === statId);
+  const stats = [...league.enabledStats, ...listDifferenceStats(league)].filter(
+    stat => !stat.isWorkload && !isFaultCount(stat),
+  );
+  const records = await Promise.all([
+    ...league.figures.map(figure => selectRecord(context, figure, figure.statIds.map(findStat))),
+    ...stats.map(stat => selectRecord(context, stat, [stat])),
+  ]);
+  return records.flat();
+}
