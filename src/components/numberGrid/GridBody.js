@@ -66,16 +66,13 @@ const Cells = memo(function CellsView({ grid, texts, hasTotals }) {
   );
 });
 
-/**
- * The closed cells and their totals. They mount and update in a background render, so a full box
- * score delays neither the screen nor a keystroke.
- */
+/** The closed cells and their totals. They update in a background render, after the input. */
 export function GridBody({ grid, hasTotals }) {
   const texts = useDeferredValue(useGridTexts(grid));
-  const deferredGrid = useDeferredValue(grid, null);
+  const deferredGrid = useDeferredValue(grid);
   return (
     <View style={{ minHeight: grid.rows.length * ROW_HEIGHT }}>
-      {deferredGrid && <Cells grid={deferredGrid} texts={texts} hasTotals={hasTotals} />}
+      <Cells grid={deferredGrid} texts={texts} hasTotals={hasTotals} />
     </View>
   );
 }

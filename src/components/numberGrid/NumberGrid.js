@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle, useRef } from 'react';
+import { useDeferredValue, useEffect, useImperativeHandle, useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useLayoutWidth } from '../../hooks/useLayoutWidth';
@@ -8,7 +8,14 @@ import { buildRowCells } from './buildRowCells';
 import { CellEditor } from './CellEditor';
 import { GridBody, hasTotal } from './GridBody';
 import { ColumnHeadings, RowNames } from './GridHeadings';
-import { CELL_GAP, getCellWidth, getColumnOffset, getNamesWidth, ROW_HEIGHT } from './gridMetrics';
+import {
+  CELL_GAP,
+  getCellWidth,
+  getColumnOffset,
+  getNamesWidth,
+  HEADER_HEIGHT,
+  ROW_HEIGHT,
+} from './gridMetrics';
 import { useStickyHeaderStyle } from './useStickyHeaderStyle';
 
 // The card's left padding and both of its borders.
@@ -60,26 +67,15 @@ function ErrorFocusHandler({ grid }) {
   return null;
 }
 
-/**
- * Number cells for a FormScreen: names stay at the left, columns scroll, and headings stay on top.
- * `grid` comes from useNumberGrid. With `totalsLabel`, the columns that have a total show it.
- */
-export function NumberGrid({ grid, totalsLabel }) {
+function GridContent({ grid, totalsLabel, width, stickyStyle }) {
   const { rows, columns, focusedCell } = grid;
   const hasTotals = Boolean(totalsLabel) && columns.some(hasTotal);
-  const containerRef = useRef(null);
-  const [cardWidth, handleCardLayout] = useLayoutWidth(
-    useWindowDimensions().width - 2 * SCREEN_GUTTER,
-  );
-  const stickyStyle = useStickyHeaderStyle(containerRef, (rows.length - 1) * ROW_HEIGHT);
   const scrollProps = useColumnScrollProps(grid);
-
   return (
-    <Card ref={containerRef} collapsable={false} onLayout={handleCardLayout} style={styles.card}>
-      <ErrorFocusHandler grid={grid} />
+    <>
       <RowNames
         rows={rows}
-        width={getNamesWidth(columns, cardWidth - CARD_INSET)}
+        width={getNamesWidth(columns, width)}
         focusedRowId={focusedCell?.row.id}
         totalsLabel={hasTotals && totalsLabel}
         stickyStyle={stickyStyle}
@@ -95,6 +91,40 @@ export function NumberGrid({ grid, totalsLabel }) {
           {focusedCell && <CellEditor grid={grid} />}
         </View>
       </ScrollView>
+    </>
+  );
+}
+
+/**
+ * Number cells for a FormScreen: names stay at the left, columns scroll, and headings stay on top.
+ * `grid` comes from useNumberGrid. With `totalsLabel`, the columns that have a total show it.
+ * The content mounts in a background render, so a full box score does not delay the screen.
+ */
+export function NumberGrid({ grid, totalsLabel }) {
+  const isMounted = useDeferredValue(true, false);
+  const containerRef = useRef(null);
+  const [cardWidth, handleCardLayout] = useLayoutWidth(
+    useWindowDimensions().width - 2 * SCREEN_GUTTER,
+  );
+  const rowsHeight = grid.rows.length * ROW_HEIGHT;
+  const stickyStyle = useStickyHeaderStyle(containerRef, rowsHeight - ROW_HEIGHT);
+
+  return (
+    <Card
+      ref={containerRef}
+      collapsable={false}
+      onLayout={handleCardLayout}
+      style={[styles.card, { minHeight: HEADER_HEIGHT + rowsHeight }]}
+    >
+      <ErrorFocusHandler grid={grid} />
+      {isMounted && (
+        <GridContent
+          grid={grid}
+          totalsLabel={totalsLabel}
+          width={cardWidth - CARD_INSET}
+          stickyStyle={stickyStyle}
+        />
+      )}
     </Card>
   );
 }
