@@ -13,7 +13,7 @@ import {
   HEADER_HEIGHT,
   ROW_HEIGHT,
 } from './gridMetrics';
-import { readFocusedCell, useGridTexts } from './useNumberGrid';
+import { useFocusedCell } from './useFocusedCell';
 
 /** The grid's only text input. It moves over the focused cell, so the keyboard stays open. */
 export function CellEditor({ grid }) {
@@ -24,7 +24,7 @@ export function CellEditor({ grid }) {
   const [editedRequest, setEditedRequest] = useState(null);
   const { columns, focusedCell, focusRequest } = grid;
   const { key, row, column, rowIndex, columnIndex } = focusedCell;
-  const { text, error, derivedValue } = readFocusedCell(grid, useGridTexts(grid));
+  const { text, error, derivedValue } = useFocusedCell(grid);
 
   useEffect(() => {
     // Android's Back button hides the keyboard but leaves the input focused.

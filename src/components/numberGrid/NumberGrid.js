@@ -24,22 +24,22 @@ const CARD_INSET = 16;
 /** Returns the props of a horizontal ScrollView that keeps the focused column visible. */
 function useColumnScrollProps({ columns, focusedCell, focusRequest }) {
   const scrollViewRef = useRef(null);
-  const viewportRef = useRef({ offset: 0, width: 0 });
+  const offsetRef = useRef(0);
+  const [width, handleLayout] = useLayoutWidth(0);
   const left = focusedCell && getColumnOffset(columns, focusedCell.columnIndex);
   const right = focusedCell && left + getCellWidth(focusedCell.column) + CELL_GAP;
 
   useEffect(() => {
     if (left !== null) {
-      const { offset, width } = viewportRef.current;
-      const x = Math.min(Math.max(offset, right - width), left);
+      const x = Math.min(Math.max(offsetRef.current, right - width), left);
       scrollViewRef.current.scrollTo({ x, animated: false });
     }
-  }, [focusRequest, left, right]);
+  }, [focusRequest, left, right, width]);
 
   return {
     ref: scrollViewRef,
-    onLayout: event => (viewportRef.current.width = event.nativeEvent.layout.width),
-    onScroll: event => (viewportRef.current.offset = event.nativeEvent.contentOffset.x),
+    onLayout: handleLayout,
+    onScroll: event => (offsetRef.current = event.nativeEvent.contentOffset.x),
     scrollEventThrottle: 16,
   };
 }

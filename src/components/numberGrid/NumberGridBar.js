@@ -11,7 +11,7 @@ import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 import { focusNextCell } from './focusNextCell';
 import { useColumnFill } from './useColumnFill';
-import { readFocusedCell, useGridTexts } from './useNumberGrid';
+import { useFocusedCell } from './useFocusedCell';
 
 function BarKey({ icon, isAccented, ...props }) {
   const styles = useStyles();
@@ -69,9 +69,8 @@ function describeCell({ text, error, derivedValue }, column) {
 function FocusedCellBar({ grid }) {
   const styles = useStyles();
   const { row, column } = grid.focusedCell;
-  const texts = useGridTexts(grid);
-  const cell = readFocusedCell(grid, texts);
-  const fill = useColumnFill(grid, texts);
+  const cell = useFocusedCell(grid);
+  const fill = useColumnFill(grid, cell.texts);
   const fillMessage =
     fill.filledCount > 0 ? `Copied to ${formatCount(fill.filledCount, 'player')}` : null;
   useAnnouncement(fillMessage);

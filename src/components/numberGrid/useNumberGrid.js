@@ -1,8 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { getCellKey } from '../../utils/gridTexts';
-import { parseValue } from '../../utils/numberParsing';
-import { buildRowCells } from './buildRowCells';
 
 function locateCell(rows, columns, ids) {
   const rowIndex = rows.findIndex(row => row.id === ids?.rowId);
@@ -70,21 +68,4 @@ export function useNumberGrid({ form, name, rows, columns, ...callbacks }) {
 /** Subscribes to the texts of `grid`, by cell key. */
 export function useGridTexts({ control, name }) {
   return useWatch({ control, name });
-}
-
-/**
- * Returns the focused cell's `{text, error, derivedValue}`. Text on its way to a valid value, such
- * as "6.3" for 6:30, has no error until the cell is left or the form is saved.
- */
-export function readFocusedCell(grid, texts) {
-  const { key, row, column, columnIndex } = grid.focusedCell;
-  const text = texts[key] ?? '';
-  const cell = buildRowCells(grid, row, texts, grid.findErrors?.(texts) ?? {})[columnIndex];
-  const isBeingTyped =
-    text !== grid.focusRequest.initialText && parseValue(text, column).isIncomplete;
-  return {
-    text,
-    error: isBeingTyped ? undefined : cell.error,
-    derivedValue: cell.isDerived ? cell.value : null,
-  };
 }
