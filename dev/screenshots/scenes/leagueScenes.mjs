@@ -88,6 +88,31 @@ export const scenes = [
     },
   },
   {
+    name: 'league-stat-sheet-time',
+    dataset: 'empty',
+    height: 1000,
+    async open(preview) {
+      await chooseSport(preview, 'Swimming');
+      await preview.press('Add custom stat');
+      await preview.typeText('Stat name', '50 butterfly');
+      await preview.press('Time', 'radio');
+      await preview.press('Seconds', 'radio');
+      await preview.press('Personal best', 'radio');
+    },
+  },
+  {
+    name: 'league-stat-sheet-scoring',
+    dataset: 'empty',
+    height: 1000,
+    async open(preview) {
+      await chooseSport(preview, 'Netball');
+      await preview.press('Add custom stat');
+      await preview.typeText('Stat name', 'Super shots');
+      await preview.press('Counts as scoring', 'switch');
+      await preview.typeText('Each one adds to our score', '2');
+    },
+  },
+  {
     name: 'league-edit',
     height: 1700,
     open: preview => preview.navigate('LeagueEditor', { leagueId: ROVERS_ID }),

@@ -2,8 +2,8 @@ import { useController } from 'react-hook-form';
 import { Chip, ChipGroup } from '../Chip';
 import { Field } from './Field';
 
-/** Selects one of a few `options`, each `{value, label}`. */
-export function ChoiceField({ control, name, options, isDisabled, ...fieldProps }) {
+/** Selects one of a few `options`, each `{value, label}`. `onSelect` receives each choice. */
+export function ChoiceField({ control, name, options, isDisabled, onSelect, ...fieldProps }) {
   const { field, fieldState } = useController({ control, name });
   return (
     <Field ref={field.ref} error={fieldState.error?.message} {...fieldProps}>
@@ -15,7 +15,10 @@ export function ChoiceField({ control, name, options, isDisabled, ...fieldProps 
             title={option.label}
             isSelected={option.value === field.value}
             isDisabled={isDisabled}
-            onPress={() => field.onChange(option.value)}
+            onPress={() => {
+              field.onChange(option.value);
+              onSelect?.(option.value);
+            }}
           />
         ))}
       </ChipGroup>

@@ -135,7 +135,9 @@ export async function saveLeague(
   await assertStatsAreDeletable(database, deletedStats);
   await assertValueTypesAreKept(services, editedStats);
   const sportStats = await selectSportStats(database, sportId);
-  assertStatsAreDistinct([...editedStats, ...newStats], sportStats, 'This sport');
+  // An update can give the sport a stat with the name of one of the league's own. It stays disabled.
+  const enabledSportStats = sportStats.filter(stat => enabledStatIds.includes(stat.id));
+  assertStatsAreDistinct([...editedStats, ...newStats], enabledSportStats, 'This sport');
 
   const generateLeagueId = await createIdGenerator(database, 'League');
   const generateStatId = await createIdGenerator(database, 'StatDef');

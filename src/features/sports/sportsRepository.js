@@ -116,26 +116,40 @@ async function checkSportEdit(services, { id, scoreUnit, stats }) {
   return deletedStats;
 }
 
-/** Creates or updates a custom sport and returns its id. `stats` is its whole list, in order. */
+function buildEnableInLeaguesCommand(sportId, stats) {
+  return {
+    sql: 'INSERT INTO EnabledStat (leagueId, statId) SELECT id, ? FROM League WHERE sportId = ?',
+    paramRows: stats.map(stat => [stat.id, sportId]),
+  };
+}
+
+/**
+ * Creates or updates a custom sport and returns its id. `stats` is its whole list, in order.
+ * A new recommended stat is enabled in the sport's existing leagues.
+ */
 export async function saveCustomSport(services, { id, name, scoreUnit, stats }) {
   const { database } = services;
   const deletedStats = id ? await checkSportEdit(services, { id, scoreUnit, stats }) : [];
   const generateSportId = await createIdGenerator(database, 'Sport');
   const generateStatId = await createIdGenerator(database, 'StatDef');
   const sportId = id ?? generateSportId();
+  const rows = stats.map((stat, sortOrder) => ({
+    ...stat,
+    id: stat.id ?? generateStatId(),
+    sportId,
+    sortOrder,
+  }));
+  const addedRows = rows.filter((_row, index) => !stats[index].id);
 
   await database.executeTransaction([
     buildSportInsertCommand([
       { id: sportId, key: `custom.${sportId}`, name, isCustom: true, scoreUnit },
     ]),
     buildStatDeleteCommand(deletedStats),
-    buildStatInsertCommand(
-      stats.map((stat, sortOrder) => ({
-        ...stat,
-        id: stat.id ?? generateStatId(),
-        sportId,
-        sortOrder,
-      })),
+    buildStatInsertCommand(rows),
+    buildEnableInLeaguesCommand(
+      sportId,
+      addedRows.filter(row => row.recommended),
     ),
   ]);
   return sportId;

@@ -1,5 +1,6 @@
 import { boolean, number, object, string } from 'yup';
-import { createNameSchema } from '../../utils/fieldSchemas';
+import { createNameSchema, createNumberTextSchema } from '../../utils/fieldSchemas';
+import { parseScore } from '../../utils/numberParsing';
 import { normalizeName } from '../../utils/text';
 
 export const MAX_STAT_CODE_LENGTH = 5;
@@ -9,13 +10,19 @@ export const VALUE_TYPE_OPTIONS = [
   {
     value: 'measurement',
     label: 'Measure',
-    description: 'Averaged over the games where you enter it, like golf strokes.',
+    description: 'A result in itself, like golf strokes or a long jump.',
   },
   {
     value: 'duration',
     label: 'Time',
-    description: 'Minutes and seconds, averaged like a race time.',
+    description: 'Timed with a clock, like a race.',
   },
+];
+
+export const TIME_SCALE_OPTIONS = [
+  { value: 'seconds', label: 'Seconds', description: 'Typing 28.45 means 28.45 seconds.' },
+  { value: 'minutes', label: 'Minutes', description: 'Typing 6.30 means 6 minutes 30.' },
+  { value: 'hours', label: 'Hours', description: 'Typing 2.15.30 means 2 hours 15 minutes 30.' },
 ];
 
 // A stat's name heads its CSV column, after the columns that have these names.
@@ -34,6 +41,10 @@ const statCodeSchema = createNameSchema(MAX_STAT_CODE_LENGTH).required('Enter a 
 /** Returns the stat of `stats` whose `field` equals `text`, ignoring case and spacing. */
 export function findStatByText(stats, field, text) {
   return stats.find(stat => normalizeName(stat[field]) === normalizeName(text));
+}
+
+export function canAddToScore({ valueType, isScoring }) {
+  return valueType === 'count' && isScoring;
 }
 
 /** A custom stat whose name and code differ from those of `otherStats`. */
@@ -58,5 +69,9 @@ export function createStatSchema(otherStats = []) {
       .default('count'),
     higherIsBetter: boolean().default(true),
     isScoring: boolean().default(false),
+    ranksByBest: boolean().default(false),
+    pointValueText: string().when(['valueType', 'isScoring'], ([valueType, isScoring], schema) =>
+      canAddToScore({ valueType, isScoring }) ? createNumberTextSchema(parseScore) : schema,
+    ),
   });
 }

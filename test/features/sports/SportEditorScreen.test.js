@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { selectLeague } from '../../../src/features/leagues/leaguesRepository';
 import { selectSports } from '../../../src/features/sports/sportsRepository';
 import { recordGame } from '../../builders/gameBuilders';
 import { createCustomSport, createLeague, findSport } from '../../builders/leagueBuilders';
@@ -70,6 +71,100 @@ test('a new time stat defaults to lower is better', async () => {
   expect(screen.getByRole('radio', { name: 'Lower' })).toBeChecked();
 });
 
+test('changing the type keeps a direction that the user picked', async () => {
+  await renderApp(services, 'SportEditor');
+  await pressControl('Add a stat');
+  await pressControl('Higher', 'radio');
+
+  await pressControl('Time', 'radio');
+
+  expect(screen.getByRole('radio', { name: 'Higher' })).toBeChecked();
+});
+
+describe('a new stat', () => {
+  let sport;
+
+  beforeEach(async () => {
+    sport = await createCustomSport(services);
+  });
+
+  async function openNewStat() {
+    await renderApp(services, 'SportEditor', { sportId: sport.id });
+    await pressControl('Add a stat');
+    await typeText('Stat name', 'Snitch');
+  }
+
+  async function saveNewStat() {
+    await pressControl('Add stat');
+    await pressControl('Save sport');
+    await screen.findByRole('tab', { name: 'Leagues' });
+    return (await findSport(services, sport.key)).stats.at(-1);
+  }
+
+  test('can be a time in seconds that ranks by best', async () => {
+    await openNewStat();
+
+    await pressControl('Time', 'radio');
+    await pressControl('Seconds', 'radio');
+    await pressControl('Personal best', 'radio');
+
+    expect(await saveNewStat()).toMatchObject({ notation: 'seconds', ranksByBest: true });
+  });
+
+  test('drops its time scale and ranking when it becomes a count', async () => {
+    await openNewStat();
+    await pressControl('Time', 'radio');
+    await pressControl('Personal best', 'radio');
+
+    await pressControl('Count', 'radio');
+
+    expect(await saveNewStat()).toMatchObject({ notation: null, ranksByBest: false });
+  });
+
+  test('can be worth points', async () => {
+    await openNewStat();
+
+    await pressControl('Counts as scoring', 'switch');
+    await typeText('Each one adds to our score', '30');
+
+    expect(await saveNewStat()).toMatchObject({ isScoring: true, pointValue: 30 });
+  });
+
+  test('cannot be worth a fraction of a point', async () => {
+    await openNewStat();
+    await pressControl('Counts as scoring', 'switch');
+    await typeText('Each one adds to our score', '1.5');
+
+    await pressControl('Add stat');
+
+    expect(await screen.findByText('Use whole numbers only')).toBeOnTheScreen();
+  });
+
+  test('is enabled in the existing leagues of its sport', async () => {
+    const league = await createLeague(services, { sportKey: sport.key });
+    await openNewStat();
+
+    await saveNewStat();
+
+    const { enabledStats } = await selectLeague(services, league.id);
+    expect(enabledStats.map(stat => stat.name)).toEqual(['Hoops', 'Snitch']);
+  });
+
+  test('is no unsaved change of the league editor that it was added from', async () => {
+    const league = await createLeague(services, { sportKey: sport.key });
+    await renderApp(services, 'LeagueEditor', { leagueId: league.id });
+    await pressControl('Edit this sport');
+    await addStat('Snitch');
+    await pressControl('Save sport');
+    await screen.findByRole('button', { name: 'Save league' });
+    expect(await screen.findByRole('checkbox', { name: 'Snitch' })).toBeChecked();
+
+    await pressControl('Back');
+
+    expect(await screen.findByRole('tab', { name: 'Leagues' })).toBeOnTheScreen();
+  });
+});
+
 test('a sport cannot take the name of another', async () => {
   await renderApp(services, 'SportEditor');
   await typeText('Sport name', 'soccer');
@@ -93,7 +188,7 @@ test('an edited stat keeps its id and its recommendation', async () => {
   expect(stats[1]).toEqual({ ...sport.stats[1], name: 'Catches' });
 });
 
-test('a stat with values offers no deletion', async () => {
+test('a stat with values offers no deletion or change of type', async () => {
   const sport = await createCustomSport(services);
   const league = await createLeague(services, { sportKey: sport.key });
   const player = await createPlayer(services);
@@ -108,6 +203,7 @@ test('a stat with values offers no deletion', async () => {
 
   expect(await screen.findByText(/has recorded values/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Delete stat' })).toBeNull();
+  expect(screen.getByRole('radio', { name: 'Time' })).toBeDisabled();
 });
 
 test('a sport in use names its leagues instead of offering deletion', async () => {

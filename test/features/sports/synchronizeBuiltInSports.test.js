@@ -1,4 +1,4 @@
-import { selectLeague } from '../../../src/features/leagues/leaguesRepository';
+import { saveLeague, selectLeague } from '../../../src/features/leagues/leaguesRepository';
 import { selectSports } from '../../../src/features/sports/sportsRepository';
 import { getSportTemplate, SPORT_TEMPLATES } from '../../../src/features/sports/sportTemplates';
 import { synchronizeBuiltInSports } from '../../../src/features/sports/synchronizeBuiltInSports';
@@ -55,6 +55,20 @@ test('a new recommended stat is offered to an existing league but not enabled', 
     ...league.stats,
     expect.objectContaining({ name: 'Corners', isEnabled: false }),
   ]);
+});
+
+test('a league whose own stat has the name of a new built-in one can still be saved', async () => {
+  const league = await createLeague(services, { newStats: [buildStatFields({ name: 'Corners' })] });
+  await synchronizeBuiltInSports(services, [{ ...soccer, stats: [...soccer.stats, addedStat] }]);
+
+  const leagueId = await saveLeague(services, {
+    ...league,
+    sportId: league.sport.id,
+    enabledStatIds: league.enabledStats.map(stat => stat.id),
+    editedStats: [league.stats.at(-1)],
+  });
+
+  expect(leagueId).toBe(league.id);
 });
 
 test('a new template does not alter a custom sport of the same name', async () => {

@@ -32,9 +32,14 @@ export function SportField({ form, sports, sport, isLocked }) {
     }
   }
 
+  // Saving the sport has enabled these in its stored leagues, so they are no change to this form.
   function enableRecommendedStats(stats) {
-    const statIds = [...form.getValues('enabledStatIds'), ...getRecommendedStatIds({ stats })];
-    form.setValue('enabledStatIds', [...new Set(statIds)], { shouldDirty: true });
+    const addStatIds = statIds => [...new Set([...statIds, ...getRecommendedStatIds({ stats })])];
+    const enabledStatIds = addStatIds(form.getValues('enabledStatIds'));
+    form.resetField('enabledStatIds', {
+      defaultValue: addStatIds(form.formState.defaultValues.enabledStatIds),
+    });
+    form.setValue('enabledStatIds', enabledStatIds, { shouldDirty: true });
   }
 
   // The sport editor opens above this form, which adopts the sport or stats that it creates.

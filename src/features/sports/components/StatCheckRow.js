@@ -3,8 +3,24 @@ import { AppText } from '../../../components/AppText';
 import { CheckRow } from '../../../components/CheckRow';
 import { createStyleHook, radii, spacing } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
+import { getStatTemplate } from '../sportTemplates';
 
-const VALUE_TYPE_DETAILS = { measurement: 'Averaged', duration: 'Time' };
+function describeRanking({ valueType, ranksByBest }) {
+  if (ranksByBest) {
+    return 'Best counts';
+  }
+  return valueType === 'measurement' && 'Averaged';
+}
+
+/** "From goals, assists" for a derived stat. */
+function describeSum(stat) {
+  const inputNames = getStatTemplate(stat.key)?.terms?.map(term =>
+    getStatTemplate(term.statKey).name.toLowerCase(),
+  );
+  return inputNames && `From ${inputNames.join(', ')}`;
+}
+
+const NOTATION_DETAILS = { overs: 'Typed as overs', innings: 'Typed as innings' };
 
 export function StatCheckRow({ stat, ...props }) {
   const styles = useStyles();
@@ -22,7 +38,10 @@ export function StatCheckRow({ stat, ...props }) {
   );
   const detail = joinDetails(
     stat.isScoring && 'Scoring',
-    VALUE_TYPE_DETAILS[stat.valueType],
+    stat.valueType === 'duration' && 'Time',
+    NOTATION_DETAILS[stat.notation],
+    describeRanking(stat),
+    describeSum(stat),
     !stat.higherIsBetter && 'Lower is better',
   );
   return <CheckRow label={stat.name} title={stat.name} detail={detail} leading={code} {...props} />;

@@ -1,30 +1,19 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useEffect, useRef } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useRef } from 'react';
+import { useForm } from 'react-hook-form';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { ChoiceField } from '../../../components/form/ChoiceField';
 import { SaveButton } from '../../../components/form/SaveButton';
 import { TextField } from '../../../components/form/TextField';
-import { ToggleField } from '../../../components/form/ToggleField';
+import { useConfirm } from '../../../components/overlay/OverlayProvider';
 import { Sheet } from '../../../components/overlay/Sheet';
 import { useFormSave } from '../../../hooks/useFormSave';
 import { useFormLeaveGuard } from '../../../hooks/useLeaveGuard';
-import { createStatSchema, MAX_STAT_CODE_LENGTH, VALUE_TYPE_OPTIONS } from '../statSchema';
+import { useDraftWarning } from '../../drafts/useDraftWarning';
+import { createStatValues, parseStatValues } from '../statFormValues';
+import { createStatSchema, MAX_STAT_CODE_LENGTH } from '../statSchema';
 import { suggestStatCode } from '../suggestStatCode';
-
-const BLANK_STAT = {
-  name: '',
-  code: '',
-  valueType: 'count',
-  higherIsBetter: true,
-  isScoring: false,
-};
-
-const DIRECTION_OPTIONS = [
-  { value: true, label: 'Higher' },
-  { value: false, label: 'Lower' },
-];
+import { StatKindFields } from './StatKindFields';
 
 /** Keeps the code of a new stat derived from its name until the user types a code. */
 function useSuggestedCode(form, otherStats, isNew) {
@@ -48,27 +37,34 @@ function useSuggestedCode(form, otherStats, isNew) {
   };
 }
 
-/** Makes lower better when a new stat becomes a time, and higher when it stops being one. */
-function useSuggestedDirection({ setValue }, isDuration, isNew) {
-  useEffect(() => {
-    if (isNew) {
-      setValue('higherIsBetter', !isDuration);
-    }
-  }, [isDuration, isNew, setValue]);
-}
-
 /** Edits `stat`, or a new stat without one. It writes nothing: `onSubmit` receives the fields. */
 export function StatSheet({ stat, otherStats, hasValues, onSubmit, onDelete, onClose }) {
   const form = useForm({
-    defaultValues: stat ?? BLANK_STAT,
+    defaultValues: createStatValues(stat),
     resolver: yupResolver(createStatSchema(otherStats)),
   });
   const { control } = form;
-  const formSave = useFormSave({ form, save: onSubmit, onSaved: onClose });
+  const formSave = useFormSave({
+    form,
+    save: values => onSubmit(parseStatValues(values)),
+    onSaved: onClose,
+  });
   const { changeName, changeCode } = useSuggestedCode(form, otherStats, !stat);
-  const valueType = useWatch({ control, name: 'valueType' });
-  useSuggestedDirection(form, valueType === 'duration', !stat);
+  const confirm = useConfirm();
+  const draftWarning = useDraftWarning({ statId: stat?.id });
   const { requestClose } = useFormLeaveGuard(form, { onClose });
+
+  async function requestDeletion() {
+    const dialog = {
+      title: `Delete ${stat.name}?`,
+      message: draftWarning,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    };
+    if (!draftWarning || (await confirm(dialog))) {
+      onDelete();
+    }
+  }
 
   return (
     <Sheet
@@ -92,26 +88,7 @@ export function StatSheet({ stat, otherStats, hasValues, onSubmit, onDelete, onC
         autoCorrect={false}
         onChangeText={changeCode}
       />
-      <ChoiceField
-        control={control}
-        name="valueType"
-        label="Kind of number"
-        options={VALUE_TYPE_OPTIONS}
-        hint={VALUE_TYPE_OPTIONS.find(option => option.value === valueType).description}
-      />
-      <ChoiceField
-        control={control}
-        name="higherIsBetter"
-        label="Which is better?"
-        options={DIRECTION_OPTIONS}
-      />
-      <ToggleField
-        control={control}
-        name="isScoring"
-        label="Counts as scoring"
-        title="Counts as scoring"
-        detail="Like goals or points. Shows how often a player scores."
-      />
+      <StatKindFields form={form} isNew={!stat} isTypeLocked={hasValues || Boolean(draftWarning)} />
       {hasValues && (
         <Banner message="This stat has recorded values, so it can’t be deleted. Untick it in a league to hide it there." />
       )}
@@ -120,7 +97,7 @@ export function StatSheet({ stat, otherStats, hasValues, onSubmit, onDelete, onC
           title="Delete stat"
           icon="delete-outline"
           variant="destructive"
-          onPress={onDelete}
+          onPress={requestDeletion}
         />
       )}
     </Sheet>

@@ -86,8 +86,8 @@ function SportForm({ title, sports, storedSport, initialName = '' }) {
       <View style={styles.section}>
         <SectionHeading title="Stats" />
         <AppText variant="detail" color="textSecondary">
-          Add what you record for each player. Ticked stats are recommended, so new leagues start
-          with them.
+          Add what you record for each player. New leagues start with the ticked stats, and a ticked
+          stat that you add now appears in every league of this sport.
         </AppText>
         <EditableStatList
           control={control}
