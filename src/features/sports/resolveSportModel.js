@@ -29,7 +29,6 @@ function resolveRate({ inputKeys, countedKeys, requiredKeys, ...rate }, getStatI
     addends: rate.addends.map(addend => resolveRate(addend, getStatId)),
     numeratorStatIds: numeratorTerms.map(term => term.statId),
     denominatorStatIds: denominatorTerms.map(term => term.statId),
-    qualifyingStatIds: countedKeys.map(getStatId),
   };
 }
 

@@ -29,6 +29,15 @@ const SPORT_FAMILIES = [
   { name: 'Racing', sports: racingSports },
 ];
 
+export const POPULAR_SPORT_KEYS = [
+  'soccer',
+  'basketball',
+  'volleyball',
+  'softball',
+  'cricket',
+  'golf',
+];
+
 /** The built-in sports, with defaults applied and qualified keys. See docs/sports.md. */
 export const SPORT_TEMPLATES = SPORT_FAMILIES.flatMap(family =>
   family.sports.map(sport => expandTemplate(sport, family.name)),

@@ -54,8 +54,8 @@ describe('rates', () => {
     const league = await createLeague(services, { sportKey: 'cricket' });
 
     expect(league.rates.find(rate => rate.name === 'Economy')).toMatchObject({
-      numeratorStatIds: [findStat(league, 'cricket.runsConceded').id],
-      denominatorStatIds: [findStat(league, 'cricket.ballsBowled').id],
+      numeratorTerms: [{ statId: findStat(league, 'cricket.runsConceded').id, weight: 1 }],
+      denominatorTerms: [{ statId: findStat(league, 'cricket.ballsBowled').id, weight: 1 }],
       multiplier: 6,
       higherIsBetter: false,
       isProportion: false,

@@ -159,7 +159,7 @@ describe('a new stat', () => {
     await screen.findByRole('button', { name: 'Save league' });
     expect(await screen.findByRole('checkbox', { name: 'Snitch' })).toBeChecked();
 
-    await pressControl('Back');
+    await pressControl('Close');
 
     expect(await screen.findByRole('tab', { name: 'Leagues' })).toBeOnTheScreen();
   });

@@ -1,9 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
 import { spacing } from '../../../theme';
+import { POPULAR_SPORT_KEYS } from '../sportTemplates';
 import { SportTile } from './SportTile';
-
-const POPULAR_SPORT_KEYS = ['soccer', 'basketball', 'volleyball', 'softball', 'cricket', 'golf'];
 
 /** Shortcuts to a few of `sports`, which save opening the picker. */
 export function PopularSports({ sports, onSelect }) {
