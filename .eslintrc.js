@@ -110,6 +110,7 @@ module.exports = {
   overrides: [
     {
       files: ['App.js', 'index.js', 'src/**'],
+      globals: { atob: 'readonly', btoa: 'readonly' },
       rules: {
         'no-restricted-globals': [
           'error',

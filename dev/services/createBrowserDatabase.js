@@ -6,6 +6,6 @@ export async function createBrowserDatabase(datasetName) {
     new Worker(new URL('./databaseWorker.js', import.meta.url), { type: 'module' }),
   );
   await worker.loadDataset(datasetName);
-  const { executeTransaction, openDatabase, selectRows } = worker;
-  return { executeTransaction, openDatabase, selectRows };
+  const { compactDatabase, executeTransaction, openDatabase, selectRows } = worker;
+  return { compactDatabase, executeTransaction, openDatabase, selectRows };
 }

@@ -29,6 +29,10 @@ export function createBrowserFiles() {
       const decoder = new TextDecoder('utf-8', { fatal: true, ignoreBOM: true });
       return decoder.decode(await files.get(uri).arrayBuffer());
     },
+    async readFirstBytes(uri, byteCount) {
+      const bytes = await files.get(uri).slice(0, byteCount).arrayBuffer();
+      return String.fromCharCode(...new Uint8Array(bytes));
+    },
     async getFileSize(uri) {
       return files.get(uri).size;
     },

@@ -1,6 +1,33 @@
 // SQLite functions that sql.js has and the phone's build lacks.
 const UNAVAILABLE_FUNCTION_PATTERN = /\b(ceil|floor|median|pow|power|sqrt|stdev|variance)\s*\(/i;
 
+const LONG_TEXT_LENGTH = 64 * 1024;
+// Matches a string literal, or a placeholder and its optional number.
+const PLACEHOLDER_PATTERN = /'[^']*'|(\?)(\d*)/g;
+
+/**
+ * The phone binds text natively. sql.js encodes it in JavaScript, which takes seconds for a backup,
+ * so a long text is bound as bytes and cast back.
+ */
+function encodeLongTexts(sql, params) {
+  const isLongText = value => typeof value === 'string' && value.length > LONG_TEXT_LENGTH;
+  let highestNumber = 0;
+  function castPlaceholder(match, placeholder, digits) {
+    if (!placeholder) {
+      return match;
+    }
+    const number = digits ? Number(digits) : highestNumber + 1;
+    highestNumber = Math.max(highestNumber, number);
+    return isLongText(params[number - 1]) ? `CAST(${match} AS TEXT)` : match;
+  }
+  return {
+    sql: sql.replace(PLACEHOLDER_PATTERN, castPlaceholder),
+    values: params.map((value, index) =>
+      isLongText(value) ? new TextEncoder().encode(value) : convertParameter(value, index),
+    ),
+  };
+}
+
 function convertParameter(value, index) {
   if (typeof value === 'boolean') {
     return Number(value);
@@ -24,12 +51,12 @@ function prepareStatement(connection, sql) {
   return statement;
 }
 
-function executeCommand(connection, { sql, params = [], paramRows = [params] }) {
+function executeCommand(connection, command) {
+  const { sql, values } = encodeLongTexts(command.sql, command.params ?? []);
+  const valueRows = command.paramRows?.map(params => params.map(convertParameter)) ?? [values];
   const statement = prepareStatement(connection, sql);
   try {
-    for (const paramRow of paramRows) {
-      statement.run(paramRow.map(convertParameter));
-    }
+    valueRows.forEach(valueRow => statement.run(valueRow));
   } finally {
     statement.free();
   }
@@ -73,16 +100,20 @@ export function createSqlJsDatabase({ loadSqlJs, loadBytes, onCommit }) {
     },
 
     async selectRows(sql, params = []) {
-      const statement = prepareStatement(connection, sql);
+      const query = encodeLongTexts(sql, params);
+      const statement = prepareStatement(connection, query.sql);
       try {
-        statement.bind(params.map(convertParameter));
+        statement.bind(query.values);
         return readRows(statement);
       } finally {
         statement.free();
       }
     },
 
-    async executeTransaction(commands) {
+    async executeTransaction(commands, { disablesForeignKeys = false } = {}) {
+      if (disablesForeignKeys) {
+        connection.run('PRAGMA foreign_keys = OFF');
+      }
       connection.run('BEGIN');
       try {
         commands.forEach(command => executeCommand(connection, command));
@@ -90,7 +121,16 @@ export function createSqlJsDatabase({ loadSqlJs, loadBytes, onCommit }) {
       } catch (error) {
         connection.run('ROLLBACK');
         throw error;
+      } finally {
+        if (disablesForeignKeys) {
+          enableForeignKeys();
+        }
       }
+      await onCommit?.();
+    },
+
+    async compactDatabase() {
+      connection.run('VACUUM');
       await onCommit?.();
     },
 

@@ -1,16 +1,17 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { isBackupText } from '../features/backup/isBackupText';
+import {
+  isBackupStart,
+  MAX_BACKUP_MEGABYTES,
+  MAX_BACKUP_SIZE,
+} from '../features/backup/backupFormat';
 import { MAX_CSV_SIZE, OVERSIZED_CSV_MESSAGE } from '../features/import/reading/readTable';
 import { RouteName } from '../navigation/routeNames';
 import { useServices } from '../services/ServicesContext';
 
-/** A backup may exceed MAX_CSV_SIZE, and only reading a file shows that it is one. */
-const MAX_OPENED_FILE_SIZE = 256 * 1024 * 1024;
-const CSV_URI_PATTERN = /\.[ct]sv$/i;
+const SIGNATURE_BYTE_COUNT = 64;
 
-const OVERSIZED_FILE_MESSAGE =
-  'This file is too large. Tallyside opens a backup of up to 256 MB, or a CSV file of up to 20 MB.';
+const OVERSIZED_FILE_MESSAGE = `This file is too large. Tallyside opens a backup of up to ${MAX_BACKUP_MEGABYTES} MB, or a CSV file of up to 20 MB.`;
 const UNREADABLE_FILE_MESSAGE =
   'Tallyside couldn’t read this file. If it is a spreadsheet, save it as “CSV UTF-8”. If it is a backup, download it again.';
 
@@ -20,19 +21,15 @@ function createRefusalRoute(errorMessage) {
 
 async function resolveRoute(fileSystem, uri) {
   const size = await fileSystem.getFileSize(uri);
-  if (size > MAX_CSV_SIZE && CSV_URI_PATTERN.test(uri)) {
-    return createRefusalRoute(OVERSIZED_CSV_MESSAGE);
-  }
-  if (size > MAX_OPENED_FILE_SIZE) {
+  if (size > MAX_BACKUP_SIZE) {
     return createRefusalRoute(OVERSIZED_FILE_MESSAGE);
   }
-  const text = await fileSystem.readTextFile(uri);
-  if (isBackupText(text)) {
-    return { name: RouteName.RESTORE, params: { text } };
+  if (size > 0 && isBackupStart(await fileSystem.readFirstBytes(uri, SIGNATURE_BYTE_COUNT))) {
+    return { name: RouteName.RESTORE, params: { uri } };
   }
   return size > MAX_CSV_SIZE
     ? createRefusalRoute(OVERSIZED_CSV_MESSAGE)
-    : { name: RouteName.IMPORT, params: { text } };
+    : { name: RouteName.IMPORT, params: { text: await fileSystem.readTextFile(uri) } };
 }
 
 /** Opens Restore or Import for each file that the system opens with the app. Renders nothing. */
@@ -51,7 +48,10 @@ export function OpenedFileHandler() {
         currentRoute?.name === RouteName.IMPORT ? currentRoute.params?.leagueId : undefined;
       // Pushing leaves a form that is open, and its entry, underneath.
       navigation.dispatch(StackActions.push(name, { ...params, leagueId }));
-      await fileSystem.releaseOpenedFile(uri).catch(logError);
+      // Restore reads its file with progress on screen, and releases it afterwards.
+      if (name !== RouteName.RESTORE) {
+        await fileSystem.releaseOpenedFile(uri).catch(logError);
+      }
     }
     return fileSystem.subscribeToOpenedFiles(openFile);
   }, [fileSystem, logError, navigation]);

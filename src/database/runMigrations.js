@@ -1,4 +1,5 @@
 import { MIGRATIONS } from './migrations';
+import { buildMigrationCommands, executeSchemaChange, selectLastIds } from './schemaChanges';
 
 export class NewerSchemaError extends Error {
   name = 'NewerSchemaError';
@@ -32,10 +33,10 @@ export async function runMigrations(database, migrations = MIGRATIONS) {
     return;
   }
 
-  const pendingStatements = migrations.slice(storedVersion).flat();
+  const lastIds = storedVersion === 0 ? [] : await selectLastIds(database);
   try {
-    await database.executeTransaction([
-      ...pendingStatements.map(sql => ({ sql })),
+    await executeSchemaChange(database, [
+      ...buildMigrationCommands(migrations.slice(storedVersion), lastIds),
       { sql: 'UPDATE SchemaVersion SET version = ?', params: [targetVersion] },
     ]);
   } catch (cause) {

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { MAX_BACKUP_SIZE } from '../../src/features/backup/backupFormat';
 import { MAX_CSV_SIZE } from '../../src/features/import/reading/readTable';
 import { createLeague } from '../builders/leagueBuilders';
 import { createTestServices } from '../support/createTestServices';
@@ -50,13 +51,22 @@ test('a CSV file above the size limit is refused', async () => {
   expect(await screen.findByText(/over 20 MB/)).toBeOnTheScreen();
 });
 
+test('a CSV file above the size limit is not read whole', async () => {
+  const readTextFile = jest.spyOn(services.fileSystem, 'readTextFile');
+  await renderApp(services);
+
+  await openFile(GAMES_TEXT, { size: MAX_CSV_SIZE + 1 });
+
+  expect(readTextFile).not.toHaveBeenCalled();
+});
+
 test('a file too large for a backup is refused without being read', async () => {
   const readTextFile = jest.spyOn(services.fileSystem, 'readTextFile');
   await renderApp(services);
 
-  await openFile(GAMES_TEXT, { size: 2 ** 30 });
+  await openFile(GAMES_TEXT, { size: MAX_BACKUP_SIZE + 1 });
 
-  await screen.findByText(/a backup of up to 256 MB/);
+  await screen.findByText(/a backup of up to 32 MB/);
   expect(readTextFile).not.toHaveBeenCalled();
 });
 

@@ -5,9 +5,9 @@ import { populateDatabase } from './populateDatabase';
 
 /** Makes and records a backup, as the Backup screen does, and returns its text. */
 export async function createBackupText(services) {
-  const { content, createdAt } = await buildBackupFile(services);
-  await recordBackup(services, createdAt);
-  return content;
+  const file = await buildBackupFile(services);
+  await recordBackup(services, file);
+  return file.content;
 }
 
 /** Returns the backup text of another phone that was filled by populateDatabase. */

@@ -31,11 +31,12 @@ export function createFakeDatabase(bytes) {
       return database.selectRows(isReadFailing ? `SELECT * FROM ${INJECTED_FAILURE}` : sql, params);
     },
 
-    executeTransaction(commands) {
+    executeTransaction(commands, options) {
       return database.executeTransaction(
         writeFailureIndex === null
           ? commands
           : commands.toSpliced(writeFailureIndex, 0, FAILING_COMMAND),
+        options,
       );
     },
   };

@@ -4,6 +4,7 @@ export function createFakeFileSystem() {
   const files = new Map();
   const listeners = new Set();
   let isWriteFailing = false;
+  let openedFileCount = 0;
 
   function getFile(uri) {
     if (!files.has(uri)) {
@@ -22,7 +23,8 @@ export function createFakeFileSystem() {
 
     /** Delivers a file as the system's "Open with" does. `size` overrides the byte count. */
     openFile(content, { size } = {}) {
-      const uri = `content://documents/${files.size}`;
+      openedFileCount += 1;
+      const uri = `content://documents/${openedFileCount}`;
       files.set(uri, { content, encoding: 'utf8', size });
       listeners.forEach(listener => listener(uri));
     },
@@ -44,6 +46,10 @@ export function createFakeFileSystem() {
 
     async readTextFile(uri) {
       return getFile(uri).content;
+    },
+
+    async readFirstBytes(uri, byteCount) {
+      return Buffer.from(getFile(uri).content).toString('latin1', 0, byteCount);
     },
 
     async getFileSize(uri) {

@@ -50,7 +50,7 @@ export const WRITE_CASES = [
   createImportCase(['Date,Opponent,Player,Goals', '2027-01-11,Rovers,Noah,2']),
   createImportCase(['Player,Date,Assessment,Unit,Value', 'Noah,2027-01-03,Squat,kg,80']),
   ['reactivatePlayer', () => rosterEntry],
-  ['recordBackup', () => '2027-01-11T12:00:00.000Z'],
+  ['recordBackup', () => ({ createdAt: '2027-01-11T12:00:00.000Z', changeNumber: 1 })],
   [
     'removeFromRoster',
     async services => {

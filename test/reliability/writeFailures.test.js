@@ -1,12 +1,17 @@
 import { prepareDatabase } from '../../src/app/prepareDatabase';
+import { selectChangeNumber } from '../../src/database/changeLog';
 import { MIGRATIONS } from '../../src/database/migrations';
 import { MigrationError } from '../../src/database/runMigrations';
+import { dumpUserTables } from '../builders/backupBuilders';
 import { populateDatabase } from '../builders/populateDatabase';
 import { INJECTED_FAILURE } from '../fakes/createFakeDatabase';
 import { createTestServices, createUnopenedServices } from '../support/createTestServices';
 import { createTestStore, listMutationNames } from '../support/createTestStore';
 import { dumpTables } from '../support/dumpTables';
 import { READ_ONLY_MUTATIONS, WRITE_CASES } from './writeCases';
+
+// These replace the change log together with the data.
+const DATA_REPLACEMENTS = ['restoreBackup', 'undoRestore'];
 
 async function prepareCase(name, prepareArgument) {
   const services = await createTestServices();
@@ -53,6 +58,26 @@ describe.each(WRITE_CASES)('%s', (name, prepareArgument) => {
     expect(transactionSpy.mock.calls.filter(([commands]) => commands.length > 0)).toHaveLength(1);
   });
 });
+
+async function serializeSavedData(services) {
+  const { Draft, Preference, ...savedTables } = await dumpUserTables(services);
+  return JSON.stringify(savedTables);
+}
+
+test.each(WRITE_CASES.filter(([name]) => !DATA_REPLACEMENTS.includes(name)))(
+  '%s either keeps the saved data or logs a change for the next backup',
+  async (name, prepareArgument) => {
+    const { services, runWrite } = await prepareCase(name, prepareArgument);
+    const dataBefore = await serializeSavedData(services);
+    const changeNumberBefore = await selectChangeNumber(services.database);
+
+    await runWrite();
+
+    const isDataKept = (await serializeSavedData(services)) === dataBefore;
+    const isChangeLogged = (await selectChangeNumber(services.database)) > changeNumberBefore;
+    expect(isDataKept || isChangeLogged).toBe(true);
+  },
+);
 
 test('the first migration leaves no table behind, whichever statement fails', async () => {
   const services = createUnopenedServices();

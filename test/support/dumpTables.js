@@ -1,7 +1,8 @@
-/** Returns every row of every table, keyed by table name, for whole-database comparisons. */
+/** Returns every row of every table but the change log, keyed by table name. */
 export async function dumpTables({ database }) {
   const tables = await database.selectRows(
-    "SELECT name FROM sqlite_master WHERE type = 'table' AND name <> 'sqlite_sequence'",
+    `SELECT name FROM sqlite_master
+    WHERE type = 'table' AND name NOT IN ('sqlite_sequence', 'ChangedRecord')`,
   );
   const rowsByTable = {};
   for (const { name } of tables) {

@@ -18,9 +18,15 @@ async function makeBackup(preview) {
   return file.bytes.toString();
 }
 
+function suspendWrites(preview) {
+  return preview.page.evaluate(() => {
+    window.preview.services.database.executeTransaction = () => new Promise(() => {});
+  });
+}
+
 async function openRestore(preview) {
   const text = await makeBackup(preview);
-  await preview.navigate('Restore', { text });
+  await preview.dropFile('backup.json', text);
   await preview.waitForText('In this backup');
 }
 
@@ -104,6 +110,21 @@ export const scenes = [
       await preview.press('Back up now');
     },
   },
+  {
+    name: 'backup-changed',
+    async open(preview) {
+      await makeBackup(preview);
+      await preview.page.evaluate(() =>
+        window.preview.services.database.executeTransaction([
+          { sql: 'UPDATE Player SET notes = notes WHERE id <= 20' },
+          { sql: 'UPDATE AssessmentResult SET value = value WHERE id <= 40' },
+          { sql: 'UPDATE CustomGroup SET name = name' },
+        ]),
+      );
+      await preview.reload();
+      await preview.navigate('Backup');
+    },
+  },
   { name: 'backup-after-restore', open: openBackupAfterRestore },
   { name: 'backup-undo-dialog', open: pressAfter(openBackupAfterRestore, 'Undo restore') },
   { name: 'backup-delete-dialog', open: pressAfter(openBackupAfterRestore, /^Delete the data/) },
@@ -114,12 +135,39 @@ export const scenes = [
     async open(preview) {
       const text = await makeBackup(preview);
       await preview.injectFailure('database', 'executeTransaction');
-      await preview.navigate('Restore', { text });
+      await preview.dropFile('backup.json', text);
+    },
+  },
+  {
+    name: 'restore-checking',
+    async open(preview) {
+      const text = await makeBackup(preview);
+      await suspendWrites(preview);
+      await preview.dropFile('backup.json', text);
+    },
+  },
+  {
+    name: 'restore-running',
+    async open(preview) {
+      await openRestore(preview);
+      await suspendWrites(preview);
+      await preview.press('Restore backup');
+      await preview.press('Replace and restore');
+    },
+  },
+  {
+    name: 'restore-fresh-install',
+    async open(preview) {
+      const text = await makeBackup(preview);
+      await preview.page.goto(preview.page.url().replace(/\?.*|$/, '?data=empty'));
+      await preview.waitUntilReady();
+      await preview.dropFile('backup.json', text);
+      await preview.waitForText('In this backup');
     },
   },
   { name: 'restore-dialog', open: pressAfter(openRestore, 'Restore backup') },
   {
     name: 'restore-refused',
-    open: openScreen('Restore', { text: '{"format":"tallyside-backup",' }),
+    open: preview => preview.dropFile('backup.json', '{"format":"tallyside-backup",'),
   },
 ];

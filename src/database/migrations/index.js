@@ -9,6 +9,7 @@ import { playerTables } from './initial/playerTables';
 import { preferenceTables } from './initial/preferenceTables';
 import { sportTables } from './initial/sportTables';
 import { assessmentChanges } from './version2/assessmentChanges';
+import { backupChanges } from './version2/backupChanges';
 import { gameChanges } from './version2/gameChanges';
 import { leagueChanges } from './version2/leagueChanges';
 import { sportChanges } from './version2/sportChanges';
@@ -28,7 +29,13 @@ const initialMigration = [
   ...backupTables,
 ];
 
-const version2Migration = [...sportChanges, ...leagueChanges, ...gameChanges, ...assessmentChanges];
+const version2Migration = [
+  ...sportChanges,
+  ...leagueChanges,
+  ...gameChanges,
+  ...assessmentChanges,
+  ...backupChanges,
+];
 
 /**
  * The migration at index n is the list of single statements that produces schema version n + 1.

@@ -15,18 +15,12 @@ import {
   validateBackup,
 } from './restoreRepository';
 
+const SAVED_DATA_TAGS = ALL_CACHE_TAGS.filter(tag => tag !== CacheTag.DRAFTS);
+
 export const backupApi = baseApi.injectEndpoints({
   endpoints: builder => ({
-    getBackupStatus: defineQuery(builder, selectBackupStatus, [
-      CacheTag.GAMES,
-      CacheTag.PREFERENCES,
-    ]),
-    getDataSummary: defineQuery(builder, selectDataSummary, [
-      CacheTag.ASSESSMENTS,
-      CacheTag.GAMES,
-      CacheTag.LEAGUES,
-      CacheTag.PLAYERS,
-    ]),
+    getBackupStatus: defineQuery(builder, selectBackupStatus, SAVED_DATA_TAGS),
+    getDataSummary: defineQuery(builder, selectDataSummary, ALL_CACHE_TAGS),
     getRestorePoints: defineQuery(builder, selectRestorePoints, [CacheTag.PREFERENCES]),
     // These two change nothing. They are mutations so that a whole backup is never cached.
     buildBackupFile: defineMutation(builder, buildBackupFile, []),

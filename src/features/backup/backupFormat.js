@@ -1,12 +1,15 @@
 import { array, number, object, string } from 'yup';
 import { UserFacingError } from '../../utils/UserFacingError';
-import { DEVICE_TABLE_NAMES } from './selectTableLayouts';
 
-// The file is described in docs/data.md.
+// The file is described in docs/data.md. SQLite writes and parses it, off the JavaScript thread.
 
 const FORMAT_NAME = 'tallyside-backup';
 
 export const BACKUP_MIME_TYPE = 'application/json';
+
+/** Android holds about four copies of a file while reading it, in a heap of 192 MB or more. */
+export const MAX_BACKUP_MEGABYTES = 32;
+export const MAX_BACKUP_SIZE = MAX_BACKUP_MEGABYTES * 1024 * 1024;
 
 export const RefusalMessage = {
   DAMAGED: 'This backup is damaged: part of it is missing or wrong. Try another backup.',
@@ -14,104 +17,111 @@ export const RefusalMessage = {
   NEWER:
     'This backup was made by a newer version of Tallyside. Update the app, then open it again.',
   TRUNCATED: 'This backup is incomplete. Copy or download the whole file, then open it again.',
+  UNREADABLE: 'Tallyside couldn’t read this file. Download the backup again, then open it.',
 };
 
 export class InvalidBackupError extends UserFacingError {
   name = 'InvalidBackupError';
 }
 
-function buildTableExpression({ name, columns }) {
-  const columnNames = columns.map(column => `'${column}'`).join(', ');
-  const columnValues = columns.map(column => `"${column}"`).join(', ');
-  return `json_object(
-    'name', '${name}',
-    'columns', json_array(${columnNames}),
-    'rows', json((SELECT json_group_array(json_array(${columnValues})) FROM "${name}")))`;
+/**
+ * Returns whether a file that starts with `bytes`, one character each, belongs to Restore and not
+ * to Import. Any JSON object does, so that Restore can say why it refuses a foreign one.
+ */
+export function isBackupStart(bytes) {
+  return /^(\xEF\xBB\xBF)?\s*\{\s*(["}]|$)/.test(bytes);
 }
 
-/** Returns an SQL expression for the text of a backup. Its one parameter is the creation time. */
-export function buildBackupExpression(tableLayouts) {
+function buildTableExpression({ name, columns }, isEmptied) {
+  const columnNames = columns.map(column => `'${column}'`).join(', ');
+  const columnValues = columns.map(column => `"${column}"`).join(', ');
+  const rows = isEmptied
+    ? 'json_array()'
+    : `json((SELECT json_group_array(json_array(${columnValues})) FROM "${name}"))`;
+  return `json_object('name', '${name}', 'columns', json_array(${columnNames}), 'rows', ${rows})`;
+}
+
+/**
+ * Returns an SQL expression for the text of a backup. Its one parameter is the creation time.
+ * The tables named in `emptiedTableNames` are written without rows.
+ */
+export function buildBackupExpression(tableLayouts, emptiedTableNames = []) {
   const tableNames = tableLayouts.map(({ name }) => `'${name}'`).join(', ');
+  const tables = tableLayouts.map(layout =>
+    buildTableExpression(layout, emptiedTableNames.includes(layout.name)),
+  );
   return `json_object(
     'format', '${FORMAT_NAME}',
     'schemaVersion', (SELECT version FROM SchemaVersion),
     'createdAt', ?,
     'lastIds', json((SELECT json_group_array(json_object('name', name, 'id', seq))
       FROM sqlite_sequence WHERE name IN (${tableNames}))),
-    'tables', json_array(${tableLayouts.map(buildTableExpression).join(', ')}))`;
+    'tables', json_array(${tables.join(', ')}))`;
 }
 
-// Table and column names become SQL text, so they are restricted to letters and digits.
+// Selects no row for invalid JSON. A value of the wrong type becomes null, which the schema refuses.
+const HEADER_SQL = `
+  WITH File AS MATERIALIZED (SELECT jsonb(?1) AS document WHERE json_valid(?1))
+  SELECT json_object(
+    'format', document -> 'format',
+    'schemaVersion', document -> 'schemaVersion',
+    'createdAt', document -> 'createdAt',
+    'lastIds', document -> 'lastIds',
+    'tables', json((
+      SELECT json_group_array(json_object(
+        'name', document -> (fullkey || '.name'),
+        'columns', document -> (fullkey || '.columns'),
+        'rowCount', iif(json_type(document, fullkey || '.rows') = 'array',
+          json_array_length(document, fullkey || '.rows'), NULL)))
+      FROM json_each(document, '$.tables') WHERE json_type(document, '$.tables') = 'array'))
+  ) AS header FROM File`;
+
+// Table and column names become SQL text.
 const identifierSchema = string()
   .required()
-  .matches(/^[A-Za-z][A-Za-z0-9]*$/);
+  .matches(/^[A-Za-z]\w*$/);
 
-const tableNameSchema = identifierSchema.test(name =>
-  DEVICE_TABLE_NAMES.every(deviceName => deviceName.toLowerCase() !== name?.toLowerCase()),
-);
-
-function isTimestamp(value) {
-  return typeof value === 'string' && !Number.isNaN(Date.parse(value));
-}
-
-function isCell(value) {
-  return typeof value === 'string' || Number.isFinite(value);
-}
-
-// A plain function, because running a yup schema for each cell is too slow on a large backup.
-function hasRegularRows({ columns, rows }) {
-  // No constraint covers the timestamp columns, whose names end in "At".
-  const cellChecks = columns.map(column => (column.endsWith('At') ? isTimestamp : isCell));
-  return rows.every(
-    row =>
-      Array.isArray(row) &&
-      row.length === columns.length &&
-      row.every((value, index) => value === null || cellChecks[index](value)),
-  );
-}
-
-const backupSchema = object({
+const headerSchema = object({
   schemaVersion: number().required().integer().min(1),
-  createdAt: string().required().test(isTimestamp),
+  createdAt: string()
+    .required()
+    .test(text => !Number.isNaN(Date.parse(text))),
   lastIds: array(
     object({
-      name: tableNameSchema,
+      name: identifierSchema,
       id: number().required().integer().min(0).max(Number.MAX_SAFE_INTEGER),
     }).required(),
   ).required(),
   tables: array(
     object({
-      name: tableNameSchema,
+      name: identifierSchema,
       columns: array(identifierSchema).required().min(1),
-      rows: array().required(),
-    }).required(),
-  ).required(),
+      rowCount: number().required(),
+    }),
+  ).min(1),
 });
 
-function parseJson(text) {
-  try {
-    // trim() also removes a byte order mark.
-    return JSON.parse(text.trim());
-  } catch {
-    const isBackup = text.includes(FORMAT_NAME);
+/**
+ * Returns `{json, schemaVersion, createdAt, lastIds, tables: [{name, columns, rowCount}]}` or
+ * throws InvalidBackupError. The rows stay in the text `json`; restoring checks them.
+ */
+export async function parseBackup(database, text, supportedSchemaVersion) {
+  // trim() also removes a byte order mark.
+  const json = text.trim();
+  const [row] = await database.selectRows(HEADER_SQL, [json]);
+  if (!row) {
+    const isBackup = json.includes(FORMAT_NAME);
     throw new InvalidBackupError(isBackup ? RefusalMessage.TRUNCATED : RefusalMessage.FOREIGN);
   }
-}
-
-/**
- * Returns `{schemaVersion, createdAt, lastIds, tables}` or throws InvalidBackupError.
- * Only the structure is checked; the database's constraints check the rows.
- */
-export function parseBackup(text, supportedSchemaVersion) {
-  const backup = parseJson(text);
-  if (backup?.format !== FORMAT_NAME) {
+  const header = JSON.parse(row.header);
+  if (header.format !== FORMAT_NAME) {
     throw new InvalidBackupError(RefusalMessage.FOREIGN);
   }
-  if (Number.isInteger(backup.schemaVersion) && backup.schemaVersion > supportedSchemaVersion) {
+  if (Number.isInteger(header.schemaVersion) && header.schemaVersion > supportedSchemaVersion) {
     throw new InvalidBackupError(RefusalMessage.NEWER);
   }
-  if (!backupSchema.isValidSync(backup, { strict: true }) || !backup.tables.every(hasRegularRows)) {
+  if (!headerSchema.isValidSync(header, { strict: true })) {
     throw new InvalidBackupError(RefusalMessage.DAMAGED);
   }
-  return backup;
+  return { ...header, json };
 }

@@ -13,19 +13,30 @@ export const SUMMARY_ITEMS = [
   },
 ];
 
-export function summarizeBackup({ tables }) {
-  const countRows = tableName => tables.find(({ name }) => name === tableName)?.rows.length ?? 0;
-  return Object.fromEntries(SUMMARY_ITEMS.map(item => [item.key, countRows(item.tableName)]));
+/** `tables` is a list of `{name, rowCount}`. */
+export function summarizeTables(tables) {
+  const getRowCount = tableName => tables.find(({ name }) => name === tableName)?.rowCount ?? 0;
+  return Object.fromEntries(SUMMARY_ITEMS.map(item => [item.key, getRowCount(item.tableName)]));
 }
 
-export function isSummaryEmpty(summary) {
-  return SUMMARY_ITEMS.every(({ key }) => summary[key] === 0);
+function listCountTexts(summary) {
+  return SUMMARY_ITEMS.filter(({ key }) => summary[key] > 0).map(({ key, noun }) =>
+    formatCount(summary[key], noun),
+  );
 }
 
 /** "2 leagues, 31 games, 18 players" */
 export function formatSummary(summary) {
-  const parts = SUMMARY_ITEMS.filter(({ key }) => summary[key] > 0).map(({ key, noun }) =>
-    formatCount(summary[key], noun),
+  return listCountTexts(summary).join(', ') || 'No leagues or players';
+}
+
+/** "20 players, 40 assessment results, 1 other item", for the result of selectBackupStatus. */
+export function formatChanges({ changeCount, changeSummary }) {
+  const countTexts = listCountTexts(changeSummary);
+  const otherCount = SUMMARY_ITEMS.reduce(
+    (rest, { key }) => rest - changeSummary[key],
+    changeCount,
   );
-  return parts.join(', ') || 'No leagues or players';
+  const otherText = formatCount(otherCount, countTexts.length > 0 ? 'other item' : 'item');
+  return (otherCount > 0 ? [...countTexts, otherText] : countTexts).join(', ');
 }

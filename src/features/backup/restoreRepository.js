@@ -1,47 +1,51 @@
 import { MIGRATIONS } from '../../database/migrations';
+import { executeSchemaChange, selectLastIds } from '../../database/schemaChanges';
+import { selectTableLayouts } from '../../database/selectTableLayouts';
 import { UserFacingError } from '../../utils/UserFacingError';
-import { synchronizeBuiltInTypes } from '../assessments/synchronizeBuiltInTypes';
-import { buildPreferenceCommand } from '../preferences/preferencesRepository';
-import { synchronizeBuiltInSports } from '../sports/synchronizeBuiltInSports';
 import {
   buildBackupExpression,
   InvalidBackupError,
   parseBackup,
   RefusalMessage,
 } from './backupFormat';
-import { LAST_BACKUP_KEY, selectDataSummary } from './backupRepository';
+import { buildBackupRecordCommands, selectDataSummary } from './backupRepository';
 import { buildRestoreCommands } from './buildRestoreCommands';
-import { summarizeBackup } from './dataSummary';
-import { selectTableLayouts } from './selectTableLayouts';
+import { summarizeTables } from './dataSummary';
+import { synchronizeBuiltInRows } from './synchronizeBuiltInRows';
 
 // The phone's library reports no error code, so a refused row is recognised by SQLite's message.
 const INVALID_ROW_PATTERN =
   /constraint failed|cannot store|datatype mismatch|malformed JSON|non-deterministic/;
 
-function listColumns(tables) {
-  return tables
-    .flatMap(({ name, columns }) => columns.map(column => `${name}.${column}`))
-    .sort()
-    .join();
+/**
+ * Building an index once is faster than updating it for each row, and a check needs none. An older
+ * backup keeps the indexes of its own version, which its migrations use.
+ */
+async function selectDeferredIndexes(database, backup, migrations) {
+  return backup.schemaVersion === migrations.length
+    ? database.selectRows("SELECT name, sql FROM sqlite_master WHERE sql GLOB 'CREATE INDEX *'")
+    : [];
 }
 
-async function planRestore(services, text, migrations) {
-  const backup = parseBackup(text, migrations.length);
-  const tableLayouts = await selectTableLayouts(services);
-  const isCurrentVersion = backup.schemaVersion === migrations.length;
-  if (isCurrentVersion && listColumns(backup.tables) !== listColumns(tableLayouts)) {
-    throw new InvalidBackupError(RefusalMessage.DAMAGED);
-  }
-  const currentLastIds = await services.database.selectRows(
-    'SELECT name, seq AS id FROM sqlite_sequence',
-  );
-  const commands = buildRestoreCommands({ backup, currentLastIds, migrations, tableLayouts });
-  return { backup, commands };
+async function planRestore({ database }, text, migrations) {
+  const backup = await parseBackup(database, text, migrations.length);
+  const views = await database.selectRows("SELECT name FROM sqlite_master WHERE type = 'view'");
+  const indexes = await selectDeferredIndexes(database, backup, migrations);
+  const checkCommands = buildRestoreCommands({
+    backup,
+    currentLastIds: await selectLastIds(database),
+    droppedIndexNames: indexes.map(index => index.name),
+    migrations,
+    tableLayouts: await selectTableLayouts(database),
+    viewNames: views.map(view => view.name),
+  });
+  const commands = [...checkCommands, ...indexes.map(({ sql }) => ({ sql }))];
+  return { backup, checkCommands, commands };
 }
 
-async function executeRestore({ database }, commands) {
+async function executeRestore({ database }, commands, options) {
   try {
-    await database.executeTransaction(commands);
+    await executeSchemaChange(database, commands, options);
   } catch (error) {
     if (INVALID_ROW_PATTERN.test(error.message)) {
       throw new InvalidBackupError(RefusalMessage.DAMAGED, { cause: error });
@@ -50,27 +54,28 @@ async function executeRestore({ database }, commands) {
   }
 }
 
-/** Runs `commands` in the transaction that stores the current data as a restore point. */
-async function replaceData(services, commands) {
+/** Builds the commands that store the current data as a restore point: none for empty data. */
+async function planRestorePoint(services) {
+  const { hasUserData, ...summary } = await selectDataSummary(services);
+  if (!hasUserData) {
+    return [];
+  }
   const replacedAt = services.clock.getCurrentTime().toISOString();
-  const summary = await selectDataSummary(services);
-  const backupExpression = buildBackupExpression(await selectTableLayouts(services));
-  await executeRestore(services, [
+  const backupExpression = buildBackupExpression(await selectTableLayouts(services.database));
+  return [
     {
       sql: `INSERT INTO RestorePoint (replacedAt, summary, backupText)
         VALUES (?, ?, ${backupExpression})`,
       params: [replacedAt, JSON.stringify(summary), replacedAt],
     },
-    ...commands,
-  ]);
+  ];
+}
 
+/** Runs `commands` in the transaction that stores the current data as a restore point. */
+async function replaceData(services, commands) {
+  await executeRestore(services, [...(await planRestorePoint(services)), ...commands]);
   // The data is already replaced, so a failure here is no failed restore. The next launch retries.
-  try {
-    await synchronizeBuiltInSports(services);
-    await synchronizeBuiltInTypes(services);
-  } catch (error) {
-    services.logError(error);
-  }
+  await synchronizeBuiltInRows(services).catch(services.logError);
 }
 
 /**
@@ -78,20 +83,16 @@ async function replaceData(services, commands) {
  * Returns `{createdAt, summary}` or throws InvalidBackupError.
  */
 export async function validateBackup(services, text, migrations = MIGRATIONS) {
-  const { backup, commands } = await planRestore(services, text, migrations);
-  await executeRestore(services, [
-    { sql: 'SAVEPOINT validation' },
-    ...commands,
-    { sql: 'ROLLBACK TO validation' },
-  ]);
-  return { createdAt: backup.createdAt, summary: summarizeBackup(backup) };
+  const { backup, checkCommands } = await planRestore(services, text, migrations);
+  await executeRestore(services, checkCommands, { isDryRun: true });
+  return { createdAt: backup.createdAt, summary: summarizeTables(backup.tables) };
 }
 
 export async function restoreBackup(services, text, migrations = MIGRATIONS) {
   const { backup, commands } = await planRestore(services, text, migrations);
   await replaceData(services, [
     ...commands,
-    buildPreferenceCommand(LAST_BACKUP_KEY, backup.createdAt),
+    ...buildBackupRecordCommands({ createdAt: backup.createdAt }),
   ]);
 }
 
@@ -108,7 +109,7 @@ function buildDeleteCommand(restorePointId) {
 }
 
 /** Exchanges the current data with a restore point, so work done since the restore is kept. */
-export async function undoRestore(services, restorePointId) {
+export async function undoRestore(services, restorePointId, migrations = MIGRATIONS) {
   const [restorePoint] = await services.database.selectRows(
     'SELECT backupText FROM RestorePoint WHERE id = ?',
     [restorePointId],
@@ -116,10 +117,12 @@ export async function undoRestore(services, restorePointId) {
   if (!restorePoint) {
     throw new UserFacingError('That copy is no longer on this phone.');
   }
-  const { commands } = await planRestore(services, restorePoint.backupText, MIGRATIONS);
+  const { commands } = await planRestore(services, restorePoint.backupText, migrations);
   await replaceData(services, [...commands, buildDeleteCommand(restorePointId)]);
 }
 
-export async function deleteRestorePoint({ database }, restorePointId) {
+export async function deleteRestorePoint({ database, logError }, restorePointId) {
   await database.executeTransaction([buildDeleteCommand(restorePointId)]);
+  // Compacting needs free storage. Without it, later writes reuse the space instead.
+  await database.compactDatabase().catch(logError);
 }

@@ -5,39 +5,42 @@ import { useBuildBackupFileMutation, useRecordBackupMutation } from './backupApi
 import { BACKUP_MIME_TYPE } from './backupFormat';
 
 /**
- * Shares a new backup, and records it once it has left the app. When the share sheet reports a
- * dismissal, `isUnconfirmed` is true, and the user can still record it with `confirmBackup`.
+ * Shares a new backup, and records it once it has left the app. Android normally reports no
+ * outcome; `isUnconfirmed` is then true until the user answers whether the file was saved.
  */
 export function useBackupSharing() {
   const runWrite = useWriteAction();
   const { shareFiles, isSharing } = useShareFiles();
-  const [buildBackupFile] = useBuildBackupFileMutation();
+  const [buildBackupFile, { isLoading: isBuilding }] = useBuildBackupFileMutation();
   const [recordBackup] = useRecordBackupMutation();
-  const [unconfirmedTime, setUnconfirmedTime] = useState(null);
+  const [unconfirmedBackup, setUnconfirmedBackup] = useState(null);
 
-  async function recordSavedBackup(createdAt) {
-    if (await runWrite(recordBackup(createdAt))) {
-      setUnconfirmedTime(null);
+  async function recordSavedBackup(backup) {
+    if (await runWrite(recordBackup(backup))) {
+      setUnconfirmedBackup(null);
     }
   }
 
   async function shareBackup() {
-    let file;
+    let backup;
     const outcome = await shareFiles(async () => {
-      file = await buildBackupFile().unwrap();
+      const { createdAt, changeNumber, ...file } = await buildBackupFile().unwrap();
+      backup = { createdAt, changeNumber };
       return { mimeType: BACKUP_MIME_TYPE, files: [file] };
     });
     if (outcome === ShareOutcome.COMPLETED) {
-      await recordSavedBackup(file.createdAt);
+      await recordSavedBackup(backup);
     } else if (outcome === ShareOutcome.DISMISSED) {
-      setUnconfirmedTime(file.createdAt);
+      setUnconfirmedBackup(backup);
     }
   }
 
   return {
     shareBackup,
+    isBuilding,
     isSharing,
-    isUnconfirmed: unconfirmedTime !== null,
-    confirmBackup: () => recordSavedBackup(unconfirmedTime),
+    isUnconfirmed: unconfirmedBackup !== null,
+    confirmBackup: () => recordSavedBackup(unconfirmedBackup),
+    dismissConfirmation: () => setUnconfirmedBackup(null),
   };
 }

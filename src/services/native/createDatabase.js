@@ -43,6 +43,14 @@ function convertCommand({ sql, params = [], paramRows = [params] }) {
 export function createDatabase() {
   let connection = null;
 
+  async function executeBatch(commands) {
+    const batch = commands.map(convertCommand).filter(({ params }) => params.length > 0);
+    // The library rejects a batch that runs no statement.
+    if (batch.length > 0) {
+      await connection.executeBatchAsync(batch);
+    }
+  }
+
   return {
     /** Safe to call again after a success or a failure. */
     async openDatabase() {
@@ -64,12 +72,23 @@ export function createDatabase() {
       return rows._array;
     },
 
-    async executeTransaction(commands) {
-      const batch = commands.map(convertCommand).filter(({ params }) => params.length > 0);
-      // The library rejects a batch that runs no statement.
-      if (batch.length > 0) {
-        await connection.executeBatchAsync(batch);
+    async executeTransaction(commands, { disablesForeignKeys = false } = {}) {
+      if (!disablesForeignKeys) {
+        await executeBatch(commands);
+        return;
       }
+      // This pragma has no effect inside a transaction.
+      await connection.executeAsync('PRAGMA foreign_keys = OFF');
+      try {
+        await executeBatch(commands);
+      } finally {
+        await connection.executeAsync('PRAGMA foreign_keys = ON');
+      }
+    },
+
+    /** Returns the space of deleted rows to the system. */
+    async compactDatabase() {
+      await connection.executeAsync('VACUUM');
     },
   };
 }

@@ -1,5 +1,6 @@
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import RNFS from 'react-native-fs';
+import { decodeUtf8, encodeUtf8 } from './utf8Conversion';
 
 // react-native-share can share only from the internal cache on Android.
 const EXPORT_DIRECTORY = `${RNFS.CachesDirectoryPath}/exports`;
@@ -46,7 +47,7 @@ async function getContentSize(uri) {
 }
 
 /** The `fileSystem` service on react-native-fs and Linking. */
-export function createFileSystem() {
+export function createFileSystem(clock) {
   let isLaunchUrlDelivered = false;
 
   return {
@@ -57,8 +58,12 @@ export function createFileSystem() {
       }
       const path = `${EXPORT_DIRECTORY}/${fileName}`;
       await RNFS.mkdir(EXPORT_DIRECTORY);
-      // The library's UTF-8 encoder throws on a lone surrogate.
-      await RNFS.writeFile(path, content.toWellFormed(), encoding);
+      if (encoding === 'base64') {
+        await RNFS.writeFile(path, content, 'base64');
+      } else {
+        await RNFS.writeFile(path, '', 'base64');
+        await encodeUtf8(content, base64 => RNFS.appendFile(path, base64, 'base64'));
+      }
       return `file://${path}`;
     },
 
@@ -68,7 +73,19 @@ export function createFileSystem() {
 
     /** Rejects a file that is not UTF-8. */
     async readTextFile(uri) {
-      return RNFS.readFile(resolvePath(uri), 'utf8');
+      return decodeUtf8(await RNFS.readFile(resolvePath(uri), 'base64'), clock);
+    },
+
+    /** Resolves to the first `byteCount` bytes of a non-empty file, one character each. */
+    async readFirstBytes(uri, byteCount) {
+      const path = resolvePath(uri);
+      // On iOS, RNFS.read declares an argument type that the New Architecture rejects.
+      const base64 =
+        Platform.OS === 'ios'
+          ? await RNFS.readFile(path, 'base64')
+          : await RNFS.read(path, byteCount, 0, 'base64');
+      // Each 4 base64 characters hold 3 bytes.
+      return atob(base64.slice(0, Math.ceil(byteCount / 3) * 4)).slice(0, byteCount);
     },
 
     async getFileSize(uri) {

@@ -16,7 +16,7 @@ export function createNativeServices() {
     clock: systemClock,
     database,
     DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
-    fileSystem: createFileSystem(),
+    fileSystem: createFileSystem(systemClock),
     // The device log is the only destination: no report leaves the phone.
     logError: error => console.error(error),
     share,

@@ -1,4 +1,5 @@
 import { dirname } from 'node:path/posix';
+import { Platform } from 'react-native';
 
 // Replaces react-native-fs 2.20, including the behavior that the adapters must avoid.
 
@@ -36,6 +37,23 @@ async function setBytes(path, bytes) {
   files.set(path, bytes);
 }
 
+/** The library's other encodings are converted in JavaScript, and block it on a large file. */
+function assertBase64(encoding) {
+  if (encoding !== 'base64') {
+    throw new Error(`encoding must be base64: ${encoding}`);
+  }
+}
+
+function decodeContent(content, encoding) {
+  assertBase64(encoding);
+  return Buffer.from(content, encoding);
+}
+
+function encodeBytes(bytes, encoding) {
+  assertBase64(encoding);
+  return bytes.toString(encoding);
+}
+
 async function exists(path) {
   return files.has(normalizePath(path)) || directories.has(normalizePath(path));
 }
@@ -49,15 +67,27 @@ export default {
     directories.set(path, options);
   },
 
-  writeFile(path, content, encoding) {
-    if (!content.isWellFormed()) {
-      throw new Error('Lone surrogate is not a scalar value');
-    }
-    return setBytes(path, Buffer.from(content, encoding));
+  async writeFile(path, content, encoding) {
+    await setBytes(path, decodeContent(content, encoding));
+  },
+
+  async appendFile(path, content, encoding) {
+    await setBytes(path, Buffer.concat([getBytes(path), decodeContent(content, encoding)]));
   },
 
   async readFile(path, encoding) {
-    return new TextDecoder(encoding, { fatal: true, ignoreBOM: true }).decode(getBytes(path));
+    return encodeBytes(getBytes(path), encoding);
+  },
+
+  async read(path, length, position, encoding) {
+    if (Platform.OS === 'ios') {
+      throw new Error('Objective C type NSInteger is unsupported.');
+    }
+    const bytes = getBytes(path).subarray(position, position + length);
+    if (bytes.length === 0) {
+      throw new Error('length=-1');
+    }
+    return encodeBytes(bytes, encoding);
   },
 
   async copyFile(sourcePath, destinationPath) {

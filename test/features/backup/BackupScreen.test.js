@@ -2,9 +2,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { selectBackupStatus } from '../../../src/features/backup/backupRepository';
 import { restoreBackup } from '../../../src/features/backup/restoreRepository';
 import { SHARE_FAILED_MESSAGE } from '../../../src/features/export/useShareFiles';
-import { createPopulatedBackupText } from '../../builders/backupBuilders';
+import { createBackupText, createPopulatedBackupText } from '../../builders/backupBuilders';
 import { recordGame } from '../../builders/gameBuilders';
 import { createLeague } from '../../builders/leagueBuilders';
+import { createPlayers } from '../../builders/playerBuilders';
 import { populateDatabase } from '../../builders/populateDatabase';
 import { createTestServices } from '../../support/createTestServices';
 import { pressControl, renderApp } from '../../support/renderApp';
@@ -41,7 +42,7 @@ describe('Back up now', () => {
   test('records nothing when the share sheet is dismissed', async () => {
     services.share.cancelShares();
     await startBackup();
-    await screen.findByText(/^Did you save the file/);
+    await screen.findByText(/^Did you save or send the file/);
     expect(await selectBackupStatus(services)).toMatchObject({ lastBackupAt: null });
   });
 
@@ -52,12 +53,32 @@ describe('Back up now', () => {
     expect(await screen.findByText(BACKED_UP_TEXT)).toBeOnTheScreen();
   });
 
+  test('shows the earlier status again when the user has not saved the file', async () => {
+    services.share.cancelShares();
+    await startBackup();
+    await pressControl('Not yet');
+    expect(await screen.findByText(/^No backup yet/)).toBeOnTheScreen();
+  });
+
+  test('shows its progress while the file is written', async () => {
+    services.fileSystem.writeCacheFile = () => new Promise(() => {});
+    await startBackup();
+    expect(await screen.findByText('Preparing the file…')).toBeOnTheScreen();
+  });
+
   test('records nothing when the file cannot be written', async () => {
     services.fileSystem.failWrites();
     await startBackup();
     await screen.findByText(SHARE_FAILED_MESSAGE);
     expect(await selectBackupStatus(services)).toMatchObject({ lastBackupAt: null });
   });
+});
+
+test('the status names what has changed since the backup', async () => {
+  await createBackupText(services);
+  await createPlayers(services, ['Amir', 'Mei']);
+  await renderApp(services, 'Backup');
+  expect(await screen.findByText(/Changed since then: 2 players\.$/)).toBeOnTheScreen();
 });
 
 test('a phone without data offers no backup', async () => {
@@ -87,11 +108,11 @@ describe('after a restore', () => {
 });
 
 describe('the reminder on the Leagues tab', () => {
-  const REMINDER_TEXT = /^10 games aren’t backed up/;
+  const REMINDER_TEXT = /^10 changes aren’t backed up/;
 
   beforeEach(async () => {
     const league = await createLeague(services);
-    for (let index = 0; index < 10; index += 1) {
+    for (let index = 0; index < 9; index += 1) {
       await recordGame(services, { leagueId: league.id });
     }
     await renderApp(services);

@@ -78,6 +78,46 @@ test('a check that fails for lack of storage can be retried', async () => {
   expect(await screen.findByText('In this backup')).toBeOnTheScreen();
 });
 
+describe('progress', () => {
+  const neverSettle = () => new Promise(() => {});
+
+  test('is shown while the file is read', async () => {
+    services.fileSystem.readTextFile = neverSettle;
+    await openFile(backupText);
+    expect(await screen.findByRole('progressbar', { name: 'Reading the file' })).toBeOnTheScreen();
+  });
+
+  test('is shown while the backup is checked', async () => {
+    services.database.executeTransaction = neverSettle;
+    await openFile(backupText);
+    expect(
+      await screen.findByRole('progressbar', { name: 'Checking every record' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('is shown while the backup is restored', async () => {
+    await openFile(backupText);
+    await screen.findByText('In this backup');
+    services.database.executeTransaction = neverSettle;
+    await confirmRestore();
+    expect(
+      await screen.findByRole('progressbar', { name: 'Restoring your data' }),
+    ).toBeOnTheScreen();
+  });
+});
+
+test('an opened backup is released once it is read', async () => {
+  await openFile(backupText);
+  await screen.findByText('In this backup');
+  expect(services.fileSystem.files.size).toBe(0);
+});
+
+test('an unreadable backup is refused with the reason', async () => {
+  services.fileSystem.readTextFile = () => Promise.reject(new URIError('URI malformed'));
+  await openFile(backupText);
+  expect(await screen.findByText(/^Tallyside couldn’t read this file/)).toBeOnTheScreen();
+});
+
 test('a truncated backup is refused with the reason', async () => {
   await openFile(backupText.slice(0, 500));
   expect(await screen.findByText(/^This backup is incomplete/)).toBeOnTheScreen();

@@ -1,28 +1,14 @@
-import { addMinutes } from 'date-fns';
-import {
-  buildBackupFile,
-  dismissBackupReminder,
-  selectBackupStatus,
-} from '../../../src/features/backup/backupRepository';
+import { buildBackupFile } from '../../../src/features/backup/backupRepository';
 import { createBackupText, dumpUserTables } from '../../builders/backupBuilders';
-import { recordGame } from '../../builders/gameBuilders';
 import { createLeague } from '../../builders/leagueBuilders';
 import { createTestServices } from '../../support/createTestServices';
 
 let services;
-let league;
 
 beforeEach(async () => {
   services = await createTestServices();
-  league = await createLeague(services);
+  await createLeague(services);
 });
-
-async function recordLaterGames(gameCount) {
-  services.clock.setCurrentTime(addMinutes(services.clock.getCurrentTime(), 1));
-  for (let index = 0; index < gameCount; index += 1) {
-    await recordGame(services, { leagueId: league.id });
-  }
-}
 
 describe('buildBackupFile', () => {
   test('names the file with the date', async () => {
@@ -32,7 +18,23 @@ describe('buildBackupFile', () => {
   test('includes every table of user data', async () => {
     const { SchemaVersion, ...userTables } = await dumpUserTables(services);
     const { tables } = JSON.parse(await createBackupText(services));
-    expect(tables.map(table => table.name).sort()).toEqual(Object.keys(userTables).sort());
+    expect(tables.map(table => table.name).sort()).toEqual(
+      [...Object.keys(userTables), 'ChangedRecord'].sort(),
+    );
+  });
+
+  test('builds a file of exactly the size limit', async () => {
+    await createLeague(services, { name: 'Zoë’s ⚽' });
+    const { content } = await buildBackupFile(services);
+    expect(await buildBackupFile(services, Buffer.byteLength(content))).toMatchObject({ content });
+  });
+
+  test('refuses to build a file that is one byte too large to open', async () => {
+    await createLeague(services, { name: 'Zoë’s ⚽' });
+    const { content } = await buildBackupFile(services);
+    await expect(buildBackupFile(services, Buffer.byteLength(content) - 1)).rejects.toThrow(
+      'more than a backup can restore',
+    );
   });
 
   test('includes a column that a migration adds', async () => {
@@ -40,35 +42,5 @@ describe('buildBackupFile', () => {
       { sql: "ALTER TABLE League ADD kitColour TEXT DEFAULT 'mauve'" },
     ]);
     expect(await createBackupText(services)).toContain('mauve');
-  });
-});
-
-describe('the reminder', () => {
-  test.each([
-    [9, false],
-    [10, true],
-  ])('with %i games and no backup, isReminderDue is %s', async (gameCount, isReminderDue) => {
-    await recordLaterGames(gameCount);
-    expect(await selectBackupStatus(services)).toMatchObject({ isReminderDue });
-  });
-
-  test('counts only the games saved after the last backup', async () => {
-    await recordLaterGames(10);
-    await createBackupText(services);
-    await recordLaterGames(2);
-    expect(await selectBackupStatus(services)).toMatchObject({
-      newGameCount: 2,
-      isReminderDue: false,
-    });
-  });
-
-  test.each([
-    [9, false],
-    [10, true],
-  ])('%i games after a dismissal, isReminderDue is %s', async (gameCount, isReminderDue) => {
-    await recordLaterGames(10);
-    await dismissBackupReminder(services);
-    await recordLaterGames(gameCount);
-    expect(await selectBackupStatus(services)).toMatchObject({ isReminderDue });
   });
 });

@@ -1,16 +1,13 @@
 import fc from 'fast-check';
 import { MIGRATIONS } from '../../../src/database/migrations';
-import {
-  InvalidBackupError,
-  parseBackup,
-  RefusalMessage,
-} from '../../../src/features/backup/backupFormat';
+import { InvalidBackupError, RefusalMessage } from '../../../src/features/backup/backupFormat';
 import { restoreBackup, validateBackup } from '../../../src/features/backup/restoreRepository';
 import { selectLeagues } from '../../../src/features/leagues/leaguesRepository';
 import { createPopulatedBackupText } from '../../builders/backupBuilders';
 import { populateDatabase } from '../../builders/populateDatabase';
 import { createTestServices } from '../../support/createTestServices';
 import { dumpTables } from '../../support/dumpTables';
+import { readFixture } from '../../support/openFixture';
 
 let services;
 let backupText;
@@ -23,9 +20,9 @@ beforeEach(async () => {
   services = await createTestServices();
 });
 
-/** Returns the backup's text after `applyEdit(backup, tablesByName)`. */
-function editBackup(applyEdit) {
-  const backup = JSON.parse(backupText);
+/** Returns the backup `text` after `applyEdit(backup, tablesByName)`. */
+function editBackup(applyEdit, text = backupText) {
+  const backup = JSON.parse(text);
   applyEdit(backup, Object.fromEntries(backup.tables.map(table => [table.name, table])));
   return JSON.stringify(backup);
 }
@@ -46,13 +43,13 @@ describe('refusals', () => {
     },
   );
 
-  test('a backup cut at any position after its format name is incomplete', () => {
-    fc.assert(
-      fc.property(fc.integer({ min: 30, max: backupText.length - 1 }), length => {
-        expect(() => parseBackup(backupText.slice(0, length), MIGRATIONS.length)).toThrow(
+  test('a backup cut at any position after its format name is incomplete', async () => {
+    await fc.assert(
+      fc.asyncProperty(fc.integer({ min: 30, max: backupText.length - 1 }), length =>
+        expect(validateBackup(services, backupText.slice(0, length))).rejects.toThrow(
           RefusalMessage.TRUNCATED,
-        );
-      }),
+        ),
+      ),
     );
   });
 
@@ -70,6 +67,11 @@ describe('refusals', () => {
     ['a table of the phone', (_, { Draft }) => Object.assign(Draft, { name: 'restorepoint' })],
     ['SQL as a column name', (_, { Game }) => Game.columns.fill('id") --', 0, 1)],
     ['a short row', (_, { Game }) => Game.rows[0].pop()],
+    ['a long row', (_, { Game }) => Game.rows[0].push(1)],
+    ['a row that is no list', (_, { Draft }) => Draft.rows.push(null)],
+    ['rows that are no list', (_, { Draft }) => Object.assign(Draft, { rows: {} })],
+    ['tables that are no list', (backup, tables) => Object.assign(backup, { tables })],
+    ['a repeated table', (backup, { Draft }) => backup.tables.push({ ...Draft, rows: [] })],
     ['a repeated row', (_, { Game }) => Game.rows.push(Game.rows[0])],
     ['a missing parent row', (_, { League }) => League.rows.pop()],
     ['a result that contradicts the score', (_, { Game }) => setCell(Game, 'result', 'L')],
@@ -81,6 +83,28 @@ describe('refusals', () => {
     ],
   ])('a backup with %s is damaged', async (_description, applyEdit) => {
     await expect(validateBackup(services, editBackup(applyEdit))).rejects.toThrow(
+      RefusalMessage.DAMAGED,
+    );
+  });
+
+  test.each([
+    [
+      'table',
+      backup =>
+        backup.tables.splice(
+          backup.tables.findIndex(({ name }) => name === 'StatEntry'),
+          1,
+        ),
+    ],
+    ['column', (_, { Game }) => [Game.columns, ...Game.rows].forEach(cells => cells.splice(2, 1))],
+  ])('a format 1 backup with a missing %s is damaged', async (_description, applyEdit) => {
+    const text = editBackup(applyEdit, readFixture('version1-full.json').toString());
+    await expect(validateBackup(services, text)).rejects.toThrow(RefusalMessage.DAMAGED);
+  });
+
+  test('a backup with an infinite value is damaged', async () => {
+    const text = editBackup((_, { StatEntry }) => setCell(StatEntry, 'value', 'INFINITY'));
+    await expect(validateBackup(services, text.replace('"INFINITY"', '1e999'))).rejects.toThrow(
       RefusalMessage.DAMAGED,
     );
   });

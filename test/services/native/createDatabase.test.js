@@ -78,6 +78,39 @@ describe.each([
     await expect(database.executeTransaction([command])).rejects.toThrow('FOREIGN KEY');
   });
 
+  test('disables foreign keys for one transaction on request', async () => {
+    const command = { sql: 'INSERT INTO Item VALUES (1, 99)' };
+
+    await database.executeTransaction([command], { disablesForeignKeys: true });
+
+    expect(await selectItemIds(database)).toEqual([1]);
+  });
+
+  test.each([
+    ['succeeds', 'DELETE FROM Item'],
+    ['fails', 'DELETE FROM Missing'],
+  ])('enables foreign keys again after such a transaction %s', async (_outcome, sql) => {
+    await database.executeTransaction([{ sql }], { disablesForeignKeys: true }).catch(() => {});
+
+    expect(await database.selectRows('PRAGMA foreign_keys')).toEqual([{ foreign_keys: 1 }]);
+  });
+
+  test('keeps no free page after compacting', async () => {
+    await database.executeTransaction([{ sql: 'DROP TABLE Item' }]);
+
+    await database.compactDatabase();
+
+    expect(await database.selectRows('PRAGMA freelist_count')).toEqual([{ freelist_count: 0 }]);
+  });
+
+  test('binds a long text as text', async () => {
+    const text = 'é'.repeat(100000);
+
+    const rows = await database.selectRows("SELECT '?' AS mark, ? AS id, ? AS text", [1, text]);
+
+    expect(rows).toEqual([{ mark: '?', id: 1, text }]);
+  });
+
   test.each([NaN, Infinity, undefined])('rejects the parameter %s', async value => {
     const command = { sql: 'INSERT INTO Item VALUES (?, ?)', params: [1, value] };
 

@@ -1,6 +1,7 @@
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import RNFS from 'react-native-fs';
 import { createFileSystem } from '../../../src/services/native/createFileSystem';
+import { createFakeClock } from '../../fakes/createFakeClock';
 import { files, resetFakeReactNativeFs } from '../../fakes/libraries/fakeReactNativeFs';
 
 jest.mock('react-native-fs', () => require('../../fakes/libraries/fakeReactNativeFs'));
@@ -14,7 +15,7 @@ let fileSystem;
 
 beforeEach(() => {
   resetFakeReactNativeFs();
-  fileSystem = createFileSystem();
+  fileSystem = createFileSystem(createFakeClock());
 });
 
 describe('cache files', () => {
@@ -32,6 +33,13 @@ describe('cache files', () => {
     await fileSystem.writeCacheFile({ fileName: 'file', content, encoding });
 
     expect(files.get(`${EXPORT_DIRECTORY}/file`).toString('hex')).toBe(expectedHex);
+  });
+
+  test('a write replaces the file of the same name', async () => {
+    await fileSystem.writeCacheFile({ fileName: 'file', content: 'first' });
+    await fileSystem.writeCacheFile({ fileName: 'file', content: 'second' });
+
+    expect(files.get(`${EXPORT_DIRECTORY}/file`).toString()).toBe('second');
   });
 
   test.each(['../games.csv', 'team#1.csv', '..', ''])('the name "%s" is rejected', async name => {
@@ -56,10 +64,11 @@ describe('cache files', () => {
 });
 
 describe.each([
-  ['Android', CONTENT_URI, CONTENT_URI],
-  ['iOS', INBOX_URI, INBOX_PATH],
-])('a file opened on %s', (_platform, uri, path) => {
+  ['android', CONTENT_URI, CONTENT_URI],
+  ['ios', INBOX_URI, INBOX_PATH],
+])('a file opened on %s', (platform, uri, path) => {
   beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', platform);
     files.set(path, Buffer.from('Zoë'));
   });
 
@@ -70,7 +79,21 @@ describe.each([
   test('is rejected when it is not UTF-8', async () => {
     files.set(path, Buffer.from('Zoë', 'latin1'));
 
-    await expect(fileSystem.readTextFile(uri)).rejects.toThrow('not valid');
+    await expect(fileSystem.readTextFile(uri)).rejects.toThrow(URIError);
+  });
+
+  test('keeps its byte order mark', async () => {
+    files.set(path, Buffer.from('\uFEFFDate'));
+
+    expect(await fileSystem.readTextFile(uri)).toBe('\uFEFFDate');
+  });
+
+  test.each([
+    [1, 'Z'],
+    [3, 'Zo\xC3'],
+    [64, 'Zo\xC3\xAB'],
+  ])('gives its first %i bytes', async (byteCount, expectedBytes) => {
+    expect(await fileSystem.readFirstBytes(uri, byteCount)).toBe(expectedBytes);
   });
 
   test('is measured in bytes', async () => {
@@ -81,6 +104,23 @@ describe.each([
     await fileSystem.getFileSize(uri);
 
     expect([...files.keys()]).toEqual([path]);
+  });
+});
+
+describe.each(['', 'a', 'ab', 'abc'])('a large text of emoji after %j', prefix => {
+  const content = prefix + '🏀'.repeat(300000);
+  const path = `${EXPORT_DIRECTORY}/large.json`;
+
+  test('is written whole', async () => {
+    await fileSystem.writeCacheFile({ fileName: 'large.json', content });
+
+    expect(files.get(path).equals(Buffer.from(content))).toBe(true);
+  });
+
+  test('is read whole', async () => {
+    files.set(path, Buffer.from(content));
+
+    expect((await fileSystem.readTextFile(`file://${path}`)) === content).toBe(true);
   });
 });
 

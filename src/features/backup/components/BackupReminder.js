@@ -5,9 +5,10 @@ import { Button } from '../../../components/Button';
 import { useWriteAction } from '../../../hooks/useWriteAction';
 import { RouteName } from '../../../navigation/routeNames';
 import { spacing } from '../../../theme';
+import { formatCount } from '../../../utils/text';
 import { useDismissBackupReminderMutation, useGetBackupStatusQuery } from '../backupApi';
 
-/** Suggests a backup when enough games are newer than the last one, and is empty otherwise. */
+/** Suggests a backup when enough has changed since the last one, and is empty otherwise. */
 export function BackupReminder() {
   const navigation = useNavigation();
   const runWrite = useWriteAction();
@@ -21,7 +22,7 @@ export function BackupReminder() {
     <View style={styles.container}>
       <Banner
         icon="shield-alert-outline"
-        title={`${status.newGameCount} games aren’t backed up.`}
+        title={`${formatCount(status.changeCount, 'change')} aren’t backed up.`}
         message="They exist only on this phone."
       >
         <View style={styles.actions}>

@@ -24,7 +24,7 @@ export function RestorePointCard({ restorePoint }) {
     replaceData({
       dialog: {
         title: 'Undo this restore?',
-        message: `The phone goes back to its data of ${replacedTime}. What it holds now is kept here in its place.`,
+        message: `The phone goes back to its data of ${replacedTime}. Anything it holds now is kept here in its place.`,
         confirmLabel: 'Bring data back',
       },
       startWrite: () => undoRestore(restorePoint.id),
@@ -59,7 +59,7 @@ export function RestorePointCard({ restorePoint }) {
         }
       />
       <Button
-        title="Undo restore"
+        title={isUndoing ? 'Bringing your data back…' : 'Undo restore'}
         icon="undo"
         variant="secondary"
         isBusy={isUndoing}

@@ -6,15 +6,16 @@ import { Icon } from '../../../components/Icon';
 import { ScreenScrollView } from '../../../components/ScreenContent';
 import { formatTimestamp } from '../../../utils/dates';
 import { useRestoreBackupMutation } from '../backupApi';
-import { formatSummary, isSummaryEmpty } from '../dataSummary';
+import { formatSummary } from '../dataSummary';
 import { useDataReplacement } from '../useDataReplacement';
+import { RestoreProgress } from './RestoreProgress';
 import { SummaryCard } from './SummaryCard';
 
 /** Shows what a validated `backup` holds and what it replaces, and restores its `text`. */
 export function RestorePreview({ text, backup, currentSummary }) {
   const replaceData = useDataReplacement();
-  const [restoreBackup, { isLoading: isRestoring }] = useRestoreBackupMutation();
-  const isPhoneEmpty = isSummaryEmpty(currentSummary);
+  const [restoreBackup, { isLoading, isSuccess }] = useRestoreBackupMutation();
+  const isPhoneEmpty = !currentSummary.hasUserData;
   const createdTime = formatTimestamp(backup.createdAt);
 
   function confirmRestore() {
@@ -33,10 +34,15 @@ export function RestorePreview({ text, backup, currentSummary }) {
     replaceData({
       dialog,
       startWrite: () => restoreBackup(text),
-      successMessage: 'Backup restored. You can undo this in Settings, under Backup.',
+      successMessage: isPhoneEmpty
+        ? 'Backup restored'
+        : 'Backup restored. You can undo this in Settings, under Backup.',
     });
   }
 
+  if (isLoading || isSuccess) {
+    return <RestoreProgress stage="restoring" />;
+  }
   return (
     <>
       <ScreenScrollView>
@@ -55,20 +61,16 @@ export function RestorePreview({ text, backup, currentSummary }) {
           detail={isPhoneEmpty ? 'No leagues or players to replace' : 'All of this is replaced'}
           summary={currentSummary}
         />
-        <Banner
-          icon="undo"
-          title="You can undo this."
-          message="The replaced data, settings included, is kept in Settings, under Backup."
-        />
+        {!isPhoneEmpty && (
+          <Banner
+            icon="undo"
+            title="You can undo this."
+            message="The replaced data, settings included, is kept in Settings, under Backup."
+          />
+        )}
       </ScreenScrollView>
       <BottomBar>
-        <Button
-          title="Restore backup"
-          icon="backup-restore"
-          isBusy={isRestoring}
-          isDisabled={isRestoring}
-          onPress={confirmRestore}
-        />
+        <Button title="Restore backup" icon="backup-restore" onPress={confirmRestore} />
       </BottomBar>
     </>
   );

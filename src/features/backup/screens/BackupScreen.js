@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { BottomBar } from '../../../components/BottomBar';
@@ -8,8 +8,8 @@ import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { ScreenScrollView } from '../../../components/ScreenContent';
 import { SectionHeading } from '../../../components/SectionHeading';
+import { spacing } from '../../../theme';
 import { formatTimestamp } from '../../../utils/dates';
-import { formatCount } from '../../../utils/text';
 import {
   useGetBackupStatusQuery,
   useGetDataSummaryQuery,
@@ -18,10 +18,11 @@ import {
 import { RestorePointCard } from '../components/RestorePointCard';
 import { RestoreSteps } from '../components/RestoreSteps';
 import { SummaryCard } from '../components/SummaryCard';
-import { isSummaryEmpty } from '../dataSummary';
+import { formatChanges } from '../dataSummary';
 import { useBackupSharing } from '../useBackupSharing';
 
-function describeStatus({ lastBackupAt, newGameCount }) {
+function getStatusBannerProps(status) {
+  const { lastBackupAt, changeCount } = status;
   if (lastBackupAt === null) {
     return {
       tone: 'warning',
@@ -30,12 +31,12 @@ function describeStatus({ lastBackupAt, newGameCount }) {
     };
   }
   const title = `Backed up ${formatTimestamp(lastBackupAt)}.`;
-  return newGameCount === 0
-    ? { icon: 'shield-check-outline', title }
+  return changeCount === 0
+    ? { icon: 'shield-check-outline', title, message: 'Nothing has changed since then.' }
     : {
         icon: 'shield-alert-outline',
         title,
-        message: `${formatCount(newGameCount, 'game')} saved since then.`,
+        message: `Changed since then: ${formatChanges(status)}.`,
       };
 }
 
@@ -67,20 +68,37 @@ function EmptyPhoneContent({ restorePoints }) {
   );
 }
 
+function SaveQuestion({ onConfirm, onDismiss }) {
+  return (
+    <Banner
+      icon="help-circle-outline"
+      title="Did you save or send the file?"
+      message="It counts as a backup once it is in a drive, an email or a chat."
+    >
+      <View style={styles.answers}>
+        <Button title="Not yet" variant="text" onPress={onDismiss} />
+        <Button title="Yes, I saved it" variant="text" onPress={onConfirm} />
+      </View>
+    </Banner>
+  );
+}
+
+function getButtonTitle({ isBuilding, isSharing }) {
+  if (isBuilding) {
+    return 'Collecting your data…';
+  }
+  return isSharing ? 'Preparing the file…' : 'Back up now';
+}
+
 function BackupContent({ status, summary, restorePoints }) {
-  const { shareBackup, isSharing, isUnconfirmed, confirmBackup } = useBackupSharing();
+  const sharing = useBackupSharing();
   return (
     <>
       <ScreenScrollView>
-        {isUnconfirmed ? (
-          <Banner
-            title="Did you save the file?"
-            message="Your phone didn’t confirm it, so it doesn’t count as a backup yet."
-          >
-            <Button title="Yes, I saved it" variant="text" onPress={confirmBackup} />
-          </Banner>
+        {sharing.isUnconfirmed ? (
+          <SaveQuestion onConfirm={sharing.confirmBackup} onDismiss={sharing.dismissConfirmation} />
         ) : (
-          <Banner {...describeStatus(status)} />
+          <Banner {...getStatusBannerProps(status)} />
         )}
         <SummaryCard
           icon="cellphone"
@@ -97,10 +115,10 @@ function BackupContent({ status, summary, restorePoints }) {
       </ScreenScrollView>
       <BottomBar>
         <Button
-          title="Back up now"
+          title={getButtonTitle(sharing)}
           icon="export-variant"
-          isBusy={isSharing}
-          onPress={shareBackup}
+          isBusy={sharing.isSharing}
+          onPress={sharing.shareBackup}
         />
       </BottomBar>
     </>
@@ -113,13 +131,24 @@ export function BackupScreen() {
     <Screen title="Backup and restore">
       <QueryState queries={queries}>
         {(status, summary, restorePoints) =>
-          isSummaryEmpty(summary) ? (
-            <EmptyPhoneContent restorePoints={restorePoints} />
-          ) : (
+          summary.hasUserData ? (
             <BackupContent status={status} summary={summary} restorePoints={restorePoints} />
+          ) : (
+            <EmptyPhoneContent restorePoints={restorePoints} />
           )
         }
       </QueryState>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  answers: {
+    columnGap: spacing.xxl,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    marginBottom: -spacing.sm,
+    paddingRight: spacing.xs,
+  },
+});

@@ -1,13 +1,18 @@
-import { useEffect } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { ScreenScrollView } from '../../../components/ScreenContent';
+import { useServices } from '../../../services/ServicesContext';
 import { useGetDataSummaryQuery, useValidateBackupMutation } from '../backupApi';
+import { RefusalMessage } from '../backupFormat';
 import { RestorePreview } from '../components/RestorePreview';
+import { RestoreProgress } from '../components/RestoreProgress';
 
-function ValidationFailure({ error, onRetry, onClose }) {
+function ValidationFailure({ error, onRetry }) {
+  const navigation = useNavigation();
   const reason = error.userMessage ?? 'Free some storage on this phone, then try again.';
   return (
     <ScreenScrollView>
@@ -17,7 +22,7 @@ function ValidationFailure({ error, onRetry, onClose }) {
         message={`${reason} Nothing on this phone was changed.`}
       >
         {error.userMessage ? (
-          <Button title="OK" onPress={onClose} />
+          <Button title="OK" onPress={() => navigation.goBack()} />
         ) : (
           <Button title="Try again" onPress={onRetry} />
         )}
@@ -26,8 +31,7 @@ function ValidationFailure({ error, onRetry, onClose }) {
   );
 }
 
-export function RestoreScreen({ navigation, route }) {
-  const { text } = route.params;
+function BackupValidation({ text }) {
   const summaryQuery = useGetDataSummaryQuery();
   const [validateBackup, validation] = useValidateBackupMutation();
 
@@ -35,21 +39,59 @@ export function RestoreScreen({ navigation, route }) {
     validateBackup(text);
   }, [text, validateBackup]);
 
+  if (validation.isError) {
+    return <ValidationFailure error={validation.error} onRetry={() => validateBackup(text)} />;
+  }
+  if (!validation.isSuccess) {
+    return <RestoreProgress stage="checking" />;
+  }
+  return (
+    <QueryState queries={[summaryQuery]}>
+      {currentSummary => (
+        <RestorePreview text={text} backup={validation.data} currentSummary={currentSummary} />
+      )}
+    </QueryState>
+  );
+}
+
+/** Returns `{text}` or `{error}` once the opened file `uri` has been read, and releases the file. */
+function useOpenedFile(uri) {
+  const { fileSystem, logError } = useServices();
+  const [file, setFile] = useState({});
+
+  useEffect(() => {
+    async function readFile() {
+      try {
+        setFile({ text: await fileSystem.readTextFile(uri) });
+      } catch {
+        setFile({ error: { userMessage: RefusalMessage.UNREADABLE } });
+      }
+      await fileSystem.releaseOpenedFile(uri).catch(logError);
+    }
+    readFile();
+  }, [fileSystem, logError, uri]);
+
+  return file;
+}
+
+/** Params: the `uri` of an opened file. */
+export function RestoreScreen({ route }) {
+  const { text, error } = useOpenedFile(route.params.uri);
+
+  function renderContent() {
+    if (error) {
+      return <ValidationFailure error={error} />;
+    }
+    return text === undefined ? (
+      <RestoreProgress stage="reading" />
+    ) : (
+      <BackupValidation text={text} />
+    );
+  }
+
   return (
     <Screen title="Restore" isClosable>
-      {validation.isError ? (
-        <ValidationFailure
-          error={validation.error}
-          onRetry={() => validateBackup(text)}
-          onClose={() => navigation.goBack()}
-        />
-      ) : (
-        <QueryState queries={[validation, summaryQuery]}>
-          {(backup, currentSummary) => (
-            <RestorePreview text={text} backup={backup} currentSummary={currentSummary} />
-          )}
-        </QueryState>
-      )}
+      {renderContent()}
     </Screen>
   );
 }
