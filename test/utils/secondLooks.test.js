@@ -22,6 +22,7 @@ const DEFINITIONS = {
     higherIsBetter: true,
     plausibleRange: { min: 2, max: 170 },
   },
+  bowled: { valueType: 'count', notation: 'overs', plausibleRange: { min: 0, max: 240 } },
   goals: { valueType: 'count', higherIsBetter: true },
   cards: { valueType: 'count', higherIsBetter: false },
 };
@@ -52,6 +53,7 @@ test.each([
   ['sprint', 0, null, 'zero', null],
   ['strokes', 0, 82, 'zero', null],
   ['strokes', 820, null, 'range', 82],
+  ['bowled', 45 * 6, null, 'range', 45],
   ['pullUps', 120, 11, 'previous', 12],
 ])('%s of %p after %p is flagged for %p with the fix %p', (key, value, previous, reason, fix) => {
   expect(findLook(key, value, previous)).toMatchObject({ reason, suggestedValue: fix });

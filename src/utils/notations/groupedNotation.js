@@ -24,6 +24,12 @@ function createGroupedNotation({ unit, hint, splitCount, joinParts, describePart
     return match ? joinParts(Number(match[1]), Number(match[2] ?? 0)) : { error: hint };
   }
 
+  /** A whole number of groups may have been meant as that number of units. */
+  function listAlternatives(value) {
+    const [group, remainder] = splitCount(value) ?? [];
+    return remainder === 0 ? [group] : [];
+  }
+
   function formatCount(value, formatParts) {
     const count = Number(formatDecimal(value));
     const parts = Number.isInteger(count) && splitCount(count);
@@ -38,7 +44,7 @@ function createGroupedNotation({ unit, hint, splitCount, joinParts, describePart
     formatDifference: (value, decimalCount) =>
       formatQuantity(decimalCount === undefined ? value : roundHalfUp(value, decimalCount), unit),
     describe: value => formatCount(value, describeParts),
-    listAlternatives: () => [],
+    listAlternatives,
   };
 }
 
