@@ -1,4 +1,10 @@
-import { addInputStatIds, buildBlankLinesSql, buildValueSql, getDerivedTerms } from '../lineSql';
+import {
+  addInputStatIds,
+  buildBlankLinesSql,
+  buildTermSumSql,
+  buildValueSql,
+  getDerivedTerms,
+} from '../lineSql';
 import { hasNoBlanks } from './statTotalsRepository';
 
 // A role, a rate and scoring likelihood each count some of a player's games. These functions find
@@ -44,7 +50,26 @@ export async function selectGameCounts(context, statIds) {
   return mapPlayers(context.players, player => countRemainingGames(player, excludedTotals));
 }
 
-/** Returns each player's `{numerator, denominator, recordedCount}` over the games that `rate` counts. */
+/**
+ * Finds the players for whom a sum in `statIds` is unknown in some game: it is blank beside a
+ * positive input, and cannot be derived because another input is disabled.
+ */
+function selectPlayersWithUnknownSums({ database, league, scope }, statIds) {
+  const lineQueries = league.partialSums
+    .filter(({ statId }) => statIds.includes(statId))
+    .map(
+      ({ statId, terms }) => `SELECT playerId FROM (${buildBlankLinesSql(scope, [statId])}) AS Line
+        WHERE ${buildTermSumSql(terms)} > 0`,
+    );
+  return lineQueries.length === 0
+    ? new Map()
+    : selectRowsByPlayerId(database, lineQueries.join(' UNION '));
+}
+
+/**
+ * Returns each player's `{numerator, denominator, recordedCount}` over the games that `rate` counts.
+ * No game counts for a player with an unknown input, since the rest would give a biased rate.
+ */
 export async function selectRateTotals(context, rate) {
   const { numeratorTerms, denominatorTerms, countedStatIds, requiredStatIds } = rate;
   const statIdGroups = [countedStatIds, ...requiredStatIds.map(statId => [statId])];
@@ -52,6 +77,7 @@ export async function selectRateTotals(context, rate) {
   // A stat that is in every group is blank in every excluded line.
   const summedStatIds = [...termStatIds].filter(id => !statIdGroups.every(ids => ids.includes(id)));
   const excludedTotals = await selectExcludedTotals(context, statIdGroups, summedStatIds);
+  const unknownPlayers = await selectPlayersWithUnknownSums(context, [...termStatIds]);
 
   function sumTerms(terms, playerId) {
     return terms.reduce((sum, { statId, weight }) => {
@@ -60,11 +86,15 @@ export async function selectRateTotals(context, rate) {
     }, 0);
   }
 
-  return mapPlayers(context.players, player => ({
-    numerator: sumTerms(numeratorTerms, player.id),
-    denominator: sumTerms(denominatorTerms, player.id),
-    recordedCount: countRemainingGames(player, excludedTotals),
-  }));
+  return mapPlayers(context.players, player =>
+    unknownPlayers.has(player.id)
+      ? { numerator: 0, denominator: 0, recordedCount: 0 }
+      : {
+          numerator: sumTerms(numeratorTerms, player.id),
+          denominator: sumTerms(denominatorTerms, player.id),
+          recordedCount: countRemainingGames(player, excludedTotals),
+        },
+  );
 }
 
 /** Returns the number of games in which each player has at least 1 in any of `scoringStatIds`. */

@@ -9,7 +9,10 @@ import {
   createPlusMinusStats,
   createSavePercentage,
   GAME_MINUTES,
+  GOALS,
+  GOALS_AGAINST,
   PLUS_MINUS,
+  POINTS,
   TRACKED_ROLE,
 } from './sharedParts';
 
@@ -24,10 +27,7 @@ export const courtSports = [
     shootOut: { name: 'Shoot-out', phrase: 'in a shoot-out' },
     stats: [
       {
-        key: 'points',
-        code: 'PTS',
-        name: 'Points',
-        recommended: true,
+        ...POINTS,
         isScoring: true,
         pointValue: 1,
         sumOf: { fieldGoalsMade: 2, threePointersMade: 1, freeThrowsMade: 1 },
@@ -144,10 +144,7 @@ export const courtSports = [
     shootOut: { name: 'Shoot-out', phrase: 'in a shoot-out' },
     stats: [
       {
-        key: 'points',
-        code: 'PTS',
-        name: 'Points',
-        recommended: true,
+        ...POINTS,
         isScoring: true,
         pointValue: 1,
         sumOf: { onePointersMade: 1, twoPointersMade: 2, freeThrowsMade: 1 },
@@ -234,15 +231,7 @@ export const courtSports = [
     scoringLabel: 'Games with a goal',
     shootOut: { name: 'Shoot-out', phrase: 'in a shoot-out' },
     stats: [
-      {
-        key: 'goals',
-        code: 'G',
-        name: 'Goals',
-        recommended: true,
-        isScoring: true,
-        pointValue: 1,
-        range: [0, 75],
-      },
+      { ...GOALS, range: [0, 75] },
       {
         key: 'goalAttempts',
         code: 'ATT',
@@ -299,15 +288,7 @@ export const courtSports = [
     shootOut: { name: 'Seven-metre throws', phrase: 'on seven-metre throws' },
     concededStat: 'goalsAgainst',
     stats: [
-      {
-        key: 'goals',
-        code: 'G',
-        name: 'Goals',
-        recommended: true,
-        isScoring: true,
-        pointValue: 1,
-        range: [0, 22],
-      },
+      { ...GOALS, range: [0, 22] },
       { key: 'shots', code: 'SH', name: 'Shots', recommended: true, range: [0, 35] },
       { key: 'sevenMetreGoals', code: '7MG', name: 'Seven-metre goals', isScoring: true },
       { key: 'sevenMetreThrows', code: '7MA', name: 'Seven-metre throws', isWorkload: true },
@@ -316,14 +297,7 @@ export const courtSports = [
       { key: 'blocks', code: 'BLK', name: 'Blocks' },
       { key: 'technicalFaults', code: 'TF', name: 'Technical faults', higherIsBetter: false },
       { key: 'saves', code: 'SV', name: 'Saves', recommended: true, range: [0, 35] },
-      {
-        key: 'goalsAgainst',
-        code: 'GA',
-        name: 'Goals against',
-        higherIsBetter: false,
-        recommended: true,
-        range: [0, 55],
-      },
+      { ...GOALS_AGAINST, range: [0, 55] },
       {
         key: 'twoMinuteSuspensions',
         code: '2MIN',

@@ -48,13 +48,21 @@ const PITCHING_STATS = [
     code: 'IP',
     name: 'Outs pitched',
     notation: 'innings',
+    recommended: true,
     isWorkload: true,
     range: [0, 36],
   },
   { key: 'battersStruckOut', code: 'K', name: 'Batters struck out', range: [0, 27] },
   { key: 'hitsAllowed', code: 'HA', name: 'Hits allowed', higherIsBetter: false },
   { key: 'walksAllowed', code: 'BBA', name: 'Walks allowed', higherIsBetter: false },
-  { key: 'earnedRuns', code: 'ER', name: 'Earned runs', higherIsBetter: false, range: [0, 35] },
+  {
+    key: 'earnedRuns',
+    code: 'ER',
+    name: 'Earned runs',
+    higherIsBetter: false,
+    recommended: true,
+    range: [0, 35],
+  },
 ];
 
 const BATTING_ROLE = {

@@ -9,8 +9,11 @@ import {
   createPlusMinusStats,
   createSavePercentage,
   GAME_MINUTES,
+  GOALS,
   PLUS_MINUS,
+  RED_CARDS,
   TRACKED_ROLE,
+  YELLOW_CARDS,
 } from './sharedParts';
 
 export const footballSports = [
@@ -24,15 +27,7 @@ export const footballSports = [
     scoringLabel: 'Games with a goal',
     concededStat: 'goalsConceded',
     stats: [
-      {
-        key: 'goals',
-        code: 'G',
-        name: 'Goals',
-        recommended: true,
-        isScoring: true,
-        pointValue: 1,
-        range: [0, 10],
-      },
+      { ...GOALS, range: [0, 10] },
       { key: 'assists', code: 'A', name: 'Assists', recommended: true, range: [0, 10] },
       {
         key: 'goalContributions',
@@ -54,15 +49,8 @@ export const footballSports = [
       { key: 'cleanSheets', code: 'CS', name: 'Clean sheets', range: [0, 1] },
       { key: 'ownGoals', code: 'OG', name: 'Own goals', higherIsBetter: false, range: [0, 3] },
       { key: 'fouls', code: 'F', name: 'Fouls', higherIsBetter: false },
-      {
-        key: 'yellowCards',
-        code: 'YC',
-        name: 'Yellow cards',
-        higherIsBetter: false,
-        recommended: true,
-        range: [0, 2],
-      },
-      { key: 'redCards', code: 'RC', name: 'Red cards', higherIsBetter: false, range: [0, 1] },
+      { ...YELLOW_CARDS, recommended: true },
+      RED_CARDS,
       GAME_MINUTES,
       { key: 'playerOfTheMatch', code: 'POTM', name: 'Player of the match', range: [0, 1] },
       ...createPlusMinusStats('Goals'),
@@ -92,15 +80,7 @@ export const footballSports = [
     scoringLabel: 'Games with a goal',
     concededStat: 'goalsConceded',
     stats: [
-      {
-        key: 'goals',
-        code: 'G',
-        name: 'Goals',
-        recommended: true,
-        isScoring: true,
-        pointValue: 1,
-        range: [0, 15],
-      },
+      { ...GOALS, range: [0, 15] },
       { key: 'assists', code: 'A', name: 'Assists', recommended: true, range: [0, 15] },
       {
         key: 'goalContributions',
@@ -133,14 +113,8 @@ export const footballSports = [
         higherIsBetter: false,
         recommended: true,
       },
-      {
-        key: 'yellowCards',
-        code: 'YC',
-        name: 'Yellow cards',
-        higherIsBetter: false,
-        range: [0, 2],
-      },
-      { key: 'redCards', code: 'RC', name: 'Red cards', higherIsBetter: false, range: [0, 1] },
+      YELLOW_CARDS,
+      RED_CARDS,
       GAME_MINUTES,
       ...createPlusMinusStats('Goals'),
     ],
@@ -169,15 +143,7 @@ export const footballSports = [
     ],
     hasTwoPartScore: true,
     stats: [
-      {
-        key: 'goals',
-        code: 'G',
-        name: 'Goals',
-        recommended: true,
-        isScoring: true,
-        pointValue: 3,
-        range: [0, 6],
-      },
+      { ...GOALS, pointValue: 3, range: [0, 6] },
       {
         key: 'twoPointers',
         code: '2PT',
@@ -246,15 +212,7 @@ export const footballSports = [
     positions: ['Defender', 'Midfielder', 'Ruck', 'Wing', 'Forward'],
     shootOut: { name: 'Shoot-out', phrase: 'in a shoot-out' },
     stats: [
-      {
-        key: 'goals',
-        code: 'G',
-        name: 'Goals',
-        recommended: true,
-        isScoring: true,
-        pointValue: 6,
-        range: [0, 15],
-      },
+      { ...GOALS, pointValue: 6, range: [0, 15] },
       {
         key: 'behinds',
         code: 'B',

@@ -1,5 +1,48 @@
 import { AMERICAN_FOOTBALL_SCORING, FLAG_FOOTBALL_SCORING } from './plays/gridironPlays';
 
+const COMPLETIONS = { key: 'completions', code: 'CMP', name: 'Completions', recommended: true };
+
+const PASS_ATTEMPTS = {
+  key: 'passAttempts',
+  code: 'ATT',
+  name: 'Pass attempts',
+  recommended: true,
+  isWorkload: true,
+  range: [0, 75],
+};
+
+const TOUCHDOWNS = {
+  key: 'touchdowns',
+  code: 'TD',
+  name: 'Touchdowns',
+  recommended: true,
+  isScoring: true,
+  pointValue: 6,
+  range: [0, 8],
+};
+
+const PASSING_TOUCHDOWNS = {
+  key: 'passingTouchdowns',
+  code: 'PTD',
+  name: 'Passing touchdowns',
+  recommended: true,
+  range: [0, 10],
+};
+
+const INTERCEPTIONS_THROWN = {
+  key: 'interceptionsThrown',
+  code: 'IT',
+  name: 'Interceptions thrown',
+  higherIsBetter: false,
+};
+
+const COMPLETION_PERCENTAGE = {
+  code: 'CMP%',
+  name: 'Completion percentage',
+  numerators: ['completions'],
+  denominators: ['passAttempts'],
+};
+
 export const gridironSports = [
   {
     key: 'americanFootball',
@@ -20,24 +63,9 @@ export const gridironSports = [
     ],
     shootOut: { name: 'Tiebreaker', phrase: 'in the tiebreaker' },
     stats: [
-      {
-        key: 'touchdowns',
-        code: 'TD',
-        name: 'Touchdowns',
-        recommended: true,
-        isScoring: true,
-        pointValue: 6,
-        range: [0, 7],
-      },
-      { key: 'completions', code: 'CMP', name: 'Completions', recommended: true },
-      {
-        key: 'passAttempts',
-        code: 'ATT',
-        name: 'Pass attempts',
-        recommended: true,
-        isWorkload: true,
-        range: [0, 75],
-      },
+      TOUCHDOWNS,
+      COMPLETIONS,
+      PASS_ATTEMPTS,
       {
         key: 'passingYards',
         code: 'PYD',
@@ -45,19 +73,8 @@ export const gridironSports = [
         recommended: true,
         range: [0, 650],
       },
-      {
-        key: 'passingTouchdowns',
-        code: 'PTD',
-        name: 'Passing touchdowns',
-        recommended: true,
-        range: [0, 9],
-      },
-      {
-        key: 'interceptionsThrown',
-        code: 'IT',
-        name: 'Interceptions thrown',
-        higherIsBetter: false,
-      },
+      PASSING_TOUCHDOWNS,
+      INTERCEPTIONS_THROWN,
       {
         key: 'carries',
         code: 'CAR',
@@ -149,12 +166,7 @@ export const gridironSports = [
       },
     ],
     rates: [
-      {
-        code: 'CMP%',
-        name: 'Completion percentage',
-        numerators: ['completions'],
-        denominators: ['passAttempts'],
-      },
+      COMPLETION_PERCENTAGE,
       {
         code: 'YPC',
         name: 'Yards per carry',
@@ -198,15 +210,7 @@ export const gridironSports = [
     ],
     shootOut: { name: 'Tiebreaker', phrase: 'in the tiebreaker' },
     stats: [
-      {
-        key: 'touchdowns',
-        code: 'TD',
-        name: 'Touchdowns',
-        recommended: true,
-        isScoring: true,
-        pointValue: 6,
-        range: [0, 8],
-      },
+      TOUCHDOWNS,
       {
         key: 'conversions',
         code: 'XP',
@@ -218,28 +222,10 @@ export const gridironSports = [
       },
       { key: 'receptions', code: 'REC', name: 'Receptions', recommended: true },
       { key: 'targets', code: 'TGT', name: 'Targets', isWorkload: true },
-      { key: 'completions', code: 'CMP', name: 'Completions', recommended: true },
-      {
-        key: 'passAttempts',
-        code: 'ATT',
-        name: 'Pass attempts',
-        recommended: true,
-        isWorkload: true,
-        range: [0, 70],
-      },
-      {
-        key: 'passingTouchdowns',
-        code: 'PTD',
-        name: 'Passing touchdowns',
-        recommended: true,
-        range: [0, 10],
-      },
-      {
-        key: 'interceptionsThrown',
-        code: 'IT',
-        name: 'Interceptions thrown',
-        higherIsBetter: false,
-      },
+      COMPLETIONS,
+      PASS_ATTEMPTS,
+      PASSING_TOUCHDOWNS,
+      INTERCEPTIONS_THROWN,
       { key: 'flagPulls', code: 'FP', name: 'Flag pulls', recommended: true },
       { key: 'sacks', code: 'SCK', name: 'Sacks', recommended: true },
       { key: 'interceptions', code: 'INT', name: 'Interceptions', recommended: true },
@@ -264,12 +250,7 @@ export const gridironSports = [
       },
     ],
     rates: [
-      {
-        code: 'CMP%',
-        name: 'Completion percentage',
-        numerators: ['completions'],
-        denominators: ['passAttempts'],
-      },
+      COMPLETION_PERCENTAGE,
       { code: 'REC%', name: 'Catch rate', numerators: ['receptions'], denominators: ['targets'] },
     ],
     liveScoring: FLAG_FOOTBALL_SCORING,

@@ -3,7 +3,10 @@ import {
   createGoalkeepingRole,
   createPlusMinusStats,
   createSavePercentage,
+  GOALS,
+  GOALS_AGAINST,
   PLUS_MINUS,
+  POINTS,
   TRACKED_ROLE,
 } from './sharedParts';
 
@@ -18,23 +21,9 @@ export const iceSports = [
     shootOut: { name: 'Shootout', phrase: 'in a shootout' },
     concededStat: 'goalsAgainst',
     stats: [
-      {
-        key: 'goals',
-        code: 'G',
-        name: 'Goals',
-        recommended: true,
-        isScoring: true,
-        pointValue: 1,
-        range: [0, 10],
-      },
+      { ...GOALS, range: [0, 10] },
       { key: 'assists', code: 'A', name: 'Assists', recommended: true, range: [0, 10] },
-      {
-        key: 'points',
-        code: 'PTS',
-        name: 'Points',
-        recommended: true,
-        sumOf: ['goals', 'assists'],
-      },
+      { ...POINTS, sumOf: ['goals', 'assists'] },
       { key: 'shotsOnGoal', code: 'SOG', name: 'Shots on goal', recommended: true },
       { key: 'powerPlayGoals', code: 'PPG', name: 'Power-play goals', isScoring: true },
       { key: 'shortHandedGoals', code: 'SHG', name: 'Short-handed goals', isScoring: true },
@@ -51,14 +40,7 @@ export const iceSports = [
       { key: 'faceoffsWon', code: 'FOW', name: 'Faceoffs won' },
       { key: 'faceoffsTaken', code: 'FO', name: 'Faceoffs taken', isWorkload: true },
       { key: 'saves', code: 'SV', name: 'Saves', recommended: true, range: [0, 90] },
-      {
-        key: 'goalsAgainst',
-        code: 'GA',
-        name: 'Goals against',
-        higherIsBetter: false,
-        recommended: true,
-        range: [0, 25],
-      },
+      { ...GOALS_AGAINST, range: [0, 25] },
       {
         key: 'timeOnIce',
         code: 'TOI',

@@ -1,5 +1,29 @@
 import { BEACH_VOLLEYBALL_SCORING, VOLLEYBALL_SCORING } from './plays/netPlays';
 
+const ATTACK_ERRORS = {
+  key: 'attackErrors',
+  code: 'E',
+  name: 'Attack errors',
+  higherIsBetter: false,
+  recommended: true,
+};
+
+const KILL_PERCENTAGE = {
+  code: 'K%',
+  name: 'Kill percentage',
+  numerators: ['kills'],
+  denominators: ['attackAttempts'],
+};
+
+const HITTING_PERCENTAGE = {
+  code: 'HIT%',
+  name: 'Hitting percentage',
+  numerators: { kills: 1, attackErrors: -1 },
+  denominators: ['attackAttempts'],
+  format: 'average3',
+  requiresDenominator: true,
+};
+
 export const netSports = [
   {
     key: 'volleyball',
@@ -26,13 +50,7 @@ export const netSports = [
         isWorkload: true,
         range: [0, 110],
       },
-      {
-        key: 'attackErrors',
-        code: 'E',
-        name: 'Attack errors',
-        higherIsBetter: false,
-        recommended: true,
-      },
+      ATTACK_ERRORS,
       { key: 'assists', code: 'A', name: 'Assists', recommended: true, range: [0, 80] },
       { key: 'aces', code: 'SA', name: 'Aces', recommended: true, isScoring: true, range: [0, 18] },
       { key: 'serves', code: 'SRV', name: 'Serves', isWorkload: true },
@@ -71,12 +89,7 @@ export const netSports = [
       { parts: ['aces', 'serviceErrors'], whole: 'serves', isWholeOptional: true },
     ],
     rates: [
-      {
-        code: 'K%',
-        name: 'Kill percentage',
-        numerators: ['kills'],
-        denominators: ['attackAttempts'],
-      },
+      KILL_PERCENTAGE,
       { code: 'SA%', name: 'Ace percentage', numerators: ['aces'], denominators: ['serves'] },
       {
         code: 'K/S',
@@ -86,14 +99,7 @@ export const netSports = [
         format: 'decimal2',
         requiresDenominator: true,
       },
-      {
-        code: 'HIT%',
-        name: 'Hitting percentage',
-        numerators: { kills: 1, attackErrors: -1 },
-        denominators: ['attackAttempts'],
-        format: 'average3',
-        requiresDenominator: true,
-      },
+      HITTING_PERCENTAGE,
       {
         code: 'A/S',
         name: 'Assists per set',
@@ -138,13 +144,7 @@ export const netSports = [
         isWorkload: true,
         range: [0, 80],
       },
-      {
-        key: 'attackErrors',
-        code: 'E',
-        name: 'Attack errors',
-        higherIsBetter: false,
-        recommended: true,
-      },
+      ATTACK_ERRORS,
       { key: 'aces', code: 'SA', name: 'Aces', recommended: true, isScoring: true },
       { key: 'serviceErrors', code: 'SE', name: 'Service errors', higherIsBetter: false },
       { key: 'digs', code: 'DIG', name: 'Digs', recommended: true },
@@ -158,26 +158,14 @@ export const netSports = [
       { parts: ['kills', 'attackErrors'], whole: 'attackAttempts', isWholeOptional: true },
     ],
     rates: [
-      {
-        code: 'K%',
-        name: 'Kill percentage',
-        numerators: ['kills'],
-        denominators: ['attackAttempts'],
-      },
+      KILL_PERCENTAGE,
       {
         code: 'SO%',
         name: 'Side-out percentage',
         numerators: ['sideOutsWon'],
         denominators: ['servesReceived'],
       },
-      {
-        code: 'HIT%',
-        name: 'Hitting percentage',
-        numerators: { kills: 1, attackErrors: -1 },
-        denominators: ['attackAttempts'],
-        format: 'average3',
-        requiresDenominator: true,
-      },
+      HITTING_PERCENTAGE,
     ],
     liveScoring: BEACH_VOLLEYBALL_SCORING,
   },

@@ -1,4 +1,4 @@
-import { createPlayingRole } from './sharedParts';
+import { createPlayingRole, GAME_WIN_RATE, MATCH_RESULTS, MATCH_WIN_RATE } from './sharedParts';
 
 export const paddleSports = [
   {
@@ -10,22 +10,7 @@ export const paddleSports = [
     scoringLabel: 'Fixtures with a win',
     shootOut: { name: 'Tie-break', phrase: 'in a tie-break' },
     stats: [
-      {
-        key: 'matchesWon',
-        code: 'W',
-        name: 'Matches won',
-        recommended: true,
-        isScoring: true,
-        range: [0, 8],
-      },
-      {
-        key: 'matchesLost',
-        code: 'L',
-        name: 'Matches lost',
-        higherIsBetter: false,
-        recommended: true,
-        range: [0, 8],
-      },
+      ...MATCH_RESULTS,
       { key: 'setsWon', code: 'SW', name: 'Sets won', recommended: true },
       { key: 'gamesWon', code: 'GW', name: 'Games won', recommended: true },
       { key: 'winners', code: 'WIN', name: 'Winners' },
@@ -50,13 +35,7 @@ export const paddleSports = [
       ]),
     ],
     rates: [
-      {
-        code: 'W%',
-        name: 'Match win rate',
-        numerators: ['matchesWon'],
-        denominators: ['matchesWon', 'matchesLost'],
-        denominatorLabel: 'matches',
-      },
+      MATCH_WIN_RATE,
       {
         code: 'SM%',
         name: 'Smash success',
@@ -162,22 +141,7 @@ export const paddleSports = [
     scoringLabel: 'Fixtures with a win',
     shootOut: { name: 'Tie-break', phrase: 'in a tie-break' },
     stats: [
-      {
-        key: 'matchesWon',
-        code: 'W',
-        name: 'Matches won',
-        recommended: true,
-        isScoring: true,
-        range: [0, 10],
-      },
-      {
-        key: 'matchesLost',
-        code: 'L',
-        name: 'Matches lost',
-        higherIsBetter: false,
-        recommended: true,
-        range: [0, 10],
-      },
+      ...MATCH_RESULTS,
       { key: 'gamesWon', code: 'GW', name: 'Games won', recommended: true },
       {
         key: 'gamesLost',
@@ -205,26 +169,14 @@ export const paddleSports = [
     ],
     constraints: [{ parts: ['deuceGamesWon'], whole: 'gamesWon' }],
     rates: [
-      {
-        code: 'W%',
-        name: 'Match win rate',
-        numerators: ['matchesWon'],
-        denominators: ['matchesWon', 'matchesLost'],
-        denominatorLabel: 'matches',
-      },
+      MATCH_WIN_RATE,
       {
         code: 'SRV%',
         name: 'Points won on serve',
         numerators: ['servicePointsWon'],
         denominators: ['servicePoints'],
       },
-      {
-        code: 'G%',
-        name: 'Game win rate',
-        numerators: ['gamesWon'],
-        denominators: ['gamesWon', 'gamesLost'],
-        denominatorLabel: 'games',
-      },
+      GAME_WIN_RATE,
     ],
   },
 ];

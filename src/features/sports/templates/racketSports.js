@@ -1,4 +1,4 @@
-import { createPlayingRole } from './sharedParts';
+import { createPlayingRole, GAME_WIN_RATE, MATCH_RESULTS, MATCH_WIN_RATE } from './sharedParts';
 
 export const racketSports = [
   {
@@ -10,22 +10,7 @@ export const racketSports = [
     scoringLabel: 'Fixtures with a win',
     shootOut: { name: 'Tie-break', phrase: 'in a tie-break' },
     stats: [
-      {
-        key: 'matchesWon',
-        code: 'W',
-        name: 'Matches won',
-        recommended: true,
-        isScoring: true,
-        range: [0, 6],
-      },
-      {
-        key: 'matchesLost',
-        code: 'L',
-        name: 'Matches lost',
-        higherIsBetter: false,
-        recommended: true,
-        range: [0, 6],
-      },
+      ...MATCH_RESULTS,
       { key: 'setsWon', code: 'SW', name: 'Sets won', recommended: true },
       { key: 'gamesWon', code: 'GW', name: 'Games won', recommended: true },
       {
@@ -68,13 +53,7 @@ export const racketSports = [
       ]),
     ],
     rates: [
-      {
-        code: 'W%',
-        name: 'Match win rate',
-        numerators: ['matchesWon'],
-        denominators: ['matchesWon', 'matchesLost'],
-        denominatorLabel: 'matches',
-      },
+      MATCH_WIN_RATE,
       {
         code: '1ST%',
         name: 'First-serve percentage',
@@ -87,13 +66,7 @@ export const racketSports = [
         numerators: ['breakPointsWon'],
         denominators: ['breakPointChances'],
       },
-      {
-        code: 'G%',
-        name: 'Game win rate',
-        numerators: ['gamesWon'],
-        denominators: ['gamesWon', 'gamesLost'],
-        denominatorLabel: 'games',
-      },
+      GAME_WIN_RATE,
     ],
   },
   {
@@ -105,22 +78,7 @@ export const racketSports = [
     scoringLabel: 'Fixtures with a win',
     shootOut: { name: 'Tie-break', phrase: 'in a tie-break' },
     stats: [
-      {
-        key: 'matchesWon',
-        code: 'W',
-        name: 'Matches won',
-        recommended: true,
-        isScoring: true,
-        range: [0, 9],
-      },
-      {
-        key: 'matchesLost',
-        code: 'L',
-        name: 'Matches lost',
-        higherIsBetter: false,
-        recommended: true,
-        range: [0, 9],
-      },
+      ...MATCH_RESULTS,
       { key: 'gamesWon', code: 'GW', name: 'Games won', recommended: true },
       { key: 'pointsWon', code: 'PW', name: 'Points won', recommended: true },
       {
@@ -152,13 +110,7 @@ export const racketSports = [
       { parts: ['smashWinners', 'netWinners'], whole: 'pointsWon', isWholeOptional: true },
     ],
     rates: [
-      {
-        code: 'W%',
-        name: 'Match win rate',
-        numerators: ['matchesWon'],
-        denominators: ['matchesWon', 'matchesLost'],
-        denominatorLabel: 'matches',
-      },
+      MATCH_WIN_RATE,
       {
         code: 'RAL%',
         name: 'Rally win rate',
@@ -177,22 +129,7 @@ export const racketSports = [
     scoringLabel: 'Fixtures with a win',
     shootOut: { name: 'Countback', phrase: 'on countback' },
     stats: [
-      {
-        key: 'matchesWon',
-        code: 'W',
-        name: 'Matches won',
-        recommended: true,
-        isScoring: true,
-        range: [0, 5],
-      },
-      {
-        key: 'matchesLost',
-        code: 'L',
-        name: 'Matches lost',
-        higherIsBetter: false,
-        recommended: true,
-        range: [0, 5],
-      },
+      ...MATCH_RESULTS,
       { key: 'gamesWon', code: 'GW', name: 'Games won', recommended: true },
       {
         key: 'gamesLost',
@@ -219,21 +156,6 @@ export const racketSports = [
       ]),
     ],
     constraints: [{ parts: ['winners'], whole: 'pointsWon', isWholeOptional: true }],
-    rates: [
-      {
-        code: 'W%',
-        name: 'Match win rate',
-        numerators: ['matchesWon'],
-        denominators: ['matchesWon', 'matchesLost'],
-        denominatorLabel: 'matches',
-      },
-      {
-        code: 'G%',
-        name: 'Game win rate',
-        numerators: ['gamesWon'],
-        denominators: ['gamesWon', 'gamesLost'],
-        denominatorLabel: 'games',
-      },
-    ],
+    rates: [MATCH_WIN_RATE, GAME_WIN_RATE],
   },
 ];

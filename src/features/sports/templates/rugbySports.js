@@ -1,5 +1,15 @@
 import { RUGBY_LEAGUE_SCORING, RUGBY_UNION_SCORING, TOUCH_RUGBY_SCORING } from './plays/rugbyPlays';
-import { createPlusMinusStats, GAME_MINUTES, PLUS_MINUS, TRACKED_ROLE } from './sharedParts';
+import {
+  createPlusMinusStats,
+  GAME_MINUTES,
+  GOALS,
+  PLUS_MINUS,
+  POINTS,
+  RED_CARDS,
+  TRACKED_ROLE,
+  TRIES,
+  YELLOW_CARDS,
+} from './sharedParts';
 
 export const rugbySports = [
   {
@@ -22,15 +32,7 @@ export const rugbySports = [
     ],
     shootOut: { name: 'Kicking competition', phrase: 'on kicks' },
     stats: [
-      {
-        key: 'tries',
-        code: 'T',
-        name: 'Tries',
-        recommended: true,
-        isScoring: true,
-        pointValue: 5,
-        range: [0, 7],
-      },
+      { ...TRIES, pointValue: 5, range: [0, 7] },
       {
         key: 'conversions',
         code: 'CON',
@@ -58,13 +60,7 @@ export const rugbySports = [
         pointValue: 3,
         range: [0, 5],
       },
-      {
-        key: 'points',
-        code: 'PTS',
-        name: 'Points',
-        recommended: true,
-        sumOf: { tries: 5, conversions: 2, penaltyGoals: 3, dropGoals: 3 },
-      },
+      { ...POINTS, sumOf: { tries: 5, conversions: 2, penaltyGoals: 3, dropGoals: 3 } },
       {
         key: 'placeKicksAttempted',
         code: 'KA',
@@ -84,14 +80,8 @@ export const rugbySports = [
       { key: 'turnoversWon', code: 'TW', name: 'Turnovers won', recommended: true },
       { key: 'lineoutsWon', code: 'LO', name: 'Lineouts won' },
       { key: 'penaltiesConceded', code: 'PC', name: 'Penalties conceded', higherIsBetter: false },
-      {
-        key: 'yellowCards',
-        code: 'YC',
-        name: 'Yellow cards',
-        higherIsBetter: false,
-        range: [0, 2],
-      },
-      { key: 'redCards', code: 'RC', name: 'Red cards', higherIsBetter: false, range: [0, 1] },
+      YELLOW_CARDS,
+      RED_CARDS,
       GAME_MINUTES,
       ...createPlusMinusStats('Points'),
     ],
@@ -133,24 +123,8 @@ export const rugbySports = [
     ],
     shootOut: { name: 'Kicking competition', phrase: 'on kicks' },
     stats: [
-      {
-        key: 'tries',
-        code: 'T',
-        name: 'Tries',
-        recommended: true,
-        isScoring: true,
-        pointValue: 4,
-        range: [0, 7],
-      },
-      {
-        key: 'goals',
-        code: 'G',
-        name: 'Goals',
-        recommended: true,
-        isScoring: true,
-        pointValue: 2,
-        range: [0, 15],
-      },
+      { ...TRIES, pointValue: 4, range: [0, 7] },
+      { ...GOALS, pointValue: 2, range: [0, 15] },
       {
         key: 'goalAttempts',
         code: 'GA',
@@ -167,13 +141,7 @@ export const rugbySports = [
         pointValue: 1,
         range: [0, 4],
       },
-      {
-        key: 'points',
-        code: 'PTS',
-        name: 'Points',
-        recommended: true,
-        sumOf: { tries: 4, goals: 2, fieldGoals: 1 },
-      },
+      { ...POINTS, sumOf: { tries: 4, goals: 2, fieldGoals: 1 } },
       { key: 'tryAssists', code: 'TA', name: 'Try assists', recommended: true },
       { key: 'runMetres', code: 'RM', name: 'Run metres', range: [0, 400] },
       { key: 'lineBreaks', code: 'LB', name: 'Line breaks', recommended: true },
@@ -215,15 +183,7 @@ export const rugbySports = [
     scoringLabel: 'Games with a try',
     shootOut: { name: 'Drop-off', phrase: 'in the drop-off' },
     stats: [
-      {
-        key: 'tries',
-        code: 'T',
-        name: 'Tries',
-        recommended: true,
-        isScoring: true,
-        pointValue: 1,
-        range: [0, 10],
-      },
+      { ...TRIES, pointValue: 1, range: [0, 10] },
       { key: 'tryAssists', code: 'TA', name: 'Try assists', recommended: true },
       { key: 'lineBreaks', code: 'LB', name: 'Line breaks', recommended: true },
       { key: 'touchesMade', code: 'TCH', name: 'Touches made', recommended: true },

@@ -1,3 +1,80 @@
+export const GOALS = {
+  key: 'goals',
+  code: 'G',
+  name: 'Goals',
+  recommended: true,
+  isScoring: true,
+  pointValue: 1,
+};
+
+export const TRIES = { key: 'tries', code: 'T', name: 'Tries', recommended: true, isScoring: true };
+
+export const POINTS = { key: 'points', code: 'PTS', name: 'Points', recommended: true };
+
+export const GOALS_AGAINST = {
+  key: 'goalsAgainst',
+  code: 'GA',
+  name: 'Goals against',
+  higherIsBetter: false,
+  recommended: true,
+};
+
+export const YELLOW_CARDS = {
+  key: 'yellowCards',
+  code: 'YC',
+  name: 'Yellow cards',
+  higherIsBetter: false,
+  range: [0, 2],
+};
+
+export const RED_CARDS = {
+  key: 'redCards',
+  code: 'RC',
+  name: 'Red cards',
+  higherIsBetter: false,
+  range: [0, 1],
+};
+
+export const MATCH_RESULTS = [
+  {
+    key: 'matchesWon',
+    code: 'W',
+    name: 'Matches won',
+    recommended: true,
+    isScoring: true,
+    range: [0, 10],
+  },
+  {
+    key: 'matchesLost',
+    code: 'L',
+    name: 'Matches lost',
+    higherIsBetter: false,
+    recommended: true,
+    range: [0, 10],
+  },
+];
+
+export const MATCH_WIN_RATE = {
+  code: 'W%',
+  name: 'Match win rate',
+  numerators: ['matchesWon'],
+  denominators: ['matchesWon', 'matchesLost'],
+  denominatorLabel: 'matches',
+};
+
+export const GAME_WIN_RATE = {
+  code: 'G%',
+  name: 'Game win rate',
+  numerators: ['gamesWon'],
+  denominators: ['gamesWon', 'gamesLost'],
+  denominatorLabel: 'games',
+};
+
+export const RACE_TIME = { valueType: 'duration', higherIsBetter: false };
+
+/** A time over a fixed distance. */
+export const EVENT_TIME = { ...RACE_TIME, ranksByBest: true };
+
 export const GAME_MINUTES = {
   key: 'minutes',
   code: 'MIN',
