@@ -12,6 +12,7 @@ const FEATURE_ORDER = [
   'export',
   'import',
   'backup',
+  'merging',
   'leagueList',
   'leagueDetail',
   'playerList',

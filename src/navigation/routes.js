@@ -19,6 +19,8 @@ import { GameRevisionScreen } from '../features/games/screens/GameRevisionScreen
 import { ImportScreen } from '../features/import/screens/ImportScreen';
 import { LeagueDetailScreen } from '../features/leagueDetail/screens/LeagueDetailScreen';
 import { LeagueEditorScreen } from '../features/leagues/screens/LeagueEditorScreen';
+import { MergePlayersScreen } from '../features/merging/screens/MergePlayersScreen';
+import { RenameScreen } from '../features/merging/screens/RenameScreen';
 import { NewPlayersScreen } from '../features/playerList/screens/NewPlayersScreen';
 import { PlayerEditorScreen } from '../features/playerProfile/screens/PlayerEditorScreen';
 import { PlayerProfileScreen } from '../features/playerProfile/screens/PlayerProfileScreen';
@@ -50,12 +52,14 @@ export const ROUTES = [
   { name: RouteName.LEAGUE_EDITOR, component: LeagueEditorScreen },
   { name: RouteName.LEAGUE_PLAYER, component: LeaguePlayerScreen, showsTabBar: true },
   { name: RouteName.LICENCE, component: LicenceScreen, showsTabBar: true },
+  { name: RouteName.MERGE_PLAYERS, component: MergePlayersScreen },
   { name: RouteName.METRIC_HISTORY, component: MetricHistoryScreen },
   { name: RouteName.METRIC_RANKING, component: MetricRankingScreen, showsTabBar: true },
   { name: RouteName.NEW_PLAYERS, component: NewPlayersScreen },
   { name: RouteName.PLAYER_EDITOR, component: PlayerEditorScreen },
   { name: RouteName.PLAYER_PROFILE, component: PlayerProfileScreen },
   { name: RouteName.RADAR_SETTINGS, component: RadarSettingsScreen },
+  { name: RouteName.RENAME, component: RenameScreen },
   { name: RouteName.RESTORE, component: RestoreScreen },
   { name: RouteName.SPORT_EDITOR, component: SportEditorScreen },
   { name: RouteName.STATISTICS_GUIDE, component: StatisticsGuideScreen, showsTabBar: true },

@@ -86,6 +86,7 @@ test.each([1, 2, 3, 4])('random operations with seed %d agree with the model', a
   const context = {
     model: await createModel(services),
     random: createRandom(seed),
+    read: readQuery,
     write: (name, argument) => runMutation(name, argument).unwrap(),
   };
 

@@ -116,6 +116,50 @@ async function deleteResult({ model, write }, result) {
   model.results = model.results.filter(other => other !== result);
 }
 
+/** Where both players have a value in `revision`, that of `preferredId` stays. */
+function mergeRevision(revision, { preferredId, replaceId }) {
+  const entries = [...revision.statValues].sort(
+    (left, right) => (left.playerId === preferredId) - (right.playerId === preferredId),
+  );
+  const entryByCell = new Map(
+    entries
+      .map(entry => ({ ...entry, playerId: replaceId(entry.playerId) }))
+      .map(entry => [`${entry.playerId}:${entry.statId}`, entry]),
+  );
+  return {
+    ...revision,
+    attendeeIds: [...new Set(revision.attendeeIds.map(replaceId))],
+    statValues: [...entryByCell.values()],
+  };
+}
+
+async function mergePlayers({ model, random, read, write }) {
+  if (model.playerIds.length < 3) {
+    return;
+  }
+  const [keptId, removedId] = random.pickItems(model.playerIds, 2);
+  const preferredId = random.pickItem([keptId, removedId]);
+  const { conflicts } = await read('getMergePreview', { keptId, removedId });
+  const choices = Object.fromEntries(conflicts.map(({ key }) => [key, preferredId]));
+  await write('mergePlayers', { keptId, removedId, choices });
+
+  const replaceId = id => (id === removedId ? keptId : id);
+  model.playerIds = model.playerIds.filter(id => id !== removedId);
+  for (const league of model.leagues) {
+    const activeIds = league.playerIds.filter(id => !league.inactiveIds.has(id)).map(replaceId);
+    league.playerIds = [...new Set(league.playerIds.map(replaceId))];
+    league.inactiveIds = new Set(league.playerIds.filter(id => !activeIds.includes(id)));
+  }
+  for (const game of model.games) {
+    game.revisions = game.revisions.map(revision =>
+      mergeRevision(revision, { preferredId, replaceId }),
+    );
+  }
+  for (const result of model.results) {
+    result.playerId = replaceId(result.playerId);
+  }
+}
+
 async function backUpAndRestore({ write }) {
   const { content } = await write('buildBackupFile');
   await write('restoreBackup', content);
@@ -133,11 +177,12 @@ function withRandomItem(listName, operation) {
 
 // An operation is repeated to make it more frequent.
 export const OPERATIONS = [
-  ...Array(2).fill(addPlayer),
+  ...Array(4).fill(addPlayer),
   ...Array(6).fill(recordGame),
   ...Array(2).fill(recordBatch),
   ...Array(2).fill(withRandomItem('games', editGame)),
   toggleRosterEntry,
+  mergePlayers,
   changeEnabledStats,
   backUpAndRestore,
   withRandomItem('games', restoreRevision),

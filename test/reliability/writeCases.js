@@ -49,6 +49,10 @@ export const WRITE_CASES = [
   createImportCase(['Date,Opponent,Result,Attendees', '2027-01-03,Oakfield,W,Noah']),
   createImportCase(['Date,Opponent,Player,Goals', '2027-01-11,Rovers,Noah,2']),
   createImportCase(['Player,Date,Assessment,Unit,Value', 'Noah,2027-01-03,Squat,kg,80']),
+  [
+    'mergePlayers',
+    async services => ({ keptId: (await createPlayer(services)).id, removedId: id }),
+  ],
   ['reactivatePlayer', () => rosterEntry],
   ['recordBackup', () => ({ createdAt: '2027-01-11T12:00:00.000Z', changeNumber: 1 })],
   [
@@ -57,6 +61,10 @@ export const WRITE_CASES = [
       const [playerId] = await addToRoster(services, { leagueId: id, lines: [{ name: 'Noah' }] });
       return { leagueId: id, playerId };
     },
+  ],
+  [
+    'renameGameField',
+    () => ({ leagueId: id, field: 'opponent', oldName: 'Rovers', newName: 'Oakfield' }),
   ],
   ['restoreBackup', () => createPopulatedBackupText({ name: 'Wanderers' })],
   ['restoreDeletedGame', services => deleteGame(services, id)],

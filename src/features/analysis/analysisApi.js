@@ -1,6 +1,7 @@
 import { baseApi, defineQuery } from '../../store/baseApi';
 import { CacheTag } from '../../store/cacheTags';
 import { selectDataGaps } from './dataQuality/dataQualityRepository';
+import { selectLikelyDuplicates } from './dataQuality/duplicatesRepository';
 import { selectAdjustedImpact } from './impact/adjustedImpactRepository';
 import { selectImpact } from './impact/impactRepository';
 import { selectPlayerContext } from './impact/playerContextRepository';
@@ -18,6 +19,10 @@ export const analysisApi = baseApi.injectEndpoints({
     getLeaderboards: defineQuery(builder, selectLeaderboards, ANALYSIS_TAGS),
     getRecords: defineQuery(builder, selectRecords, ANALYSIS_TAGS),
     getDataGaps: defineQuery(builder, selectDataGaps, ANALYSIS_TAGS),
+    getLikelyDuplicates: defineQuery(builder, selectLikelyDuplicates, [
+      CacheTag.GAMES,
+      CacheTag.PLAYERS,
+    ]),
     getGameLog: defineQuery(builder, selectGameLog, [CacheTag.GAMES, CacheTag.LEAGUES]),
   }),
 });
@@ -28,6 +33,7 @@ export const {
   useGetGameLogQuery,
   useGetImpactQuery,
   useGetLeaderboardsQuery,
+  useGetLikelyDuplicatesQuery,
   useGetPlayerContextQuery,
   useGetRecordsQuery,
 } = analysisApi;

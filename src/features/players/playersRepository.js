@@ -61,6 +61,13 @@ export function buildPlayerInsertCommand(players) {
   return buildInsertCommand('Player', PLAYER_COLUMNS, rows);
 }
 
+export function buildPlayerUpdateCommand({ id, name, positions, active, notes }) {
+  return {
+    sql: 'UPDATE Player SET name = ?, positions = ?, active = ?, notes = ? WHERE id = ?',
+    params: [name, JSON.stringify(positions), active, notes, id],
+  };
+}
+
 /** Builds the commands that make `leagueIds` the player's leagues. Kept entries are unchanged. */
 async function buildMembershipCommands(database, playerId, leagueIds) {
   const params = [playerId, JSON.stringify(leagueIds)];
@@ -89,10 +96,7 @@ export async function savePlayer({ database, clock }, { id, leagueIds, ...fields
   const playerId = id ?? (await createIdGenerator(database, 'Player'))();
   const createdAt = clock.getCurrentTime().toISOString();
   const playerCommand = id
-    ? {
-        sql: 'UPDATE Player SET name = ?, positions = ?, active = ?, notes = ? WHERE id = ?',
-        params: [fields.name, JSON.stringify(fields.positions), fields.active, fields.notes, id],
-      }
+    ? buildPlayerUpdateCommand({ ...fields, id })
     : buildPlayerInsertCommand([{ ...fields, id: playerId, createdAt }]);
   const membershipCommands = leagueIds
     ? await buildMembershipCommands(database, playerId, leagueIds)

@@ -86,3 +86,13 @@ describe('a player with a game', () => {
     expect(await screen.findByText('Inactive · Northside Rovers')).toBeOnTheScreen();
   });
 });
+
+test('a player who is only in an edit history is told why they can’t be deleted', async () => {
+  const { id: leagueId } = await createLeague(services, { playerIds: [playerId] });
+  const gameId = await recordGame(services, { leagueId, attendeeIds: [playerId] });
+  await recordGame(services, { id: gameId, leagueId, attendeeIds: [] });
+
+  await openProfile();
+
+  expect(await screen.findByText(/is in the edit history of 1 game/)).toBeOnTheScreen();
+});

@@ -1,8 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
 import { ListRow } from '../../../components/ListRow';
 import { SectionHeading } from '../../../components/SectionHeading';
+import { RouteName } from '../../../navigation/routeNames';
 import { spacing } from '../../../theme';
 import { formatCount, joinDetails } from '../../../utils/text';
 import { formatRecord } from '../../games/gameRecord';
@@ -47,9 +50,15 @@ function RecordRow({ group, onPress }) {
   );
 }
 
-/** The team's record in each of `groups`, such as opponents. A row opens the group's games. */
-export function RecordList({ title, groups }) {
+/** The team's record in each of `groups` of the games' `field`. A row opens the group's games. */
+export function RecordList({ title, leagueId, field, groups }) {
+  const navigation = useNavigation();
   const [openGroup, setOpenGroup] = useState(null);
+
+  function renameGroup() {
+    setOpenGroup(null);
+    navigation.navigate(RouteName.RENAME, { leagueId, field, name: openGroup.name });
+  }
 
   if (groups.length === 0) {
     return null;
@@ -81,6 +90,14 @@ export function RecordList({ title, groups }) {
             ...openGroup.warnings.map(warning => WARNING_TEXTS[warning]),
           )}
           games={openGroup.games}
+          footer={
+            <Button
+              variant="secondary"
+              icon="pencil-outline"
+              title={`Rename ${field}`}
+              onPress={renameGroup}
+            />
+          }
           onClose={() => setOpenGroup(null)}
         />
       )}

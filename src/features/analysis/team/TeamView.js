@@ -1,6 +1,7 @@
 import { ScreenScrollView } from '../../../components/ScreenContent';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { Note } from '../components/Note';
+import { DuplicateBanners } from '../dataQuality/DuplicateBanners';
 import { GapBanners } from '../dataQuality/GapBanners';
 import { summarizeTeamRecords } from '../records/describeRecords';
 import { TeamRecords } from '../records/TeamRecords';
@@ -24,9 +25,15 @@ export function TeamView({ league, games, gaps }) {
         </>
       )}
       <TeamRecords summaries={summarizeTeamRecords(games)} />
-      <RecordList title="By opponent" groups={summary.opponents} />
-      <RecordList title="By venue" groups={summary.venues} />
+      <RecordList
+        title="By opponent"
+        leagueId={league.id}
+        field="opponent"
+        groups={summary.opponents}
+      />
+      <RecordList title="By venue" leagueId={league.id} field="venue" groups={summary.venues} />
       <SectionHeading title="Data quality" />
+      <DuplicateBanners leagueId={league.id} />
       <GapBanners gaps={gaps} games={games} />
       {gaps.length === 0 && (
         <Note icon="check-circle-outline" color="success" text="No gaps in attendance or stats" />

@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { Button } from '../../../components/Button';
 import { RowCard } from '../../../components/Card';
 import { FormScreen } from '../../../components/form/FormScreen';
@@ -42,7 +42,16 @@ export function PlayerForm({ leagues, player = NEW_PLAYER, playerLeagues = [] })
       navigation.goBack();
     },
   });
-  useFormLeaveGuard(form, { formSave });
+  const { disableGuard } = useFormLeaveGuard(form, { formSave });
+  const { dirtyFields } = useFormState({ control });
+
+  function openMerge(otherId) {
+    // A retyped name only serves to find the other player, so leaving it needs no question.
+    if (Object.keys(dirtyFields).every(fieldName => fieldName === 'name')) {
+      disableGuard();
+    }
+    navigation.replace(RouteName.MERGE_PLAYERS, { keptId: otherId, removedId: id });
+  }
 
   const selectedLeagueIds = useWatch({ control, name: 'leagueIds' });
   const suggestedPositions = leagues
@@ -73,7 +82,7 @@ export function PlayerForm({ leagues, player = NEW_PLAYER, playerLeagues = [] })
         autoFocus={!id}
       >
         {!formSave.isSaving && !formSave.isSaved() && (
-          <DuplicateNameWarning control={control} playerId={id} />
+          <DuplicateNameWarning control={control} playerId={id} onMerge={openMerge} />
         )}
       </TextField>
       {leagues.length > 0 && (

@@ -4,6 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { useConfirm, useToast } from '../../../components/overlay/OverlayProvider';
 import { useWriteAction } from '../../../hooks/useWriteAction';
+import { RouteName } from '../../../navigation/routeNames';
 import { spacing } from '../../../theme';
 import { formatCount } from '../../../utils/text';
 import { useDraftWarning } from '../../drafts/useDraftWarning';
@@ -74,11 +75,18 @@ function describeGameHistory({ gameCount, historyGameCount }) {
     : `This player has no games now, but is in the edit history of ${formatCount(historyGameCount, 'game')}. They can’t be deleted while an earlier version could be restored.`;
 }
 
-/** Offers deletion, or the active flag instead when the player has game history. */
+/** Offers a merge and deletion, or the active flag instead when the player has game history. */
 export function PlayerStatusActions({ player }) {
+  const navigation = useNavigation();
   const hasGameHistory = player.historyGameCount > 0;
   return (
     <View style={styles.actions}>
+      <Button
+        variant="secondary"
+        icon="call-merge"
+        title="Merge with another player"
+        onPress={() => navigation.navigate(RouteName.MERGE_PLAYERS, { keptId: player.id })}
+      />
       {(hasGameHistory || !player.active) && <ActiveFlagButton player={player} />}
       {hasGameHistory ? (
         <AppText variant="detail" color="textSecondary" align="center">

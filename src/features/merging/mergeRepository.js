@@ -1,0 +1,130 @@
+import { buildInsertCommand } from '../../database/buildInsertCommand';
+import { normalizeName } from '../../utils/text';
+import { UserFacingError } from '../../utils/UserFacingError';
+import { selectDrafts } from '../drafts/draftsRepository';
+import { formatPlayerId } from '../export/exportedIds';
+import { buildPlayerUpdateCommand, selectPlayer } from '../players/playersRepository';
+import { listDistinctPositions } from '../players/positions';
+import { buildDraftMergeCommand, hasRemovedPlayer, selectDraftConflicts } from './draftMerge';
+import {
+  buildAttendanceMergeCommands,
+  buildRevisionMergeCommand,
+  listGameConflicts,
+  selectPlayerRevisions,
+} from './gameMerge';
+import { buildRosterMergeCommand, listNumberConflicts, selectMovedEntries } from './rosterMerge';
+
+// The rows of these tables move by their playerId. One that the kept player also has is dropped.
+const REASSIGNED_TABLES = [
+  'AssessmentResult',
+  'GroupMember',
+  'PlayerAlias',
+  'RadarConfig',
+  'RevisionAttendee',
+];
+
+/** Every table whose rows a merge moves from one playerId to another. */
+export const MERGED_TABLES = [...REASSIGNED_TABLES, 'Attendance', 'RosterEntry', 'StatEntry'];
+
+/**
+ * Returns what the preview and the merge both read, or null unless `merge` names two stored players.
+ * `revisions` are those of the games in whose history all of `revisionPlayerIds` appear.
+ */
+async function selectMergeInputs(services, merge, revisionPlayerIds) {
+  const { database } = services;
+  const kept = await selectPlayer(services, merge.keptId);
+  const removed = await selectPlayer(services, merge.removedId);
+  if (!kept || !removed || kept.id === removed.id) {
+    return null;
+  }
+  const entries = await selectMovedEntries(database, merge);
+  const revisions = await selectPlayerRevisions(database, revisionPlayerIds);
+  const drafts = (await selectDrafts(services)).filter(draft => hasRemovedPlayer(draft, merge));
+  const gameConflicts = listGameConflicts(revisions, merge);
+  const conflicts = [
+    ...listNumberConflicts(entries),
+    ...gameConflicts,
+    ...(await selectDraftConflicts(database, drafts, merge)),
+  ];
+  return { kept, removed, entries, revisions, drafts, gameConflicts, conflicts };
+}
+
+/**
+ * Returns what merging player `removedId` into `keptId` moves, or null if either has been deleted.
+ * Each of `conflicts` is `{key, title, detail, keptText, removedText}`, and needs a choice.
+ */
+export async function selectMergePreview(services, merge) {
+  const inputs = await selectMergeInputs(services, merge, [merge.keptId, merge.removedId]);
+  if (!inputs) {
+    return null;
+  }
+  const { kept, removed, entries, drafts, conflicts } = inputs;
+  const [counts] = await services.database.selectRows(
+    `WITH RemovedGame AS (SELECT gameId, playerId FROM Attendance WHERE playerId = ?)
+    SELECT (SELECT count(*) FROM RemovedGame JOIN StatEntry USING (gameId, playerId)) AS valueCount,
+      (SELECT count(*) FROM Attendance WHERE playerId = ?
+        AND gameId IN (SELECT gameId FROM RemovedGame)) AS sharedGameCount,
+      (SELECT count(*) FROM GroupMember WHERE playerId = ?) AS groupCount`,
+    [removed.id, kept.id, removed.id],
+  );
+  const leagueNames = entries.map(entry => entry.leagueName);
+  return { ...counts, kept, removed, leagueNames, draftCount: drafts.length, conflicts };
+}
+
+function combineProfiles(kept, removed) {
+  return {
+    ...kept,
+    positions: listDistinctPositions([...kept.positions, ...removed.positions]),
+    active: kept.active || removed.active,
+    notes: [...new Set([kept.notes, removed.notes])].filter(Boolean).join('\n\n'),
+  };
+}
+
+/** Lets a file that names `removed`, with or without their exported ID, import under `keptId`. */
+function buildAliasCommand(removed, keptId) {
+  const nameKey = normalizeName(removed.name);
+  return buildInsertCommand(
+    'PlayerAlias',
+    ['sourceId', 'nameKey', 'playerId'],
+    [formatPlayerId(removed).toLowerCase(), ''].map(sourceId => ({
+      sourceId,
+      nameKey,
+      playerId: keptId,
+    })),
+    'ON CONFLICT DO UPDATE SET playerId = excluded.playerId',
+  );
+}
+
+/**
+ * Moves everything of player `removedId` to `keptId`, in edit histories and drafts too, and deletes
+ * the former. `choices` must answer each conflict of selectMergePreview; see mergeValues.js.
+ */
+export async function mergePlayers(services, { keptId, removedId, choices = {} }) {
+  const merge = { keptId, removedId, choices };
+  const inputs = await selectMergeInputs(services, merge, [removedId]);
+  if (!inputs) {
+    throw new UserFacingError('One of these players has been deleted.');
+  }
+  const { kept, removed, entries, revisions, drafts, gameConflicts, conflicts } = inputs;
+  if (conflicts.some(({ key }) => choices[key] === undefined)) {
+    throw new UserFacingError('Choose which value to keep wherever both players have one.');
+  }
+
+  await services.database.executeTransaction([
+    buildPlayerUpdateCommand(combineProfiles(kept, removed)),
+    buildRosterMergeCommand(entries, merge),
+    ...buildAttendanceMergeCommands(gameConflicts, merge),
+    buildRevisionMergeCommand(revisions, merge, kept.name),
+    buildDraftMergeCommand(drafts, merge),
+    ...REASSIGNED_TABLES.flatMap(tableName => [
+      {
+        sql: `UPDATE OR IGNORE ${tableName} SET playerId = ? WHERE playerId = ?`,
+        params: [keptId, removedId],
+      },
+      { sql: `DELETE FROM ${tableName} WHERE playerId = ?`, params: [removedId] },
+    ]),
+    buildAliasCommand(removed, keptId),
+    // This cascades to the roster entries.
+    { sql: 'DELETE FROM Player WHERE id = ?', params: [removedId] },
+  ]);
+}
