@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { startTransition, useEffect, useMemo, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { createAutosaver } from './createAutosaver';
@@ -45,7 +45,8 @@ export function useDraftAutosave(form, options) {
       );
       isStored = hasEntry && !error;
       const successStatus = hasEntry ? 'stored' : 'absent';
-      setStatus(error ? 'failed' : successStatus);
+      // The status re-renders the whole form, which must not delay a keystroke.
+      startTransition(() => setStatus(error ? 'failed' : successStatus));
       return !error;
     }
 
