@@ -13,7 +13,7 @@ function getIdentity({ key, name, valueType, higherIsBetter, isScoring }) {
 }
 
 test('every built-in stat of format 1 keeps its key, name, type and direction', async () => {
-  const { database } = createUnopenedServices(readFixture('version1.sqlite'));
+  const { database } = createUnopenedServices(readFixture('version1-full.sqlite'));
   await database.openDatabase();
 
   const releasedStats = await database.selectRows(

@@ -5,7 +5,11 @@ const TOUCHDOWN_PASS = {
   stats: ['passingTouchdowns', 'completions', 'passAttempts'],
 };
 const COMPLETION = { label: 'Thrown by', stats: ['completions', 'passAttempts'] };
-const INTERCEPTED = { label: 'Intercepted', stats: ['interceptionsThrown', 'passAttempts'] };
+const INTERCEPTED = {
+  label: 'Intercepted',
+  stats: ['interceptionsThrown', 'passAttempts'],
+  onlyWith: 'interceptionsThrown',
+};
 const TAKEAWAYS = [
   { label: 'Sack', stats: ['sacks'] },
   { label: 'Interception', stats: ['interceptions'] },
