@@ -68,7 +68,8 @@ async function recordGame({ model, random, write }) {
 
 async function editGame({ model, random, write }, game) {
   const league = model.leagues.find(({ id }) => id === game.leagueId);
-  const fields = generateGameFields(random, league);
+  // New notes make it a change, whatever the other fields are.
+  const fields = { ...generateGameFields(random, league), notes: `Edit ${game.revisions.length}` };
   await write('saveGame', { ...fields, id: game.id });
   const hiddenValues = game.revisions
     .at(-1)

@@ -66,6 +66,7 @@ export const WRITE_CASES = [
     'renameGameField',
     () => ({ leagueId: id, field: 'opponent', oldName: 'Rovers', newName: 'Oakfield' }),
   ],
+  ['orderGames', () => [id]],
   ['restoreBackup', () => createPopulatedBackupText({ name: 'Wanderers' })],
   ['restoreDeletedGame', services => deleteGame(services, id)],
   ['restoreRevision', () => ({ gameId: id, revision: 1 })],

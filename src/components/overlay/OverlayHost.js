@@ -1,17 +1,19 @@
 import { useContext, useEffect, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAppTheme } from '../../theme';
 import { ConfirmDialog } from './ConfirmDialog';
 import { OverlayActionsContext, OverlayStateContext } from './OverlayProvider';
-import { Toast } from './Toast';
+import { ToastStack } from './ToastStack';
 
 /**
- * Draws the dialog and the toast over `children`. The app and each open sheet have a host, because
+ * Draws the dialog and the toasts over `children`. The app and each open sheet have a host, because
  * a native modal covers every view outside it, and iOS cannot present two sibling modals.
  */
 export function OverlayHost({ children }) {
+  const { colors } = useAppTheme();
   const hostId = useId();
-  const { hideToast, registerHost } = useContext(OverlayActionsContext);
-  const { dialog, toast, topHostId } = useContext(OverlayStateContext);
+  const { registerHost } = useContext(OverlayActionsContext);
+  const { dialog, toasts, isBlockingTaps, topHostId } = useContext(OverlayStateContext);
   const isTopHost = hostId === topHostId;
 
   useEffect(() => registerHost(hostId), [hostId, registerHost]);
@@ -21,8 +23,16 @@ export function OverlayHost({ children }) {
       <View aria-hidden={isTopHost && dialog !== null} collapsable={false} style={styles.fill}>
         {children}
       </View>
-      {isTopHost && toast && <Toast {...toast} onHide={hideToast} />}
-      {isTopHost && dialog && <ConfirmDialog {...dialog} />}
+      {isTopHost && toasts.length > 0 && (
+        <ToastStack toasts={toasts} isDialogOpen={dialog !== null} />
+      )}
+      {isTopHost && dialog && !isBlockingTaps && <ConfirmDialog {...dialog} />}
+      {isTopHost && isBlockingTaps && (
+        <View
+          collapsable={false}
+          style={[StyleSheet.absoluteFill, dialog && { backgroundColor: colors.scrim }]}
+        />
+      )}
     </View>
   );
 }

@@ -1,41 +1,59 @@
-import { createContext, useContext, useEffect, useMemo, useState } from 'react';
+import { createContext, useContext, useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-const TOAST_DURATION_MS = 4000;
-const ACTION_TOAST_DURATION_MS = 8000;
+// The longest interval between the two taps of a double tap.
+const DOUBLE_TAP_INTERVAL_MS = 300;
 
 export const OverlayStateContext = createContext(null);
 export const OverlayActionsContext = createContext(null);
 
-/** Holds the current dialog and toast. The most recently mounted OverlayHost draws them. */
+/**
+ * Holds the current dialog and toasts. The most recently mounted OverlayHost draws them.
+ * `isBlockingTaps` is true just after an answer or a toast's action, when a second tap would land
+ * on whatever took the button's position.
+ */
 export function OverlayProvider({ children }) {
   const [dialog, setDialog] = useState(null);
-  const [toast, setToast] = useState(null);
+  const [toasts, setToasts] = useState([]);
+  const [isBlockingTaps, setIsBlockingTaps] = useState(false);
   const [hostIds, setHostIds] = useState([]);
+  const openDialogRef = useRef(null);
+  const lastToastIdRef = useRef(0);
 
   useEffect(() => {
-    if (toast === null) {
+    if (!isBlockingTaps) {
       return undefined;
     }
-    const duration = toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS;
-    const timer = setTimeout(() => setToast(null), duration);
+    const timer = setTimeout(() => setIsBlockingTaps(false), DOUBLE_TAP_INTERVAL_MS);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [isBlockingTaps]);
 
   const actions = useMemo(
     () => ({
       confirm(options) {
         Keyboard.dismiss();
+        openDialogRef.current?.onAnswer(false);
         return new Promise(resolve => {
+          const newDialog = { ...options, onAnswer: answerDialog };
           function answerDialog(answer) {
-            setDialog(null);
-            resolve(answer);
+            if (openDialogRef.current === newDialog) {
+              openDialogRef.current = null;
+              setDialog(null);
+              setIsBlockingTaps(true);
+              resolve(answer);
+            }
           }
-          setDialog({ ...options, onAnswer: answerDialog });
+          openDialogRef.current = newDialog;
+          setDialog(newDialog);
         });
       },
-      showToast: setToast,
-      hideToast: () => setToast(null),
+      showToast(toast) {
+        lastToastIdRef.current += 1;
+        const newToast = { ...toast, id: lastToastIdRef.current };
+        setToasts(current => [...current.filter(other => other.action), newToast]);
+      },
+      hideToast: toastId => setToasts(current => current.filter(toast => toast.id !== toastId)),
+      blockTaps: () => setIsBlockingTaps(true),
       registerHost(hostId) {
         setHostIds(ids => [...ids, hostId]);
         return () => setHostIds(ids => ids.filter(id => id !== hostId));
@@ -46,7 +64,7 @@ export function OverlayProvider({ children }) {
 
   return (
     <OverlayActionsContext value={actions}>
-      <OverlayStateContext value={{ dialog, toast, topHostId: hostIds.at(-1) }}>
+      <OverlayStateContext value={{ dialog, toasts, isBlockingTaps, topHostId: hostIds.at(-1) }}>
         {children}
       </OverlayStateContext>
     </OverlayActionsContext>
@@ -61,7 +79,10 @@ export function useConfirm() {
   return useContext(OverlayActionsContext).confirm;
 }
 
-/** Returns `showToast({message, isError, action: {label, onPress}})`. */
+/**
+ * Returns `showToast({message, isError, action: {label, onPress}})`. A later toast replaces one
+ * without an action and joins one that has it. An error with an action stays until it is dismissed.
+ */
 export function useToast() {
   return useContext(OverlayActionsContext).showToast;
 }

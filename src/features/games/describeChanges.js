@@ -1,7 +1,7 @@
 import { indexById } from '../../utils/collections';
 import { formatDate } from '../../utils/dates';
 import { formatValue } from '../../utils/numberFormatting';
-import { formatScore, RESULT_LABELS } from './gameOutcome';
+import { formatDecider, formatScore, RESULT_LABELS } from './gameOutcome';
 
 const FIELD_FORMATTERS = {
   Opponent: game => game.opponent,
@@ -15,6 +15,15 @@ function describeFieldChanges(previous, current) {
   return Object.entries(FIELD_FORMATTERS)
     .filter(([, formatField]) => formatField(previous) !== formatField(current))
     .map(([label, formatField]) => `${label} ${formatField(previous)} → ${formatField(current)}`);
+}
+
+function describeDeciderChange(previous, current, shootOut) {
+  const previousText = formatDecider(previous, shootOut);
+  const currentText = formatDecider(current, shootOut);
+  if (previousText === currentText) {
+    return [];
+  }
+  return [currentText ? `Now ${currentText}` : `No longer ${previousText}`];
 }
 
 function describeNotesChange(previous, current) {
@@ -50,7 +59,8 @@ function describeValueChanges(previous, current) {
   const stats = [...indexById([...previous.stats, ...current.stats]).values()];
   const readPrevious = createValueReader(previous);
   const readCurrent = createValueReader(current);
-  return current.attendees.flatMap(player =>
+  const players = [...indexById([...current.attendees, ...previous.attendees]).values()];
+  return players.flatMap(player =>
     stats
       .filter(stat => readPrevious(player, stat) !== readCurrent(player, stat))
       .map(stat => {
@@ -62,9 +72,10 @@ function describeValueChanges(previous, current) {
 }
 
 /** Returns one line for the user per difference between two snapshots of a game. */
-export function describeChanges(previous, current) {
+export function describeChanges(previous, current, shootOut) {
   return [
     ...describeFieldChanges(previous, current),
+    ...describeDeciderChange(previous, current, shootOut),
     ...describeNotesChange(previous, current),
     ...describeExtraAttendees('Added', current, previous),
     ...describeExtraAttendees('Removed', previous, current),

@@ -1,6 +1,6 @@
 import { buildInsertCommand } from '../../database/buildInsertCommand';
 import { indexById } from '../../utils/collections';
-import { deriveResult, REGULAR_OUTCOME } from './gameOutcome';
+import { completeOutcome } from './gameOutcome';
 import { createSnapshot, SNAPSHOT_FIELDS } from './gameSnapshot';
 
 const REVISED_COLUMNS = [...SNAPSHOT_FIELDS, 'revision', 'updatedAt'];
@@ -11,17 +11,12 @@ const UPSERT_CLAUSE = `ON CONFLICT (id) DO UPDATE SET sourceId = coalesce(exclud
   ${REVISED_COLUMNS.map(column => `${column} = excluded.${column}`).join(', ')}`;
 
 function completeGame(game, savedAt) {
-  const { ourScore = null, theirScore = null } = game;
   return {
-    ...REGULAR_OUTCOME,
     ...game,
-    isForfeit: Boolean(game.isForfeit),
+    ...completeOutcome(game),
     sourceId: game.sourceId ?? null,
     revision: game.revision ?? 1,
     updatedAt: game.updatedAt ?? savedAt,
-    ourScore,
-    theirScore,
-    result: deriveResult(ourScore, theirScore) ?? game.result,
   };
 }
 
@@ -29,9 +24,10 @@ function completeGame(game, savedAt) {
  * Builds the commands that store one new revision of each of `games`.
  *
  * @param games Each is `{id, leagueId, opponent, date, venue, ourScore, theirScore, result, notes,
- *   attendeeIds, statValues: [{playerId, statId, value}], revision = 1, sourceId?, updatedAt?}`,
- *   and the fields of REGULAR_OUTCOME where they differ. `statValues` holds every value of the
- *   revision, only for attendees, and no null. A `revision` above 1 replaces the stored game.
+ *   attendeeIds, statValues: [{playerId, statId, value}], revision = 1, sourceId?, updatedAt?,
+ *   restoredRevision?}`, and optionally a forfeit or shoot-out (see gameOutcome.js). `statValues`
+ *   holds every value of the revision, only for attendees, and no null. A `revision` above 1
+ *   replaces the stored game.
  * @param players The `{id, name}` of every attendee.
  * @param stats The definition of every stat with a value, in display order.
  * @param savedAt The ISO 8601 instant for games without `updatedAt`.
@@ -75,12 +71,13 @@ export function buildGameCommands({ games, players, stats, savedAt }) {
     ),
     buildInsertCommand(
       'GameRevision',
-      ['gameId', 'revision', 'snapshot', 'savedAt'],
+      ['gameId', 'revision', 'snapshot', 'savedAt', 'restoredRevision'],
       rows.map(game => ({
         gameId: game.id,
         revision: game.revision,
         snapshot: JSON.stringify(createSnapshot(game, names)),
         savedAt: game.updatedAt,
+        restoredRevision: game.restoredRevision ?? null,
       })),
     ),
   ];

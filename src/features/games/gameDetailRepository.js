@@ -1,12 +1,14 @@
 import { indexById } from '../../utils/collections';
 import { selectLeague } from '../leagues/leaguesRepository';
+import { selectRoster } from '../leagues/rosterRepository';
+import { buildBoxScore } from './buildBoxScore';
 import { createSnapshot } from './gameSnapshot';
-import { selectGame } from './gamesRepository';
-import { selectRevisions } from './revisionsRepository';
+import { selectDayGames, selectGame } from './gamesRepository';
+import { labelAttendees, selectRevisions } from './revisionsRepository';
 
 /**
- * Returns `{league, snapshot, revisions}`, or null. Unlike a stored snapshot, this one has the
- * current names of players and stats, and omits disabled stats.
+ * Returns `{league, snapshot, boxScore, dayGames, revisions}`, or null. Unlike a stored snapshot,
+ * this one has the current names of players and stats, and omits disabled stats.
  */
 export async function selectGameDetail(services, gameId) {
   const game = await selectGame(services, gameId);
@@ -14,11 +16,16 @@ export async function selectGameDetail(services, gameId) {
     return null;
   }
   const league = await selectLeague(services, game.leagueId);
+  const roster = await selectRoster(services, game.leagueId);
   const enabledStatsById = indexById(league.enabledStats);
   const statValues = game.statValues.filter(entry => enabledStatsById.has(entry.statId));
-  const snapshot = createSnapshot(
-    { ...game, statValues },
-    { playersById: indexById(game.attendees), stats: league.enabledStats },
-  );
-  return { league, snapshot, revisions: await selectRevisions(services, gameId) };
+  const names = { playersById: indexById(game.attendees), stats: league.enabledStats };
+  const snapshot = labelAttendees(createSnapshot({ ...game, statValues }, names), roster);
+  return {
+    league,
+    snapshot,
+    boxScore: buildBoxScore(snapshot, league),
+    dayGames: await selectDayGames(services, game),
+    revisions: await selectRevisions(services, gameId, { league, roster }),
+  };
 }

@@ -14,13 +14,6 @@ export const OUTCOME_FIELDS = [
   'theirShootoutScore',
 ];
 
-/** The outcome fields of a game that was played and had no shoot-out. */
-export const REGULAR_OUTCOME = {
-  isForfeit: false,
-  ourShootoutScore: null,
-  theirShootoutScore: null,
-};
-
 const RESULT_VERBS = { W: 'won', L: 'lost' };
 
 /** Returns "W", "L" or "D", or null unless both scores are present. */
@@ -32,6 +25,19 @@ export function deriveResult(ourScore, theirScore) {
     return 'D';
   }
   return ourScore > theirScore ? 'W' : 'L';
+}
+
+/** Returns the outcome of `game`, whose unused fields can be absent. Scores decide the result. */
+export function completeOutcome(game) {
+  const { ourScore = null, theirScore = null } = game;
+  return {
+    result: deriveResult(ourScore, theirScore) ?? game.result,
+    ourScore,
+    theirScore,
+    isForfeit: Boolean(game.isForfeit),
+    ourShootoutScore: game.ourShootoutScore ?? null,
+    theirShootoutScore: game.theirShootoutScore ?? null,
+  };
 }
 
 /** "3–1", or null for a game without scores. */

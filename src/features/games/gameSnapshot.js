@@ -1,4 +1,4 @@
-import { OUTCOME_FIELDS, REGULAR_OUTCOME } from './gameOutcome';
+import { completeOutcome, OUTCOME_FIELDS } from './gameOutcome';
 
 const SNAPSHOT_FORMAT = 2;
 
@@ -53,7 +53,9 @@ export function createSnapshot(game, { playersById, stats }) {
  */
 export function parseSnapshot(json) {
   const snapshot = JSON.parse(json);
-  return snapshot.format === SNAPSHOT_FORMAT ? snapshot : { ...snapshot, ...REGULAR_OUTCOME };
+  return snapshot.format === SNAPSHOT_FORMAT
+    ? snapshot
+    : { ...snapshot, ...completeOutcome(snapshot) };
 }
 
 /** Returns the `{playerId, statId, value}` of each value that is not blank. */
@@ -63,4 +65,13 @@ export function listSnapshotValues({ attendees, stats }) {
       .map((value, index) => ({ playerId: attendee.id, statId: stats[index].id, value }))
       .filter(entry => entry.value !== null),
   );
+}
+
+/** Returns the fields, `attendeeIds` and `statValues` that `snapshot` records. */
+export function convertSnapshotToGame(snapshot) {
+  return {
+    ...pickGameFields(snapshot),
+    attendeeIds: snapshot.attendees.map(attendee => attendee.id),
+    statValues: listSnapshotValues(snapshot),
+  };
 }

@@ -3,7 +3,7 @@ import { CacheTag } from '../../store/cacheTags';
 import { selectEditorData } from './editor/editorRepository';
 import { deleteGame, restoreDeletedGame } from './gameDeletion';
 import { selectGameDetail } from './gameDetailRepository';
-import { saveGame, selectGames } from './gamesRepository';
+import { orderGames, saveGame, selectGame, selectGames } from './gamesRepository';
 import { restoreRevision, selectRevision } from './revisionsRepository';
 
 const { DRAFTS, GAMES, LEAGUES, PLAYERS, SPORTS } = CacheTag;
@@ -11,11 +11,13 @@ const { DRAFTS, GAMES, LEAGUES, PLAYERS, SPORTS } = CacheTag;
 export const gamesApi = baseApi.injectEndpoints({
   endpoints: builder => ({
     getGames: defineQuery(builder, selectGames, [GAMES]),
+    getGame: defineQuery(builder, selectGame, [GAMES, PLAYERS]),
     getGameDetail: defineQuery(builder, selectGameDetail, [GAMES, LEAGUES, PLAYERS, SPORTS]),
     // Omits DRAFTS, so that an autosave does not reload the open editor; see GameEditorScreen.
     getGameEditorData: defineQuery(builder, selectEditorData, [GAMES, LEAGUES, PLAYERS, SPORTS]),
-    getRevision: defineQuery(builder, selectRevision, [GAMES]),
+    getRevision: defineQuery(builder, selectRevision, [GAMES, LEAGUES, PLAYERS, SPORTS]),
     saveGame: defineMutation(builder, saveGame, [DRAFTS, GAMES, PLAYERS]),
+    orderGames: defineMutation(builder, orderGames, [GAMES]),
     restoreRevision: defineMutation(builder, restoreRevision, [GAMES, PLAYERS]),
     deleteGame: defineMutation(builder, deleteGame, [DRAFTS, GAMES]),
     restoreDeletedGame: defineMutation(builder, restoreDeletedGame, [DRAFTS, GAMES, PLAYERS]),
@@ -28,6 +30,8 @@ export const {
   useGetGameEditorDataQuery,
   useGetGamesQuery,
   useGetRevisionQuery,
+  useLazyGetGameQuery,
+  useOrderGamesMutation,
   useRestoreDeletedGameMutation,
   useRestoreRevisionMutation,
   useSaveGameMutation,

@@ -1,52 +1,107 @@
-import { UserFacingError } from '../../utils/UserFacingError';
+import { indexById } from '../../utils/collections';
 import { selectLeague } from '../leagues/leaguesRepository';
+import { selectRoster } from '../leagues/rosterRepository';
+import { buildBoxScore } from './buildBoxScore';
 import { describeChanges } from './describeChanges';
-import { listSnapshotValues, parseSnapshot } from './gameSnapshot';
-import { buildRevisionCommands, MISSING_GAME_MESSAGE, selectGame } from './gamesRepository';
+import { describeRestore } from './describeRestore';
+import { convertSnapshotToGame, parseSnapshot } from './gameSnapshot';
+import { buildRevisionCommands, resolveGame, selectGameToRevise } from './gamesRepository';
 
-async function selectRevisionRange(database, gameId, [firstRevision, lastRevision]) {
+const ALL_REVISIONS = [1, Number.MAX_SAFE_INTEGER];
+
+/** Returns `{revision, savedAt, restoredRevision, snapshot}` for each revision, newest first. */
+export async function selectRevisionRange(
+  database,
+  gameId,
+  [firstRevision, lastRevision] = ALL_REVISIONS,
+) {
   const rows = await database.selectRows(
-    `SELECT revision, savedAt, snapshot FROM GameRevision
+    `SELECT revision, savedAt, restoredRevision, snapshot FROM GameRevision
       WHERE gameId = ? AND revision BETWEEN ? AND ? ORDER BY revision DESC`,
     [gameId, firstRevision, lastRevision],
   );
-  const snapshots = rows.map(row => parseSnapshot(row.snapshot));
-  return rows.map((row, index) => ({
-    ...row,
+  return rows.map(row => ({ ...row, snapshot: parseSnapshot(row.snapshot) }));
+}
+
+/** Adds to each attendee the shirt number and, unless since renamed, the display name in `roster`. */
+export function labelAttendees(snapshot, roster) {
+  const rosterById = indexById(roster);
+  const attendees = snapshot.attendees.map(attendee => {
+    const member = rosterById.get(attendee.id);
+    const name = member?.name === attendee.name ? member.displayName : attendee.name;
+    return { ...attendee, name, shirtNumber: member?.shirtNumber ?? null };
+  });
+  return { ...snapshot, attendees };
+}
+
+function addChanges(revisions, { league, roster }) {
+  const snapshots = revisions.map(({ snapshot }) => labelAttendees(snapshot, roster));
+  return revisions.map((revision, index) => ({
+    ...revision,
     snapshot: snapshots[index],
-    changes: snapshots[index + 1] ? describeChanges(snapshots[index + 1], snapshots[index]) : [],
+    changes: snapshots[index + 1]
+      ? describeChanges(snapshots[index + 1], snapshots[index], league.sport.shootOut)
+      : [],
   }));
 }
 
-/** Returns `{revision, savedAt, changes}` for every revision of a game, newest first. */
-export async function selectRevisions({ database }, gameId) {
-  const revisions = await selectRevisionRange(database, gameId, [1, Number.MAX_SAFE_INTEGER]);
-  return revisions.map(({ revision, savedAt, changes }) => ({ revision, savedAt, changes }));
+async function selectGameContext(services, gameId) {
+  const [game] = await services.database.selectRows('SELECT leagueId FROM Game WHERE id = ?', [
+    gameId,
+  ]);
+  return {
+    league: await selectLeague(services, game.leagueId),
+    roster: await selectRoster(services, game.leagueId),
+  };
 }
 
-/** Returns `{revision, savedAt, changes, snapshot, isCurrent}`, or null. */
-export async function selectRevision({ database }, { gameId, revision }) {
-  const rows = await selectRevisionRange(database, gameId, [revision - 1, revision + 1]);
-  const row = rows.find(candidate => candidate.revision === revision);
-  return row ? { ...row, isCurrent: row === rows[0] } : null;
+/**
+ * Returns `{revision, savedAt, restoredRevision, changes}` for every revision of a game, newest
+ * first. `context` is its `{league, roster}`, if the caller has already read them.
+ */
+export async function selectRevisions(services, gameId, context) {
+  const revisions = addChanges(
+    await selectRevisionRange(services.database, gameId),
+    context ?? (await selectGameContext(services, gameId)),
+  );
+  return revisions.map(({ snapshot: _snapshot, ...revision }) => revision);
+}
+
+/**
+ * Returns one of selectRevisions with its `league`, `snapshot`, `boxScore`, `isCurrent` and the
+ * `restoreNotes` of describeRestore, or null.
+ */
+export async function selectRevision(services, { gameId, revision }) {
+  const range = await selectRevisionRange(services.database, gameId, [revision - 1, revision + 1]);
+  const index = range.findIndex(candidate => candidate.revision === revision);
+  if (index === -1) {
+    return null;
+  }
+  const context = await selectGameContext(services, gameId);
+  const row = addChanges(range, context)[index];
+  const { league } = context;
+  return {
+    ...row,
+    league,
+    isCurrent: index === 0,
+    boxScore: buildBoxScore(row.snapshot, { stats: league.stats }),
+    restoreNotes: describeRestore(row.snapshot, context),
+  };
 }
 
 /** Stores the content of `revision` as a new revision, whose number it returns. */
 export async function restoreRevision(services, { gameId, revision }) {
-  const storedGame = await selectGame(services, gameId);
-  if (!storedGame) {
-    throw new UserFacingError(MISSING_GAME_MESSAGE);
-  }
-  const { snapshot } = await selectRevision(services, { gameId, revision });
-  const { attendees, stats, ...fields } = snapshot;
-  const game = {
-    ...fields,
+  const { database } = services;
+  const storedGame = await selectGameToRevise(services, gameId);
+  const [{ snapshot }] = await selectRevisionRange(database, gameId, [revision, revision]);
+  const league = await selectLeague(services, storedGame.leagueId);
+  const restoredGame = {
+    ...convertSnapshotToGame(snapshot),
     id: gameId,
     revision: storedGame.revision + 1,
-    attendeeIds: attendees.map(attendee => attendee.id),
-    statValues: listSnapshotValues({ attendees, stats }),
+    restoredRevision: revision,
   };
-  const league = await selectLeague(services, storedGame.leagueId);
-  await services.database.executeTransaction(await buildRevisionCommands(services, game, league));
+  const game = await resolveGame(services, restoredGame, league);
+  await database.executeTransaction(buildRevisionCommands(services, game, league));
   return game.revision;
 }

@@ -13,10 +13,17 @@ export function useDeleteGame() {
   const [deleteGame] = useDeleteGameMutation();
   const [restoreDeletedGame] = useRestoreDeletedGameMutation();
 
-  async function undoDeletion(deletedRows) {
-    if (await runWrite(restoreDeletedGame(deletedRows))) {
-      showToast({ message: 'Game restored' });
-    }
+  async function undoDeletion(game, deletedRows) {
+    const { error } = await restoreDeletedGame(deletedRows);
+    showToast(
+      error
+        ? {
+            message: `Couldn’t bring back the game vs ${game.opponent}`,
+            isError: true,
+            action: { label: 'Undo', onPress: () => undoDeletion(game, deletedRows) },
+          }
+        : { message: 'Game restored' },
+    );
   }
 
   return async function requestDeletion(game, wrapWrite = write => write()) {
@@ -33,8 +40,8 @@ export function useDeleteGame() {
     const isDeleted = await runWrite(outcome);
     if (isDeleted) {
       showToast({
-        message: 'Game deleted',
-        action: { label: 'Undo', onPress: () => undoDeletion(outcome.data) },
+        message: `Game vs ${game.opponent} deleted`,
+        action: { label: 'Undo', onPress: () => undoDeletion(game, outcome.data) },
       });
     }
     return isDeleted;

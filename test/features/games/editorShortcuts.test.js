@@ -1,9 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { addToRoster, setRosterActive } from '../../../src/features/leagues/rosterRepository';
+import {
+  addToRoster,
+  setRosterActive,
+  setShirtNumber,
+} from '../../../src/features/leagues/rosterRepository';
+import { createLeague } from '../../builders/leagueBuilders';
 import { createPlayer } from '../../builders/playerBuilders';
 import { pressControl, renderApp, typeText } from '../../support/renderApp';
 import { createSoccerFixture } from './createSoccerFixture';
-import { listCheckedPlayers } from './editorActions';
+import { listCheckedPlayers, saveEditor, typeRequiredFields } from './editorActions';
 
 let services, league, maya, theo, saveLeagueGame;
 
@@ -124,4 +129,57 @@ test('a late arrival who is inactive gets a row in the grid', async () => {
   await pressControl('Not now');
 
   expect(await screen.findByLabelText(/^Theo Lind, Goals/)).toBeOnTheScreen();
+});
+
+describe('a guest', () => {
+  beforeEach(async () => {
+    await openEditor();
+    await pressControl('Add player');
+    await typeText('Names', 'Noah Reed');
+    await pressControl(/^Guest for this game only/, 'switch');
+    await pressControl('Add 1 guest');
+    await screen.findByRole('checkbox', { name: 'Noah Reed (guest)', checked: true });
+  });
+
+  test('stays on offer in this game after being unticked', async () => {
+    await pressControl('Noah Reed (guest)', 'checkbox');
+
+    expect(screen.getByRole('checkbox', { name: 'Noah Reed (guest)' })).not.toBeChecked();
+  });
+
+  test('is not offered for the next game', async () => {
+    await typeRequiredFields();
+    await saveEditor();
+    screen.unmount();
+
+    await openEditor();
+
+    await screen.findByRole('checkbox', { name: 'Maya Okafor' });
+    expect(screen.queryByRole('checkbox', { name: /Noah/ })).toBeNull();
+  });
+});
+
+test('attendance shows a shirt number before the short name', async () => {
+  await setShirtNumber(services, { leagueId: league.id, playerId: maya.id, shirtNumber: '7' });
+
+  await openEditor();
+
+  expect(await screen.findByText('#7 Maya')).toBeOnTheScreen();
+});
+
+test('attendance keeps Van Dijk whole', async () => {
+  await addToRoster(services, { leagueId: league.id, lines: [{ name: 'Van Dijk' }] });
+
+  await openEditor();
+
+  expect(await screen.findByText('Van Dijk')).toBeOnTheScreen();
+});
+
+test.each(['Old Foundry', 'Mill Lane'])('the next season offers %s from the last', async name => {
+  await saveLeagueGame({ opponent: 'Old Foundry', venue: 'Mill Lane' });
+  const nextSeason = await createLeague(services, { name: league.name, season: '2027/28' });
+
+  await openEditor({ leagueId: nextSeason.id });
+
+  expect(await screen.findByRole('radio', { name })).toBeOnTheScreen();
 });

@@ -78,6 +78,26 @@ describe('autosave', () => {
     expect(await selectDrafts()).toEqual([]);
   });
 
+  test('claims no draft after every change is reverted', async () => {
+    await openEditor();
+    await typeText('Opponent', ' ');
+
+    await pressControl('Close');
+    await screen.findByText('No games yet');
+
+    expect(screen.queryByText('Kept as a draft')).toBeNull();
+  });
+
+  test('keeps no draft of a date alone', async () => {
+    await openEditor();
+    await pressControl(/^Date:/);
+    await typeText('Date picker', '2027-01-03');
+
+    await waitForAutosave();
+
+    expect(await selectDrafts()).toEqual([]);
+  });
+
   test('does not recreate the draft after a save', async () => {
     await openEditor();
     await typeRequiredFields();
@@ -143,6 +163,26 @@ describe('a stored draft', () => {
     expect(await selectDrafts()).toEqual([]);
   });
 
+  test('is named by the question that discards it', async () => {
+    await openEditor();
+
+    await pressControl('Start over');
+
+    expect(
+      await screen.findByText(/^Unfinished game vs Harbour Athletic.*can’t be brought back/s),
+    ).toBeOnTheScreen();
+  });
+
+  test('offers its inactive player no more after Start over', async () => {
+    await setPlayerActive(services, { playerId: maya.id, active: false });
+    await openEditor();
+
+    await pressControl('Start over');
+    await pressControl('Discard draft');
+
+    expect(screen.queryByRole('checkbox', { name: /Maya/ })).toBeNull();
+  });
+
   test.each([
     ['a restart', async () => {}],
     [
@@ -186,4 +226,26 @@ test('the draft of an edit is continued from its game', async () => {
   await saveEditor();
 
   expect(await selectGame(services, gameId)).toMatchObject({ venue: 'Mill Lane', revision: 2 });
+});
+
+describe('a line-up left a week ago', () => {
+  beforeEach(async () => {
+    await saveLeagueGame({ date: '2027-01-04' });
+    await openEditor();
+    await pressControl('Same as last game');
+    await waitForAutosave();
+    screen.unmount();
+    services.clock.setCurrentTime(new Date(2027, 0, 18, 12));
+  });
+
+  test.each([
+    ['Today', 'Mon 18 Jan 2027'],
+    ['Keep Mon 11 Jan', 'Mon 11 Jan 2027'],
+  ])('asks for its date, and %s gives %s', async (answer, expectedDate) => {
+    await openEditor();
+
+    await pressControl(answer);
+
+    expect(await screen.findByLabelText(`Date: ${expectedDate}`)).toBeOnTheScreen();
+  });
 });

@@ -3,9 +3,15 @@ import { AppText } from '../../../components/AppText';
 import { formatCount } from '../../../utils/text';
 
 /** One line per change that `revision` made, shortened to `maxLineCount` lines. */
-export function ChangeList({ revision: { revision, changes }, maxLineCount = Infinity }) {
+export function ChangeList({
+  revision: { revision, restoredRevision, changes },
+  maxLineCount = Infinity,
+}) {
   const placeholder = revision === 1 ? 'Game recorded' : 'Saved without changes';
-  const lines = changes.length > 0 ? changes : [placeholder];
+  const changeLines = restoredRevision
+    ? [`Restored revision ${restoredRevision}`, ...changes]
+    : changes;
+  const lines = changeLines.length > 0 ? changeLines : [placeholder];
   const shownLines = lines.length > maxLineCount ? lines.slice(0, maxLineCount - 1) : lines;
   const hiddenCount = lines.length - shownLines.length;
   return (

@@ -3,17 +3,21 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { spacing } from '../../../theme';
 import { formatWeekdayDate } from '../../../utils/dates';
-import { joinDetails } from '../../../utils/text';
-import { formatScore, RESULT_LABELS } from '../gameOutcome';
+import { capitalizeText, joinDetails } from '../../../utils/text';
+import { formatDecider, formatScore, RESULT_LABELS } from '../gameOutcome';
 import { ResultBadge } from './ResultBadge';
 
-export function GameRow({ game, onPress }) {
+/** `shootOut` is that of the league's sport. `dayLabel` tells the games of one date apart. */
+export function GameRow({ game, shootOut, dayLabel, onPress }) {
+  const decider = formatDecider(game, shootOut);
   const score = formatScore(game);
   const resultLabel = RESULT_LABELS[game.result];
-  const detail = joinDetails(formatWeekdayDate(game.date), game.venue);
+  const detail = joinDetails(formatWeekdayDate(game.date), dayLabel, game.venue);
   return (
     <Card
-      label={[`vs ${game.opponent}`, resultLabel, score, detail].filter(Boolean).join(', ')}
+      label={[`vs ${game.opponent}`, resultLabel, score, decider, detail]
+        .filter(Boolean)
+        .join(', ')}
       onPress={onPress}
       style={styles.row}
     >
@@ -25,6 +29,7 @@ export function GameRow({ game, onPress }) {
         <AppText variant="detail" color="textSecondary" numberOfLines={1}>
           {detail}
         </AppText>
+        {decider && <AppText variant="detailStrong">{capitalizeText(decider)}</AppText>}
       </View>
       {score ? (
         <AppText variant="heading">{score}</AppText>

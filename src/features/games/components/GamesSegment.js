@@ -1,18 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { FloatingButton } from '../../../components/FloatingButton';
 import { QueryState } from '../../../components/QueryState';
-import { ScreenList, ScreenScrollView } from '../../../components/ScreenContent';
-import { SectionHeading } from '../../../components/SectionHeading';
+import { ScreenScrollView } from '../../../components/ScreenContent';
 import { RouteName } from '../../../navigation/routeNames';
 import { spacing } from '../../../theme';
-import { formatMonth } from '../../../utils/dates';
 import { useGetGamesQuery } from '../gamesApi';
 import { GameDraftBanners } from './GameDraftBanners';
-import { GameRow } from './GameRow';
-import { RecordCard } from './RecordCard';
+import { GameList } from './GameList';
 
 function NoGames({ league, onRecordGame }) {
   const navigation = useNavigation();
@@ -35,42 +32,6 @@ function NoGames({ league, onRecordGame }) {
   );
 }
 
-function GameList({ league, games, onRecordGame }) {
-  const navigation = useNavigation();
-
-  function renderGame({ item: game, index }) {
-    const month = formatMonth(game.date);
-    const isFirstOfMonth = index === 0 || formatMonth(games[index - 1].date) !== month;
-    return (
-      <View style={styles.group}>
-        {isFirstOfMonth && <SectionHeading title={month} />}
-        <GameRow
-          game={game}
-          onPress={() => navigation.navigate(RouteName.GAME_DETAIL, { gameId: game.id })}
-        />
-      </View>
-    );
-  }
-
-  return (
-    <>
-      <ScreenList
-        data={games}
-        renderItem={renderGame}
-        hasFloatingButton
-        contentContainerStyle={styles.content}
-        ListHeaderComponent={
-          <View style={styles.group}>
-            <GameDraftBanners leagueId={league.id} />
-            <RecordCard games={games} scoreUnit={league.sport.scoreUnit} />
-          </View>
-        }
-      />
-      <FloatingButton title="Record a game" onPress={onRecordGame} />
-    </>
-  );
-}
-
 export function GamesSegment({ league }) {
   const navigation = useNavigation();
   const gamesQuery = useGetGamesQuery(league.id);
@@ -85,7 +46,10 @@ export function GamesSegment({ league }) {
         games.length === 0 ? (
           <NoGames league={league} onRecordGame={openEditor} />
         ) : (
-          <GameList league={league} games={games} onRecordGame={openEditor} />
+          <>
+            <GameList league={league} games={games} />
+            <FloatingButton title="Record a game" onPress={openEditor} />
+          </>
         )
       }
     </QueryState>
@@ -94,5 +58,4 @@ export function GamesSegment({ league }) {
 
 const styles = StyleSheet.create({
   content: { paddingTop: spacing.md },
-  group: { gap: 10 },
 });

@@ -10,7 +10,7 @@ import { FormGuide } from './FormGuide';
 import { RecordBar } from './RecordBar';
 
 function describeScoring(games, scoreUnit) {
-  const scoredGames = games.filter(game => game.ourScore !== null);
+  const scoredGames = games.filter(game => game.ourScore !== null && !game.isForfeit);
   if (scoreUnit === null || scoredGames.length === 0) {
     return formatCount(games.length, 'game');
   }

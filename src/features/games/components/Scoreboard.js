@@ -4,7 +4,9 @@ import { Card, Divider } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { spacing } from '../../../theme';
 import { formatFullDate } from '../../../utils/dates';
-import { RESULT_LABELS } from '../gameOutcome';
+import { capitalizeText } from '../../../utils/text';
+import { getTeamLabel } from '../../leagues/teamName';
+import { formatDecider, RESULT_LABELS } from '../gameOutcome';
 import { ResultBadge } from './ResultBadge';
 
 function TeamScore({ teamName, score, isWinner }) {
@@ -37,8 +39,9 @@ function Fact({ icon, text }) {
 }
 
 /** The score or the manual result of `game`, with its date and venue. */
-export function Scoreboard({ game }) {
+export function Scoreboard({ league, game }) {
   const { opponent, ourScore, theirScore, result } = game;
+  const decider = formatDecider(game, league.sport.shootOut);
   return (
     <Card style={styles.card}>
       {ourScore === null ? (
@@ -53,10 +56,15 @@ export function Scoreboard({ game }) {
         </View>
       ) : (
         <View style={styles.scores}>
-          <TeamScore teamName="Us" score={ourScore} isWinner={result === 'W'} />
+          <TeamScore teamName={getTeamLabel(league)} score={ourScore} isWinner={result === 'W'} />
           <ResultBadge result={result} size={48} />
           <TeamScore teamName={opponent} score={theirScore} />
         </View>
+      )}
+      {decider && (
+        <AppText variant="bodyStrong" align={ourScore === null ? 'left' : 'center'}>
+          {capitalizeText(decider)}
+        </AppText>
       )}
       <Divider />
       <View style={styles.facts}>

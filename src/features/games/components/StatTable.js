@@ -4,7 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { createStyleHook, spacing } from '../../../theme';
 import { formatValue } from '../../../utils/numberFormatting';
-import { joinDetails, sortByName } from '../../../utils/text';
+import { joinDetails } from '../../../utils/text';
 
 // Rows have a fixed height, so that the fixed names line up with the scrolling values.
 const MAX_CELL_FONT_SCALE = 1.2;
@@ -12,8 +12,11 @@ const MAX_CELL_FONT_SCALE = 1.2;
 // The columns that fit without scrolling. The others mount in a background render.
 const INITIAL_COLUMN_COUNT = 5;
 
-function sumColumn(attendees, index) {
-  return attendees.reduce((total, attendee) => total + (attendee.values[index] ?? 0), 0);
+function formatCell(value, column) {
+  if (!column.isSigned || !value) {
+    return formatValue(value, column);
+  }
+  return `${value > 0 ? '+' : '−'}${formatValue(Math.abs(value), column)}`;
 }
 
 function Cell({ style, ...textProps }) {
@@ -24,69 +27,87 @@ function Cell({ style, ...textProps }) {
   );
 }
 
-function StatColumn({ stat, index, rows }) {
+function ValueCell({ label, column, value, isDerived, color }) {
+  const text = formatCell(value, column);
+  const description = isDerived ? `${text}, worked out` : text;
+  return (
+    <Cell
+      aria-label={`${label}, ${column.name}: ${value === null ? 'not recorded' : description}`}
+      variant={isDerived ? 'label' : 'labelStrong'}
+      color={value === null || isDerived ? 'textSecondary' : color}
+      align="center"
+      isTabular
+      style={useStyles().valueCell}
+    >
+      {text}
+    </Cell>
+  );
+}
+
+function StatColumn({ column, rows, hasTotals }) {
   const styles = useStyles();
   return (
     <View style={styles.column}>
       <Cell
-        aria-label={stat.name}
+        aria-label={column.name}
         variant="captionStrong"
         color="textSecondary"
         align="center"
         style={styles.headerCell}
       >
-        {stat.code}
+        {column.code}
       </Cell>
-      {rows.map(({ id, name, values, color }) => {
-        const value = values[index];
-        const text = formatValue(value, stat);
-        return (
-          <Cell
-            key={id}
-            aria-label={`${name}, ${stat.name}: ${value === null ? 'not recorded' : text}`}
-            color={value === null ? 'textSecondary' : color}
-            align="center"
-            isTabular
-            style={styles.valueCell}
-          >
-            {text}
-          </Cell>
-        );
-      })}
+      {rows.map((row, index) => (
+        <ValueCell key={row.id} label={row.name} column={column} {...column.cells[index]} />
+      ))}
+      {column.total === null ? (
+        hasTotals && <View style={styles.cell} />
+      ) : (
+        <ValueCell label="Team" column={column} value={column.total} color="accentText" />
+      )}
     </View>
   );
 }
 
-/** The read-only values of a snapshot, with names fixed at the left and a totals row. */
-export function StatTable({ snapshot: { attendees, stats } }) {
+/** A result of buildBoxScore, with names fixed at the left and a totals row. */
+export function StatTable({ boxScore: { rows, columns } }) {
   const styles = useStyles();
-  const mountedColumnCount = useDeferredValue(stats.length, INITIAL_COLUMN_COUNT);
-  const totals = stats.map((_stat, index) => sumColumn(attendees, index));
-  const rows = [
-    ...sortByName(attendees),
-    { id: 'totals', name: 'Team', values: totals, color: 'accentText' },
-  ];
+  const mountedColumnCount = useDeferredValue(columns.length, INITIAL_COLUMN_COUNT);
+  const hasTotals = columns.some(column => column.total !== null);
+  const hasDerivedValues = columns.some(({ cells }) =>
+    cells.some(cell => cell.isDerived && cell.value !== null),
+  );
   return (
     <>
       <Card style={styles.table}>
-        <View style={stats.length > 2 ? styles.names : styles.wideNames}>
+        <View style={columns.length > 2 ? styles.names : styles.wideNames}>
           <Cell variant="captionStrong" color="textSecondary" style={styles.headerCell}>
             Player
           </Cell>
           {rows.map(row => (
-            <Cell key={row.id} color={row.color} numberOfLines={2}>
+            <Cell key={row.id} numberOfLines={2}>
+              {row.shirtNumber && (
+                <AppText variant="label" color="textSecondary">
+                  {row.shirtNumber}
+                  {'\u2002'}
+                </AppText>
+              )}
               {row.name}
             </Cell>
           ))}
+          {hasTotals && <Cell color="accentText">Team</Cell>}
         </View>
         <ScrollView horizontal style={styles.scroller} contentContainerStyle={styles.columns}>
-          {stats.slice(0, mountedColumnCount).map((stat, index) => (
-            <StatColumn key={stat.id} stat={stat} index={index} rows={rows} />
+          {columns.slice(0, mountedColumnCount).map(column => (
+            <StatColumn key={column.id} column={column} rows={rows} hasTotals={hasTotals} />
           ))}
         </ScrollView>
       </Card>
       <AppText variant="caption" color="textSecondary">
-        {joinDetails(...stats.map(stat => `${stat.code}:\u00a0${stat.name}`))}
+        {joinDetails(
+          ...columns.map(column => `${column.code}:\u00a0${column.name}`),
+          hasDerivedValues && 'Grey values are worked out from the others',
+        )}
       </AppText>
     </>
   );

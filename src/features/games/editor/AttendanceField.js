@@ -8,6 +8,19 @@ import { SectionHeading } from '../../../components/SectionHeading';
 import { spacing } from '../../../theme';
 import { toggleItem } from '../../../utils/collections';
 import { AddPlayersSheet } from '../../leagues/components/AddPlayersSheet';
+import { formatShirtNumber } from '../../players/displayNames';
+
+/** "#7 Maya" or "Noah (guest)". A `name` that tells namesakes apart may already end in the number. */
+function formatChipText(player, name) {
+  const number = formatShirtNumber(player);
+  return [
+    number && !name.endsWith(number) && number,
+    name,
+    player.status && `(${player.status.toLowerCase()})`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
 
 /** The checklist of `players` who can attend, with its shortcuts and the late-arrival sheet. */
 export const AttendanceField = memo(function AttendanceFieldView({
@@ -63,14 +76,14 @@ export const AttendanceField = memo(function AttendanceFieldView({
             />
           </View>
           <ChipGroup>
-            {players.map(({ id, name, shortName, active }) => (
+            {players.map(player => (
               <Chip
-                key={id}
+                key={player.id}
                 role="checkbox"
-                title={active ? shortName : `${shortName} (inactive)`}
-                label={active ? name : `${name} (inactive)`}
-                isSelected={attendeeIds.includes(id)}
-                onPress={() => setAttendeeIds(toggleItem(attendeeIds, id))}
+                title={formatChipText(player, player.shortName)}
+                label={formatChipText(player, player.name)}
+                isSelected={attendeeIds.includes(player.id)}
+                onPress={() => setAttendeeIds(toggleItem(attendeeIds, player.id))}
               />
             ))}
             <Chip title="Add player" icon="plus" onPress={openSheet} />
@@ -80,6 +93,7 @@ export const AttendanceField = memo(function AttendanceFieldView({
       {isSheetVisible && (
         <AddPlayersSheet
           leagueId={leagueId}
+          isForGame
           onClose={() => setIsSheetVisible(false)}
           onAdded={addedIds => setAttendeeIds([...new Set([...attendeeIds, ...addedIds])])}
         />

@@ -1,3 +1,4 @@
+import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { DateField } from '../../../components/form/DateField';
@@ -5,6 +6,7 @@ import { TextField } from '../../../components/form/TextField';
 import { NumberGrid } from '../../../components/numberGrid/NumberGrid';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { spacing } from '../../../theme';
+import { ForfeitField } from './ForfeitField';
 import { hasScoreUnit } from './gameFormValues';
 import { ResultField } from './ResultField';
 import { ScoreField } from './ScoreField';
@@ -29,30 +31,36 @@ function StatsSection({ grid }) {
 }
 
 /** Every field of the game. `attendance` is the AttendanceField. */
-export function DetailsView({ form, league, otherGames, grid, attendance }) {
+export function DetailsView({ form, league, suggestedGames, grid, attendance }) {
   const { control } = form;
+  const isForfeit = useWatch({ control, name: 'isForfeit' });
 
   // Focus events bubble: an input outside the grid takes the keyboard, and so hides the grid's bar.
   return (
     <>
       <View onFocus={grid.clearFocus} style={styles.fields}>
-        <SuggestedTextField form={form} name="opponent" label="Opponent" games={otherGames} />
+        <SuggestedTextField form={form} name="opponent" label="Opponent" games={suggestedGames} />
         <DateField control={control} name="date" />
         <SuggestedTextField
           form={form}
           name="venue"
           label="Venue"
           placeholder="Optional"
-          games={otherGames}
+          games={suggestedGames}
         />
         {hasScoreUnit(league) ? (
-          <ScoreField control={control} scoreUnit={league.sport.scoreUnit} />
+          <ScoreField control={control} league={league} />
         ) : (
           <ResultField control={control} />
         )}
+        <ForfeitField control={control} />
       </View>
-      {attendance}
-      <StatsSection grid={grid} />
+      {!isForfeit && (
+        <>
+          {attendance}
+          <StatsSection grid={grid} />
+        </>
+      )}
       <View onFocus={grid.clearFocus}>
         <TextField control={control} name="notes" label="Notes" placeholder="Optional" multiline />
       </View>

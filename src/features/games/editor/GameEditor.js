@@ -1,47 +1,35 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { Banner } from '../../../components/Banner';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { NumberGridBar } from '../../../components/numberGrid/NumberGridBar';
-import { useNumberGrid } from '../../../components/numberGrid/useNumberGrid';
 import { joinDetails } from '../../../utils/text';
 import { DraftFailureBanner } from '../../drafts/components/DraftFailureBanner';
+import { DraftLeaveGuard } from '../../drafts/components/DraftLeaveGuard';
 import { LiveCountView } from '../liveCount/LiveCountView';
 import { RecentTaps } from '../liveCount/RecentTaps';
 import { useLiveCount } from '../liveCount/useLiveCount';
 import { AttendanceField } from './AttendanceField';
+import { ConflictScreen } from './ConflictScreen';
 import { DeleteGameButton } from './DeleteGameButton';
 import { DetailsView } from './DetailsView';
-import { findProportionErrors } from './findProportionErrors';
-import { listOfferedPlayers } from './listOfferedPlayers';
 import { ResumedDraftNotice } from './ResumedDraftNotice';
 import { useGameForm } from './useGameForm';
 import { ViewSwitch } from './ViewSwitch';
 
 /** `data` is the result of selectEditorData. */
 export function GameEditor({ data }) {
-  const { league, game, otherGames, previousAttendeeIds } = data;
-  const { form, formSave, autosave, resumedDraft, discardResumedDraft, isValid } =
-    useGameForm(data);
+  const { league, game, suggestedGames, previousAttendeeIds } = data;
+  const gameForm = useGameForm(data);
+  const { form, formSave, grid, players, attendees, autosave, rebase, resumedDraft } = gameForm;
   const [view, setView] = useState('details');
-  const isLive = view === 'live';
-
-  const attendeeIds = useWatch({ control: form.control, name: 'attendeeIds' });
-  const players = useMemo(
-    () => listOfferedPlayers(data.players, attendeeIds),
-    [attendeeIds, data.players],
-  );
-  const attendees = useMemo(
-    () => players.filter(player => attendeeIds.includes(player.id)),
-    [attendeeIds, players],
-  );
-  const grid = useNumberGrid({
-    form,
-    name: 'cells',
-    rows: attendees,
-    columns: league.enabledStats,
-    findErrors: texts => findProportionErrors(texts, attendeeIds, league),
-  });
+  const isForfeit = useWatch({ control: form.control, name: 'isForfeit' });
   const liveCount = useLiveCount(form, grid);
+  const isLive = view === 'live';
+  // A second look can send the user to a cell, and a forfeit has nothing to count.
+  if (isLive && (grid.focusedCell || isForfeit)) {
+    setView('details');
+  }
 
   function changeView(nextView) {
     grid.clearFocus();
@@ -49,12 +37,25 @@ export function GameEditor({ data }) {
     setView(nextView);
   }
 
-  function submitForm() {
+  async function submitForm() {
+    if (!(await rebase.checkForRevision())) {
+      return;
+    }
     // Only the details view shows every field that can be invalid.
-    if (isLive && !isValid()) {
+    if (isLive && !gameForm.isValid()) {
       changeView('details');
     }
-    return formSave.submitForm();
+    await formSave.submitForm();
+  }
+
+  if (rebase.conflicts) {
+    return (
+      <ConflictScreen
+        game={game}
+        conflicts={rebase.conflicts}
+        onResolve={rebase.resolveConflicts}
+      />
+    );
   }
 
   const attendance = (
@@ -75,7 +76,7 @@ export function GameEditor({ data }) {
       actions={game && <DeleteGameButton game={game} autosave={autosave} />}
       formSave={{ ...formSave, submitForm }}
       saveLabel="Save game"
-      toolbar={<ViewSwitch view={view} onChange={changeView} />}
+      toolbar={!isForfeit && <ViewSwitch view={view} onChange={changeView} />}
       accessory={
         <>
           {!formSave.errorMessage && <DraftFailureBanner autosave={autosave} />}
@@ -83,6 +84,7 @@ export function GameEditor({ data }) {
         </>
       }
     >
+      <DraftLeaveGuard form={form} autosave={autosave} />
       {isLive ? (
         <LiveCountView
           form={form}
@@ -94,12 +96,19 @@ export function GameEditor({ data }) {
       ) : (
         <>
           {resumedDraft && (
-            <ResumedDraftNotice draft={resumedDraft} onDiscard={discardResumedDraft} />
+            <ResumedDraftNotice draft={resumedDraft} onDiscard={gameForm.discardResumedDraft} />
+          )}
+          {rebase.isMerged && (
+            <Banner
+              icon="source-merge"
+              title="This game changed after you started editing it."
+              message="Those changes are included here, with yours."
+            />
           )}
           <DetailsView
             form={form}
             league={league}
-            otherGames={otherGames}
+            suggestedGames={suggestedGames}
             grid={grid}
             attendance={attendance}
           />

@@ -1,91 +1,78 @@
-import { useImperativeHandle, useRef } from 'react';
-import { useController, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { AppTextInput } from '../../../components/AppTextInput';
+import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { Field } from '../../../components/form/Field';
-import { createStyleHook, radii, spacing } from '../../../theme';
-import { BLANK_TEXT } from '../../../utils/numberFormatting';
-import { parseScore } from '../../../utils/numberParsing';
-import { DerivedResultBadge } from './DerivedResultBadge';
+import { spacing } from '../../../theme';
+import { getTeamLabel } from '../../leagues/teamName';
+import { ResultBadge } from '../components/ResultBadge';
+import { deriveResultFromTexts } from '../gameSchema';
 import { ResultField } from './ResultField';
+import { ScoreInputs } from './ScoreInputs';
 
-const SCORE_RULES = { deps: ['ourScore', 'theirScore', 'result'] };
-
-/** Malformed text is an error as it is typed; a missing score only once the form is submitted. */
-function useScore(control, name, fieldRef) {
-  const { field, fieldState } = useController({ control, name, rules: SCORE_RULES });
-  const revealField = () => fieldRef.current?.focus();
-  useImperativeHandle(field.ref, () => ({ focus: revealField }));
-  return {
-    text: field.value,
-    error: parseScore(field.value).error ?? fieldState.error?.message,
-    onChangeText: field.onChange,
-    onFocus: revealField,
-  };
+function Separator({ text }) {
+  return (
+    <AppText variant="labelStrong" color="textSecondary">
+      {text}
+    </AppText>
+  );
 }
 
-function ScoreInput({ title, label, score }) {
-  const styles = useStyles();
-  return (
-    <View style={styles.side}>
-      <AppText variant="detail" color="textSecondary" align="center" numberOfLines={1}>
-        {title}
-      </AppText>
-      <AppTextInput
-        label={label}
-        variant="hero"
-        inputMode="numeric"
-        placeholder={BLANK_TEXT}
-        selectTextOnFocus
-        value={score.text}
-        onChangeText={score.onChangeText}
-        onFocus={score.onFocus}
-        style={[styles.input, score.error && styles.invalidInput]}
-      />
-    </View>
+/** Offered for a drawn game. Typed scores stay in view whatever the result, with their error. */
+function ShootoutField({ control, shootOut, isDrawn }) {
+  const texts = useWatch({ control, name: ['ourShootoutScore', 'theirShootoutScore'] });
+  const hasText = texts.some(text => text !== '');
+  const [isOpen, setIsOpen] = useState(false);
+  if (hasText && !isOpen) {
+    setIsOpen(true);
+  }
+  const name = shootOut.name.toLowerCase();
+
+  if (!isDrawn && !hasText) {
+    return null;
+  }
+  return isOpen ? (
+    <ScoreInputs
+      control={control}
+      label={`${shootOut.name} · the game stays a draw`}
+      variant="title"
+      ours={{ name: 'ourShootoutScore', label: `Our ${name} score` }}
+      theirs={{ name: 'theirShootoutScore', label: `Their ${name} score` }}
+    >
+      <Separator text="–" />
+    </ScoreInputs>
+  ) : (
+    <Button title={`Add a ${name}`} icon="plus" variant="text" onPress={() => setIsOpen(true)} />
   );
 }
 
 /** Both scores with the result between them. While both are blank, the result can be chosen. */
-export function ScoreField({ control, scoreUnit }) {
-  const styles = useStyles();
-  const fieldRef = useRef(null);
-  const opponent = useWatch({ control, name: 'opponent' });
-  const ourScore = useScore(control, 'ourScore', fieldRef);
-  const theirScore = useScore(control, 'theirScore', fieldRef);
-  const isBlank = ourScore.text.trim() === '' && theirScore.text.trim() === '';
+export function ScoreField({ control, league }) {
+  const [opponent, ourScore, theirScore, chosenResult, isForfeit] = useWatch({
+    control,
+    name: ['opponent', 'ourScore', 'theirScore', 'result', 'isForfeit'],
+  });
+  const { scoreUnit, shootOut } = league.sport;
+  const isBlank = ourScore.trim() === '' && theirScore.trim() === '';
+  const derivedResult = deriveResultFromTexts(ourScore, theirScore);
+  const result = isBlank ? chosenResult : derivedResult;
 
   return (
     <Card style={styles.card}>
-      <Field
-        ref={fieldRef}
-        label={`Score in ${scoreUnit}`}
-        error={ourScore.error ?? theirScore.error}
+      <ScoreInputs
+        control={control}
+        label={`${isForfeit ? 'Awarded score' : 'Score'} in ${scoreUnit}`}
+        variant="hero"
+        ours={{ name: 'ourScore', label: 'Our score', title: getTeamLabel(league) }}
+        theirs={{ name: 'theirScore', label: 'Their score', title: opponent.trim() || 'Them' }}
       >
-        <View style={styles.scores}>
-          <ScoreInput title="Us" label="Our score" score={ourScore} />
-          <DerivedResultBadge control={control} />
-          <ScoreInput title={opponent.trim() || 'Them'} label="Their score" score={theirScore} />
-        </View>
-      </Field>
+        {derivedResult ? <ResultBadge result={derivedResult} /> : <Separator text="vs" />}
+      </ScoreInputs>
       {isBlank && <ResultField control={control} label="No score? Choose the result" />}
+      <ShootoutField control={control} shootOut={shootOut} isDrawn={result === 'D' && !isForfeit} />
     </Card>
   );
 }
 
-const useStyles = createStyleHook(colors => ({
-  card: { gap: spacing.md },
-  scores: { alignItems: 'flex-end', flexDirection: 'row', gap: spacing.md },
-  side: { flex: 1, gap: spacing.xs },
-  input: {
-    backgroundColor: colors.muted,
-    borderColor: colors.outline,
-    borderRadius: radii.md,
-    borderWidth: 1,
-    minHeight: 56,
-    textAlign: 'center',
-  },
-  invalidInput: { borderColor: colors.error },
-}));
+const styles = StyleSheet.create({ card: { gap: spacing.md } });

@@ -1,90 +1,96 @@
-import { shallowEqual } from 'react-redux';
-import { array, mixed } from 'yup';
 import { indexById } from '../../../utils/collections';
 import { getToday } from '../../../utils/dates';
-import { findCellErrors, getCellKey, parseCells } from '../../../utils/gridTexts';
+import { getCellKey, parseCells } from '../../../utils/gridTexts';
 import { formatValueInput } from '../../../utils/numberFormatting';
 import { COUNT_DEFINITION } from '../../../utils/numberParsing';
-import { createGameSchema, parseGameFields } from '../gameSchema';
-import { findProportionErrors } from './findProportionErrors';
+import { parseGameFields } from '../gameSchema';
 
-// The form holds the fields of gameSchema as text, `attendeeIds`, and `cells` (see gridTexts.js).
-// `cells` also keeps the texts of unticked players and disabled stats, which the grid hides.
+// The form, and so a game draft, holds the fields of gameSchema and:
+// - `attendeeIds`, which a forfeit keeps but does not save.
+// - `cells` (see gridTexts.js), with the texts of unticked players and disabled stats too.
+// - `baseRevisions`, the revision that an edit was made on. It is empty for a new game, and lists
+//   every possible one for a format 1 draft, which did not record it.
+
+export const BLANK_GAME_VALUES = {
+  opponent: '',
+  date: '',
+  venue: '',
+  ourScore: '',
+  theirScore: '',
+  result: '',
+  isForfeit: false,
+  ourShootoutScore: '',
+  theirShootoutScore: '',
+  notes: '',
+  attendeeIds: [],
+  cells: {},
+  baseRevisions: [],
+};
 
 export function hasScoreUnit(league) {
   return league.sport.scoreUnit !== null;
 }
 
-function createRows(playerIds) {
-  return playerIds.map(id => ({ id }));
-}
-
-export function createGameFormSchema(league, clock) {
-  return createGameSchema({ clock, hasScores: hasScoreUnit(league) }).shape({
-    attendeeIds: array(),
-    cells: mixed().test('cells', 'Fix the marked stats', (texts, { parent: { attendeeIds } }) => {
-      const errors = {
-        ...findCellErrors(texts, createRows(attendeeIds), league.enabledStats),
-        ...findProportionErrors(texts, attendeeIds, league),
-      };
-      return Object.keys(errors).length === 0;
-    }),
-  });
-}
-
 export function createNewGameValues(clock) {
-  return {
-    opponent: '',
-    date: getToday(clock),
-    venue: '',
-    ourScore: '',
-    theirScore: '',
-    result: '',
-    isForfeit: false,
-    ourShootoutScore: '',
-    theirShootoutScore: '',
-    notes: '',
-    attendeeIds: [],
-    cells: {},
-  };
+  return { ...BLANK_GAME_VALUES, date: getToday(clock) };
 }
 
+function formatScoreInput(score) {
+  return formatValueInput(score, COUNT_DEFINITION);
+}
+
+/** `game` is the stored game or an earlier revision of it, which can name a deleted stat. */
 export function convertGameToValues(game, league) {
   const statsById = indexById(league.stats);
   const hasDerivedResult = hasScoreUnit(league) && game.ourScore !== null;
-  const cellEntries = game.statValues.map(({ playerId, statId, value }) => [
-    getCellKey(playerId, statId),
-    formatValueInput(value, statsById.get(statId)),
-  ]);
+  const cellEntries = game.statValues
+    .filter(({ statId }) => statsById.has(statId))
+    .map(({ playerId, statId, value }) => [
+      getCellKey(playerId, statId),
+      formatValueInput(value, statsById.get(statId)),
+    ]);
   return {
     opponent: game.opponent,
     date: game.date,
     venue: game.venue,
-    ourScore: formatValueInput(game.ourScore, COUNT_DEFINITION),
-    theirScore: formatValueInput(game.theirScore, COUNT_DEFINITION),
+    ourScore: formatScoreInput(game.ourScore),
+    theirScore: formatScoreInput(game.theirScore),
     result: hasDerivedResult ? '' : game.result,
     isForfeit: game.isForfeit,
-    ourShootoutScore: formatValueInput(game.ourShootoutScore, COUNT_DEFINITION),
-    theirShootoutScore: formatValueInput(game.theirShootoutScore, COUNT_DEFINITION),
+    ourShootoutScore: formatScoreInput(game.ourShootoutScore),
+    theirShootoutScore: formatScoreInput(game.theirShootoutScore),
     notes: game.notes,
     attendeeIds: game.attendeeIds,
     cells: Object.fromEntries(cellEntries),
+    baseRevisions: [game.revision],
   };
 }
 
-/** Converts validated form values to the argument of saveGame, except for `id`. */
-export function convertValuesToGame({ attendeeIds, cells, ...fields }, league) {
-  const statValues = parseCells(cells, createRows(attendeeIds), league.stats)
-    .filter(cell => !cell.error)
-    .map(({ rowId, columnId, value }) => ({ playerId: rowId, statId: columnId, value }));
-  return { ...parseGameFields(fields), leagueId: league.id, attendeeIds, statValues };
+export function getCellPlayerId(cellKey) {
+  return Number.parseInt(cellKey, 10);
 }
 
-export function areValuesEqual(left, right) {
-  const flattenValues = ({ attendeeIds, cells, ...fields }) => ({
-    ...fields,
-    ...cells,
-    attendeeIds: [...attendeeIds].sort().join(),
-  });
-  return shallowEqual(flattenValues(left), flattenValues(right));
+/** Returns the ids of the players whom form values tick or have a cell for. */
+export function listPlayerIds({ attendeeIds, cells }) {
+  return [...new Set([...attendeeIds, ...Object.keys(cells).map(getCellPlayerId)])];
+}
+
+/** Returns the rows of gridTexts.js for the players whom the form would save. */
+export function listAttendeeRows({ isForfeit, attendeeIds }) {
+  return isForfeit ? [] : attendeeIds.map(id => ({ id }));
+}
+
+/** Converts form values to the argument of saveGame, except for `id`. Invalid cells are omitted. */
+export function convertValuesToGame(values, league) {
+  const rows = listAttendeeRows(values);
+  const statValues = parseCells(values.cells, rows, league.stats)
+    .filter(cell => !cell.error)
+    .map(({ rowId, columnId, value }) => ({ playerId: rowId, statId: columnId, value }));
+  return {
+    ...parseGameFields(values),
+    leagueId: league.id,
+    baseRevision: values.baseRevisions.at(-1),
+    attendeeIds: rows.map(row => row.id),
+    statValues,
+  };
 }

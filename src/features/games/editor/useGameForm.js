@@ -1,74 +1,87 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useConfirm, useToast } from '../../../components/overlay/OverlayProvider';
+import { useNumberGrid } from '../../../components/numberGrid/useNumberGrid';
+import { useToast } from '../../../components/overlay/OverlayProvider';
 import { useFormSave } from '../../../hooks/useFormSave';
-import { useFormLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useServices } from '../../../services/ServicesContext';
-import { formatDate } from '../../../utils/dates';
-import { normalizeName } from '../../../utils/text';
-import { createDiscardDraftDialog } from '../../drafts/components/DraftBanner';
-import { useDraftAutosave } from '../../drafts/useDraftAutosave';
+import { computeDerivedValues } from '../../sports/lineValues';
 import { useSaveGameMutation } from '../gamesApi';
-import { getGameDraftKey } from '../getGameDraftKey';
-import { getGameDraftTitle } from '../getGameDraftTitle';
-import {
-  areValuesEqual,
-  convertGameToValues,
-  convertValuesToGame,
-  createGameFormSchema,
-  createNewGameValues,
-} from './gameFormValues';
+import { createGameFormSchema, findConstraintErrors } from './gameFormSchema';
+import { convertGameToValues, convertValuesToGame, createNewGameValues } from './gameFormValues';
+import { useGameDraft } from './useGameDraft';
+import { useGameReview } from './useGameReview';
+import { useOfferedPlayers } from './useOfferedPlayers';
+import { useRebase } from './useRebase';
 
-function findDuplicateGame(games, { opponent, date }) {
-  return games.find(
-    game => game.date === date && normalizeName(game.opponent) === normalizeName(opponent),
+const SCORE_NAMES = ['ourScore', 'theirScore'];
+
+/** The players' stats can be the cause of a score's error, so their changes check it again. */
+function useScoreRevalidation({ getFieldState, subscribe, trigger }) {
+  useEffect(
+    () =>
+      subscribe({
+        name: ['attendeeIds', 'cells', 'isForfeit'],
+        formState: { values: true },
+        callback() {
+          if (SCORE_NAMES.some(name => getFieldState(name).invalid)) {
+            trigger(SCORE_NAMES);
+          }
+        },
+      }),
+    [getFieldState, subscribe, trigger],
   );
 }
 
-function createDuplicateDialog(duplicate) {
-  return {
-    title: 'Save a second game?',
-    message: `You already have a game vs ${duplicate.opponent} on ${formatDate(duplicate.date)}.`,
-    confirmLabel: 'Save as another game',
-    cancelLabel: 'Keep editing',
-  };
-}
-
-/** The state, draft, validation and save that both views of the game editor share. */
-export function useGameForm({ league, game, draft, otherGames }) {
+/**
+ * The state, draft, validation and save that the views of the game editor share. `data` is the
+ * result of selectEditorData.
+ */
+export function useGameForm(data) {
+  const { league, game, draft } = data;
   const { clock } = useServices();
   const navigation = useNavigation();
-  const confirm = useConfirm();
   const showToast = useToast();
   const [saveGame] = useSaveGameMutation();
-  const [resumedDraft, setResumedDraft] = useState(draft);
-  const [pristineValues] = useState(() =>
-    game ? convertGameToValues(game, league) : createNewGameValues(clock),
+  const [defaultValues] = useState(
+    () => draft?.content ?? (game ? convertGameToValues(game, league) : createNewGameValues(clock)),
   );
-  const schema = useMemo(() => createGameFormSchema(league, clock), [clock, league]);
   const form = useForm({
-    defaultValues: resumedDraft?.content ?? pristineValues,
-    resolver: yupResolver(schema),
+    defaultValues,
+    resolver: (...resolverArguments) => yupResolver(createSchema())(...resolverArguments),
   });
+  const rebase = useRebase(form, data);
+  const { getStoredGame } = rebase;
+  const { autosave, resumedDraft, startOver } = useGameDraft(form, data, getStoredGame);
+  const { players, attendees, resetPlayers } = useOfferedPlayers(form, data);
+  useScoreRevalidation(form);
 
-  const draftScope = { leagueId: league.id, gameId: game?.id };
-  const autosave = useDraftAutosave(form, {
-    ...draftScope,
-    key: getGameDraftKey(draftScope),
-    definitions: league.stats,
-    hasEntry: values => !areValuesEqual(values, pristineValues),
+  // The form's own save also produces a new revision, which needs no merge.
+  const handleGameChange = useEffectEvent(() => {
+    if (game && !autosave.isFinished()) {
+      rebase.applyRevision(game);
+    }
   });
-  useFormLeaveGuard(form, { autosave });
+  useEffect(() => handleGameChange(), [game]);
+
+  function createSchema() {
+    return createGameFormSchema({ league, clock, getStoredGame });
+  }
+
+  const grid = useNumberGrid({
+    form,
+    name: 'cells',
+    rows: attendees,
+    columns: league.enabledStats,
+    deriveValues: line => computeDerivedValues(league, line),
+    findErrors: cells =>
+      findConstraintErrors({ ...form.getValues(), cells }, league, getStoredGame()),
+  });
 
   const formSave = useFormSave({
     form,
-    confirmSave(values) {
-      const duplicate = findDuplicateGame(otherGames, values);
-      const wasAlreadyDuplicate = game && findDuplicateGame([game], values);
-      return !duplicate || wasAlreadyDuplicate || confirm(createDuplicateDialog(duplicate));
-    },
+    confirmSave: useGameReview({ form, grid, data, getStoredGame }),
     async save(values) {
       const { error } = await autosave.finishDraft(() =>
         saveGame({ ...convertValuesToGame(values, league), id: game?.id }),
@@ -84,19 +97,21 @@ export function useGameForm({ league, game, draft, otherGames }) {
   });
 
   async function discardResumedDraft() {
-    if (await confirm(createDiscardDraftDialog(getGameDraftTitle(resumedDraft)))) {
-      setResumedDraft(null);
-      form.reset(pristineValues);
-      autosave.flushChanges();
+    if (await startOver()) {
+      resetPlayers();
     }
   }
 
   return {
     form,
     formSave,
+    grid,
+    players,
+    attendees,
     autosave,
+    rebase,
     resumedDraft,
     discardResumedDraft,
-    isValid: () => schema.isValidSync(form.getValues()),
+    isValid: () => createSchema().isValidSync(form.getValues()),
   };
 }

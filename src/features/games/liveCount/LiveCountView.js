@@ -5,19 +5,24 @@ import { Button } from '../../../components/Button';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { spacing } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
+import { getTeamLabel } from '../../leagues/teamName';
 import { hasScoreUnit } from '../editor/gameFormValues';
 import { ResultField } from '../editor/ResultField';
 import { PlayerKeys } from './PlayerKeys';
 import { ScoreSteppers } from './ScoreSteppers';
 import { StatKeys } from './StatKeys';
 
+function hasTerm(terms, statId) {
+  return terms.some(term => term.statId === statId);
+}
+
 /** Whether `stat` is the attempts of a rate, whose successes are counted by another stat too. */
 function isAttemptStat(stat, rates) {
   return rates.some(
-    ({ isProportion, numeratorStatIds, denominatorStatIds }) =>
+    ({ isProportion, numeratorTerms, denominatorTerms }) =>
       isProportion &&
-      denominatorStatIds.includes(stat.id) &&
-      !numeratorStatIds.some(statId => denominatorStatIds.includes(statId)),
+      hasTerm(denominatorTerms, stat.id) &&
+      !numeratorTerms.some(term => hasTerm(denominatorTerms, term.statId)),
   );
 }
 
@@ -64,7 +69,11 @@ export function LiveCountView({ form: { control }, league, attendees, liveCount,
   return (
     <>
       {hasScoreUnit(league) ? (
-        <ScoreSteppers control={control} onStep={liveCount.stepScore} />
+        <ScoreSteppers
+          control={control}
+          teamName={getTeamLabel(league)}
+          onStep={liveCount.stepScore}
+        />
       ) : (
         <ResultField control={control} />
       )}

@@ -5,14 +5,14 @@ import { Card } from '../../../components/Card';
 import { createStyleHook, spacing } from '../../../theme';
 import { getCellKey } from '../../../utils/gridTexts';
 import { BLANK_TEXT } from '../../../utils/numberFormatting';
-import { parseNumber } from '../../../utils/numberParsing';
+import { parseValue } from '../../../utils/numberParsing';
 
 // More players than this take three columns, so that a whole line-up fits on one screen.
 const MAX_WIDE_KEY_COUNT = 8;
 
 function PlayerKey({ player, stat, text, isCompact, onPress }) {
   const styles = useStyles();
-  const hasError = Boolean(parseNumber(text).error);
+  const hasError = Boolean(parseValue(text, stat).error);
   const countColor = text ? 'accentText' : 'textSecondary';
   return (
     <View style={[styles.slot, isCompact && styles.compactSlot]}>

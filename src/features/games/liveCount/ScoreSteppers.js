@@ -51,7 +51,7 @@ function ScoreStepper({ control, name, label, teamName, onStep }) {
   );
 }
 
-export function ScoreSteppers({ control, onStep }) {
+export function ScoreSteppers({ control, teamName, onStep }) {
   const opponent = useWatch({ control, name: 'opponent' });
   return (
     <View style={useStyles().sides}>
@@ -59,7 +59,7 @@ export function ScoreSteppers({ control, onStep }) {
         control={control}
         name="ourScore"
         label="our score"
-        teamName="Us"
+        teamName={teamName}
         onStep={onStep}
       />
       <ScoreStepper

@@ -37,7 +37,7 @@ export function useLiveCount(form, grid) {
   function countStat(player, stat) {
     const cellKey = getCellKey(player.id, stat.id);
     const previousText = form.getValues('cells')[cellKey] ?? '';
-    grid.setCellText(cellKey, stepCellText(previousText, COUNT_DEFINITION, 1));
+    grid.setCellText(cellKey, stepCellText(previousText, stat, 1));
     recordTap(`${player.shortName} · ${stat.name}`, () => grid.setCellText(cellKey, previousText));
   }
 

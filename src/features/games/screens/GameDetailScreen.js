@@ -8,13 +8,14 @@ import { ScreenList } from '../../../components/ScreenContent';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { RouteName } from '../../../navigation/routeNames';
 import { joinDetails } from '../../../utils/text';
+import { DayOrderCard } from '../components/DayOrderCard';
 import { GameDraftBanners } from '../components/GameDraftBanners';
 import { GameSummary } from '../components/GameSummary';
 import { RevisionRow } from '../components/RevisionRow';
 import { useGetGameDetailQuery } from '../gamesApi';
 import { useDeleteGame } from '../useDeleteGame';
 
-function GameDetail({ gameId, league, snapshot, revisions }) {
+function GameDetail({ gameId, league, snapshot, boxScore, dayGames, revisions }) {
   const navigation = useNavigation();
   const requestDeletion = useDeleteGame();
   const actions = (
@@ -45,7 +46,10 @@ function GameDetail({ gameId, league, snapshot, revisions }) {
         ListHeaderComponent={
           <View style={styles.header}>
             <GameDraftBanners leagueId={league.id} gameId={gameId} />
-            <GameSummary snapshot={snapshot} />
+            <GameSummary league={league} snapshot={snapshot} boxScore={boxScore} />
+            {dayGames.length > 1 && (
+              <DayOrderCard league={league} games={dayGames} gameId={gameId} />
+            )}
             <SectionHeading title="Edit history" />
           </View>
         }

@@ -14,7 +14,7 @@ import { ChangeList } from '../components/ChangeList';
 import { GameSummary } from '../components/GameSummary';
 import { useGetRevisionQuery, useRestoreRevisionMutation } from '../gamesApi';
 
-function RestoreBar({ gameId, revision }) {
+function RestoreBar({ gameId, revision, notes }) {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const showToast = useToast();
@@ -24,7 +24,10 @@ function RestoreBar({ gameId, revision }) {
   async function requestRestore() {
     const isConfirmed = await confirm({
       title: `Restore revision ${revision}?`,
-      message: 'It is saved as a new revision, so the current one stays in the history.',
+      message: [
+        'It is saved as a new revision, so the current one stays in the history.',
+        ...notes,
+      ].join('\n\n'),
       confirmLabel: 'Restore',
     });
     if (isConfirmed && (await runWrite(restoreRevision({ gameId, revision })))) {
@@ -69,9 +72,11 @@ export function GameRevisionScreen({ route }) {
                 <SectionHeading title="The game as saved" />
               </>
             )}
-            <GameSummary snapshot={data.snapshot} />
+            <GameSummary league={data.league} snapshot={data.snapshot} boxScore={data.boxScore} />
           </ScreenScrollView>
-          {!data.isCurrent && <RestoreBar gameId={gameId} revision={revision} />}
+          {!data.isCurrent && (
+            <RestoreBar gameId={gameId} revision={revision} notes={data.restoreNotes} />
+          )}
         </Screen>
       )}
     </QueryState>
