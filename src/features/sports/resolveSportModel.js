@@ -18,17 +18,13 @@ function resolveTerms(terms, getStatId) {
 }
 
 function resolveRate({ inputKeys, countedKeys, requiredKeys, ...rate }, getStatId) {
-  const numeratorTerms = resolveTerms(rate.numeratorTerms, getStatId);
-  const denominatorTerms = resolveTerms(rate.denominatorTerms, getStatId);
   return {
     ...rate,
-    numeratorTerms,
-    denominatorTerms,
+    numeratorTerms: resolveTerms(rate.numeratorTerms, getStatId),
+    denominatorTerms: resolveTerms(rate.denominatorTerms, getStatId),
     countedStatIds: countedKeys.map(getStatId),
     requiredStatIds: requiredKeys.map(getStatId),
     addends: rate.addends.map(addend => resolveRate(addend, getStatId)),
-    numeratorStatIds: numeratorTerms.map(term => term.statId),
-    denominatorStatIds: denominatorTerms.map(term => term.statId),
   };
 }
 

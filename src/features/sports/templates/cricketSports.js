@@ -34,6 +34,7 @@ export const cricketSports = [
         key: 'timesOut',
         code: 'OUT',
         name: 'Times out',
+        isWorkload: true,
         higherIsBetter: false,
         recommended: true,
         range: [0, 2],
