@@ -13,12 +13,8 @@ import {
   OPPONENTS,
   SOCCER_SQUAD,
 } from './sampleSquads';
-import {
-  simulateBasketballGame,
-  simulateCricketGame,
-  simulateGolfGame,
-  simulateSoccerGame,
-} from './simulateGames';
+import { simulateCricketGame } from './simulateCricketGame';
+import { simulateBasketballGame, simulateGolfGame, simulateSoccerGame } from './simulateGames';
 
 // With this seed, Maya Okafor stands out and easy opponents flatter Callum Frost.
 const RANDOM_SEED = 4;

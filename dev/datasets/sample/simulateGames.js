@@ -60,31 +60,6 @@ export function simulateBasketballGame(random, attendees) {
   return { lines, ourScore, theirScore: ourScore + (random.generateInteger(-14, 10) || 2) };
 }
 
-export function simulateCricketGame(random, attendees) {
-  const lines = attendees.map((player, index) => {
-    const ballsFaced = random.generateInteger(1, 50 - 4 * index);
-    const batting = {
-      ballsFaced,
-      runs: Math.round(ballsFaced * (0.5 + random.generateFloat() * 0.7)),
-      timesOut: Number(random.generateBoolean(0.8)),
-      catches: random.generateBoolean(0.25) ? 1 : null,
-    };
-    const ballsBowled = 6 * random.generateInteger(3, 7);
-    const bowling = {
-      ballsBowled,
-      runsConceded: Math.round(ballsBowled * (0.55 + random.generateFloat() * 0.5)),
-      wickets: countSuccesses(random, 2, 0.6),
-    };
-    const isBowler = !['Batter', 'Wicketkeeper'].includes(player.position);
-    return { player, values: { ...batting, ...(isBowler && bowling) } };
-  });
-  return {
-    lines,
-    ourScore: sumStat(lines, 'runs') + random.generateInteger(4, 18),
-    theirScore: sumStat(lines, 'runsConceded') + random.generateInteger(2, 12),
-  };
-}
-
 export function simulateGolfGame(random, attendees) {
   const lines = attendees.map((player, index) => ({
     player,

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { setRosterActive } from '../../../src/features/leagues/rosterRepository';
-import { buildLineupGames, createSeason } from '../../builders/analysisBuilders';
+import { addToRoster, setRosterActive } from '../../../src/features/leagues/rosterRepository';
+import { buildLineupFields, buildLineupGames, createSeason } from '../../builders/analysisBuilders';
+import { recordGame } from '../../builders/gameBuilders';
 import { createPlayer } from '../../builders/playerBuilders';
 import { createTestServices } from '../../support/createTestServices';
 import { openAnalysis } from '../../support/openAnalysis';
@@ -26,7 +27,7 @@ async function openLeaderboards(lineups, leagueFields) {
 
 function listRowLabels() {
   return screen
-    .getAllByRole('button', { name: /^\w+, .*(games?|recorded)/ })
+    .getAllByRole('button', { name: /^\w+, .*(games?|recorded|bowl)/ })
     .map(row => row.props.accessibilityLabel)
     .filter(Boolean);
 }
@@ -183,4 +184,108 @@ describe('filters', () => {
 
     expect(listRowNames()).toEqual(['Maya', 'Sam']);
   });
+});
+
+describe('rows with nothing to show', () => {
+  const CRICKET_LINEUPS = [{ Al: { runs: 1 }, Bea: { runsConceded: 20 }, Cy: {} }];
+
+  async function openRunsConceded() {
+    await openLeaderboards(CRICKET_LINEUPS, { sportKey: 'cricket' });
+    await pressControl('Runs conceded', 'radio');
+  }
+
+  test('share one line', async () => {
+    await openRunsConceded();
+
+    expect(screen.getByRole('button', { name: '2 didn’t bowl' })).toBeOnTheScreen();
+    expect(screen.queryByText('Al')).toBeNull();
+  });
+
+  test('appear when that line is pressed', async () => {
+    await openRunsConceded();
+
+    await pressControl('2 didn’t bowl');
+
+    expect(listRowNames()).toEqual(['Bea', 'Al', 'Cy']);
+  });
+
+  test('keep their rank when they lead on cards', async () => {
+    await openLeaderboards([{ Al: {}, Bea: { yellowCards: 1 }, Cy: {} }]);
+
+    await pressControl('Yellow cards', 'radio');
+
+    expect(screen.getByRole('button', { name: '2 with none recorded, 1st' })).toBeOnTheScreen();
+  });
+});
+
+describe('records', () => {
+  test('a record opens its game', async () => {
+    await openLeaderboards(SOCCER_LINEUPS);
+    await pressControl('Records', 'radio');
+
+    await pressControl(/^Goals: 4, Maya/);
+
+    expect(await screen.findByText(/Edit history/)).toBeOnTheScreen();
+  });
+
+  test('a shared record lists its holders', async () => {
+    await openLeaderboards([{ Maya: { goals: 1 }, Theo: { goals: 1 } }]);
+    await pressControl('Records', 'radio');
+
+    await pressControl(/^Goals: 1, 2 tied/);
+
+    expect(screen.getByText('Maya, Theo')).toBeOnTheScreen();
+  });
+});
+
+test('the board and filter outlast a visit to another segment', async () => {
+  await openLeaderboards([{ Maya: { goals: 1, assists: 2 } }]);
+  await pressControl('Assists', 'radio');
+  await applyFilter('Last 5 games');
+
+  await pressControl('Roster', 'tab');
+  await pressControl('Analysis', 'tab');
+  await pressControl('Leaderboards', 'tab');
+
+  expect(await screen.findByRole('heading', { name: 'Last 5 games' })).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Assists' })).toBeChecked();
+});
+
+test('a player opened from a filtered board is said to cover all games', async () => {
+  await openLeaderboards(SOCCER_LINEUPS);
+  await applyFilter('Last 5 games');
+
+  await pressControl(/^Maya, 1st/);
+
+  expect(await screen.findByText(/^This screen covers all games.*Last 5 games/)).toBeOnTheScreen();
+});
+
+test('players with one name are told apart', async () => {
+  const keeper = await createPlayer(services, { name: 'Sam', positions: ['Goalkeeper'] });
+  const forward = await createPlayer(services, { name: 'Sam', positions: ['Forward'] });
+
+  await openLeaderboards([{ keeper: { goals: 1 }, forward: { goals: 2 } }], {
+    playerIdsByName: { keeper: keeper.id, forward: forward.id },
+  });
+
+  expect(screen.getByRole('button', { name: /^Sam · Forward, 1st/ })).toBeOnTheScreen();
+});
+
+test('a guest is marked', async () => {
+  const { league } = await createSeason(services, { games: [] });
+  const leagueId = league.id;
+  const [playerId] = await addToRoster(services, {
+    leagueId,
+    lines: [{ name: 'Gus' }],
+    isGuest: true,
+  });
+  const lineupFields = buildLineupFields(
+    { league, playerIdsByName: { Gus: playerId } },
+    { Gus: { goals: 1 } },
+  );
+  await recordGame(services, { leagueId, ...lineupFields });
+
+  await openAnalysis(services, league, 'Leaderboards');
+
+  expect(listRowLabels()[0]).toMatch(/1 game · Guest/);
 });

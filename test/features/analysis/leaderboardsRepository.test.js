@@ -216,3 +216,16 @@ describe('a disabled stat', () => {
     expect((await findAssistsBoard(league)).rows).toMatchObject([{ total: 2, recordedCount: 1 }]);
   });
 });
+
+test('a forfeit is not one of the recent games', async () => {
+  const { league } = await createSeason(services, {
+    games: [{ lineup: { Maya: { goals: 1 } } }, { result: 'W', isForfeit: true }],
+  });
+
+  const { boards } = await selectLeaderboards(services, {
+    leagueId: league.id,
+    recentGameCount: 1,
+  });
+
+  expect(boards[0].rows).toMatchObject([{ total: 1 }]);
+});
