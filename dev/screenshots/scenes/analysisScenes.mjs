@@ -32,7 +32,19 @@ function withChange(sql, open) {
 
 const REMOVE_EARLY_ASSISTS = `DELETE FROM StatEntry
   WHERE statId = (SELECT id FROM StatDef WHERE key = 'basketball.assists')
-    AND gameId IN (SELECT id FROM Game WHERE leagueId = ${basketball} ORDER BY date LIMIT 3)`;
+    AND gameId IN (SELECT id FROM Game WHERE leagueId = ${basketball} ORDER BY date LIMIT 4)`;
+
+const REMOVE_ONE_BATTERS_DISMISSALS = `DELETE FROM StatEntry
+  WHERE statId = (SELECT id FROM StatDef WHERE key = 'cricket.timesOut')
+    AND playerId = (SELECT id FROM Player WHERE name = 'Nadia Perera')`;
+
+const BREAK_FIELD_GOALS = `UPDATE StatEntry SET value = 1
+  WHERE statId = (SELECT id FROM StatDef WHERE key = 'basketball.fieldGoalsAttempted')
+    AND playerId = (SELECT id FROM Player WHERE name = 'Marcus Webb')`;
+
+const REMOVE_ONE_GOLFERS_STROKES = `DELETE FROM StatEntry
+  WHERE statId = (SELECT id FROM StatDef WHERE key = 'golf.strokes')
+    AND playerId = (SELECT id FROM Player WHERE name = 'Alan Moss')`;
 
 const REMOVE_EARLY_ATTENDANCE = `DELETE FROM Attendance
   WHERE gameId IN (SELECT id FROM Game WHERE leagueId = ${soccer} ORDER BY date LIMIT 2)`;
@@ -85,6 +97,35 @@ export const scenes = [
     open: createBoardOpener(basketball, 'Field-goal percentage'),
   },
   { name: 'analysis-board-cricket', open: createBoardOpener(cricket, 'Economy') },
+  { name: 'analysis-board-short-window', height: 568, open: createBoardOpener(soccer, 'Goals') },
+  { name: 'analysis-board-role', height: 1000, open: createBoardOpener(cricket, 'Runs conceded') },
+  {
+    name: 'analysis-board-role-expanded',
+    height: 1100,
+    open: createBoardOpener(cricket, 'Bowling average', /didn’t bowl$/),
+  },
+  {
+    name: 'analysis-board-not-out',
+    height: 1200,
+    open: withChange(REMOVE_ONE_BATTERS_DISMISSALS, createBoardOpener(cricket, 'Batting average')),
+  },
+  {
+    name: 'analysis-board-broken-constraint',
+    height: 1200,
+    open: withChange(BREAK_FIELD_GOALS, createBoardOpener(basketball, 'Field-goal percentage')),
+  },
+  {
+    name: 'analysis-board-missing-rounds',
+    height: 1000,
+    open: withChange(REMOVE_ONE_GOLFERS_STROKES, createBoardOpener(golf, 'Strokes')),
+  },
+  { name: 'analysis-records', height: 1400, open: createBoardOpener(cricket, 'Records') },
+  { name: 'analysis-records-tie', open: createBoardOpener(cricket, 'Records', /^Catches: /) },
+  { name: 'analysis-records-long-names', ...LONG_NAMES, open: createBoardOpener(1, 'Records') },
+  {
+    name: 'analysis-records-none',
+    open: withChange('DELETE FROM StatEntry', createBoardOpener(golf, 'Records')),
+  },
   { name: 'analysis-board-golf', height: 1100, open: createBoardOpener(golf, 'Strokes') },
   { name: 'analysis-board-long-names', ...LONG_NAMES, open: createOpener(1, 'Leaderboards') },
   { name: 'analysis-board-one-game', ...LONG_NAMES, open: createOpener(2, 'Leaderboards') },
@@ -110,9 +151,24 @@ export const scenes = [
   { name: 'analysis-team-long-names', ...LONG_NAMES, height: 1500, open: createOpener(1, 'Team') },
   {
     name: 'analysis-data-gap-games',
-    open: withChange(REMOVE_EARLY_ASSISTS, createOpener(basketball, 'Team', /only recorded from/)),
+    open: withChange(
+      REMOVE_EARLY_ASSISTS,
+      createOpener(basketball, 'Team', /none recorded before/),
+    ),
   },
   { name: 'analysis-player', height: 2700, open: createOpener(soccer, 'Impact', /^Maya Okafor/) },
+  {
+    name: 'analysis-player-filtered',
+    height: 2400,
+    open: createBoardOpener(
+      cricket,
+      'Wickets',
+      'Filter leaderboards',
+      ['Last 5 games', 'radio'],
+      'Done',
+      /, 1st, /,
+    ),
+  },
   {
     name: 'analysis-player-golf',
     height: 1500,

@@ -2,8 +2,10 @@
 // a row named Line that has leagueId, playerId and gameId. Only stored ids and the templates'
 // weights are written into the SQL.
 
+const LINE_COLUMNS = 'playerId, gameId';
+
 /** The stored value of `statId`, or NULL. */
-export function buildStoredValueSql(statId) {
+function buildStoredValueSql(statId) {
   return `(SELECT value FROM StatEntry WHERE statId = ${statId} AND leagueId = Line.leagueId
     AND playerId = Line.playerId AND gameId = Line.gameId)`;
 }
@@ -35,42 +37,57 @@ export function buildValueSql(league, statId) {
     : `COALESCE(${buildStoredValueSql(statId)}, ${buildTermSumSql(terms)})`;
 }
 
-/**
- * A query for the lines in `scope` that store no value of at least `minValue` in any of `statIds`.
- * With the ORDER BY, SQLite merges the primary key ranges instead of seeking each row.
- */
-export function buildBlankLinesSql(scope, statIds, minValue = 0) {
-  const exceptClauses = statIds.map(
-    statId => `EXCEPT SELECT playerId, gameId FROM StatEntry
-      WHERE statId = ${statId} AND ${scope.condition} AND value >= ${minValue}`,
+function buildRangeSql(scope, statId, columns) {
+  return `SELECT ${columns} FROM StatEntry WHERE statId = ${statId} AND ${scope.condition}`;
+}
+
+/** With the ORDER BY, SQLite merges the primary key ranges instead of seeking each row. */
+function excludeLines(scope, linesSql, statIds) {
+  const rangeQueries = statIds.map(statId => buildRangeSql(scope, statId, LINE_COLUMNS));
+  return `SELECT ${Number(scope.leagueId)} AS leagueId, ${LINE_COLUMNS} FROM (
+    ${[linesSql, ...rangeQueries].join(' EXCEPT ')} ORDER BY ${LINE_COLUMNS} LIMIT -1)`;
+}
+
+/** A query for the `{leagueId, playerId, gameId}` in `scope` that store none of `statIds`. */
+export function buildBlankLinesSql(scope, statIds) {
+  return excludeLines(
+    scope,
+    `SELECT ${LINE_COLUMNS} FROM Attendance WHERE ${scope.condition}`,
+    statIds,
   );
-  return `SELECT ${Number(scope.leagueId)} AS leagueId, playerId, gameId FROM (
-    SELECT playerId, gameId FROM Attendance WHERE ${scope.condition}
-    ${exceptClauses.join(' ')} ORDER BY playerId, gameId LIMIT -1)`;
 }
 
-/** A query for `{playerId, gameId, value}` of the stored values of `statId` in `scope`. */
+/** The same for the lines that store any of `statIds` and none of `blankStatIds`. */
+export function buildStoredLinesSql(scope, statIds, blankStatIds = []) {
+  // Each range passes through the merges after it, and a template lists its common stats first.
+  const rangeQueries = statIds.map(statId => buildRangeSql(scope, statId, LINE_COLUMNS)).reverse();
+  return excludeLines(scope, rangeQueries.join(' UNION '), blankStatIds);
+}
+
+/** A query for `{leagueId, playerId, gameId, value}` of the sum of `terms`, where any has a value. */
+export function buildTermSumsSql(scope, terms) {
+  const termQueries = terms.map(({ statId, weight }) =>
+    buildRangeSql(scope, statId, `leagueId, ${LINE_COLUMNS}, ${weight} * value AS term`),
+  );
+  return `SELECT leagueId, ${LINE_COLUMNS}, SUM(term) AS value
+    FROM (${termQueries.join(' UNION ALL ')}) GROUP BY ${LINE_COLUMNS}`;
+}
+
+/** A query for `{playerId, gameId, value}` of the stored values of `statId`. */
 export function buildStoredValuesSql(scope, statId) {
-  return `SELECT playerId, gameId, value FROM StatEntry
-    WHERE statId = ${statId} AND ${scope.condition}`;
+  return buildRangeSql(scope, statId, `${LINE_COLUMNS}, value`);
 }
 
-/**
- * The same for the sum of `terms`, in the lines that store none of `blankStatIds`. The LIMIT stops
- * SQLite from computing the sum again for each reference to it.
- */
-export function buildComputedValuesSql(scope, terms, blankStatIds) {
-  return `SELECT * FROM (
-    SELECT playerId, gameId, ${buildTermSumSql(terms)} AS value
-    FROM (${buildBlankLinesSql(scope, blankStatIds)}) AS Line LIMIT -1
-  ) WHERE value IS NOT NULL`;
-}
-
-/** The same for the stored and derived values of `statId`. */
-export function buildValuesSql(scope, league, statId) {
+/** The same with the derived values. The LIMIT skips the inputs when the stat has no blank. */
+export function buildValuesSql({ league, scope }, statId) {
   const terms = getDerivedTerms(league, statId);
-  const storedSql = buildStoredValuesSql(scope, statId);
-  return terms.length === 0
-    ? storedSql
-    : `${storedSql} UNION ALL ${buildComputedValuesSql(scope, terms, [statId])}`;
+  if (terms.length === 0) {
+    return buildStoredValuesSql(scope, statId);
+  }
+  return `${buildStoredValuesSql(scope, statId)} UNION ALL
+    SELECT ${LINE_COLUMNS}, value FROM (
+      ${buildTermSumsSql(scope, terms)}
+      LIMIT IIF(EXISTS (${buildBlankLinesSql(scope, [statId])}), -1, 0)
+    ) AS Line
+    WHERE ${buildStoredValueSql(statId)} IS NULL`;
 }

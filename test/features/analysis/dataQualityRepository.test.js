@@ -100,8 +100,8 @@ describe('a missing measurement', () => {
     ]);
   });
 
-  test('a swimmer needs a time in only one event', async () => {
-    const lineup = { Fia: { freestyle50: 31 }, Sam: { freestyle100: 70 }, Una: {} };
+  test('a swimmer is named only when all of their stats are blank', async () => {
+    const lineup = { Fia: { freestyle50: 31 }, Sam: { eventsSwum: 1 }, Una: {} };
 
     const { gaps } = await findGaps([lineup], { sportKey: 'swimming' });
 

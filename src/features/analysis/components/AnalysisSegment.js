@@ -19,32 +19,34 @@ const VIEW_OPTIONS = [
 
 function AnalysisViews(props) {
   const [viewName, setViewName] = useState('impact');
-  // Loads the leaderboards while Impact is shown, without delaying it.
+  // These load while Impact is shown, without delaying it.
   const leaderboardsQuery = useGetLeaderboardsQuery({ leagueId: props.league.id });
+  const gapsQuery = useGetDataGapsQuery(props.league.id);
   const SelectedView = VIEW_OPTIONS.find(option => option.value === viewName).component;
   return (
     <>
       <View style={styles.switcher}>
         <SegmentedControl options={VIEW_OPTIONS} value={viewName} onChange={setViewName} />
       </View>
-      <SelectedView leaderboardsQuery={leaderboardsQuery} {...props} />
+      <SelectedView
+        leaderboardsQuery={leaderboardsQuery}
+        gapsQuery={gapsQuery}
+        gaps={gapsQuery.data ?? []}
+        {...props}
+      />
     </>
   );
 }
 
 export function AnalysisSegment({ league }) {
-  const queries = [
-    useGetImpactQuery(league.id),
-    useGetGamesQuery(league.id),
-    useGetDataGapsQuery(league.id),
-  ];
+  const queries = [useGetImpactQuery(league.id), useGetGamesQuery(league.id)];
   return (
     <View style={styles.segment}>
       <View style={styles.banner}>
         <AssociationBanner />
       </View>
       <QueryState queries={queries}>
-        {(impact, games, gaps) =>
+        {(impact, games) =>
           games.length === 0 ? (
             <GameEditorEmptyState
               league={league}
@@ -53,7 +55,7 @@ export function AnalysisSegment({ league }) {
               message="Win rates, leaderboards and team form appear after your first game."
             />
           ) : (
-            <AnalysisViews league={league} impact={impact} games={games} gaps={gaps} />
+            <AnalysisViews league={league} impact={impact} games={games} />
           )
         }
       </QueryState>

@@ -86,17 +86,17 @@ export function findGameGaps(games, league) {
 }
 
 /**
- * Returns the stats of which every attendee should have one. A sport that leads with a count has
- * none. One that leads with a measurement needs that (strokes), or any one of its events (swims).
+ * Returns the stats of which every attendee should have one: the measurement that a league lists
+ * first (strokes), or else any of its stats if it has events that rank by best (swims, throws).
  */
 export function listRequiredStats(enabledStats) {
   const [firstStat] = enabledStats;
-  if (!firstStat || firstStat.valueType === 'count') {
-    return [];
+  if (firstStat && firstStat.valueType !== 'count' && !firstStat.ranksByBest) {
+    return [firstStat];
   }
-  return firstStat.ranksByBest
-    ? enabledStats.filter(stat => stat.valueType !== 'count')
-    : [firstStat];
+  return enabledStats.some(stat => stat.ranksByBest && stat.valueType !== 'count')
+    ? enabledStats
+    : [];
 }
 
 /** Returns the gap for `blankLines`, which lack all of `stats`, in the `games` that have stats. */
@@ -107,7 +107,7 @@ export function findUnmeasuredGap({ stats, blankLines, roster, games }) {
   return {
     key: GapType.UNMEASURED,
     type: GapType.UNMEASURED,
-    statIds: listIds(stats),
+    statIds: listIds(stats.filter(stat => stat.valueType !== 'count')),
     statName: stats.length === 1 ? stats[0].name : null,
     playerNames: roster.filter(({ id }) => playerIds.has(id)).map(player => player.displayName),
     gameIds: [...new Set(lines.map(line => line.gameId))],

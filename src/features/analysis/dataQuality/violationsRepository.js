@@ -5,6 +5,9 @@ import { GapType } from './findDataGaps';
 // These queries find in bulk the games for which sports/lineChecks and sports/scoreChecks report a
 // violation. Both cover the values of disabled stats.
 
+// Half of the last stored decimal, so that floating-point error is no violation.
+const TOLERANCE = 0.0005;
+
 async function selectGameIds(database, sql) {
   return (await database.selectRows(sql)).map(row => row.gameId);
 }
@@ -16,21 +19,21 @@ function selectConstraintGameIds({ database, league, scope }, { parts, wholeStat
   return selectGameIds(
     database,
     `SELECT DISTINCT +gameId AS gameId FROM StatEntry AS Line
-     WHERE statId = ${wholeStatId} AND ${scope.condition} AND ROUND(${partsSql}, 3) > value`,
+     WHERE statId = ${wholeStatId} AND ${scope.condition} AND ${partsSql} > value + ${TOLERANCE}`,
   );
 }
 
 function selectScoreGameIds({ database, league, scope }, { field, terms }) {
   const termQueries = terms.map(
     ({ statId, weight }) =>
-      `SELECT gameId, ${weight} * value AS term FROM (${buildValuesSql(scope, league, statId)})`,
+      `SELECT gameId, ${weight} * value AS term FROM (${buildValuesSql({ league, scope }, statId)})`,
   );
   return selectGameIds(
     database,
     `SELECT gameId FROM (
        SELECT gameId, SUM(term) AS total FROM (${termQueries.join(' UNION ALL ')}) GROUP BY gameId
      ) JOIN Game ON Game.id = gameId
-     WHERE ROUND(total, 3) > ${field}`,
+     WHERE total > ${field} + ${TOLERANCE}`,
   );
 }
 
@@ -39,8 +42,15 @@ export function selectViolationGaps(context) {
   const { league } = context;
   const findName = statId => league.stats.find(stat => stat.id === statId).name;
   const listStatIds = terms => terms.map(term => term.statId);
-  const constraintGaps = league.constraints.map(async (constraint, index) => ({
-    key: `${GapType.BROKEN_CONSTRAINT}${index}`,
+  // A template can declare a constraint that one of its rates also implies.
+  const constraintsByKey = new Map(
+    league.constraints.map(constraint => [
+      `${listStatIds(constraint.parts)}<=${constraint.wholeStatId}`,
+      constraint,
+    ]),
+  );
+  const constraintGaps = [...constraintsByKey].map(async ([key, constraint]) => ({
+    key,
     type: GapType.BROKEN_CONSTRAINT,
     statIds: [...listStatIds(constraint.parts), constraint.wholeStatId],
     partNames: listStatIds(constraint.parts).map(findName),

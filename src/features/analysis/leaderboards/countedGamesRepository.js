@@ -1,15 +1,15 @@
 import {
   addInputStatIds,
-  buildBlankLinesSql,
+  buildStoredLinesSql,
   buildTermSumSql,
   buildValueSql,
-  getDerivedTerms,
+  buildValuesSql,
 } from '../lineSql';
 import { hasNoBlanks } from './statTotalsRepository';
 
-// A role, a rate and scoring likelihood each count some of a player's games. These functions find
-// the games to leave out, and return Maps keyed by player id. Their `context` is `{database, league,
-// scope, players, totalsByStatId}`.
+// A role, a rate and scoring likelihood each count only some of a player's games. These functions
+// return Maps keyed by player id. Their `context` is `{database, league, scope, players,
+// totalsByStatId, lineCountsBySql}`; the last lets a role and its rates share one query.
 
 async function selectRowsByPlayerId(database, sql) {
   return new Map((await database.selectRows(sql)).map(row => [row.playerId, row]));
@@ -19,35 +19,47 @@ function mapPlayers(players, getValue) {
   return new Map(players.map(player => [player.id, getValue(player)]));
 }
 
-/**
- * Finds the lines that have no value in any stat of one of `statIdGroups`. Returns each player's
- * `gameCount` of them, and under each id of `summedStatIds` that stat's total in them.
- */
-function selectExcludedTotals(context, statIdGroups, summedStatIds) {
-  const { database, league, scope, players, totalsByStatId } = context;
-  const isComplete = id => totalsByStatId.has(id) && hasNoBlanks(totalsByStatId.get(id), players);
-  const lineQueries = statIdGroups
-    .filter(statIds => !statIds.some(isComplete))
-    .map(statIds => buildBlankLinesSql(scope, addInputStatIds(league, statIds)));
-  if (lineQueries.length === 0) {
-    return new Map();
+async function selectLineCounts({ database, players, lineCountsBySql }, linesSql) {
+  if (!lineCountsBySql.has(linesSql)) {
+    const sql = `SELECT playerId, COUNT(*) AS lineCount FROM (${linesSql}) GROUP BY playerId`;
+    lineCountsBySql.set(linesSql, selectRowsByPlayerId(database, sql));
   }
-  const sumColumns = summedStatIds.map(id => `, TOTAL(${buildValueSql(league, id)}) AS "${id}"`);
+  const rows = await lineCountsBySql.get(linesSql);
+  return mapPlayers(players, player => rows.get(player.id)?.lineCount ?? 0);
+}
+
+/** Returns the number of games in which each player has a value in every one of `statIdGroups`. */
+export function selectGameCounts(context, statIdGroups) {
+  const { league, scope, players, totalsByStatId } = context;
+  const isComplete = id => totalsByStatId.has(id) && hasNoBlanks(totalsByStatId.get(id), players);
+  const groups = statIdGroups.filter(statIds => !statIds.some(isComplete));
+  if (groups.length === 0) {
+    return mapPlayers(players, player => player.gameCount);
+  }
+  const [firstStatId, ...otherStatIds] = groups.flat();
+  if (otherStatIds.length === 0 && totalsByStatId.has(firstStatId)) {
+    const totals = totalsByStatId.get(firstStatId);
+    return mapPlayers(players, player => totals.get(player.id)?.recordedCount ?? 0);
+  }
+  const lineQueries = groups.map(
+    statIds => buildStoredLinesSql(scope, addInputStatIds(league, statIds)),
+  );
+  return selectLineCounts(context, lineQueries.join(' INTERSECT '));
+}
+
+/**
+ * Returns each player's totals of `statIds`, under those ids, over the lines that have no value in
+ * one of `statIdGroups`.
+ */
+function selectUncountedTotals({ database, league, scope }, statIds, statIdGroups) {
+  const lineQueries = statIdGroups.map(group =>
+    buildStoredLinesSql(scope, addInputStatIds(league, statIds), addInputStatIds(league, group)),
+  );
+  const totalColumns = statIds.map(id => `TOTAL(${buildValueSql(league, id)}) AS "${id}"`);
   return selectRowsByPlayerId(
     database,
-    `SELECT playerId, COUNT(*) AS gameCount ${sumColumns.join('')}
-     FROM (${lineQueries.join(' UNION ')}) AS Line GROUP BY playerId`,
+    `SELECT playerId, ${totalColumns} FROM (${lineQueries.join(' UNION ')}) AS Line GROUP BY playerId`,
   );
-}
-
-function countRemainingGames(player, excludedTotals) {
-  return player.gameCount - (excludedTotals.get(player.id)?.gameCount ?? 0);
-}
-
-/** Returns the number of games in which each player has a value in any of `statIds`. */
-export async function selectGameCounts(context, statIds) {
-  const excludedTotals = await selectExcludedTotals(context, [statIds], []);
-  return mapPlayers(context.players, player => countRemainingGames(player, excludedTotals));
 }
 
 /**
@@ -57,10 +69,10 @@ export async function selectGameCounts(context, statIds) {
 function selectPlayersWithUnknownSums({ database, league, scope }, statIds) {
   const lineQueries = league.partialSums
     .filter(({ statId }) => statIds.includes(statId))
-    .map(
-      ({ statId, terms }) => `SELECT playerId FROM (${buildBlankLinesSql(scope, [statId])}) AS Line
-        WHERE ${buildTermSumSql(terms)} > 0`,
-    );
+    .map(({ statId, terms }) => {
+      const linesSql = buildStoredLinesSql(scope, terms.map(term => term.statId), [statId]);
+      return `SELECT DISTINCT playerId FROM (${linesSql}) AS Line WHERE ${buildTermSumSql(terms)} > 0`;
+    });
   return lineQueries.length === 0
     ? new Map()
     : selectRowsByPlayerId(database, lineQueries.join(' UNION '));
@@ -71,45 +83,39 @@ function selectPlayersWithUnknownSums({ database, league, scope }, statIds) {
  * No game counts for a player with an unknown input, since the rest would give a biased rate.
  */
 export async function selectRateTotals(context, rate) {
+  const { players, totalsByStatId } = context;
   const { numeratorTerms, denominatorTerms, countedStatIds, requiredStatIds } = rate;
   const statIdGroups = [countedStatIds, ...requiredStatIds.map(statId => [statId])];
+  const gameCounts = await selectGameCounts(context, statIdGroups);
+  // A stat that is in every group is blank in every game that is not counted.
   const termStatIds = new Set([...numeratorTerms, ...denominatorTerms].map(term => term.statId));
-  // A stat that is in every group is blank in every excluded line.
-  const summedStatIds = [...termStatIds].filter(id => !statIdGroups.every(ids => ids.includes(id)));
-  const excludedTotals = await selectExcludedTotals(context, statIdGroups, summedStatIds);
+  const statIds = [...termStatIds].filter(id => !statIdGroups.every(group => group.includes(id)));
+  const hasUncountedGames = players.some(player => gameCounts.get(player.id) < player.gameCount);
+  const uncountedTotals =
+    hasUncountedGames && statIds.length > 0
+      ? await selectUncountedTotals(context, statIds, statIdGroups)
+      : new Map();
   const unknownPlayers = await selectPlayersWithUnknownSums(context, [...termStatIds]);
 
   function sumTerms(terms, playerId) {
     return terms.reduce((sum, { statId, weight }) => {
-      const total = context.totalsByStatId.get(statId).get(playerId)?.total ?? 0;
-      return sum + weight * (total - (excludedTotals.get(playerId)?.[statId] ?? 0));
+      const total = totalsByStatId.get(statId).get(playerId)?.total ?? 0;
+      return sum + weight * (total - (uncountedTotals.get(playerId)?.[statId] ?? 0));
     }, 0);
   }
 
-  return mapPlayers(context.players, player =>
-    unknownPlayers.has(player.id)
-      ? { numerator: 0, denominator: 0, recordedCount: 0 }
-      : {
-          numerator: sumTerms(numeratorTerms, player.id),
-          denominator: sumTerms(denominatorTerms, player.id),
-          recordedCount: countRemainingGames(player, excludedTotals),
-        },
-  );
+  return mapPlayers(players, player => unknownPlayers.has(player.id) ? { numerator: 0, denominator: 0, recordedCount: 0 } : ({
+    numerator: sumTerms(numeratorTerms, player.id),
+    denominator: sumTerms(denominatorTerms, player.id),
+    recordedCount: gameCounts.get(player.id),
+  }));
 }
 
 /** Returns the number of games in which each player has at least 1 in any of `scoringStatIds`. */
-export async function selectScoringGameCounts(
-  { database, league, scope, players },
-  scoringStatIds,
-) {
-  const derivedConditions = scoringStatIds
-    .filter(statId => getDerivedTerms(league, statId).length > 0)
-    .map(statId => `AND IFNULL(${buildValueSql(league, statId)}, 0) < 1`);
-  const scorelessCounts = await selectRowsByPlayerId(
-    database,
-    `SELECT playerId, COUNT(*) AS gameCount
-     FROM (${buildBlankLinesSql(scope, scoringStatIds, 1)}) AS Line
-     WHERE TRUE ${derivedConditions.join(' ')} GROUP BY playerId`,
-  );
-  return mapPlayers(players, player => countRemainingGames(player, scorelessCounts));
+export function selectScoringGameCounts(context, scoringStatIds) {
+  const lineQueries = scoringStatIds.map(statId => {
+    const valuesSql = buildValuesSql(context, statId);
+    return `SELECT playerId, gameId FROM (${valuesSql}) WHERE value >= 1`;
+  });
+  return selectLineCounts(context, lineQueries.join(' UNION '));
 }

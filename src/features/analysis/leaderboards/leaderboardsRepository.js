@@ -21,13 +21,14 @@ async function selectAggregates(queryContext) {
   // A rate can need a derived stat that is not enabled.
   const rateStatIds = league.rates.flatMap(rate => listBoardStatIds({ rate }));
   const stats = league.stats.filter(stat => stat.isEnabled || rateStatIds.includes(stat.id));
-  const totalsByStatId = await selectEach(stats, 'id', stat =>
-    selectStatTotals(queryContext, stat),
-  );
-  const context = { ...queryContext, totalsByStatId };
+  const context = {
+    ...queryContext,
+    ...(await selectStatTotals(queryContext, stats)),
+    lineCountsBySql: new Map(),
+  };
   const scoringStatIds = league.enabledStats.filter(stat => stat.isScoring).map(stat => stat.id);
   return {
-    totalsByStatId,
+    totalsByStatId: context.totalsByStatId,
     totalsByDifferenceKey: await selectEach(listDifferenceStats(league), 'key', stat =>
       selectDifferenceTotals(context, stat),
     ),
@@ -35,7 +36,7 @@ async function selectAggregates(queryContext) {
       selectRateTotals(context, rate),
     ),
     gameCountsByRoleKey: await selectEach(league.roles, 'key', role =>
-      selectGameCounts(context, role.statIds),
+      selectGameCounts(context, [role.statIds]),
     ),
     scoringGameCounts:
       scoringStatIds.length > 0 ? await selectScoringGameCounts(context, scoringStatIds) : null,
@@ -53,10 +54,9 @@ export async function selectLeaderboards(services, { leagueId, recentGameCount }
   }
   const gameScope = buildGameScope(leagueId, recentGameCount);
   const players = await selectScopePlayers(services, gameScope);
-  const scope = limitScopeToPlayers(
-    gameScope,
-    players.map(player => player.id),
-  );
+  const playerIds = players.map(player => player.id);
+  // Over all games, reading each stat's whole range is faster than seeking each player in it.
+  const scope = recentGameCount ? limitScopeToPlayers(gameScope, playerIds) : gameScope;
   const aggregates = await selectAggregates({
     database: services.database,
     league,

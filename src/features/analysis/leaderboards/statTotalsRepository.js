@@ -1,9 +1,4 @@
-import {
-  buildComputedValuesSql,
-  buildStoredValuesSql,
-  buildValuesSql,
-  getDerivedTerms,
-} from '../lineSql';
+import { buildTermSumsSql, buildStoredValuesSql, buildValuesSql } from '../lineSql';
 import { hasBestColumn } from './boardKinds';
 
 // Totals are a Map from a player's id to `{total, recordedCount, best}`, for the players with a
@@ -25,15 +20,27 @@ export function hasNoBlanks(totals, players) {
   return players.every(player => totals.get(player.id)?.recordedCount === player.gameCount);
 }
 
-/** Returns the totals of `stat`, its derived values included. */
-export async function selectStatTotals({ database, league, scope, players }, stat) {
-  const storedTotals = await selectTotals(database, buildStoredValuesSql(scope, stat.id), stat);
-  return getDerivedTerms(league, stat.id).length === 0 || hasNoBlanks(storedTotals, players)
-    ? storedTotals
-    : selectTotals(database, buildValuesSql(scope, league, stat.id), stat);
+/**
+ * Returns `totalsByStatId` for `stats`, derived values included, and `league` without the derived
+ * stats that have no blank, which spares the later queries their inputs.
+ */
+export async function selectStatTotals({ database, league, scope, players }, stats) {
+  const totalsByStatId = new Map();
+  for (const stat of stats) {
+    const valuesSql = buildStoredValuesSql(scope, stat.id);
+    totalsByStatId.set(stat.id, await selectTotals(database, valuesSql, stat));
+  }
+  const derivedStats = league.derivedStats.filter(
+    ({ statId }) => !hasNoBlanks(totalsByStatId.get(statId) ?? new Map(), players),
+  );
+  for (const stat of stats.filter(({ id }) => derivedStats.some(({ statId }) => statId === id))) {
+    const valuesSql = buildValuesSql({ league, scope }, stat.id);
+    totalsByStatId.set(stat.id, await selectTotals(database, valuesSql, stat));
+  }
+  return { totalsByStatId, league: { ...league, derivedStats } };
 }
 
 /** Returns the totals of one of the league's `differences`, given as a stat with its `terms`. */
 export function selectDifferenceTotals({ database, scope }, stat) {
-  return selectTotals(database, buildComputedValuesSql(scope, stat.terms, []), stat);
+  return selectTotals(database, buildTermSumsSql(scope, stat.terms), stat);
 }

@@ -15,7 +15,7 @@ import { TeamRecords } from './TeamRecords';
 export function RecordsView({ players, ...emptyStateProps }) {
   const { league, games, filters } = emptyStateProps;
   const { recentGameCount } = filters;
-  const playerIds = players.map(player => player.id);
+  const playerIds = hasFilters(filters) ? players.map(player => player.id) : undefined;
   const recordsQuery = useGetRecordsQuery({ leagueId: league.id, recentGameCount, playerIds });
 
   function renderRecords(records) {

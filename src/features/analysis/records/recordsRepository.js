@@ -8,8 +8,9 @@ import {
   listDifferenceStats,
 } from '../leaderboards/boardKinds';
 import {
-  buildBlankLinesSql,
-  buildComputedValuesSql,
+  buildStoredLinesSql,
+  buildStoredValuesSql,
+  buildTermSumsSql,
   buildValueSql,
   buildValuesSql,
 } from '../lineSql';
@@ -18,27 +19,26 @@ import {
 function buildRoleValuesSql(scope, league, stat) {
   const role = league.roles.find(({ key }) => key === stat.roleKey);
   return `SELECT playerId, gameId, IFNULL(${buildValueSql(league, stat.id)}, 0) AS value
-    FROM (
-      SELECT leagueId, playerId, gameId FROM Attendance WHERE ${scope.condition}
-      EXCEPT ${buildBlankLinesSql(scope, role.statIds)}
-    ) AS Line`;
+    FROM (${buildStoredLinesSql(scope, role.statIds)}) AS Line`;
 }
 
 function buildRecordValuesSql(scope, league, stat) {
   if (stat.isDifference) {
-    return buildComputedValuesSql(scope, stat.terms, []);
+    return buildTermSumsSql(scope, stat.terms);
   }
   return getStatBoardKind(stat) === BoardKind.ROLE_COUNT
     ? buildRoleValuesSql(scope, league, stat)
-    : buildValuesSql(scope, league, stat.id);
+    : buildValuesSql({ league, scope }, stat.id);
 }
 
 /** Returns the `{playerId, gameId, value}` of `valuesSql` with the best value, oldest first. */
-function selectBestValues(database, valuesSql, { higherIsBetter }) {
+function selectBestValues({ database, scope }, valuesSql, stat) {
+  // Reading stored values twice is faster than copying them, but computing them twice is not.
+  const isStored = valuesSql === buildStoredValuesSql(scope, stat.id);
   return database.selectRows(
-    `WITH Candidate AS NOT MATERIALIZED (${valuesSql})
+    `WITH Candidate AS ${isStored ? 'NOT' : ''} MATERIALIZED (${valuesSql})
      SELECT playerId, gameId, value FROM Candidate CROSS JOIN Game ON Game.id = gameId
-     WHERE value = (SELECT ${higherIsBetter ? 'MAX' : 'MIN'}(value) FROM Candidate)
+     WHERE value = (SELECT ${stat.higherIsBetter ? 'MAX' : 'MIN'}(value) FROM Candidate)
      ORDER BY ${OLDEST_FIRST_SQL}, playerId`,
   );
 }
@@ -47,10 +47,11 @@ function selectBestValues(database, valuesSql, { higherIsBetter }) {
  * Compares `stats` in order: the first picks the lines, and each later one, in which a blank is a
  * zero, decides between those still tied.
  */
-async function selectRecord({ database, league, scope }, { key, name, separator = '' }, stats) {
+async function selectRecord(context, { key, name, separator = '' }, stats) {
+  const { league, scope } = context;
   const [firstStat, ...laterStats] = stats;
   let rows = await selectBestValues(
-    database,
+    context,
     buildRecordValuesSql(scope, league, firstStat),
     firstStat,
   );
@@ -61,7 +62,7 @@ async function selectRecord({ database, league, scope }, { key, name, separator 
   for (const stat of laterStats) {
     const tiedLines = rows.map(row => `(${league.id}, ${row.playerId}, ${row.gameId})`);
     rows = await selectBestValues(
-      database,
+      context,
       `WITH Line (leagueId, playerId, gameId) AS (VALUES ${tiedLines})
        SELECT playerId, gameId, IFNULL(${buildValueSql(league, stat.id)}, 0) AS value FROM Line`,
       stat,
@@ -73,7 +74,7 @@ async function selectRecord({ database, league, scope }, { key, name, separator 
 }
 
 /**
- * Returns the best single game of each of the league's figures and stats, among `playerIds` and in
+ * Returns the best single game of each of the league's figures and stats, among everyone or `playerIds`, in
  * all games or the latest `recentGameCount`; null for a missing league. A record is `{key, name,
  * stats, values, separator, holders}`, with a `{playerId, gameId}` per holder, oldest first.
  * A workload has no record, and neither has a fault count, whose best is any game without one.
@@ -83,7 +84,8 @@ export async function selectRecords(services, { leagueId, recentGameCount, playe
   if (league === null) {
     return null;
   }
-  const scope = limitScopeToPlayers(buildGameScope(leagueId, recentGameCount), playerIds);
+  const gameScope = buildGameScope(leagueId, recentGameCount);
+  const scope = playerIds ? limitScopeToPlayers(gameScope, playerIds) : gameScope;
   const context = { database: services.database, league, scope };
   const findStat = statId => league.stats.find(stat => stat.id === statId);
   const stats = [...league.enabledStats, ...listDifferenceStats(league)].filter(

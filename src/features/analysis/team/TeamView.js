@@ -1,3 +1,4 @@
+import { QueryState } from '../../../components/QueryState';
 import { ScreenScrollView } from '../../../components/ScreenContent';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { Note } from '../components/Note';
@@ -11,7 +12,7 @@ import { ScoresCard } from './ScoresCard';
 import { StreaksCard } from './StreaksCard';
 import { WinRateCard } from './WinRateCard';
 
-export function TeamView({ league, games, gaps }) {
+export function TeamView({ league, games, gapsQuery }) {
   const summary = computeTeamSummary(games);
   return (
     <ScreenScrollView>
@@ -34,10 +35,15 @@ export function TeamView({ league, games, gaps }) {
       <RecordList title="By venue" leagueId={league.id} field="venue" groups={summary.venues} />
       <SectionHeading title="Data quality" />
       <DuplicateBanners leagueId={league.id} />
-      <GapBanners gaps={gaps} games={games} />
-      {gaps.length === 0 && (
-        <Note icon="check-circle-outline" color="success" text="No gaps in attendance or stats" />
-      )}
+      <QueryState queries={[gapsQuery]}>
+        {gaps =>
+          gaps.length === 0 ? (
+            <Note icon="check-circle-outline" color="success" text="No gaps in attendance or stats" />
+          ) : (
+            <GapBanners gaps={gaps} games={games} />
+          )
+        }
+      </QueryState>
     </ScreenScrollView>
   );
 }
