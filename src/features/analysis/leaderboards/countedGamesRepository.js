@@ -41,8 +41,8 @@ export function selectGameCounts(context, statIdGroups) {
     const totals = totalsByStatId.get(firstStatId);
     return mapPlayers(players, player => totals.get(player.id)?.recordedCount ?? 0);
   }
-  const lineQueries = groups.map(
-    statIds => buildStoredLinesSql(scope, addInputStatIds(league, statIds)),
+  const lineQueries = groups.map(statIds =>
+    buildStoredLinesSql(scope, addInputStatIds(league, statIds)),
   );
   return selectLineCounts(context, lineQueries.join(' INTERSECT '));
 }
@@ -70,7 +70,11 @@ function selectPlayersWithUnknownSums({ database, league, scope }, statIds) {
   const lineQueries = league.partialSums
     .filter(({ statId }) => statIds.includes(statId))
     .map(({ statId, terms }) => {
-      const linesSql = buildStoredLinesSql(scope, terms.map(term => term.statId), [statId]);
+      const linesSql = buildStoredLinesSql(
+        scope,
+        terms.map(term => term.statId),
+        [statId],
+      );
       return `SELECT DISTINCT playerId FROM (${linesSql}) AS Line WHERE ${buildTermSumSql(terms)} > 0`;
     });
   return lineQueries.length === 0
@@ -104,11 +108,15 @@ export async function selectRateTotals(context, rate) {
     }, 0);
   }
 
-  return mapPlayers(players, player => unknownPlayers.has(player.id) ? { numerator: 0, denominator: 0, recordedCount: 0 } : ({
-    numerator: sumTerms(numeratorTerms, player.id),
-    denominator: sumTerms(denominatorTerms, player.id),
-    recordedCount: gameCounts.get(player.id),
-  }));
+  return mapPlayers(players, player =>
+    unknownPlayers.has(player.id)
+      ? { numerator: 0, denominator: 0, recordedCount: 0 }
+      : {
+          numerator: sumTerms(numeratorTerms, player.id),
+          denominator: sumTerms(denominatorTerms, player.id),
+          recordedCount: gameCounts.get(player.id),
+        },
+  );
 }
 
 /** Returns the number of games in which each player has at least 1 in any of `scoringStatIds`. */

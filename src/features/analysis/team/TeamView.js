@@ -38,7 +38,11 @@ export function TeamView({ league, games, gapsQuery }) {
       <QueryState queries={[gapsQuery]}>
         {gaps =>
           gaps.length === 0 ? (
-            <Note icon="check-circle-outline" color="success" text="No gaps in attendance or stats" />
+            <Note
+              icon="check-circle-outline"
+              color="success"
+              text="No gaps in attendance or stats"
+            />
           ) : (
             <GapBanners gaps={gaps} games={games} />
           )
