@@ -129,6 +129,16 @@ export const scenes = [
     name: 'league-next-season',
     open: preview => preview.navigate('LeagueEditor', { previousLeagueId: ROVERS_ID }),
   },
+  {
+    name: 'league-next-season-exists',
+    async open(preview) {
+      await preview.navigate('LeagueEditor', { previousLeagueId: ROVERS_ID });
+      await preview.press('Create league');
+      await preview.getControl('Edit league').waitFor();
+      await preview.navigate('LeagueEditor', { previousLeagueId: ROVERS_ID });
+      await preview.waitForText('You already have');
+    },
+  },
   { name: 'sport-picker', dataset: 'empty', open: openSportPicker },
   {
     name: 'sport-picker-search',
@@ -201,10 +211,27 @@ export const scenes = [
     },
   },
   {
-    name: 'roster-add-new',
+    name: 'roster-number',
+    async open(preview) {
+      await openRoster(preview);
+      await preview.page.getByRole('button', { name: 'Shirt number of' }).first().click();
+      await preview.typeText('Shirt number', '1');
+    },
+  },
+  {
+    name: 'roster-add-correction',
     async open(preview) {
       await openAddPlayers(preview);
-      await preview.typeText('Names', 'Ines Duarte\nKofi Asante\nMaya Okafor');
+      await preview.typeText('Names', '2 Metre Pete');
+      await preview.press('Edit Metre Pete');
+    },
+  },
+  {
+    name: 'roster-add-new',
+    height: 1100,
+    async open(preview) {
+      await openAddPlayers(preview);
+      await preview.typeText('Names', '1 Maya Okafor\n27\tLi Wei\tGK\nTeo Lind\nSubs:\n27 Eve Dunn\nAsante, Kofi');
     },
   },
   {
@@ -212,7 +239,7 @@ export const scenes = [
     async open(preview) {
       await openAddPlayers(preview);
       await preview.typeText('Names', 'Ines Duarte\nines duarte');
-      await preview.press('Add to roster');
+      await preview.press('Add 2 players');
     },
   },
   {

@@ -81,7 +81,7 @@ export const scenes = [
     name: 'players-new-list',
     async open(preview) {
       await preview.navigate('NewPlayers');
-      await preview.typeText('Names', `Ana Costa\nBen Adeyemi\n${PLAYER_NAME}\nCara Doyle`);
+      await preview.typeText('Names', `7 Ana Costa\nBen Adeyemi\n${PLAYER_NAME}\nCara Doyle`);
     },
   },
   { name: 'player-editor', open: preview => openPlayerRoute(preview, 'PlayerEditor') },

@@ -1,4 +1,3 @@
-import { buildInsertCommand } from '../../database/buildInsertCommand';
 import { formatDate } from '../../utils/dates';
 import { formatValue } from '../../utils/numberFormatting';
 import { joinDetails } from '../../utils/text';
@@ -8,33 +7,33 @@ function getConflictKey(gameId, statId) {
   return `game:${gameId}:${statId}`;
 }
 
-/** Returns the revisions, oldest first, of the games in whose history all of `playerIds` appear. */
-export async function selectPlayerRevisions(database, playerIds) {
-  const rows = await database.selectRows(
-    `SELECT gameId, revision, savedAt, snapshot FROM GameRevision WHERE gameId IN (
-      SELECT gameId FROM RevisionAttendee WHERE playerId IN (SELECT value FROM json_each(?))
-      GROUP BY gameId HAVING count(*) = ?)
-    ORDER BY gameId, revision`,
-    [JSON.stringify(playerIds), playerIds.length],
-  );
-  // Not parseSnapshot: a rewritten snapshot stays in its own format.
-  return rows.map(row => ({ ...row, snapshot: JSON.parse(row.snapshot) }));
-}
-
 function findAttendees({ attendees }, { keptId, removedId }) {
   return [keptId, removedId].map(playerId => attendees.find(({ id }) => id === playerId));
 }
 
+/** Returns `{gameId, revision, snapshot}` for the revisions that have both players, oldest first. */
+export async function selectSharedRevisions(database, merge) {
+  const rows = await database.selectRows(
+    `SELECT gameId, revision, snapshot FROM GameRevision WHERE gameId IN (
+      SELECT gameId FROM RevisionAttendee WHERE playerId IN (?, ?) GROUP BY gameId HAVING count(*) = 2)
+    ORDER BY gameId, revision`,
+    [merge.keptId, merge.removedId],
+  );
+  // Not parseSnapshot: a rewritten snapshot stays in its own format.
+  return rows
+    .map(row => ({ ...row, snapshot: JSON.parse(row.snapshot) }))
+    .filter(({ snapshot }) => findAttendees(snapshot, merge).every(Boolean));
+}
+
 /**
- * Returns one conflict for each game and stat in which any of `revisions` gives the two players
- * different values. It shows the values of the latest such revision.
+ * Returns one conflict for each game and stat in which any of `sharedRevisions` gives the two
+ * players different values. It shows the values of the latest such revision.
  */
-export function listGameConflicts(revisions, merge) {
+export function listGameConflicts(sharedRevisions, merge) {
   const conflictByKey = new Map();
-  for (const { gameId, snapshot } of revisions) {
+  for (const { gameId, snapshot } of sharedRevisions) {
     const [kept, removed] = findAttendees(snapshot, merge);
-    const sharedStats = kept && removed ? snapshot.stats : [];
-    sharedStats.forEach((stat, index) => {
+    snapshot.stats.forEach((stat, index) => {
       if (isConflict(kept.values[index], removed.values[index])) {
         const key = getConflictKey(gameId, stat.id);
         conflictByKey.set(key, {
@@ -52,45 +51,44 @@ export function listGameConflicts(revisions, merge) {
   return [...conflictByKey.values()];
 }
 
-/** Returns the snapshot with one attendee, named `keptName`, in place of the two players. */
-function mergeSnapshot({ gameId, snapshot }, merge, keptName) {
+/** Returns the snapshot with both players' values under the kept one. */
+function combineAttendees({ gameId, snapshot }, merge) {
   const [kept, removed] = findAttendees(snapshot, merge);
-  const values = kept
-    ? snapshot.stats.map((stat, index) =>
-        pickValue(
-          merge,
-          getConflictKey(gameId, stat.id),
-          kept.values[index],
-          removed.values[index],
-        ),
-      )
-    : removed.values;
+  const values = snapshot.stats.map((stat, index) =>
+    pickValue(merge, getConflictKey(gameId, stat.id), kept.values[index], removed.values[index]),
+  );
   const attendees = snapshot.attendees
-    .filter(attendee => attendee !== kept)
-    .map(attendee =>
-      attendee === removed ? { id: merge.keptId, name: keptName, values } : attendee,
-    );
+    .filter(attendee => attendee !== removed)
+    .map(attendee => (attendee === kept ? { ...kept, values } : attendee));
   return { ...snapshot, attendees };
 }
 
-/** Builds the command that moves the removed player's part of each of `revisions`. */
-export function buildRevisionMergeCommand(revisions, merge, keptName) {
-  const rows = revisions
-    .filter(({ snapshot }) => snapshot.attendees.some(({ id }) => id === merge.removedId))
-    .map(row => ({ ...row, snapshot: JSON.stringify(mergeSnapshot(row, merge, keptName)) }));
-  return buildInsertCommand(
-    'GameRevision',
-    ['gameId', 'revision', 'snapshot', 'savedAt'],
-    rows,
-    'ON CONFLICT DO UPDATE SET snapshot = excluded.snapshot',
-  );
+/** Builds the commands that replace the removed player with the kept one in every snapshot. */
+export function buildRevisionMergeCommands(sharedRevisions, merge, keptName) {
+  const { keptId, removedId } = merge;
+  return [
+    {
+      sql: 'UPDATE GameRevision SET snapshot = ? WHERE gameId = ? AND revision = ?',
+      paramRows: sharedRevisions.map(row => [
+        JSON.stringify(combineAttendees(row, merge)),
+        row.gameId,
+        row.revision,
+      ]),
+    },
+    // The other snapshots are edited inside SQLite, which is much faster than reading them.
+    {
+      sql: `UPDATE GameRevision SET snapshot = ifnull((
+          SELECT json_set(snapshot, fullkey || '.id', ?, fullkey || '.name', ?)
+          FROM json_each(snapshot, '$.attendees') WHERE value ->> 'id' = ?), snapshot)
+        WHERE gameId IN (SELECT gameId FROM RevisionAttendee WHERE playerId = ?)`,
+      params: [keptId, keptName, removedId, removedId],
+    },
+  ];
 }
 
 /** Builds the commands that move the removed player's Attendance and StatEntry rows. */
 export function buildAttendanceMergeCommands(gameConflicts, { keptId, removedId, choices }) {
-  const replacedCells = gameConflicts
-    .filter(({ key }) => choices[key] === removedId)
-    .map(({ gameId, statId }) => [gameId, statId]);
+  const replacedCells = gameConflicts.filter(({ key }) => choices[key] === removedId);
   return [
     {
       sql: `INSERT OR IGNORE INTO Attendance (leagueId, playerId, gameId)
@@ -98,14 +96,16 @@ export function buildAttendanceMergeCommands(gameConflicts, { keptId, removedId,
       params: [keptId, removedId],
     },
     {
-      sql: `INSERT INTO StatEntry (leagueId, statId, playerId, gameId, value)
-        SELECT leagueId, statId, ?, gameId, value FROM StatEntry
-        WHERE playerId = ? AND gameId IN (SELECT gameId FROM Attendance WHERE playerId = ?)
-        ON CONFLICT DO UPDATE SET value = excluded.value
-          WHERE (gameId, statId) IN (SELECT cell.value ->> 0, cell.value ->> 1 FROM json_each(?) AS cell)`,
-      params: [keptId, removedId, removedId, JSON.stringify(replacedCells)],
+      sql: `UPDATE OR REPLACE StatEntry SET playerId = ? WHERE playerId = ? AND gameId = ? AND statId = ?`,
+      paramRows: replacedCells.map(({ gameId, statId }) => [keptId, removedId, gameId, statId]),
     },
-    // This cascades to the stat values.
+    // Naming every column of the primary key moves the values in index order, which is faster.
+    {
+      sql: `UPDATE OR IGNORE StatEntry SET playerId = ? WHERE statId IN (SELECT id FROM StatDef)
+        AND leagueId IN (SELECT leagueId FROM Attendance WHERE playerId = ?) AND playerId = ?`,
+      params: [keptId, removedId, removedId],
+    },
+    // This cascades to the values that the kept player's have superseded.
     { sql: 'DELETE FROM Attendance WHERE playerId = ?', params: [removedId] },
   ];
 }

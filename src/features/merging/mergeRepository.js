@@ -8,9 +8,9 @@ import { listDistinctPositions } from '../players/positions';
 import { buildDraftMergeCommand, hasRemovedPlayer, selectDraftConflicts } from './draftMerge';
 import {
   buildAttendanceMergeCommands,
-  buildRevisionMergeCommand,
+  buildRevisionMergeCommands,
   listGameConflicts,
-  selectPlayerRevisions,
+  selectSharedRevisions,
 } from './gameMerge';
 import { buildRosterMergeCommand, listNumberConflicts, selectMovedEntries } from './rosterMerge';
 
@@ -28,9 +28,8 @@ export const MERGED_TABLES = [...REASSIGNED_TABLES, 'Attendance', 'RosterEntry',
 
 /**
  * Returns what the preview and the merge both read, or null unless `merge` names two stored players.
- * `revisions` are those of the games in whose history all of `revisionPlayerIds` appear.
  */
-async function selectMergeInputs(services, merge, revisionPlayerIds) {
+async function selectMergeInputs(services, merge) {
   const { database } = services;
   const kept = await selectPlayer(services, merge.keptId);
   const removed = await selectPlayer(services, merge.removedId);
@@ -38,7 +37,7 @@ async function selectMergeInputs(services, merge, revisionPlayerIds) {
     return null;
   }
   const entries = await selectMovedEntries(database, merge);
-  const revisions = await selectPlayerRevisions(database, revisionPlayerIds);
+  const revisions = await selectSharedRevisions(database, merge);
   const drafts = (await selectDrafts(services)).filter(draft => hasRemovedPlayer(draft, merge));
   const gameConflicts = listGameConflicts(revisions, merge);
   const conflicts = [
@@ -54,7 +53,7 @@ async function selectMergeInputs(services, merge, revisionPlayerIds) {
  * Each of `conflicts` is `{key, title, detail, keptText, removedText}`, and needs a choice.
  */
 export async function selectMergePreview(services, merge) {
-  const inputs = await selectMergeInputs(services, merge, [merge.keptId, merge.removedId]);
+  const inputs = await selectMergeInputs(services, merge);
   if (!inputs) {
     return null;
   }
@@ -101,7 +100,7 @@ function buildAliasCommand(removed, keptId) {
  */
 export async function mergePlayers(services, { keptId, removedId, choices = {} }) {
   const merge = { keptId, removedId, choices };
-  const inputs = await selectMergeInputs(services, merge, [removedId]);
+  const inputs = await selectMergeInputs(services, merge);
   if (!inputs) {
     throw new UserFacingError('One of these players has been deleted.');
   }
@@ -114,7 +113,7 @@ export async function mergePlayers(services, { keptId, removedId, choices = {} }
     buildPlayerUpdateCommand(combineProfiles(kept, removed)),
     buildRosterMergeCommand(entries, merge),
     ...buildAttendanceMergeCommands(gameConflicts, merge),
-    buildRevisionMergeCommand(revisions, merge, kept.name),
+    ...buildRevisionMergeCommands(revisions, merge, kept.name),
     buildDraftMergeCommand(drafts, merge),
     ...REASSIGNED_TABLES.flatMap(tableName => [
       {
