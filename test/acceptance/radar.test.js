@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import { recordValues } from '../builders/comparisonBuilders';
 import { createPlayer, createPlayers } from '../builders/playerBuilders';
 import { createTestServices } from '../support/createTestServices';
@@ -35,10 +35,7 @@ describe('check 9: reordering a radar of five metrics', () => {
     }
     await renderApp(services, 'PlayerProfile', { playerId: player.id });
     await pressControl('Radar settings');
-    const handle = await screen.findByRole('button', { name: 'Reorder 20 m sprint, 1 of 5' });
-    await act(async () =>
-      fireEvent(handle, 'accessibilityAction', { nativeEvent: { actionName: 'moveDown' } }),
-    );
+    await pressControl('Move 20 m sprint down');
     await pressControl('Save radar');
   });
 

@@ -31,7 +31,7 @@ export async function populateDatabase(
   await correctResult(services, { resultId: result.id, date: '2027-01-01', value });
 
   await createGroup(services, { name, players: [player] });
-  await saveRadarSettings(services, { isDefault: true, typeIds: [1, 2, type.id] });
+  await saveRadarSettings(services, { defaultTypeIds: [1, 2, type.id] });
   await saveDraft(services, { key: 'game', leagueId: league.id, content: { notes } });
   await savePreference(services, { key: 'theme', value: 'dark' });
 }

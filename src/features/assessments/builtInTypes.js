@@ -67,12 +67,12 @@ const TYPES_BY_CATEGORY = {
 };
 
 export const BUILT_IN_TYPES = Object.entries(TYPES_BY_CATEGORY).flatMap(([category, types]) =>
-  types.map(([key, name, unit, scale, minimum, maximum]) => ({
+  types.map(([key, name, unit, scale, min, max]) => ({
     key,
     name,
     category,
     unit,
     ...scale,
-    plausibleRange: { minimum, maximum },
+    plausibleRange: { min, max },
   })),
 );

@@ -33,7 +33,7 @@ const AGE_UNITS = [
   { name: 'day', minimum: 2, dayCount: 1 },
 ];
 
-/** Returns "Today", "6 days ago" or "7 months ago", and "Not assessed" for null. */
+/** Returns "Tomorrow", "Today", "6 days ago" or "7 months ago", and "Not assessed" for null. */
 export function formatAssessmentAge(lastAssessedDate, today) {
   if (lastAssessedDate === null) {
     return 'Not assessed';
@@ -41,7 +41,7 @@ export function formatAssessmentAge(lastAssessedDate, today) {
   const dayCount = countDaysBetween(lastAssessedDate, today);
   const unit = AGE_UNITS.find(({ minimum }) => dayCount >= minimum);
   if (!unit) {
-    return dayCount === 1 ? 'Yesterday' : 'Today';
+    return dayCount < 0 ? 'Tomorrow' : ['Today', 'Yesterday'][dayCount];
   }
   return `${formatCount(Math.floor(dayCount / unit.dayCount), unit.name)} ago`;
 }

@@ -1,28 +1,60 @@
-export function isBetter(value, otherValue, type) {
-  return type.higherIsBetter ? value > otherValue : value < otherValue;
+import { groupBy } from '../../utils/collections';
+
+/** No value of a neutral type is better than another. */
+export function isBetter(value, otherValue, { isNeutral, higherIsBetter }) {
+  return !isNeutral && (higherIsBetter ? value > otherValue : value < otherValue);
 }
 
-/** Returns the earliest of the best results. `results` must be non-empty and chronological. */
-function findBestResult(results, type) {
-  return results.reduce((best, result) =>
-    isBetter(result.value, best.value, type) ? result : best,
-  );
+/** Returns the best of the non-empty `values`. */
+export function findBestValue(values, type) {
+  return values.reduce((best, value) => (isBetter(value, best, type) ? value : best));
+}
+
+/** Returns the value that counts among one day's `attempts`, which are in the order saved. */
+export function findDayValue(attempts, type) {
+  return type.isNeutral ? attempts.at(-1) : findBestValue(attempts, type);
 }
 
 /**
- * Summarizes the non-empty, chronological `results` of one player and type. `isNewBest` is true
- * when the latest result is strictly better than every earlier one.
+ * Extends the chronological `days` of one player and type, each `{date, attempts}`, with the day's
+ * `value`, the `previousValue` and `previousDate` of the day before it, or null, and `isNewBest`,
+ * which is true when there are earlier days and the value beats them all.
+ */
+export function addDayValues(days, type) {
+  let bestValue = null;
+  let previousDay = null;
+  return days.map(day => {
+    const value = findDayValue(day.attempts, type);
+    const isNewBest = bestValue !== null && isBetter(value, bestValue, type);
+    if (bestValue === null || isNewBest) {
+      bestValue = value;
+    }
+    previousDay = {
+      ...day,
+      value,
+      previousValue: previousDay?.value ?? null,
+      previousDate: previousDay?.date ?? null,
+      isNewBest,
+    };
+    return previousDay;
+  });
+}
+
+/**
+ * Summarizes the non-empty, chronological `results` of one player and type. `value` and `date` are
+ * those of the personal best or, for a neutral type, of the latest day. `isNewBest` is true when
+ * the latest day set the best. Each of `days` (see addDayValues) also has its `results`.
  */
 export function summarizeResults(results, type) {
-  const best = findBestResult(results, type);
-  const latest = results.at(-1);
-  return {
-    typeId: type.id,
+  const days = addDayValues(
+    [...groupBy(results, result => result.date)].map(([date, dayResults]) => ({
+      date,
+      results: dayResults,
+      attempts: dayResults.map(result => result.value),
+    })),
     type,
-    value: best.value,
-    date: best.date,
-    resultId: best.id,
-    isNewBest: results.length > 1 && best === latest,
-    results,
-  };
+  );
+  const bestDay = days.findLast(day => day.isNewBest) ?? days[0];
+  const { value, date } = type.isNeutral ? days.at(-1) : bestDay;
+  return { typeId: type.id, type, value, date, isNewBest: days.at(-1).isNewBest, days, results };
 }

@@ -2,13 +2,9 @@ import { baseApi, defineMutation, defineQuery } from '../../store/baseApi';
 import { CacheTag } from '../../store/cacheTags';
 import { deleteGroup, saveGroup, selectGroups } from './groupsRepository';
 import { selectPopulationOptions } from './populationsRepository';
-import {
-  clearPlayerMetrics,
-  savePopulation,
-  saveRadarSettings,
-  selectRadarSettings,
-} from './radarConfigRepository';
+import { savePopulation, saveRadarSettings } from './radarConfigRepository';
 import { selectRadar } from './radarRepository';
+import { selectRadarSettings } from './radarSettingsRepository';
 import { selectMetricRanking } from './rankingRepository';
 
 const { ASSESSMENTS, COMPARISON, GAMES, LEAGUES, PLAYERS, SPORTS } = CacheTag;
@@ -20,8 +16,7 @@ export const comparisonApi = baseApi.injectEndpoints({
     getMetricRanking: defineQuery(builder, selectMetricRanking, [ASSESSMENTS, ...POPULATION_TAGS]),
     getPopulationOptions: defineQuery(builder, selectPopulationOptions, POPULATION_TAGS),
     getRadar: defineQuery(builder, selectRadar, [ASSESSMENTS, ...POPULATION_TAGS]),
-    getRadarSettings: defineQuery(builder, selectRadarSettings, [ASSESSMENTS, COMPARISON, PLAYERS]),
-    clearPlayerMetrics: defineMutation(builder, clearPlayerMetrics, [COMPARISON]),
+    getRadarSettings: defineQuery(builder, selectRadarSettings, [ASSESSMENTS, ...POPULATION_TAGS]),
     deleteGroup: defineMutation(builder, deleteGroup, [COMPARISON]),
     saveGroup: defineMutation(builder, saveGroup, [COMPARISON]),
     savePopulation: defineMutation(builder, savePopulation, [COMPARISON]),
@@ -30,7 +25,6 @@ export const comparisonApi = baseApi.injectEndpoints({
 });
 
 export const {
-  useClearPlayerMetricsMutation,
   useDeleteGroupMutation,
   useGetGroupsQuery,
   useGetMetricRankingQuery,

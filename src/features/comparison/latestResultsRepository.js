@@ -1,29 +1,49 @@
-/**
- * A subquery for `column` of the latest result (latest date, then latest saved) of the type bound
- * to ?1 and the player `member.value`. It costs one seek on AssessmentResultByTypeAndPlayer.
- */
-function buildLatestResultSql(column) {
-  return `(SELECT result.${column} FROM AssessmentResult AS result
-           WHERE result.typeId = ?1 AND result.playerId = member.value
-           ORDER BY result.date DESC, result.id DESC LIMIT 1)`;
-}
+import { findDayValue } from '../assessments/personalBests';
 
-/** Returns the latest value of type `typeId` for each of `playerIds` who has one, in no order. */
-export async function selectLatestValues({ database }, { typeId, playerIds }) {
+// The results of the type bound to ?1 and the player `member.value`. Each subquery that uses this
+// costs one seek on AssessmentResultByTypeAndPlayer.
+const MEMBER_RESULTS_SQL = 'FROM AssessmentResult WHERE typeId = ?1 AND playerId = member.value';
+const LATEST_DATE_SQL = `(SELECT max(date) ${MEMBER_RESULTS_SQL})`;
+const LATEST_ATTEMPTS_SQL = `(SELECT json_group_array(value) ${MEMBER_RESULTS_SQL}
+  AND date = ${LATEST_DATE_SQL})`;
+
+/** Returns the latest day's value of `type` for each of `playerIds` who has one. */
+export async function selectLatestValues({ database }, { type, playerIds }) {
   // SQLite returns one JSON cell much faster than one row per player.
-  const [{ latestValues }] = await database.selectRows(
-    `SELECT json_group_array(${buildLatestResultSql('value')}) AS latestValues
+  const [{ attemptLists }] = await database.selectRows(
+    `SELECT '[' || ifnull(group_concat(${LATEST_ATTEMPTS_SQL}), '') || ']' AS attemptLists
      FROM json_each(?2) AS member`,
-    [typeId, JSON.stringify(playerIds)],
+    [type.id, JSON.stringify(playerIds)],
   );
-  return JSON.parse(latestValues).filter(value => value !== null);
+  return JSON.parse(attemptLists)
+    .filter(attempts => attempts.length > 0)
+    .map(attempts => findDayValue(attempts, type));
 }
 
-/** Returns `{playerId, value, date}` of type `typeId` for each of `playerIds` who has a result. */
-export function selectLatestResults({ database }, { typeId, playerIds }) {
-  return database.selectRows(
-    `SELECT latest.playerId, latest.value, latest.date FROM json_each(?2) AS member
-     JOIN AssessmentResult AS latest ON latest.id = ${buildLatestResultSql('id')}`,
-    [typeId, JSON.stringify(playerIds)],
+/** Returns `{playerId, value, date}` of the latest day of each of `playerIds` who has one. */
+export async function selectLatestResults({ database }, { type, playerIds }) {
+  const rows = await database.selectRows(
+    `SELECT member.value AS playerId, ${LATEST_DATE_SQL} AS date, ${LATEST_ATTEMPTS_SQL} AS attempts
+     FROM json_each(?2) AS member`,
+    [type.id, JSON.stringify(playerIds)],
   );
+  return rows
+    .filter(row => row.date !== null)
+    .map(({ playerId, date, attempts }) => ({
+      playerId,
+      date,
+      value: findDayValue(JSON.parse(attempts), type),
+    }));
+}
+
+/** Returns a Map from each type with results to the number of `playerIds` who have one of it. */
+export async function selectAssessedCounts({ database }, playerIds) {
+  const rows = await database.selectRows(
+    `SELECT id, (SELECT count(*) FROM json_each(?) AS member WHERE EXISTS (
+       SELECT 1 FROM AssessmentResult WHERE typeId = type.id AND playerId = member.value)) AS count
+     FROM AssessmentType AS type
+     WHERE EXISTS (SELECT 1 FROM AssessmentResult WHERE typeId = type.id)`,
+    [JSON.stringify(playerIds)],
+  );
+  return new Map(rows.map(row => [row.id, row.count]));
 }

@@ -1,9 +1,5 @@
 import { buildInsertCommand } from '../../database/buildInsertCommand';
-import { selectAssessmentTypes } from '../assessments/assessmentTypesRepository';
-import { selectPlayer } from '../players/playersRepository';
-import { selectGroups } from './groupsRepository';
 import { DEFAULT_POPULATION } from './populations';
-import { resolveAxisTypes } from './radarMetrics';
 
 function parseConfig(row) {
   return {
@@ -14,7 +10,8 @@ function parseConfig(row) {
   };
 }
 
-async function selectStoredConfigs(database, playerId) {
+/** Returns the `playerConfig` and the `defaultConfig`. What is not stored in one is null. */
+export async function selectStoredConfigs({ database }, playerId) {
   const rows = await database.selectRows(
     `SELECT playerId, typeIds, population, leagueId, groupId FROM RadarConfig
      WHERE ifnull(playerId, 0) IN (0, ?)`,
@@ -27,30 +24,11 @@ async function selectStoredConfigs(database, playerId) {
 }
 
 /** Returns the player's stored `typeIds` (or null) and `population`, each inheriting the default. */
-export async function selectRadarConfig({ database }, playerId) {
-  const { playerConfig, defaultConfig } = await selectStoredConfigs(database, playerId);
+export async function selectRadarConfig(services, playerId) {
+  const { playerConfig, defaultConfig } = await selectStoredConfigs(services, playerId);
   return {
     typeIds: playerConfig.typeIds ?? defaultConfig.typeIds,
     population: playerConfig.population ?? defaultConfig.population ?? DEFAULT_POPULATION,
-  };
-}
-
-/** Returns what Radar settings edits. A null `playerId` selects the default alone. */
-export async function selectRadarSettings(services, playerId = null) {
-  const [types, { playerConfig, defaultConfig }, player, groups] = await Promise.all([
-    selectAssessmentTypes(services),
-    selectStoredConfigs(services.database, playerId),
-    selectPlayer(services, playerId),
-    selectGroups(services),
-  ]);
-  const axisTypes = resolveAxisTypes(types, playerConfig.typeIds ?? defaultConfig.typeIds);
-  return {
-    player,
-    groups,
-    types,
-    typeIds: axisTypes.map(type => type.id),
-    hasOwnMetrics: playerConfig.typeIds !== null,
-    defaultPopulation: defaultConfig.population ?? DEFAULT_POPULATION,
   };
 }
 
@@ -74,28 +52,23 @@ export async function savePopulation({ database }, { playerId, population }) {
   await database.executeTransaction([buildPopulationCommand(playerId, population)]);
 }
 
+function buildMetricsCommand(playerId, typeIds) {
+  return buildConfigCommand(playerId, { typeIds: typeIds && JSON.stringify(typeIds) });
+}
+
 /**
- * Saves `typeIds` for player `playerId`, or, when `isDefault` is true, as the default together
- * with the optional `defaultPopulation`. Saving the default drops the own metrics of `playerId`,
- * if given, so that their radar shows the change.
+ * Saves the `playerTypeIds` of player `playerId` and the defaults, each if given. Null
+ * `playerTypeIds` follow the default, and null `defaultTypeIds` make the default automatic.
  */
 export async function saveRadarSettings(
   { database },
-  { playerId = null, isDefault, typeIds, defaultPopulation },
+  { playerId, playerTypeIds, defaultTypeIds, defaultPopulation },
 ) {
-  const commands = [
-    buildConfigCommand(isDefault ? null : playerId, { typeIds: JSON.stringify(typeIds) }),
-  ];
-  if (isDefault && playerId !== null) {
-    commands.push(buildConfigCommand(playerId, { typeIds: null }));
-  }
-  if (isDefault && defaultPopulation) {
-    commands.push(buildPopulationCommand(null, defaultPopulation));
-  }
-  await database.executeTransaction(commands);
-}
-
-/** Makes the radar of player `playerId` follow the default metrics again. */
-export async function clearPlayerMetrics({ database }, playerId) {
-  await database.executeTransaction([buildConfigCommand(playerId, { typeIds: null })]);
+  await database.executeTransaction(
+    [
+      playerId !== undefined && buildMetricsCommand(playerId, playerTypeIds),
+      defaultTypeIds !== undefined && buildMetricsCommand(null, defaultTypeIds),
+      defaultPopulation !== undefined && buildPopulationCommand(null, defaultPopulation),
+    ].filter(Boolean),
+  );
 }

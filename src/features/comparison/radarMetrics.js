@@ -6,10 +6,16 @@ export const MIN_AXIS_COUNT = 3;
 export const MAX_AXIS_COUNT = 10;
 const MAX_AUTOMATIC_AXIS_COUNT = 6;
 
-function listMostRecordedTypes(types) {
-  return types
-    .filter(type => type.resultCount > 0)
-    .sort((left, right) => right.resultCount - left.resultCount);
+/** Returns the types of `typeIds`, in order, without the deleted and the neutral ones. */
+export function listAxisTypes(types, typeIds) {
+  const typeById = indexById(types);
+  return typeIds.flatMap(typeId => typeById.get(typeId) ?? []).filter(type => !type.isNeutral);
+}
+
+/** Appends `candidateTypes` to `chosenTypes` until there are MIN_AXIS_COUNT distinct types. */
+export function fillAxisTypes(chosenTypes, candidateTypes) {
+  const distinctTypes = [...new Set([...chosenTypes, ...candidateTypes])];
+  return distinctTypes.slice(0, Math.max(chosenTypes.length, MIN_AXIS_COUNT));
 }
 
 function listFirstBuiltInTypes(types) {
@@ -18,23 +24,20 @@ function listFirstBuiltInTypes(types) {
 }
 
 /**
- * Returns the types of the radar's axes, in order: those of `storedTypeIds` that still exist or,
- * when it is null, the most recorded ones. Fewer than MIN_AXIS_COUNT are filled up with the most
- * recorded types, then the first built-in type of each category.
+ * Returns the player's types, those that most of the population has first, filled up with the
+ * population's and then with the first built-in type of each category. Both counts are results of
+ * selectAssessedCounts.
  */
-export function resolveAxisTypes(types, storedTypeIds) {
-  const typesById = indexById(types);
-  const recordedTypes = listMostRecordedTypes(types);
-  const chosenTypes =
-    storedTypeIds === null
-      ? recordedTypes.slice(0, MAX_AUTOMATIC_AXIS_COUNT)
-      : storedTypeIds.flatMap(typeId => typesById.get(typeId) ?? []);
-  const candidateTypes = new Set([
-    ...chosenTypes,
-    ...recordedTypes,
-    ...listFirstBuiltInTypes(types),
+export function listAutomaticTypes(types, { playerCounts, populationCounts }) {
+  const scoredTypes = types.filter(type => !type.isNeutral);
+  const recordedTypes = scoredTypes
+    .filter(type => populationCounts.has(type.id))
+    .sort((left, right) => populationCounts.get(right.id) - populationCounts.get(left.id));
+  const playerTypes = recordedTypes.filter(type => playerCounts.get(type.id) > 0);
+  return fillAxisTypes(playerTypes.slice(0, MAX_AUTOMATIC_AXIS_COUNT), [
+    ...recordedTypes.filter(type => populationCounts.get(type.id) > 0),
+    ...listFirstBuiltInTypes(scoredTypes),
   ]);
-  return [...candidateTypes].slice(0, Math.max(chosenTypes.length, MIN_AXIS_COUNT));
 }
 
 /** Returns the name of `type`, with its unit when another of `axisTypes` has the same name. */

@@ -1,21 +1,21 @@
-import { indexById } from '../../utils/collections';
-import { selectAssessmentTypes } from '../assessments/assessmentTypesRepository';
+import { selectTypeDefinitions } from '../assessments/assessmentTypesRepository';
 import { selectPlayer } from '../players/playersRepository';
+import { selectAxisTypes } from './axisTypesRepository';
 import { selectLatestResults, selectLatestValues } from './latestResultsRepository';
 import { resolvePopulation } from './populations';
 import { selectPopulation, selectPopulationContext } from './populationsRepository';
 import { selectRadarConfig } from './radarConfigRepository';
-import { formatAxisLabel, resolveAxisTypes } from './radarMetrics';
+import { formatAxisLabel, listAxisTypes } from './radarMetrics';
 import { computeStanding, summarizeValues } from './standings';
 
-async function selectAxisScores(services, { type, memberIds, player, otherPlayer }) {
-  const values = await selectLatestValues(services, { typeId: type.id, playerIds: memberIds });
+async function selectAxisScores(services, { type, scoredPlayerIds, player, otherPlayer }) {
+  const values = await selectLatestValues(services, { type, playerIds: scoredPlayerIds });
 
   async function selectStanding({ id }) {
-    const [result] = await selectLatestResults(services, { typeId: type.id, playerIds: [id] });
+    const [result] = await selectLatestResults(services, { type, playerIds: [id] });
     return computeStanding(result, values, {
       higherIsBetter: type.higherIsBetter,
-      isMember: memberIds.includes(id),
+      isMember: scoredPlayerIds.includes(id),
     });
   }
 
@@ -28,13 +28,15 @@ async function selectAxisScores(services, { type, memberIds, player, otherPlayer
 }
 
 /**
- * Returns `{player, otherPlayer, population, axes}`, or null when there is no player `playerId`.
+ * Returns `{player, otherPlayer, population, addedPlayers, scoredPlayerIds, axes}`, or null when
+ * there is no player `playerId`.
  * An axis has its `type` and `label`, the population's `values`, `median` and `best`,
  * and the player's `standing` (see computeStanding).
  *
  * @param population `{kind, leagueId?, groupId?}`, used as given instead of the stored choice.
  * @param typeIds Ordered assessment type ids, used as given instead of the stored metrics.
- * @param otherPlayerId A second player, scored against the same population as `otherStanding`.
+ * @param otherPlayerId A second player, scored as `otherStanding`. Both are then scored among the
+ *   population and each other; `addedPlayers` are those of them who are not members.
  */
 export async function selectRadar(services, { playerId, population, typeIds, otherPlayerId }) {
   const context = await selectPopulationContext(services, playerId);
@@ -50,18 +52,31 @@ export async function selectRadar(services, { playerId, population, typeIds, oth
     context,
   );
 
-  const types = await selectAssessmentTypes(services);
-  const typesById = indexById(types);
-  const axisTypes =
-    typeIds?.flatMap(typeId => typesById.get(typeId) ?? []) ??
-    resolveAxisTypes(types, config.typeIds);
   const { memberIds } = selectedPopulation;
+  const addedPlayers = otherPlayer
+    ? [player, otherPlayer].filter(({ id }) => !memberIds.includes(id))
+    : [];
+  const scoredPlayerIds = [...memberIds, ...addedPlayers.map(({ id }) => id)];
+  const axisTypes = typeIds
+    ? listAxisTypes(await selectTypeDefinitions(services), typeIds)
+    : await selectAxisTypes(services, {
+        storedTypeIds: config.typeIds,
+        playerIds: [playerId],
+        memberIds,
+      });
   const axes = await Promise.all(
     axisTypes.map(async type => ({
       type,
       label: formatAxisLabel(type, axisTypes),
-      ...(await selectAxisScores(services, { type, memberIds, player, otherPlayer })),
+      ...(await selectAxisScores(services, { type, scoredPlayerIds, player, otherPlayer })),
     })),
   );
-  return { player, otherPlayer, population: selectedPopulation, axes };
+  return {
+    player,
+    otherPlayer,
+    population: selectedPopulation,
+    addedPlayers,
+    scoredPlayerIds,
+    axes,
+  };
 }

@@ -5,7 +5,7 @@ import { selectRadar } from './radarRepository';
 
 /**
  * Returns the radar's `player`, `otherPlayer`, `population` and the `axis` of type `typeId`, with
- * one row `{id, name, active, value, date, rank}` per member, best first. Members without a result
+ * one row `{id, name, active, value, date, rank}` per scored player, best first. Those without a result
  * come last, with a null `value`, `date` and `rank`.
  */
 export async function selectMetricRanking(services, { typeId, ...radarArgument }) {
@@ -13,14 +13,17 @@ export async function selectMetricRanking(services, { typeId, ...radarArgument }
   if (radar === null || radar.axes.length === 0) {
     return null;
   }
-  const { player, otherPlayer, population } = radar;
+  const { player, otherPlayer, population, scoredPlayerIds } = radar;
   const [axis] = radar.axes;
-  const memberIds = new Set(population.memberIds);
-  const results = await selectLatestResults(services, { typeId, playerIds: population.memberIds });
+  const rankedIds = new Set(scoredPlayerIds);
+  const results = await selectLatestResults(services, {
+    type: axis.type,
+    playerIds: scoredPlayerIds,
+  });
   const resultsByPlayerId = new Map(results.map(result => [result.playerId, result]));
 
   const rows = (await selectPlayers(services))
-    .filter(({ id }) => memberIds.has(id))
+    .filter(({ id }) => rankedIds.has(id))
     .map(({ id, name, active }) => {
       const { value = null, date = null } = resultsByPlayerId.get(id) ?? {};
       return { id, name, active, value, date, rank: null };

@@ -9,7 +9,7 @@ export const STATUS_LABELS = {
 };
 
 /** Returns "7.5", or a dash without a score. */
-export function formatScore({ score }) {
+export function formatRadarScore({ score }) {
   return formatNumber(score, 1);
 }
 
@@ -31,7 +31,7 @@ export function describeRank(standing) {
 
 /** Returns the text equivalent of a point on the radar: "7.5 out of 10". */
 export function describeScore(standing) {
-  const scoreText = standing.score === null ? null : `${formatScore(standing)} out of 10`;
+  const scoreText = standing.score === null ? null : `${formatRadarScore(standing)} out of 10`;
   return [scoreText, STATUS_LABELS[standing.status]].filter(Boolean).join('. ');
 }
 

@@ -1,10 +1,11 @@
-import { max, median, min } from 'simple-statistics';
+import { median } from 'simple-statistics';
 import {
   computePercentileScore,
   countOutcomes,
   MIN_PERCENTILE_VALUE_COUNT,
 } from '../../statistics/percentileScore';
 import { roundValue } from '../../utils/numberParsing';
+import { findBestValue } from '../assessments/personalBests';
 
 export const ScoreStatus = {
   /** Scored by percentile rank. */
@@ -18,12 +19,11 @@ export const ScoreStatus = {
 };
 
 /** Returns the `median` and `best` of `values`, each null when there is no value. */
-export function summarizeValues(values, { higherIsBetter }) {
+export function summarizeValues(values, type) {
   if (values.length === 0) {
     return { median: null, best: null };
   }
-  const best = higherIsBetter ? max(values) : min(values);
-  return { median: roundValue(median(values)), best };
+  return { median: roundValue(median(values)), best: findBestValue(values, type) };
 }
 
 /**

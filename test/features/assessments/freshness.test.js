@@ -23,7 +23,7 @@ test('a player without a result is stale', () => {
 });
 
 test.each([
-  [-1, 'Today'],
+  [-1, 'Tomorrow'],
   [0, 'Today'],
   [1, 'Yesterday'],
   [30, '30 days ago'],

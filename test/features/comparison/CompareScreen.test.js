@@ -71,8 +71,15 @@ describe('with a roster and one player outside it', () => {
     await pressControl('Ben', 'radio');
 
     expect(
-      await findButton('20 m sprint ranking. Ana: 3 s, 1st of 3. Ben: 3.1 s, Would be 2nd of 4'),
+      await findButton('20 m sprint ranking. Ana: 3 s, 1st of 4. Ben: 3.1 s, 2nd of 4'),
     ).toBeOnTheScreen();
+  });
+
+  test('the screen says who was added to the population', async () => {
+    await openCompare();
+    await pressControl('Ben', 'radio');
+
+    expect(await screen.findByText(/^Ben is outside this group/)).toBeOnTheScreen();
   });
 
   test('a metric opens its ranking within the population', async () => {
@@ -84,8 +91,9 @@ describe('with a roster and one player outside it', () => {
     const rows = await screen.findAllByRole('button', { name: /, (11 Jan 2027|No data)$/ });
     expect(rows.map(row => row.props.accessibilityLabel)).toEqual([
       '1st, Ana, 3 s, 11 Jan 2027',
-      '2nd, Cleo, 3.2 s, 11 Jan 2027',
-      '3rd, Dev, 3.4 s, 11 Jan 2027',
+      '2nd, Ben, 3.1 s, 11 Jan 2027',
+      '3rd, Cleo, 3.2 s, 11 Jan 2027',
+      '4th, Dev, 3.4 s, 11 Jan 2027',
       'Zoë, No data',
     ]);
   });

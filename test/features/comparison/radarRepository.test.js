@@ -1,6 +1,6 @@
 import { selectRadar } from '../../../src/features/comparison/radarRepository';
 import { findAssessmentType, recordResult } from '../../builders/assessmentBuilders';
-import { recordValues } from '../../builders/comparisonBuilders';
+import { createGroup, recordValues } from '../../builders/comparisonBuilders';
 import { createPlayers } from '../../builders/playerBuilders';
 import { createTestServices } from '../../support/createTestServices';
 
@@ -40,11 +40,20 @@ test('the latest date counts, whatever the order of saving', async () => {
   expect(await selectFirstAxis()).toMatchObject({ values: [3.5], standing: { value: 3.5 } });
 });
 
-test('the result saved last counts among those of one date', async () => {
+test('a slower second attempt leaves the score', async () => {
+  await recordValues(services, 'sprint20m', players, [3, 3.1, 3.2]);
   await recordAnaSprint({ value: 3.5 });
-  await recordAnaSprint({ value: 3.2 });
 
-  expect(await selectFirstAxis()).toMatchObject({ values: [3.2], standing: { value: 3.2 } });
+  expect((await selectFirstAxis()).standing).toMatchObject({ value: 3, score: 10 });
+});
+
+test('equal results score the same when one player is outside the population', async () => {
+  const groupId = await createGroup(services, { players: players.slice(0, 4) });
+  await recordValues(services, 'sprint20m', players, [3.2, 3.3, 3.4, 3.5, 3.2]);
+
+  expect(
+    await selectFirstAxis({ otherPlayerId: players[4].id, population: { kind: 'group', groupId } }),
+  ).toMatchObject({ standing: { score: 8.8 }, otherStanding: { score: 8.8 } });
 });
 
 test('a value of zero is a result', async () => {

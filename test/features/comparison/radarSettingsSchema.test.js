@@ -8,5 +8,5 @@ test.each([
 ])('validity with %i metrics is %s', (metricCount, isValid) => {
   const typeIds = Array.from({ length: metricCount }, (_, index) => index + 1);
 
-  expect(radarSettingsSchema.isValidSync({ isDefault: true, typeIds })).toBe(isValid);
+  expect(radarSettingsSchema.isValidSync({ defaultTypeIds: typeIds })).toBe(isValid);
 });

@@ -13,7 +13,7 @@ import { formatCount, joinDetails } from '../../../utils/text';
 import { formatDirection, formatResult } from '../../assessments/formatResult';
 import { buildRankingParams } from '../rankingParams';
 import { ScoreStatus } from '../standings';
-import { describeRank, formatScore, STATUS_LABELS } from '../standingTexts';
+import { describeRank, formatRadarScore, STATUS_LABELS } from '../standingTexts';
 import { PopulationSummary } from './PopulationSummary';
 
 function explainStatus({ standing, values }, player) {
@@ -27,9 +27,9 @@ function explainStatus({ standing, values }, player) {
   }
 }
 
-function ResultHeadline({ axis: { type, standing } }) {
+function ResultSummary({ axis: { type, standing } }) {
   return (
-    <View style={styles.headline}>
+    <View style={styles.summary}>
       <View accessible style={styles.result}>
         <AppText variant="hero">{formatResult(standing.value, type)}</AppText>
         <AppText variant="detail" color="textSecondary">
@@ -39,7 +39,7 @@ function ResultHeadline({ axis: { type, standing } }) {
       {standing.score !== null && (
         <View accessible>
           <AppText variant="hero" color="accentText" align="right">
-            {formatScore(standing)}
+            {formatRadarScore(standing)}
             <AppText color="textSecondary"> / 10</AppText>
           </AppText>
           <AppText variant="detailStrong" align="right">
@@ -91,7 +91,7 @@ export function AxisSheet({ radar, axis, onClose }) {
       footer={footer}
       onClose={onClose}
     >
-      {standing.value !== null && <ResultHeadline axis={axis} />}
+      {standing.value !== null && <ResultSummary axis={axis} />}
       {standing.status === ScoreStatus.RANKED ? (
         <AppText variant="detail" color="textSecondary">
           10 beats everyone else in this group, 5 beats half of them and 0 beats nobody. A tie
@@ -114,6 +114,6 @@ export function AxisSheet({ radar, axis, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  headline: { columnGap: spacing.md, flexDirection: 'row', flexWrap: 'wrap' },
+  summary: { columnGap: spacing.md, flexDirection: 'row', flexWrap: 'wrap' },
   result: { flexGrow: 1 },
 });

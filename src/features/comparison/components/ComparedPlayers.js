@@ -39,8 +39,10 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   player: {
     alignItems: 'center',
-    flex: 1,
+    // Yoga raises a zero basis to the button's minWidth, which would widen only that card.
+    flexBasis: '40%',
     flexDirection: 'row',
+    flexGrow: 1,
     gap: 6,
     paddingHorizontal: 10,
     paddingVertical: spacing.sm,

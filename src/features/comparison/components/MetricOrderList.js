@@ -13,36 +13,21 @@ import { formatAxisLabel } from '../radarMetrics';
 // Without this distance the list's pan gesture takes every touch from its scroll view on Android.
 const DRAG_ACTIVATION_DISTANCE = 12;
 
-const MOVE_ACTIONS = [
-  { name: 'moveUp', label: 'Move up', offset: -1 },
-  { name: 'moveDown', label: 'Move down', offset: 1 },
-];
-
 function MetricOrderRow({ type, types, isDragged, onDragStart, onChange }) {
   const styles = useStyles();
   const index = types.indexOf(type);
   const label = formatAxisLabel(type, types);
   const otherTypes = types.filter(other => other !== type);
-  const moveActions = MOVE_ACTIONS.filter(({ offset }) => types[index + offset]);
 
-  function moveMetric({ nativeEvent: { actionName } }) {
-    const action = moveActions.find(({ name }) => name === actionName);
-    if (action) {
-      const targetIndex = index + action.offset;
-      onChange(otherTypes.toSpliced(targetIndex, 0, type));
-      AccessibilityInfo.announceForAccessibility(`${label}, ${targetIndex + 1} of ${types.length}`);
-    }
+  function moveMetric(targetIndex) {
+    onChange(otherTypes.toSpliced(targetIndex, 0, type));
+    AccessibilityInfo.announceForAccessibility(`${label}, ${targetIndex + 1} of ${types.length}`);
   }
 
   return (
     <View style={[styles.row, isDragged && styles.draggedRow]}>
       <Touchable
         label={`Reorder ${label}, ${index + 1} of ${types.length}`}
-        accessibilityActions={moveActions.map(action => ({
-          name: action.name,
-          label: action.label,
-        }))}
-        onAccessibilityAction={moveMetric}
         onPressIn={onDragStart}
         style={styles.handle}
       >
@@ -52,13 +37,27 @@ function MetricOrderRow({ type, types, isDragged, onDragStart, onChange }) {
         </AppText>
       </Touchable>
       <View style={styles.texts}>
-        <AppText variant="bodyStrong" numberOfLines={1}>
+        <AppText variant="labelStrong" numberOfLines={2}>
           {type.name}
         </AppText>
-        <AppText variant="detail" color="textSecondary" numberOfLines={1}>
+        <AppText variant="caption" color="textSecondary" numberOfLines={1}>
           {joinDetails(getCategory(type.category).label, getEntryUnit(type))}
         </AppText>
       </View>
+      <IconButton
+        icon="arrow-up"
+        label={`Move ${label} up`}
+        variant="plain"
+        isDisabled={index === 0}
+        onPress={() => moveMetric(index - 1)}
+      />
+      <IconButton
+        icon="arrow-down"
+        label={`Move ${label} down`}
+        variant="plain"
+        isDisabled={index === types.length - 1}
+        onPress={() => moveMetric(index + 1)}
+      />
       <IconButton
         icon="minus-circle-outline"
         label={`Remove ${label}`}
@@ -107,16 +106,14 @@ const useStyles = createStyleHook(colors => ({
     borderWidth: 1,
     flexDirection: 'row',
     marginBottom: spacing.sm,
-    paddingRight: spacing.xs,
   },
   draggedRow: { backgroundColor: colors.muted, borderColor: colors.accentText },
   handle: {
     alignItems: 'center',
     alignSelf: 'stretch',
     flexDirection: 'row',
-    gap: spacing.xs,
-    minWidth: 64,
-    paddingLeft: spacing.sm,
+    minWidth: 50,
+    paddingLeft: spacing.xs,
   },
   texts: { flex: 1, paddingVertical: spacing.sm },
 }));

@@ -6,7 +6,7 @@ import { Sheet } from '../../../components/overlay/Sheet';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { toggleItem } from '../../../utils/collections';
 import { formatCount, joinDetails } from '../../../utils/text';
-import { getCategory } from '../../assessments/categories';
+import { getDisplayCategory } from '../../assessments/categories';
 import { formatTypeLabel } from '../../assessments/formatResult';
 import { MAX_AXIS_COUNT } from '../radarMetrics';
 
@@ -19,7 +19,7 @@ export function MetricSheet({ types, selectedIds, onChange, onClose }) {
   ].filter(section => section.types.length > 0);
 
   function renderType(type) {
-    const category = getCategory(type.category);
+    const category = getDisplayCategory(type);
     const isChecked = selectedIds.includes(type.id);
     const resultsText = type.resultCount > 0 && formatCount(type.resultCount, 'result');
     return (

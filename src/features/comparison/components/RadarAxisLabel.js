@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
 import { ScoreStatus } from '../standings';
-import { describeScore, formatScore, STATUS_LABELS } from '../standingTexts';
+import { describeScore, formatRadarScore, STATUS_LABELS } from '../standingTexts';
 import { listSeries } from './series';
 
 /** Labels scale less than other text, because their size reduces the chart's radius. */
@@ -13,7 +13,7 @@ export const FEW_VALUES_MARK = '*';
 const TEXT_ALIGNMENTS = { top: 'center', bottom: 'center', left: 'right', right: 'left' };
 
 function formatMarkedScore(standing) {
-  return `${formatScore(standing)}${standing.status === ScoreStatus.FEW_VALUES ? FEW_VALUES_MARK : ''}`;
+  return `${formatRadarScore(standing)}${standing.status === ScoreStatus.FEW_VALUES ? FEW_VALUES_MARK : ''}`;
 }
 
 function AxisScores({ series, ...textProps }) {

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { AppText } from '../../../components/AppText';
+import { Banner } from '../../../components/Banner';
 import { Card, RowCard } from '../../../components/Card';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
@@ -12,6 +13,12 @@ import { MetricComparisonRow } from '../components/MetricComparisonRow';
 import { OtherPlayerSheet } from '../components/OtherPlayerSheet';
 import { RadarPanel } from '../components/RadarPanel';
 import { buildRankingParams } from '../rankingParams';
+
+function describeAddedPlayers({ addedPlayers }) {
+  const names = addedPlayers.map(player => player.name).join(' and ');
+  const verb = addedPlayers.length === 1 ? 'is' : 'are';
+  return `${names} ${verb} outside this group, and counted in it here so that equal results score the same.`;
+}
 
 export function CompareScreen({ navigation, route }) {
   const { playerId, otherPlayerId } = route.params;
@@ -32,6 +39,7 @@ export function CompareScreen({ navigation, route }) {
       <>
         <ScreenScrollView>
           <ComparedPlayers radar={radar} onChoosePlayer={() => setIsChoosingPlayer(true)} />
+          {radar.addedPlayers.length > 0 && <Banner message={describeAddedPlayers(radar)} />}
           <Card>
             <RadarPanel radar={radar} onAxisPress={openRanking} />
           </Card>

@@ -22,7 +22,7 @@ import { RankingRow } from '../components/RankingRow';
 import { listSeries } from '../components/series';
 import { describeRank } from '../standingTexts';
 
-function RankingHeader({ axis, comparedSeries }) {
+function RankingHeader({ axis, comparedSeries, memberIds }) {
   return (
     <View style={styles.header}>
       <Card style={styles.card}>
@@ -31,7 +31,10 @@ function RankingHeader({ axis, comparedSeries }) {
             key={player.id}
             accessible
             title={player.name}
-            detail={joinDetails(describeRank(standing), !standing.isMember && 'Outside this group')}
+            detail={joinDetails(
+              describeRank(standing),
+              !memberIds.includes(player.id) && 'Outside this group',
+            )}
             leading={<Icon name="circle" size={14} color={color} />}
             trailing={
               <AppText variant="heading" color={color}>
@@ -85,7 +88,13 @@ function Ranking({ ranking: { player, otherPlayer, population, axis, rows } }) {
   return (
     <ScreenList
       data={rows}
-      ListHeaderComponent={<RankingHeader axis={axis} comparedSeries={comparedSeries} />}
+      ListHeaderComponent={
+        <RankingHeader
+          axis={axis}
+          comparedSeries={comparedSeries}
+          memberIds={population.memberIds}
+        />
+      }
       renderItem={({ item: row }) => (
         <RankingRow
           row={row}

@@ -1,9 +1,10 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { Banner } from '../../../components/Banner';
 import { BottomBar } from '../../../components/BottomBar';
 import { Button } from '../../../components/Button';
 import { FieldError } from '../../../components/form/Field';
@@ -14,15 +15,10 @@ import { SectionHeading } from '../../../components/SectionHeading';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useFormSave } from '../../../hooks/useFormSave';
 import { useFormLeaveGuard } from '../../../hooks/useLeaveGuard';
-import { useWriteAction } from '../../../hooks/useWriteAction';
 import { SCREEN_GUTTER, spacing } from '../../../theme';
 import { indexById } from '../../../utils/collections';
 import { formatCount } from '../../../utils/text';
-import {
-  useClearPlayerMetricsMutation,
-  useGetRadarSettingsQuery,
-  useSaveRadarSettingsMutation,
-} from '../comparisonApi';
+import { useGetRadarSettingsQuery, useSaveRadarSettingsMutation } from '../comparisonApi';
 import { DefaultPopulationField } from '../components/DefaultPopulationField';
 import { MetricOrderList } from '../components/MetricOrderList';
 import { MetricSheet } from '../components/MetricSheet';
@@ -36,40 +32,49 @@ const SCOPE_OPTIONS = [
   { value: true, label: 'Default for all' },
 ];
 
+/** The form holds the metrics of both scopes. Null ones are inherited: see saveRadarSettings. */
 function RadarSettingsForm({ settings }) {
-  const { player, groups, types, typeIds, hasOwnMetrics, defaultPopulation } = settings;
+  const { player, groups, types, storedValues, automaticTypeIds } = settings;
   const navigation = useNavigation();
-  const runWrite = useWriteAction();
   const [saveRadarSettings] = useSaveRadarSettingsMutation();
-  const [clearPlayerMetrics] = useClearPlayerMetricsMutation();
+  const [isDefault, setIsDefault] = useState(player === null);
   const [isChoosingMetrics, setIsChoosingMetrics] = useState(false);
-  const form = useForm({
-    defaultValues: { isDefault: player === null, typeIds, defaultPopulation },
-    resolver: yupResolver(radarSettingsSchema),
-  });
-  const { field: scope } = useController({ control: form.control, name: 'isDefault' });
-  const { field: metrics, fieldState } = useController({ control: form.control, name: 'typeIds' });
+  const form = useForm({ defaultValues: storedValues, resolver: yupResolver(radarSettingsSchema) });
+  const { control } = form;
+  const { field: playerMetrics } = useController({ control, name: 'playerTypeIds' });
+  const { field: defaultMetrics } = useController({ control, name: 'defaultTypeIds' });
+  const { errors } = useFormState({ control });
   const formSave = useFormSave({
     form,
-    save: values => saveRadarSettings({ playerId: player?.id, ...values }).unwrap(),
+    save: values => saveRadarSettings({ ...values, playerId: player?.id }).unwrap(),
     onSaved: () => navigation.goBack(),
   });
-  const { disableGuard } = useFormLeaveGuard(form, { formSave });
+  useFormLeaveGuard(form, { formSave });
+
+  const metrics = isDefault ? defaultMetrics : playerMetrics;
+  const typeIds = metrics.value ?? defaultMetrics.value ?? automaticTypeIds;
   const typesById = indexById(types);
 
-  async function restoreDefault() {
-    if (await runWrite(clearPlayerMetrics(player.id))) {
-      disableGuard();
-      navigation.goBack();
+  function describeMetrics() {
+    if (metrics.value === null && defaultMetrics.value === null) {
+      return 'Automatic: each radar shows what that player was tested on, until you change this list.';
     }
+    return `Choose ${MIN_AXIS_COUNT} to ${MAX_AXIS_COUNT}, in clockwise order from the top. Drag a handle, or use the arrows.`;
   }
 
   const footer = (
     <View style={styles.footer}>
-      {scope.value && <DefaultPopulationField control={form.control} groups={groups} />}
-      {!scope.value && hasOwnMetrics && (
-        <Button title="Use the default metrics again" variant="text" onPress={restoreDefault} />
+      {isDefault && playerMetrics.value !== null && (
+        <Banner message={`${player.name} has their own metrics, which this list doesn’t change.`} />
       )}
+      {metrics.value !== null && (
+        <Button
+          title={isDefault ? 'Choose metrics automatically' : 'Use the default metrics again'}
+          variant="text"
+          onPress={() => metrics.onChange(null)}
+        />
+      )}
+      {isDefault && <DefaultPopulationField control={control} groups={groups} />}
     </View>
   );
 
@@ -77,13 +82,13 @@ function RadarSettingsForm({ settings }) {
     <Screen
       isClosable
       title={TITLE}
-      subtitle={scope.value ? 'Default for all players' : player?.name}
+      subtitle={isDefault ? 'Default for all players' : player?.name}
     >
       <View style={styles.header}>
         {player && (
-          <SegmentedControl options={SCOPE_OPTIONS} value={scope.value} onChange={scope.onChange} />
+          <SegmentedControl options={SCOPE_OPTIONS} value={isDefault} onChange={setIsDefault} />
         )}
-        <SectionHeading title={formatCount(metrics.value.length, 'metric')}>
+        <SectionHeading title={formatCount(typeIds.length, 'metric')}>
           <Button
             title="Choose metrics"
             icon="plus"
@@ -92,23 +97,22 @@ function RadarSettingsForm({ settings }) {
           />
         </SectionHeading>
         <AppText variant="detail" color="textSecondary">
-          Choose {MIN_AXIS_COUNT} to {MAX_AXIS_COUNT}. Drag a handle to set their order, clockwise
-          from the top.
+          {describeMetrics()}
         </AppText>
       </View>
       <MetricOrderList
-        types={metrics.value.map(typeId => typesById.get(typeId))}
+        types={typeIds.map(typeId => typesById.get(typeId))}
         onChange={orderedTypes => metrics.onChange(orderedTypes.map(type => type.id))}
         footer={footer}
       />
       <BottomBar>
-        <FieldError message={fieldState.error?.message} />
+        <FieldError message={(errors.playerTypeIds ?? errors.defaultTypeIds)?.message} />
         <SaveButton formSave={formSave} title="Save radar" />
       </BottomBar>
       {isChoosingMetrics && (
         <MetricSheet
           types={types}
-          selectedIds={metrics.value}
+          selectedIds={typeIds}
           onChange={metrics.onChange}
           onClose={() => setIsChoosingMetrics(false)}
         />
@@ -129,5 +133,5 @@ export function RadarSettingsScreen({ route }) {
 
 const styles = StyleSheet.create({
   header: { paddingBottom: spacing.md, paddingHorizontal: SCREEN_GUTTER },
-  footer: { paddingTop: spacing.sm },
+  footer: { gap: spacing.sm, paddingTop: spacing.sm },
 });
