@@ -17,29 +17,57 @@ export const RESULT_RANGES = {
   plank: { worst: 45, best: 210, decimalCount: 0 },
 };
 
-/** Stores a result for each player and type on each day in `daysAgo`, improving slowly. */
-export async function seedResults(services, random, { players, typeKeys, daysAgo }) {
+const RANGES = {
+  ...RESULT_RANGES,
+  bodyWeightKg: { worst: 90, best: 56, decimalCount: 1, drift: 0.25 },
+};
+
+// Fractions of a type's range.
+const MIN_STEP = -0.14;
+const MAX_STEP = 0.24;
+const ATTEMPT_SPREAD = 0.1;
+
+/** Returns a player's level, from 0 to 1, on each of `dayCount` days: a walk that tends upward. */
+function generateLevels(random, dayCount, drift = 1) {
+  let level = 0.05 + random.generateFloat() * 0.6;
+  return Array.from({ length: dayCount }, () => {
+    const step = drift * (MIN_STEP + (MAX_STEP - MIN_STEP) * random.generateFloat());
+    level += step * (step > 0 ? 1 - level : level) * 1.5;
+    return level;
+  });
+}
+
+/**
+ * Stores results for each player and type on each day in `daysAgo`, oldest first. `attemptCounts`
+ * maps a type key to its attempts in a day, which is otherwise 1.
+ */
+export async function seedResults(
+  services,
+  random,
+  { players, typeKeys, daysAgo, attemptCounts = {} },
+) {
   const { database, clock } = services;
-  const types = (await selectTypeDefinitions(services)).filter(({ key }) => typeKeys.includes(key));
+  const definitions = await selectTypeDefinitions(services);
+  const types = typeKeys.map(typeKey => definitions.find(({ key }) => key === typeKey));
   const dates = daysAgo.map(dayCount => addCalendarDays(getToday(clock), -dayCount));
   const generateId = await createIdGenerator(database, 'AssessmentResult');
 
   const results = players.flatMap(player =>
     types.flatMap(type => {
-      const { worst, best, decimalCount } = RESULT_RANGES[type.key];
-      const ability = random.generateFloat() * 0.75;
-      return dates.map((date, index) => {
-        const level = ability + (0.15 * index) / dates.length + 0.1 * random.generateFloat();
-        const value = Number((worst + (best - worst) * level).toFixed(decimalCount));
-        return {
-          id: generateId(),
-          playerId: player.id,
-          typeId: type.id,
-          date,
-          value,
-          batchId: date,
-        };
-      });
+      const { worst, best, decimalCount, drift } = RANGES[type.key];
+      return generateLevels(random, dates.length, drift).flatMap((level, index) =>
+        Array.from({ length: attemptCounts[type.key] ?? 1 }, () => {
+          const error = (drift ?? 1) * ATTEMPT_SPREAD * (random.generateFloat() - 0.5);
+          return {
+            id: generateId(),
+            playerId: player.id,
+            typeId: type.id,
+            date: dates[index],
+            value: Number((worst + (best - worst) * (level + error)).toFixed(decimalCount)),
+            batchId: dates[index],
+          };
+        }),
+      );
     }),
   );
   await database.executeTransaction([buildResultInsertCommand(results)]);

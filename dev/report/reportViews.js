@@ -1,6 +1,7 @@
 import { selectAdjustedImpactReport } from './selectAdjustedImpactReport';
 import { selectAssessmentReport } from './selectAssessmentReport';
 import { selectLeagueReport } from './selectLeagueReport';
+import { selectResultsReport, selectTestingDayReport } from './selectTestingDayReport';
 
 /**
  * The values of `--view`. Each function receives the services and `{leagueId, typeMatches}`;
@@ -12,4 +13,6 @@ export const REPORT_VIEWS = {
     leagueId === undefined
       ? selectAssessmentReport(services, typeMatches)
       : selectLeagueReport(services, leagueId),
+  results: selectResultsReport,
+  testingDay: selectTestingDayReport,
 };

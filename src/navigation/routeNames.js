@@ -35,4 +35,6 @@ export const RouteName = {
   SPORT_EDITOR: 'SportEditor',
   STATISTICS_GUIDE: 'StatisticsGuide',
   TABS: 'Tabs',
+  TESTING_DAY: 'TestingDay',
+  TESTING_DAYS: 'TestingDays',
 };

@@ -4,6 +4,8 @@ import { AssessmentTypeEditorScreen } from '../features/assessments/screens/Asse
 import { AssessmentTypesScreen } from '../features/assessments/screens/AssessmentTypesScreen';
 import { BatchEntryScreen } from '../features/assessments/screens/BatchEntryScreen';
 import { MetricHistoryScreen } from '../features/assessments/screens/MetricHistoryScreen';
+import { TestingDayScreen } from '../features/assessments/screens/TestingDayScreen';
+import { TestingDaysScreen } from '../features/assessments/screens/TestingDaysScreen';
 import { BackupScreen } from '../features/backup/screens/BackupScreen';
 import { RestoreScreen } from '../features/backup/screens/RestoreScreen';
 import { CompareScreen } from '../features/comparison/screens/CompareScreen';
@@ -63,4 +65,6 @@ export const ROUTES = [
   { name: RouteName.RESTORE, component: RestoreScreen },
   { name: RouteName.SPORT_EDITOR, component: SportEditorScreen },
   { name: RouteName.STATISTICS_GUIDE, component: StatisticsGuideScreen, showsTabBar: true },
+  { name: RouteName.TESTING_DAY, component: TestingDayScreen },
+  { name: RouteName.TESTING_DAYS, component: TestingDaysScreen, showsTabBar: true },
 ];

@@ -38,10 +38,11 @@ test('check 7: a batch with one blank cell saves five results', async () => {
   const results = await services.database.selectRows(
     'SELECT value FROM AssessmentResult ORDER BY id',
   );
-  expect(results.map(result => result.value)).toEqual([3.1, 52, 3.25, 48, 3.4]);
+  expect(results.map(result => result.value)).toEqual([3.1, 3.25, 3.4, 52, 48]);
 });
 
 test("check 7: the batch date shows in each player's history", async () => {
+  await pressControl('Back');
   for (const name of NAMES) {
     await pressControl(name);
     expect(await screen.findByText('Sat 9 Jan 2027')).toBeOnTheScreen();

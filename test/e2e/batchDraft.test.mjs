@@ -14,7 +14,7 @@ testPreview('half a batch survives a reload, and saves the right values', {}, as
   await preview.press(SPRINT, 'checkbox');
   await preview.press(RUN, 'checkbox');
   await preview.press('Done');
-  await preview.typeCell('Amir Haddad', RUN, '8:05');
+  await preview.typeCell('Amir Haddad', RUN, '8.05');
   await preview.typeCell('Maya Okafor', SPRINT, '1,87');
   await preview.page.waitForTimeout(AUTOSAVE_WAIT_MS);
 

@@ -52,7 +52,10 @@ function findLatestValue(model, playerId, type) {
     .filter(result => result.playerId === playerId && result.typeId === type.id)
     .sort((left, right) => left.date.localeCompare(right.date) || left.id - right.id);
   // Negating a lower-is-better value makes the higher number the better one.
-  return results.length === 0 ? null : results.at(-1).value * (type.higherIsBetter ? 1 : -1);
+  const attempts = results
+    .filter(result => result.date === results.at(-1).date)
+    .map(result => result.value * (type.higherIsBetter ? 1 : -1));
+  return attempts.length === 0 ? null : Math.max(...attempts);
 }
 
 function computeLinearScore(value, values) {

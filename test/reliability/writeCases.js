@@ -1,3 +1,4 @@
+import { selectTestingDates } from '../../src/features/assessments/testingDaysRepository';
 import { restoreBackup } from '../../src/features/backup/restoreRepository';
 import { deleteGame } from '../../src/features/games/gameDeletion';
 import { selectGame } from '../../src/features/games/gamesRepository';
@@ -44,6 +45,7 @@ export const WRITE_CASES = [
   ['deletePlayer', async services => (await createPlayer(services)).id],
   ['deleteRestorePoint', createRestorePoint],
   ['deleteResult', () => id],
+  ['deleteTestingDay', async services => (await selectTestingDates(services))[0]],
   ['dismissBackupReminder', () => undefined],
   createImportCase(['Date,Opponent,Result,Attendees', '2027-01-03,Oakfield,W,Noah']),
   createImportCase(['Date,Opponent,Player,Goals', '2027-01-11,Rovers,Noah,2']),

@@ -95,7 +95,8 @@ async function seedAssessments(services, random, { soccer, basketball, cricket }
   const sessions = [
     {
       players: soccer.players.slice(0, 14),
-      typeKeys: typeKeys.slice(0, 7),
+      typeKeys: [...typeKeys.slice(0, 7), 'bodyWeightKg'],
+      attemptCounts: { sprint20m: 3, verticalJumpCm: 3, proAgility: 2 },
       daysAgo: [250, 180, 125, 64, 6],
     },
     { players: basketball.players.slice(1, 7), typeKeys: typeKeys.slice(0, 5), daysAgo: [140, 48] },

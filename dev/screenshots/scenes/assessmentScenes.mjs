@@ -2,7 +2,7 @@ const PLAYER_NAME = 'Maya Okafor';
 const SPRINT = '20 m sprint (s)';
 const JUMP = 'Vertical jump (cm)';
 const MILE = '1-mile run (min:sec)';
-const PLANK = 'Plank (min:sec)';
+const PLANK = 'Plank (s)';
 
 async function openHistory(preview, typeName) {
   await preview.navigate('MetricHistory', {
@@ -29,9 +29,26 @@ async function openBatch(preview, sprintText) {
   await preview.press(/^Northside Rovers/, 'checkbox');
   await chooseTypes(preview);
   await preview.press('Done');
-  await preview.typeCell('Amir Haddad', JUMP, '71');
-  await preview.typeCell('Amir Haddad', MILE, '6:30');
+  await preview.typeCell('Amir Haddad', JUMP, '51');
+  await preview.typeCell('Amir Haddad', MILE, '6.30');
   await preview.typeCell(PLAYER_NAME, SPRINT, sprintText);
+}
+
+async function enterAttempts(preview) {
+  await openBatch(preview, '3.21');
+  await preview.press('Add an attempt');
+  await preview.typeCell(PLAYER_NAME, SPRINT, '3.14');
+  await preview.typeCell('Amir Haddad', SPRINT, '3.38');
+  await preview.press('Attempt 1: blank', 'radio');
+  await preview.typeCell('Amir Haddad', SPRINT, '3.42');
+}
+
+/** Opens the latest testing day, or the first with an `aggregate` of "min". */
+async function openReport(preview, aggregate = 'max') {
+  const [{ date }] = await preview.selectRows(
+    `SELECT ${aggregate}(date) AS date FROM AssessmentResult`,
+  );
+  await preview.navigate('TestingDay', { date });
 }
 
 async function saveBatch(preview, sprintText) {
@@ -65,6 +82,7 @@ function defineScene(name, ...steps) {
   };
 }
 
+const openTestingDays = preview => preview.navigate('TestingDays');
 const openEmptyBatch = preview => preview.navigate('BatchEntry');
 
 export const scenes = [
@@ -79,7 +97,7 @@ export const scenes = [
       await preview.press(/^Assessments:/);
       await preview.press(PLANK, 'checkbox');
       await preview.press('Done');
-      await preview.typeCell(PLAYER_NAME, PLANK, '2:05');
+      await preview.typeCell(PLAYER_NAME, PLANK, '125');
       await preview.press('Save results');
       await preview.waitForText('1 result saved');
     },
@@ -96,7 +114,32 @@ export const scenes = [
   defineScene('batch-types-sheet', openEmptyBatch, chooseTypes),
   defineScene('batch-cell-error', preview => openBatch(preview, '3.1.2')),
   defineScene('batch-second-look', preview => saveBatch(preview, '31')),
-  defineScene('batch-new-bests', preview => saveBatch(preview, '2.7')),
+  defineScene('batch-attempts', enterAttempts),
+  defineScene('batch-stopwatch', enterAttempts, preview => preview.press('Start the stopwatch')),
+  defineScene('batch-group-run', enterAttempts, async preview => {
+    await preview.press('Time a group run');
+    await preview.press('Start');
+    await preview.press('Amir Haddad finished');
+  }),
+  defineScene(
+    'batch-occupied-date',
+    preview => saveBatch(preview, '3.1'),
+    preview => preview.press('Retest'),
+  ),
+  defineScene('batch-reopened', openReport, preview => preview.press('Edit testing day')),
+  defineScene('testing-days', openTestingDays),
+  { name: 'testing-days-empty', dataset: 'empty', open: openTestingDays },
+  defineScene('testing-day-report', openReport),
+  defineScene('testing-day-lift', openReport, preview => preview.press('Squat', 'radio')),
+  defineScene('testing-day-beep-test', openReport, preview => preview.press('Beep test', 'radio')),
+  defineScene('testing-day-neutral', openReport, preview => preview.press('Body weight', 'radio')),
+  defineScene('testing-day-first', preview => openReport(preview, 'min')),
+  defineScene('testing-day-few-players', preview => saveBatch(preview, '2.9')),
+  defineScene('testing-day-explanation', openReport, preview => preview.press(/^Normal variation/)),
+  defineScene('testing-day-delete-dialog', openReport, preview =>
+    preview.press('Delete testing day'),
+  ),
+  { name: 'testing-day-long-names', dataset: 'longNames', open: openReport },
   defineScene('batch-save-failed', async preview => {
     await preview.injectFailure('database', 'executeTransaction');
     await saveBatch(preview, '3.1');
@@ -112,6 +155,10 @@ export const scenes = [
       await preview.press('Same as last time', 'checkbox');
     },
   },
+  defineScene('assessment-type-timed', async preview => {
+    await preview.navigate('AssessmentTypeEditor');
+    await preview.press('A time', 'radio');
+  }),
   defineScene('assessment-types', saveCustomType),
   defineScene('assessment-type-editor', saveCustomType, preview => preview.press(/^Juggling/)),
 ];

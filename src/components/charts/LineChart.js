@@ -5,7 +5,7 @@ import { spacing, useAppTheme } from '../../theme';
 import { formatDate, getDayNumber } from '../../utils/dates';
 import { formatNumber } from '../../utils/numberFormatting';
 import { AxisLabels } from './AxisLabels';
-import { createScale, formatSvgPoints } from './createScale';
+import { computeExtent, createScale, formatSvgPoints } from './createScale';
 
 // Half the height of an axis label, which centres each label on its grid line.
 const INSET = 8;
@@ -36,12 +36,15 @@ function SeriesLine({ coordinates, color }) {
  *   points. There must be at least one point.
  * @param label The chart's text equivalent.
  * @param startsAtZero Whether the value axis includes zero, as it should for counts.
+ * @param minSpan The least span of the value axis, with its `decimalCount`; see computeExtent.
  */
 export function LineChart({
   series,
   label,
   formatTick = formatNumber,
   startsAtZero,
+  minSpan,
+  decimalCount,
   height = 150,
 }) {
   const { colors } = useAppTheme();
@@ -50,7 +53,7 @@ export function LineChart({
   const dates = allPoints.map(point => point.date).sort();
   const dateTicks = [...new Set([dates[0], dates.at(-1)])];
   const values = [...allPoints.map(point => point.value), ...(startsAtZero ? [0] : [])];
-  const valueTicks = [...new Set([Math.max(...values), Math.min(...values)])];
+  const valueTicks = [...new Set(computeExtent(values, minSpan, decimalCount))].reverse();
   const scaleX = createScale(dateTicks.map(getDayNumber), INSET, width - INSET);
   const scaleY = createScale(valueTicks, height - INSET, INSET);
 

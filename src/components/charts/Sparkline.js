@@ -2,17 +2,17 @@ import { View } from 'react-native';
 import Svg, { Circle, Polyline } from 'react-native-svg';
 import { useAppTheme } from '../../theme';
 import { getDayNumber } from '../../utils/dates';
-import { createScale, formatSvgPoints } from './createScale';
+import { computeExtent, createScale, formatSvgPoints } from './createScale';
 
 const INSET = 4;
 
 /** A decorative trend of one or more chronological `points`, each `{date, value}`. */
-export function Sparkline({ points, width = 76, height = 30 }) {
+export function Sparkline({ points, minSpan, width = 76, height = 30 }) {
   const { colors } = useAppTheme();
   const dayNumbers = points.map(point => getDayNumber(point.date));
   const values = points.map(point => point.value);
   const scaleX = createScale(dayNumbers, INSET, width - INSET);
-  const scaleY = createScale(values, height - INSET, INSET);
+  const scaleY = createScale(computeExtent(values, minSpan), height - INSET, INSET);
   const coordinates = values.map((value, index) => ({
     x: scaleX(dayNumbers[index]),
     y: scaleY(value),

@@ -1,4 +1,4 @@
-import { boolean, object, string } from 'yup';
+import { object, string } from 'yup';
 import { createNameSchema } from '../../utils/fieldSchemas';
 import { CATEGORY_KEYS } from './categories';
 import { formatDirection } from './formatResult';
@@ -8,15 +8,22 @@ const MAX_UNIT_LENGTH = 12;
 /** The stored unit of every duration. */
 export const DURATION_UNIT = 's';
 
-export const VALUE_TYPE_OPTIONS = [
+export const RESULT_TYPE_OPTIONS = [
   { value: 'measurement', label: 'A number' },
-  { value: 'duration', label: 'Minutes and seconds' },
+  { value: 'duration', label: 'A time' },
 ];
 
 export const DIRECTION_OPTIONS = [true, false].map(higherIsBetter => ({
   value: higherIsBetter,
   label: formatDirection({ higherIsBetter }),
 }));
+
+/** The `fields` of a type that each value of the form's `direction` stands for. */
+export const TYPE_DIRECTION_OPTIONS = [
+  { value: 'higher', fields: { higherIsBetter: true, isNeutral: false } },
+  { value: 'lower', fields: { higherIsBetter: false, isNeutral: false } },
+  { value: 'neither', fields: { higherIsBetter: true, isNeutral: true } },
+].map(option => ({ ...option, label: formatDirection(option.fields) }));
 
 export const typeNameSchema = createNameSchema().required('Enter a name');
 
@@ -26,11 +33,12 @@ export const assessmentTypeSchema = object({
   name: typeNameSchema,
   category: string().oneOf(CATEGORY_KEYS).required(),
   valueType: string()
-    .oneOf(VALUE_TYPE_OPTIONS.map(option => option.value))
+    .oneOf(RESULT_TYPE_OPTIONS.map(option => option.value))
     .required(),
   unit: unitSchema.when('valueType', {
     is: 'duration',
     then: schema => schema.transform(() => DURATION_UNIT),
   }),
-  higherIsBetter: boolean().required('Choose which way is better'),
+  notation: string().required(),
+  direction: string().required('Choose which way is better'),
 });

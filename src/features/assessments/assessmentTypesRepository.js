@@ -2,6 +2,7 @@ import { buildInsertCommand } from '../../database/buildInsertCommand';
 import { createIdGenerator } from '../../database/createIdGenerator';
 import { normalizeName } from '../../utils/text';
 import { UserFacingError } from '../../utils/UserFacingError';
+import { selectDraftCells } from '../drafts/draftValuesRepository';
 import { DURATION_UNIT } from './assessmentTypeSchema';
 import { BUILT_IN_TYPES } from './builtInTypes';
 import { CATEGORY_KEYS } from './categories';
@@ -85,13 +86,18 @@ function assertCustom(type) {
   }
 }
 
-function buildTypeUpdateCommand(storedType, fields) {
+function buildTypeUpdateCommand(storedType, fields, draftCells) {
   const { name, category, unit, valueType, notation, higherIsBetter, isNeutral } =
     addTypeDefaults(fields);
   assertCustom(storedType);
   const isUnitChanged = unit !== storedType.unit || valueType !== storedType.valueType;
   if (isUnitChanged && storedType.resultCount > 0) {
     throw new UserFacingError('The unit can’t change once an assessment has results.');
+  }
+  if (isUnitChanged && draftCells.some(cell => cell.typeId === storedType.id)) {
+    throw new UserFacingError(
+      'The unit can’t change while an unsaved testing day has results in it.',
+    );
   }
   return {
     sql: `UPDATE AssessmentType
@@ -121,7 +127,7 @@ export async function saveCustomType(services, { id, ...fields }) {
   const typeId = id ?? (await createIdGenerator(database, 'AssessmentType'))();
   await database.executeTransaction([
     id
-      ? buildTypeUpdateCommand(storedType, fields)
+      ? buildTypeUpdateCommand(storedType, fields, await selectDraftCells(services))
       : buildTypeInsertCommand([{ ...fields, id: typeId }]),
   ]);
   return typeId;

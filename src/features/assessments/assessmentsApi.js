@@ -5,14 +5,21 @@ import {
   saveCustomType,
   selectAssessmentTypes,
 } from './assessmentTypesRepository';
-import { selectBatchOptions } from './batchOptionsRepository';
+import { selectBatchOptions, selectBatchSources } from './batchOptionsRepository';
+import { selectDayReport } from './dayReportRepository';
 import {
   correctResult,
   deleteResult,
   saveBatch,
   selectPersonalBests,
-  selectUnusualResults,
+  selectReviewContext,
 } from './resultsRepository';
+import {
+  deleteTestingDay,
+  selectDayResults,
+  selectTestingDates,
+  selectTestingDay,
+} from './testingDaysRepository';
 
 const { ASSESSMENTS, COMPARISON, DRAFTS, LEAGUES, PLAYERS } = CacheTag;
 
@@ -25,10 +32,16 @@ export const assessmentsApi = baseApi.injectEndpoints({
       LEAGUES,
       PLAYERS,
     ]),
+    getBatchSources: defineQuery(builder, selectBatchSources, [ASSESSMENTS, DRAFTS]),
+    getTestingDates: defineQuery(builder, selectTestingDates, [ASSESSMENTS]),
+    getTestingDay: defineQuery(builder, selectTestingDay, [ASSESSMENTS, PLAYERS]),
+    getDayResults: defineQuery(builder, selectDayResults, [ASSESSMENTS]),
+    getDayReport: defineQuery(builder, selectDayReport, [ASSESSMENTS, PLAYERS]),
     getPersonalBests: defineQuery(builder, selectPersonalBests, [ASSESSMENTS]),
     // A mutation that invalidates nothing, because the review of a form must not be cached.
-    reviewResults: defineMutation(builder, selectUnusualResults, []),
+    reviewResults: defineMutation(builder, selectReviewContext, []),
     saveBatch: defineMutation(builder, saveBatch, [ASSESSMENTS, DRAFTS]),
+    deleteTestingDay: defineMutation(builder, deleteTestingDay, [ASSESSMENTS]),
     correctResult: defineMutation(builder, correctResult, [ASSESSMENTS]),
     deleteResult: defineMutation(builder, deleteResult, [ASSESSMENTS]),
     saveCustomType: defineMutation(builder, saveCustomType, [ASSESSMENTS]),
@@ -40,9 +53,15 @@ export const {
   useCorrectResultMutation,
   useDeleteCustomTypeMutation,
   useDeleteResultMutation,
+  useDeleteTestingDayMutation,
   useGetAssessmentTypesQuery,
   useGetBatchOptionsQuery,
+  useGetBatchSourcesQuery,
+  useGetDayReportQuery,
+  useGetDayResultsQuery,
   useGetPersonalBestsQuery,
+  useGetTestingDatesQuery,
+  useGetTestingDayQuery,
   useReviewResultsMutation,
   useSaveBatchMutation,
   useSaveCustomTypeMutation,

@@ -1,7 +1,10 @@
 import { joinDetails, sortByName } from '../../utils/text';
+import { selectDraft } from '../drafts/draftsRepository';
 import { selectPlayers } from '../players/playersRepository';
 import { IS_ACTIVE_MEMBER } from '../players/playerStatus';
 import { selectTypeDefinitions } from './assessmentTypesRepository';
+import { BATCH_DRAFT_KEY } from './batchForm';
+import { selectDayResults, selectTestingDates, selectTestingDay } from './testingDaysRepository';
 
 function parsePlayerSets(rows) {
   return rows
@@ -23,26 +26,20 @@ async function selectActiveRosters(database) {
   }));
 }
 
+/** Returns each group's active players. */
 async function selectGroupMembers(database) {
   const rows = await database.selectRows(
     `SELECT id, name,
-      (SELECT json_group_array(playerId) FROM GroupMember WHERE groupId = CustomGroup.id) AS playerIds
+      (SELECT json_group_array(playerId) FROM GroupMember JOIN Player ON Player.id = playerId
+        WHERE groupId = CustomGroup.id AND Player.active) AS playerIds
     FROM CustomGroup`,
   );
   return sortByName(parsePlayerSets(rows));
 }
 
-/** Returns the types of the batch that was saved last, in the order in which they were entered. */
-async function selectLastBatchTypeIds(database) {
-  // A batch's rows have consecutive ids, so the search stops at the first row of another batch.
-  const rows = await database.selectRows(
-    `SELECT typeId FROM AssessmentResult WHERE id > ifnull((
-      SELECT id FROM AssessmentResult
-      WHERE batchId <> (SELECT batchId FROM AssessmentResult ORDER BY id DESC LIMIT 1)
-      ORDER BY id DESC LIMIT 1), 0)
-    GROUP BY +typeId ORDER BY min(id)`,
-  );
-  return rows.map(row => row.typeId);
+async function selectLatestTypeIds(services) {
+  const [latestDate] = await selectTestingDates(services);
+  return latestDate ? (await selectTestingDay(services, latestDate)).types.map(({ id }) => id) : [];
 }
 
 /** Returns what a batch can be built from. Empty rosters and groups are omitted. */
@@ -53,6 +50,19 @@ export async function selectBatchOptions(services) {
     types: await selectTypeDefinitions(services),
     rosters: await selectActiveRosters(database),
     groups: await selectGroupMembers(database),
-    lastBatchTypeIds: await selectLastBatchTypeIds(database),
+    latestTypeIds: await selectLatestTypeIds(services),
+  };
+}
+
+/**
+ * Returns what a form can start from: the `draft` or null, the `draftDayResults` of the day that it
+ * reopened, and the `dayResults` of `storedDate`.
+ */
+export async function selectBatchSources(services, storedDate) {
+  const draft = await selectDraft(services, BATCH_DRAFT_KEY);
+  return {
+    draft,
+    draftDayResults: await selectDayResults(services, draft?.content.storedDay?.date ?? null),
+    dayResults: await selectDayResults(services, storedDate),
   };
 }

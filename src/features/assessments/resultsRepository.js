@@ -1,65 +1,69 @@
 import { createIdGenerator } from '../../database/createIdGenerator';
-import { groupBy, indexById } from '../../utils/collections';
+import { groupBy } from '../../utils/collections';
 import { buildDraftDeleteCommand } from '../drafts/draftsRepository';
 import { selectTypeDefinitions } from './assessmentTypesRepository';
-import { isBetter, summarizeResults } from './personalBests';
+import { computeBodyWeightMultiple, listWeighings } from './bodyWeight';
+import { selectLatestResults } from './latestResultsRepository';
+import { summarizeResults } from './personalBests';
 import {
   buildCorrectionCommands,
   buildResultDeleteCommand,
   buildResultInsertCommand,
 } from './resultCommands';
-import { findUnusualResults } from './unusualResults';
+import { selectDayResults } from './testingDaysRepository';
 
 /**
- * Extends each of the unsaved `results` with its `type` and with the player's stored `latestValue`
- * and `bestValue` of that type, which are null when the player has no result of it.
+ * Returns what a form is checked against before it is saved: the `dateResults` of `date`, the
+ * `storedResults` of the reopened day `storedDate`, and the `previousResults` of `playerIds` and
+ * `typeIds`, `{playerId, typeId, value}`, from the latest day before both dates.
  */
-async function addBaselines(services, results) {
-  const typeById = indexById(await selectTypeDefinitions(services));
-  const ownResults = `FROM AssessmentResult
-    WHERE playerId = entry.value ->> 0 AND typeId = entry.value ->> 1`;
-  const baselines = await services.database.selectRows(
-    `SELECT (SELECT value ${ownResults} ORDER BY date DESC, id DESC LIMIT 1) AS latestValue,
-      (SELECT iif(entry.value ->> 2, max(value), min(value)) ${ownResults}) AS bestValue
-    FROM json_each(?) AS entry ORDER BY entry.key`,
-    [
-      JSON.stringify(
-        results.map(({ playerId, typeId }) => [
-          playerId,
-          typeId,
-          typeById.get(typeId).higherIsBetter,
-        ]),
-      ),
-    ],
-  );
-  return results.map((result, index) => ({
-    ...result,
-    ...baselines[index],
-    type: typeById.get(result.typeId),
-  }));
-}
-
-/** Returns the unsaved `results` that are probably mistyped; see findUnusualResults. */
-export async function selectUnusualResults(services, results) {
-  return findUnusualResults(await addBaselines(services, results));
+export async function selectReviewContext(services, { date, storedDate, playerIds, typeIds }) {
+  const types = (await selectTypeDefinitions(services)).filter(({ id }) => typeIds.includes(id));
+  const beforeDate = storedDate && storedDate < date ? storedDate : date;
+  const previousResults = [];
+  for (const type of types) {
+    const results = await selectLatestResults(services, { type, playerIds, beforeDate });
+    previousResults.push(...results.map(result => ({ ...result, typeId: type.id })));
+  }
+  return {
+    dateResults: await selectDayResults(services, date),
+    storedResults: storedDate ? await selectDayResults(services, storedDate) : [],
+    previousResults,
+  };
 }
 
 /**
- * Saves `results` and deletes the draft `draftKey` in one transaction. `newBests` holds the results
- * that beat an earlier personal best, which is their `bestValue`; a first result is not among them.
+ * Saves a testing day and deletes the draft `draftKey` in one transaction.
+ *
+ * @param results `{playerId, typeId, value}` to add. One whose `resultId` is a result of
+ *   `storedDate` corrects that result instead.
+ * @param storedDate The date of a reopened day. Its results move to `date`, except for
+ *   `deletedResultIds`, and otherwise keep their stored values.
  */
-export async function saveBatch(services, { date, results, draftKey }) {
-  const { database } = services;
-  const newBests = (await addBaselines(services, results)).filter(
-    ({ value, bestValue, type }) => bestValue !== null && isBetter(value, bestValue, type),
-  );
+export async function saveBatch(
+  services,
+  { date, results, storedDate = null, deletedResultIds = [], draftKey },
+) {
+  const { database, clock } = services;
+  const storedResults = storedDate ? await selectDayResults(services, storedDate) : [];
+  const storedIds = new Set(storedResults.map(result => result.id));
+  const correctedValueById = new Map(results.map(result => [result.resultId, result.value]));
+  const corrections = storedResults
+    .filter(({ id }) => date !== storedDate || correctedValueById.has(id))
+    .map(({ id, value }) => ({ resultId: id, date, value: correctedValueById.get(id) ?? value }));
+
   const generateId = await createIdGenerator(database, 'AssessmentResult');
-  const rows = results.map(result => ({ ...result, id: generateId(), date }));
+  const newResults = results
+    .filter(result => !storedIds.has(result.resultId))
+    .map(result => ({ ...result, id: generateId(), date }));
+  const batchId = storedResults[0]?.batchId ?? `${date}-${newResults[0]?.id}`;
+
   await database.executeTransaction([
-    buildResultInsertCommand(rows.map(row => ({ ...row, batchId: `${date}-${rows[0].id}` }))),
+    buildResultDeleteCommand(deletedResultIds.filter(id => storedIds.has(id))),
+    ...buildCorrectionCommands(corrections, clock.getCurrentTime().toISOString()),
+    buildResultInsertCommand(newResults.map(result => ({ ...result, batchId }))),
     ...(draftKey ? [buildDraftDeleteCommand(draftKey)] : []),
   ]);
-  return { resultCount: results.length, newBests };
 }
 
 async function selectPlayerResults(database, playerId) {
@@ -80,16 +84,25 @@ async function selectPlayerResults(database, playerId) {
 }
 
 /**
- * Returns `{typeId, type, value, date, resultId, isNewBest, results}` for each type of which the
- * player has a result. `results`, and the `corrections` of each, are in chronological order.
+ * Returns summarizeResults for each type of which the player has a result. The summary and each of
+ * its days have a `bodyWeightMultiple`, and each result has its chronological `corrections`.
  */
 export async function selectPersonalBests(services, playerId) {
   const types = await selectTypeDefinitions(services);
   const results = await selectPlayerResults(services.database, playerId);
   const resultsByTypeId = groupBy(results, result => result.typeId);
-  return types
+  const summaries = types
     .filter(type => resultsByTypeId.has(type.id))
     .map(type => summarizeResults(resultsByTypeId.get(type.id), type));
+  const weighings = listWeighings(summaries);
+  return summaries.map(summary => ({
+    ...summary,
+    bodyWeightMultiple: computeBodyWeightMultiple(summary, weighings),
+    days: summary.days.map(day => ({
+      ...day,
+      bodyWeightMultiple: computeBodyWeightMultiple({ ...day, type: summary.type }, weighings),
+    })),
+  }));
 }
 
 /** `correction` is `{resultId, date, value}`. */

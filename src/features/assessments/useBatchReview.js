@@ -1,64 +1,147 @@
-import { useConfirm } from '../../components/overlay/OverlayProvider';
-import { indexById } from '../../utils/collections';
-import { formatCount } from '../../utils/text';
+import { useConfirm, useToast } from '../../components/overlay/OverlayProvider';
+import { createSecondLookQuestion, useSecondLooks } from '../../hooks/useSecondLooks';
+import { useServices } from '../../services/ServicesContext';
+import { getToday } from '../../utils/dates';
+import { getCellKey } from '../../utils/gridTexts';
+import { formatValueInput } from '../../utils/numberFormatting';
+import { findSecondLooks } from '../../utils/secondLooks';
 import { useReviewResultsMutation } from './assessmentsApi';
-import { buildBatch, countEntries } from './batchForm';
-import { formatResult } from './formatResult';
+import { parseAttemptKey } from './attemptCells';
+import {
+  createCombineDialog,
+  createConflictQuestion,
+  createDraftDateDialog,
+  createOmittedDialog,
+  createOpenDayDialog,
+  createRemovedDialog,
+} from './batchDialogs';
+import { isCellChanged, listCells, listRemovedResults, listSelectedCells } from './batchForm';
+import { listConflicts } from './reopenedDay';
 
-function describeReference({ type, latestValue, medianValue }) {
-  return latestValue === null
-    ? `others are around ${formatResult(medianValue, type)}`
-    : `was ${formatResult(latestValue, type)}`;
-}
-
-function describeUnusualResults(unusualResults, players) {
-  const playerById = indexById(players);
-  const lines = unusualResults.map(
-    result =>
-      `${playerById.get(result.playerId).name}, ${result.type.name}\n` +
-      `${formatResult(result.value, result.type)} (${describeReference(result)})`,
-  );
-  return lines.join('\n\n');
-}
+const getResultKey = ({ playerId, typeId }) => getCellKey(playerId, typeId);
+const getFirstAttemptKey = ({ player, type }) => getCellKey(player.id, type.id);
 
 /**
- * Returns the `confirmSave` of a batch form. It asks about entries that are outside the selection,
- * then about unusual results, and focuses the first of those in `grid` when the user declines.
+ * Returns the `confirmSave` of a testing-day form. Each of its questions can change the form, so
+ * each reads the form again. `openDay(dayResults)` turns the form into that of the stored day.
  */
-export function useBatchReview({ options, grid }) {
+export function useBatchReview({ form, options, grid, openDay }) {
+  const { clock } = useServices();
   const confirm = useConfirm();
+  const showToast = useToast();
+  const askQuestions = useSecondLooks();
   const [reviewResults] = useReviewResultsMutation();
 
-  function confirmOmittedEntries(omittedCount) {
-    return confirm({
-      title: `Leave out ${formatCount(omittedCount, 'result')}?`,
-      message: 'You typed results for a player or assessment that is no longer chosen.',
-      confirmLabel: 'Save the rest',
-      cancelLabel: 'Keep editing',
-    });
+  function addPlayerAndType(cell) {
+    const { playerId, typeId } = parseAttemptKey(cell.key);
+    const player = options.players.find(({ id }) => id === playerId);
+    return { ...cell, player, type: options.types.find(({ id }) => id === typeId) };
   }
 
-  async function confirmUnusualResults(unusualResults) {
-    const isConfirmed = await confirm({
-      title: unusualResults.length === 1 ? 'Is this result right?' : 'Are these results right?',
-      message: describeUnusualResults(unusualResults, options.players),
-      confirmLabel: 'Save anyway',
-      cancelLabel: 'Check again',
-    });
-    if (!isConfirmed) {
-      grid.focusCell(unusualResults[0].playerId, unusualResults[0].typeId);
+  async function confirmDraftDate() {
+    const { date, startDate, storedDay } = form.getValues();
+    const today = getToday(clock);
+    if (storedDay || date !== startDate || date >= today) {
+      return true;
     }
-    return isConfirmed;
+    const answer = await confirm(createDraftDateDialog(date));
+    if (answer === 'today') {
+      form.setValue('date', today, { shouldDirty: true });
+    }
+    if (answer) {
+      form.setValue('startDate', today);
+    }
+    return Boolean(answer);
   }
 
-  return async function confirmSave(values) {
-    const { results } = buildBatch(values, options);
-    const omittedCount = countEntries(values.texts) - results.length;
-    if (omittedCount > 0 && !(await confirmOmittedEntries(omittedCount))) {
+  async function confirmOccupiedDate({ dateResults }) {
+    const values = form.getValues();
+    const { date, storedDay } = values;
+    if (storedDay) {
+      const isCombined = date !== storedDay.date && dateResults.length > 0;
+      return !isCombined || confirm(createCombineDialog(date, dateResults.length));
+    }
+    const storedKeys = new Set(dateResults.map(getResultKey));
+    const repeatedCells = listSelectedCells(values, options).filter(cell =>
+      storedKeys.has(getFirstAttemptKey(cell)),
+    );
+    const players = [...new Set(repeatedCells.map(cell => cell.player))];
+    if (players.length > 0 && (await confirm(createOpenDayDialog(date, players)))) {
+      openDay(dateResults);
+    }
+    return players.length === 0;
+  }
+
+  function confirmConflicts({ storedResults }) {
+    const conflicts = listConflicts(form.getValues(), storedResults, options).map(addPlayerAndType);
+    return askQuestions(
+      conflicts.map(conflict => ({
+        ...createConflictQuestion(conflict),
+        onFix: () =>
+          grid.setCellText(conflict.key, formatValueInput(conflict.storedValue, conflict.type)),
+      })),
+    );
+  }
+
+  function confirmOmittedCells() {
+    const values = form.getValues();
+    const cells = listCells(values, options).filter(
+      cell => !cell.isSelected && isCellChanged(cell, values),
+    );
+    return cells.length === 0 || confirm(createOmittedDialog(cells));
+  }
+
+  function confirmRemovedResults({ storedResults }) {
+    const storedValueById = new Map(storedResults.map(result => [result.id, result.value]));
+    const cells = listRemovedResults(form.getValues(), options)
+      .filter(({ id }) => storedValueById.has(id))
+      .map(({ key, id }) => addPlayerAndType({ key, value: storedValueById.get(id) }));
+    return cells.length === 0 || confirm(createRemovedDialog(cells));
+  }
+
+  function confirmSecondLooks({ previousResults }) {
+    const values = form.getValues();
+    const previousValues = new Map(
+      previousResults.map(result => [getResultKey(result), result.value]),
+    );
+    const entries = listSelectedCells(values, options).map(cell => ({
+      ...cell,
+      definition: cell.type,
+      previousValue: previousValues.get(getFirstAttemptKey(cell)),
+    }));
+    const looks = findSecondLooks(entries).filter(look => isCellChanged(look, values));
+    return askQuestions(
+      looks.map(look =>
+        createSecondLookQuestion(look, {
+          title: `${look.player.displayName}, ${look.type.name}`,
+          onChangeText: text => grid.setCellText(look.key, text),
+          onEdit: () => grid.focusAttempt(parseAttemptKey(look.key)),
+        }),
+      ),
+    );
+  }
+
+  return async function confirmSave() {
+    if (!(await confirmDraftDate())) {
       return false;
     }
-    // saveBatch runs the same query, so it reports a read failure.
-    const { data: unusualResults = [] } = await reviewResults(results);
-    return unusualResults.length === 0 || confirmUnusualResults(unusualResults);
+    const { date, storedDay, playerIds, typeIds } = form.getValues();
+    const { data: context } = await reviewResults({
+      date,
+      storedDate: storedDay?.date,
+      playerIds,
+      typeIds,
+    });
+    if (!context) {
+      showToast({ message: 'Couldn’t check these results; your entry is kept', isError: true });
+      return false;
+    }
+    return (
+      (await confirmOccupiedDate(context)) &&
+      (await confirmConflicts(context)) &&
+      (await confirmOmittedCells()) &&
+      (await confirmRemovedResults(context)) &&
+      confirmSecondLooks(context)
+    );
   };
 }

@@ -1,5 +1,5 @@
 import { selectTypeDefinitions } from '../assessments/assessmentTypesRepository';
-import { selectAssessedCounts } from './latestResultsRepository';
+import { selectAssessedCounts } from '../assessments/latestResultsRepository';
 import { listAutomaticTypes, listAxisTypes, fillAxisTypes, MIN_AXIS_COUNT } from './radarMetrics';
 
 /**

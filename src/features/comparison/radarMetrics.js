@@ -1,6 +1,4 @@
 import { groupBy, indexById } from '../../utils/collections';
-import { normalizeName } from '../../utils/text';
-import { formatTypeLabel } from '../assessments/formatResult';
 
 export const MIN_AXIS_COUNT = 3;
 export const MAX_AXIS_COUNT = 10;
@@ -38,12 +36,4 @@ export function listAutomaticTypes(types, { playerCounts, populationCounts }) {
     ...recordedTypes.filter(type => populationCounts.get(type.id) > 0),
     ...listFirstBuiltInTypes(scoredTypes),
   ]);
-}
-
-/** Returns the name of `type`, with its unit when another of `axisTypes` has the same name. */
-export function formatAxisLabel(type, axisTypes) {
-  const isNameShared = axisTypes.some(
-    other => other.id !== type.id && normalizeName(other.name) === normalizeName(type.name),
-  );
-  return isNameShared ? formatTypeLabel(type) : type.name;
 }

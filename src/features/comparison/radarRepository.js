@@ -1,11 +1,13 @@
+import { countDecimals } from '../../utils/numberFormatting';
 import { selectTypeDefinitions } from '../assessments/assessmentTypesRepository';
+import { formatDistinctName } from '../assessments/formatResult';
+import { selectLatestResults, selectLatestValues } from '../assessments/latestResultsRepository';
 import { selectPlayer } from '../players/playersRepository';
 import { selectAxisTypes } from './axisTypesRepository';
-import { selectLatestResults, selectLatestValues } from './latestResultsRepository';
 import { resolvePopulation } from './populations';
 import { selectPopulation, selectPopulationContext } from './populationsRepository';
 import { selectRadarConfig } from './radarConfigRepository';
-import { formatAxisLabel, listAxisTypes } from './radarMetrics';
+import { listAxisTypes } from './radarMetrics';
 import { computeStanding, summarizeValues } from './standings';
 
 async function selectAxisScores(services, { type, scoredPlayerIds, player, otherPlayer }) {
@@ -19,10 +21,12 @@ async function selectAxisScores(services, { type, scoredPlayerIds, player, other
     });
   }
 
+  const standing = await selectStanding(player);
   return {
     values,
+    decimalCount: countDecimals([...new Set(values), standing.value]),
     ...summarizeValues(values, type),
-    standing: await selectStanding(player),
+    standing,
     otherStanding: otherPlayer && (await selectStanding(otherPlayer)),
   };
 }
@@ -30,8 +34,8 @@ async function selectAxisScores(services, { type, scoredPlayerIds, player, other
 /**
  * Returns `{player, otherPlayer, population, addedPlayers, scoredPlayerIds, axes}`, or null when
  * there is no player `playerId`.
- * An axis has its `type` and `label`, the population's `values`, `median` and `best`,
- * and the player's `standing` (see computeStanding).
+ * An axis has its `type` and `label`, the population's `values`, `median` and `best`, their
+ * `decimalCount`, and the player's `standing` (see computeStanding).
  *
  * @param population `{kind, leagueId?, groupId?}`, used as given instead of the stored choice.
  * @param typeIds Ordered assessment type ids, used as given instead of the stored metrics.
@@ -67,7 +71,7 @@ export async function selectRadar(services, { playerId, population, typeIds, oth
   const axes = await Promise.all(
     axisTypes.map(async type => ({
       type,
-      label: formatAxisLabel(type, axisTypes),
+      label: formatDistinctName(type, axisTypes),
       ...(await selectAxisScores(services, { type, scoredPlayerIds, player, otherPlayer })),
     })),
   );

@@ -1,6 +1,6 @@
 import { assignRanks } from '../../statistics/ranking';
+import { selectLatestResults } from '../assessments/latestResultsRepository';
 import { selectPlayers } from '../players/playersRepository';
-import { selectLatestResults } from './latestResultsRepository';
 import { selectRadar } from './radarRepository';
 
 /**
@@ -24,7 +24,7 @@ export async function selectMetricRanking(services, { typeId, ...radarArgument }
 
   const rows = (await selectPlayers(services))
     .filter(({ id }) => rankedIds.has(id))
-    .map(({ id, name, active }) => {
+    .map(({ id, displayName: name, active }) => {
       const { value = null, date = null } = resultsByPlayerId.get(id) ?? {};
       return { id, name, active, value, date, rank: null };
     });

@@ -36,8 +36,8 @@ export function describeScore(standing) {
 }
 
 /** Returns "3.04 s, 2nd of 7", or "No data". */
-export function describeResult(standing, type) {
+export function describeResult(standing, { type, decimalCount }) {
   return standing.value === null
     ? STATUS_LABELS[standing.status]
-    : `${formatResult(standing.value, type)}, ${describeRank(standing)}`;
+    : `${formatResult(standing.value, type, decimalCount)}, ${describeRank(standing)}`;
 }

@@ -58,11 +58,22 @@ export async function selectDraftConflicts(database, drafts, merge) {
   return conflicts;
 }
 
+/** Moves the removed player's loaded results of a reopened testing day to the keys of their texts. */
+function mergeStoredDay({ date, results }, { keptId, removedId }) {
+  const entries = Object.entries(results).flatMap(([cellKey, result]) => {
+    const keptKey = cellKey.replace(new RegExp(`^${removedId}_`), `${keptId}_`);
+    // Where both have one, the form loads the removed player's again as a further attempt.
+    return keptKey !== cellKey && keptKey in results ? [] : [[keptKey, result]];
+  });
+  return { date, results: Object.fromEntries(entries) };
+}
+
 function mergeDraftContent(draft, merge) {
   const { idsField, textsField } = getFieldNames(draft);
   const playerIds = (draft.content[idsField] ?? []).map(id =>
     id === merge.removedId ? merge.keptId : id,
   );
+  const { storedDay } = draft.content;
   const texts = { ...draft.content[textsField] };
   for (const { key, keptKey, removedKey, keptText, removedText } of listRemovedCells(
     draft,
@@ -71,7 +82,12 @@ function mergeDraftContent(draft, merge) {
     texts[keptKey] = pickValue(merge, key, keptText, removedText) ?? '';
     delete texts[removedKey];
   }
-  return { ...draft.content, [idsField]: [...new Set(playerIds)], [textsField]: texts };
+  return {
+    ...draft.content,
+    [idsField]: [...new Set(playerIds)],
+    [textsField]: texts,
+    ...(storedDay && { storedDay: mergeStoredDay(storedDay, merge) }),
+  };
 }
 
 export function buildDraftMergeCommand(drafts, merge) {

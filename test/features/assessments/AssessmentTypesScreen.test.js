@@ -1,5 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { selectAssessmentTypes } from '../../../src/features/assessments/assessmentTypesRepository';
+import {
+  saveCustomType,
+  selectAssessmentTypes,
+} from '../../../src/features/assessments/assessmentTypesRepository';
+import { saveDraft } from '../../../src/features/drafts/draftsRepository';
 import { createCustomType, recordResult } from '../../builders/assessmentBuilders';
 import { createPlayer } from '../../builders/playerBuilders';
 import { createTestServices } from '../../support/createTestServices';
@@ -35,7 +39,7 @@ test('a new type is listed with its unit, category and direction', async () => {
 test('a timed type is stored in seconds', async () => {
   await openEditor('New assessment');
   await typeText('Name', '2 km row');
-  await pressControl('Minutes and seconds', 'radio');
+  await pressControl('A time', 'radio');
   await pressControl('Lower is better', 'radio');
   await pressControl('Save assessment');
   await screen.findByText('2 km row (min:sec)');
@@ -64,4 +68,37 @@ test('a type without results can be deleted', async () => {
   await pressControl('Delete');
   await screen.findByText('Assessment types');
   expect(await selectCustomTypes()).toEqual([]);
+});
+
+test('a type can have no better direction', async () => {
+  await openEditor('New assessment');
+  await typeText('Name', 'Wingspan');
+  await pressControl('Neither is better', 'radio');
+  await pressControl('Save assessment');
+  await screen.findByText('Assessment types');
+  expect(await selectCustomTypes()).toMatchObject([{ isNeutral: true }]);
+});
+
+describe('a type with a value in the draft', () => {
+  let type;
+
+  beforeEach(async () => {
+    type = await createCustomType(services);
+    const { id: playerId } = await createPlayer(services);
+    const content = { texts: { [`${playerId}_${type.id}`]: '40' } };
+    await saveDraft(services, { key: 'batch', content });
+  });
+
+  test('refuses another unit', async () => {
+    await expect(saveCustomType(services, { ...type, valueType: 'duration' })).rejects.toThrow(
+      'an unsaved testing day has results in it',
+    );
+  });
+
+  test('counts that value before it is deleted', async () => {
+    await openEditor('Juggling (touches)');
+    await screen.findByText(/An unsaved testing day has 1 result/);
+    await pressControl('Delete assessment');
+    expect(await screen.findByText(/You will lose 1 value/)).toBeOnTheScreen();
+  });
 });

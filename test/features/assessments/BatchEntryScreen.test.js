@@ -6,7 +6,14 @@ import { createLeague } from '../../builders/leagueBuilders';
 import { createPlayer, createPlayers } from '../../builders/playerBuilders';
 import { createTestServices } from '../../support/createTestServices';
 import { pressControl, renderApp, typeCell, typeText } from '../../support/renderApp';
-import { enterJump, JUMP, selectStoredValues, toggleTypes } from './batchSteps';
+import {
+  enterJump,
+  JUMP,
+  saveResults,
+  selectStoredValues,
+  SPRINT,
+  toggleTypes,
+} from './batchSteps';
 
 const MILE = '1-mile run (min:sec)';
 
@@ -15,11 +22,6 @@ let playerId;
 
 const openBatch = (params = { playerIds: [playerId] }) => renderApp(services, 'BatchEntry', params);
 const findButton = name => screen.findByRole('button', { name });
-
-async function saveResults() {
-  await pressControl('Save results');
-  await screen.findByText(/results? saved$/);
-}
 
 beforeEach(async () => {
   services = await createTestServices();
@@ -115,14 +117,15 @@ test('a first result far from the others asks for a second look', async () => {
     await typeCell(name, JUMP, text);
   }
   await pressControl('Save results');
-  expect(await screen.findByText(/520 cm \(others are around 51 cm\)/)).toBeOnTheScreen();
+  expect(await screen.findByText(/This reads as 520 cm/)).toBeOnTheScreen();
 });
 
 describe('saving', () => {
   beforeEach(() => openBatch());
 
   test('zero is a result', async () => {
-    await enterJump('0');
+    await toggleTypes('Pull-ups (reps)');
+    await typeCell('Maya Okafor', 'Pull-ups (reps)', '0');
     await saveResults();
     expect(await selectStoredValues(services)).toEqual([0]);
   });
@@ -132,6 +135,42 @@ describe('saving', () => {
     await typeCell('Maya Okafor', MILE, '6:30');
     await saveResults();
     expect(await selectStoredValues(services)).toEqual([390]);
+  });
+
+  test('45 for a plank is 45 seconds', async () => {
+    await toggleTypes('Plank (s)');
+    await typeCell('Maya Okafor', 'Plank (s)', '45');
+    await saveResults();
+    expect(await findButton('Maya Okafor, 45 s, First result')).toBeOnTheScreen();
+  });
+
+  test('a beep test of 9.10 beats 9.9 and 9.5', async () => {
+    await toggleTypes('Beep test (level)');
+    await typeCell('Maya Okafor', 'Beep test (level)', '9.9');
+    for (const text of ['9.10', '9.5']) {
+      await pressControl('Add an attempt');
+      await typeText('Maya Okafor, Beep test (level)', text);
+    }
+    await saveResults();
+    expect(await findButton('Maya Okafor, 9.10, First result')).toBeOnTheScreen();
+  });
+
+  test('a first sprint of 0 gets a second look', async () => {
+    await toggleTypes(SPRINT);
+    await typeCell('Maya Okafor', SPRINT, '0');
+    await pressControl('Save results');
+    expect(await findButton('Leave it blank')).toBeOnTheScreen();
+  });
+
+  test('the filled set-up fields give way to the grid', async () => {
+    await toggleTypes(JUMP);
+    expect(screen.queryByRole('button', { name: /^Assessments:/ })).toBeNull();
+  });
+
+  test('choosing assessments without typing a result keeps no draft', async () => {
+    await toggleTypes(JUMP);
+    await pressControl('Close');
+    expect(screen.queryByText('Kept as a draft')).toBeNull();
   });
 
   test('a grid without results is refused', async () => {
@@ -162,7 +201,7 @@ describe('saving', () => {
     await toggleTypes(JUMP, MILE);
     await typeCell('Maya Okafor', MILE, '6:30');
     await pressControl('Save results');
-    expect(await screen.findByText('Leave out 1 result?')).toBeOnTheScreen();
+    expect(await screen.findByText(/Maya Okafor, Vertical jump: 52 cm$/)).toBeOnTheScreen();
   });
 });
 
@@ -175,27 +214,29 @@ describe('after an earlier jump of 50 cm', () => {
 
   test('one tap repeats the assessments of the last batch', async () => {
     await pressControl('Same as last time', 'checkbox');
-    expect(await findButton('Assessments: Vertical jump')).toBeOnTheScreen();
+    expect(await findButton(`Maya Okafor, ${JUMP}: blank`)).toBeOnTheScreen();
   });
 
   test('a higher jump is reported as a new personal best', async () => {
     await enterJump('54');
     await saveResults();
-    expect(screen.getByText('Vertical jump · 4 cm better')).toBeOnTheScreen();
+    expect(
+      await findButton('Maya Okafor, 54 cm, was 50, 4 cm better, personal best'),
+    ).toBeOnTheScreen();
   });
 
   test('declining the second look saves nothing', async () => {
     await enterJump('540');
     await pressControl('Save results');
-    await screen.findByText(/540 cm \(was 50 cm\)/);
-    await pressControl('Check again');
+    await screen.findByText(/This reads as 540 cm/);
+    await pressControl('Go back and edit');
     expect(await selectStoredValues(services)).toEqual([50]);
   });
 
   test('confirming the second look saves the value', async () => {
     await enterJump('20');
     await pressControl('Save results');
-    await pressControl('Save anyway');
+    await pressControl('Keep 20 cm');
     await screen.findByText('1 result saved');
     expect(await selectStoredValues(services)).toEqual([50, 20]);
   });

@@ -5,7 +5,7 @@ import { deletePlayer } from '../../../src/features/players/playersRepository';
 import { createPlayers } from '../../builders/playerBuilders';
 import { createTestServices } from '../../support/createTestServices';
 import { pressControl, renderApp, typeCell } from '../../support/renderApp';
-import { enterJump, JUMP, selectStoredValues } from './batchSteps';
+import { enterJump, JUMP, saveResults, selectStoredDates, selectStoredValues } from './batchSteps';
 
 let services;
 let amir;
@@ -67,7 +67,33 @@ test('the draft survives the deletion of one of its players', async () => {
   await restartOnPlayersTab();
   await pressControl('Continue');
   await pressControl('Save results');
-  await pressControl('Save the rest');
   await screen.findByText('1 result saved');
   expect(await selectStoredValues(services)).toEqual([52]);
+});
+
+test('the prompt says whose results the draft holds', async () => {
+  await restartOnPlayersTab();
+  expect(
+    await screen.findByText(/^Unsaved testing day, 11 Jan 2027 · Amir and 1 other · 2 results/),
+  ).toBeOnTheScreen();
+});
+
+test.each([
+  ['Use today’s date', '2027-01-18'],
+  ['Keep 11 Jan 2027', '2027-01-11'],
+])('a week later, "%s" saves the draft on %s', async (answer, expected) => {
+  services.clock.setCurrentTime(new Date(2027, 0, 18, 12));
+  await restartOnPlayersTab();
+  await pressControl('Continue');
+  await saveResults(answer);
+  expect(await selectStoredDates(services)).toEqual([expected, expected]);
+});
+
+test('clearing every value leaves no draft', async () => {
+  await restartOnPlayersTab();
+  await pressControl('Continue');
+  await typeCell('Amir', JUMP, '');
+  await typeCell('Maya Okafor', JUMP, '');
+  await pressControl('Close');
+  expect(await selectDraft(services, BATCH_DRAFT_KEY)).toBeNull();
 });

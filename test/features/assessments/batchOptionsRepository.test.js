@@ -28,19 +28,23 @@ test('an empty roster is not offered', async () => {
   expect((await selectBatchOptions(services)).rosters).toEqual([]);
 });
 
-test('a group holds its members', async () => {
+test('a group holds its active members', async () => {
   const [member] = await createPlayers(services, ['Amir', 'Chloe']);
-  await saveGroup(services, { name: 'Keepers', playerIds: [member.id] });
+  const inactive = await createPlayer(services, { active: false });
+  await saveGroup(services, { name: 'Keepers', playerIds: [member.id, inactive.id] });
   expect((await selectBatchOptions(services)).groups).toMatchObject([
     { name: 'Keepers', playerIds: [member.id] },
   ]);
 });
 
-test('lastBatchTypeIds holds the types of the batch saved last, in entry order', async () => {
+test('latestTypeIds holds the types of the latest testing day, in entry order', async () => {
   const { id: playerId } = await createPlayer(services);
-  for (const typeIds of [[1], [5, 2]]) {
+  for (const [date, typeIds] of [
+    ['2027-01-11', [5, 2]],
+    ['2027-01-04', [1]],
+  ]) {
     const results = typeIds.map(typeId => ({ playerId, typeId, value: 1 }));
-    await saveBatch(services, { date: '2027-01-11', results });
+    await saveBatch(services, { date, results });
   }
-  expect((await selectBatchOptions(services)).lastBatchTypeIds).toEqual([5, 2]);
+  expect((await selectBatchOptions(services)).latestTypeIds).toEqual([5, 2]);
 });

@@ -71,7 +71,7 @@ describe('with a roster and one player outside it', () => {
     await pressControl('Ben', 'radio');
 
     expect(
-      await findButton('20 m sprint ranking. Ana: 3 s, 1st of 4. Ben: 3.1 s, 2nd of 4'),
+      await findButton('20 m sprint ranking. Ana: 3.0 s, 1st of 4. Ben: 3.1 s, 2nd of 4'),
     ).toBeOnTheScreen();
   });
 
@@ -82,15 +82,15 @@ describe('with a roster and one player outside it', () => {
     expect(await screen.findByText(/^Ben is outside this group/)).toBeOnTheScreen();
   });
 
-  test('a metric opens its ranking within the population', async () => {
+  test('a metric opens its ranking, with both players', async () => {
     await openCompare();
     await pressControl('Ben', 'radio');
 
-    await pressControl(/^20 m sprint ranking/);
+    await pressControl(/^20 m sprint ranking.*Ben/);
 
     const rows = await screen.findAllByRole('button', { name: /, (11 Jan 2027|No data)$/ });
     expect(rows.map(row => row.props.accessibilityLabel)).toEqual([
-      '1st, Ana, 3 s, 11 Jan 2027',
+      '1st, Ana, 3.0 s, 11 Jan 2027',
       '2nd, Ben, 3.1 s, 11 Jan 2027',
       '3rd, Cleo, 3.2 s, 11 Jan 2027',
       '4th, Dev, 3.4 s, 11 Jan 2027',
@@ -132,4 +132,13 @@ test('the only player is told to add another', async () => {
   await renderApp(services, 'Compare', { playerId: player.id });
 
   expect(await screen.findByText('It takes two players to compare.')).toBeOnTheScreen();
+});
+
+test('a ranking shows its values with one number of decimals', async () => {
+  const players = await createPlayers(services, ['Ana', 'Ben']);
+  const { id: typeId } = await recordValues(services, 'sprint20m', players, [3, 3.05]);
+
+  await renderApp(services, 'MetricRanking', { playerId: players[0].id, typeId });
+
+  expect(await findButton('1st, Ana, 3.00 s, 11 Jan 2027')).toBeOnTheScreen();
 });

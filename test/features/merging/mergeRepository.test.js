@@ -220,6 +220,20 @@ test('a testing-day draft moves, with its attempts', async () => {
   });
 });
 
+test('the results that a reopened testing day loaded move with its texts', async () => {
+  const results = { [`${jon.id}_1`]: { id: 7, value: 3.2 } };
+  await saveDraft(services, {
+    key: 'batch',
+    content: { playerIds: [jon.id], texts: {}, storedDay: { date: '2027-01-05', results } },
+  });
+
+  await mergeJon();
+
+  expect((await selectDraft(services, 'batch')).content.storedDay.results).toEqual({
+    [`${john.id}_1`]: { id: 7, value: 3.2 },
+  });
+});
+
 test('both players’ results of one day are kept', async () => {
   const { id: typeId } = await findAssessmentType(services, 'sprint20m');
   await recordResult(services, { playerId: john.id, typeId, value: 3.2 });

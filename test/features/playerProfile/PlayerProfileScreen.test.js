@@ -28,7 +28,7 @@ describe('a player with two sprint results', () => {
   test('the personal best opens the chart of its metric', async () => {
     await pressControl(/^20 m sprint, best 3.04 s, 5 Jan 2027/);
     expect(
-      await screen.findByRole('img', { name: '20 m sprint over time, from 3.2 s to 3.04 s' }),
+      await screen.findByRole('img', { name: '20 m sprint over time, from 3.20 s to 3.04 s' }),
     ).toBeOnTheScreen();
   });
 

@@ -11,24 +11,54 @@ import { useFormSave } from '../../../hooks/useFormSave';
 import { useFormLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useWriteAction } from '../../../hooks/useWriteAction';
 import { formatCount } from '../../../utils/text';
+import { useDraftValueCount, useDraftWarning } from '../../drafts/useDraftWarning';
+import { TIME_SCALE_OPTIONS } from '../../sports/statSchema';
 import { useDeleteCustomTypeMutation, useSaveCustomTypeMutation } from '../assessmentsApi';
 import {
   assessmentTypeSchema,
-  DIRECTION_OPTIONS,
-  VALUE_TYPE_OPTIONS,
+  TYPE_DIRECTION_OPTIONS,
+  RESULT_TYPE_OPTIONS,
 } from '../assessmentTypeSchema';
 import { CATEGORIES } from '../categories';
-import { formatTypeLabel } from '../formatResult';
+import { formatDirection, formatTypeLabel } from '../formatResult';
 
 const NEW_TYPE = {
   name: '',
   category: 'custom',
   valueType: 'measurement',
   unit: '',
-  higherIsBetter: null,
 };
 
 const CATEGORY_OPTIONS = CATEGORIES.map(({ key, label }) => ({ value: key, label }));
+
+function createFormValues(type) {
+  const { id, name, category, valueType, unit, notation } = type;
+  const directionOption = TYPE_DIRECTION_OPTIONS.find(
+    ({ label }) => label === formatDirection(type),
+  );
+  return {
+    name,
+    category,
+    valueType,
+    unit,
+    notation: notation ?? 'minutes',
+    direction: id ? directionOption.value : null,
+  };
+}
+
+/** A time is stored in seconds, so its scale can change while it has results. */
+function TimeScaleField({ control }) {
+  const [valueType, notation] = useWatch({ control, name: ['valueType', 'notation'] });
+  return valueType === 'duration' ? (
+    <ChoiceField
+      control={control}
+      name="notation"
+      label="Usually takes"
+      options={TIME_SCALE_OPTIONS}
+      hint={TIME_SCALE_OPTIONS.find(option => option.value === notation).description}
+    />
+  ) : null;
+}
 
 function UnitFields({ control }) {
   const valueType = useWatch({ control, name: 'valueType' });
@@ -38,7 +68,7 @@ function UnitFields({ control }) {
         control={control}
         name="valueType"
         label="Recorded as"
-        options={VALUE_TYPE_OPTIONS}
+        options={RESULT_TYPE_OPTIONS}
       />
       {valueType === 'measurement' && (
         <TextField
@@ -60,15 +90,20 @@ export function AssessmentTypeForm({ type = NEW_TYPE }) {
   const runWrite = useWriteAction();
   const [saveCustomType] = useSaveCustomTypeMutation();
   const [deleteCustomType] = useDeleteCustomTypeMutation();
-  const { id, name, category, valueType, unit, higherIsBetter, resultCount } = type;
+  const { id, name, resultCount } = type;
+  const draftValueCount = useDraftValueCount({ typeId: id });
+  const draftWarning = useDraftWarning({ typeId: id });
   const form = useForm({
-    defaultValues: { name, category, valueType, unit, higherIsBetter },
+    defaultValues: createFormValues(type),
     resolver: yupResolver(assessmentTypeSchema),
   });
   const { control } = form;
   const formSave = useFormSave({
     form,
-    save: values => saveCustomType({ ...values, id }).unwrap(),
+    save: ({ direction, ...values }) => {
+      const { fields } = TYPE_DIRECTION_OPTIONS.find(option => option.value === direction);
+      return saveCustomType({ ...values, ...fields, id }).unwrap();
+    },
     onSaved: () => navigation.goBack(),
   });
   const { disableGuard } = useFormLeaveGuard(form, { formSave });
@@ -76,7 +111,7 @@ export function AssessmentTypeForm({ type = NEW_TYPE }) {
   async function confirmDeletion() {
     const isConfirmed = await confirm({
       title: `Delete ${name}?`,
-      message: 'No results have been recorded for it.',
+      message: `No results have been saved for it. ${draftWarning}`.trim(),
       confirmLabel: 'Delete',
       isDestructive: true,
     });
@@ -94,20 +129,25 @@ export function AssessmentTypeForm({ type = NEW_TYPE }) {
     >
       <TextField control={control} name="name" label="Name" autoFocus={!id} />
       <ChoiceField control={control} name="category" label="Category" options={CATEGORY_OPTIONS} />
-      {resultCount > 0 ? (
+      {resultCount > 0 || draftValueCount > 0 ? (
         <Banner
           icon="lock-outline"
           title="The unit is fixed."
-          message={`${formatTypeLabel(type)} already has ${formatCount(resultCount, 'result')}.`}
+          message={
+            resultCount > 0
+              ? `${formatTypeLabel(type)} already has ${formatCount(resultCount, 'result')}.`
+              : `An unsaved testing day has ${formatCount(draftValueCount, 'result')} in it.`
+          }
         />
       ) : (
         <UnitFields control={control} />
       )}
+      <TimeScaleField control={control} />
       <ChoiceField
         control={control}
-        name="higherIsBetter"
+        name="direction"
         label="Which way is better"
-        options={DIRECTION_OPTIONS}
+        options={TYPE_DIRECTION_OPTIONS}
       />
       {resultCount === 0 && (
         <Button

@@ -1,38 +1,32 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { memo, useMemo } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { DateField } from '../../../components/form/DateField';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { NumberGridBar } from '../../../components/numberGrid/NumberGridBar';
-import { useNumberGrid } from '../../../components/numberGrid/useNumberGrid';
 import { useFormSave } from '../../../hooks/useFormSave';
-import { useFormLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useServices } from '../../../services/ServicesContext';
 import { DraftFailureBanner } from '../../drafts/components/DraftFailureBanner';
+import { DraftLeaveGuard } from '../../drafts/components/DraftLeaveGuard';
 import { useDraftAutosave } from '../../drafts/useDraftAutosave';
-import { createPlayerRows } from '../../players/createPlayerRows';
 import { useSaveBatchMutation } from '../assessmentsApi';
 import {
   BATCH_DRAFT_KEY,
   buildBatch,
-  countEntries,
   createBatchSchema,
+  hasBatchEntry,
+  isOverPlayerLimit,
   listBatchPlayers,
   listBatchTypes,
 } from '../batchForm';
-import { formatTypeLabel } from '../formatResult';
+import { openStoredDay } from '../reopenedDay';
+import { useAttemptGrid } from '../useAttemptGrid';
 import { useBatchReview } from '../useBatchReview';
 import { BatchGridSection, MissingResultError } from './BatchGridSection';
-import { BatchPlayersField, BatchTypesField } from './BatchSelectionFields';
+import { BatchSetup } from './BatchSetup';
+import { BatchToolbar } from './BatchToolbar';
+import { OccupiedDateBanner } from './OccupiedDateBanner';
 
-const MIN_COLUMN_WIDTH = 92;
-
-function createColumn(type) {
-  const { id, valueType } = type;
-  return { id, valueType, name: formatTypeLabel(type), minWidth: MIN_COLUMN_WIDTH };
-}
-
-/** `onSaved` receives the result of saveBatch. Memoized, because each autosave renders the parent. */
+/** `onSaved` receives the saved result of buildBatch. Memoized, because each autosave renders the parent. */
 export const BatchForm = memo(function BatchFormView({ options, initialValues, onSaved }) {
   const { clock } = useServices();
   const [saveBatch] = useSaveBatchMutation();
@@ -41,50 +35,58 @@ export const BatchForm = memo(function BatchFormView({ options, initialValues, o
     resolver: yupResolver(createBatchSchema({ clock, options })),
   });
   const { control } = form;
-  const [playerIds, typeIds] = useWatch({ control, name: ['playerIds', 'typeIds'] });
+  const [playerIds, typeIds, storedDate] = useWatch({
+    control,
+    name: ['playerIds', 'typeIds', 'storedDay.date'],
+  });
   const players = useMemo(() => listBatchPlayers(playerIds, options), [playerIds, options]);
   const types = useMemo(() => listBatchTypes(typeIds, options), [typeIds, options]);
-  const rows = useMemo(() => createPlayerRows(players), [players]);
-  const columns = useMemo(() => types.map(createColumn), [types]);
-  const grid = useNumberGrid({ form, name: 'texts', rows, columns });
+  const grid = useAttemptGrid({ form, players, types });
 
   const autosave = useDraftAutosave(form, {
     key: BATCH_DRAFT_KEY,
     definitions: options.types,
-    hasEntry: ({ texts }) => countEntries(texts) > 0,
+    hasEntry: values => hasBatchEntry(values, options),
   });
-  useFormLeaveGuard(form, { autosave });
+
+  function openDay(dayResults) {
+    const values = openStoredDay(form.getValues(), dayResults, options);
+    grid.clearFocus();
+    form.reset(values, { keepDefaultValues: true });
+  }
 
   async function saveValues(values) {
-    const { data, error } = await autosave.finishDraft(() =>
-      saveBatch(buildBatch(values, options)),
-    );
+    const batch = buildBatch(values, options);
+    const { error } = await autosave.finishDraft(() => saveBatch(batch));
     if (error) {
       throw error;
     }
-    return data;
+    return batch;
   }
 
-  const confirmSave = useBatchReview({ options, grid });
+  const confirmSave = useBatchReview({ form, options, grid, openDay });
   const formSave = useFormSave({ form, confirmSave, save: saveValues, onSaved });
 
   return (
     <FormScreen
-      title="Record assessments"
+      title={storedDate ? 'Edit testing day' : 'Record assessments'}
       formSave={formSave}
       saveLabel="Save results"
       accessory={
         <>
           {!formSave.errorMessage && <DraftFailureBanner autosave={autosave} />}
           {players.length > 0 && types.length > 0 && <MissingResultError control={control} />}
+          <BatchToolbar form={form} grid={grid} options={options} />
           <NumberGridBar grid={grid} />
         </>
       }
     >
-      <DateField control={control} name="date" />
-      <BatchPlayersField control={control} options={options} selectedPlayers={players} />
-      <BatchTypesField control={control} options={options} selectedTypes={types} />
-      <BatchGridSection grid={grid} />
+      <DraftLeaveGuard form={form} autosave={autosave} />
+      <BatchSetup control={control} options={options} players={players} types={types} grid={grid} />
+      {!storedDate && (
+        <OccupiedDateBanner control={control} players={players} onOpenDay={openDay} />
+      )}
+      <BatchGridSection grid={grid} isOverLimit={isOverPlayerLimit(playerIds, storedDate)} />
     </FormScreen>
   );
 });

@@ -33,7 +33,7 @@ export function BatchPlayersField({ control, options, selectedPlayers }) {
       text={
         selectedPlayers.length > 1
           ? formatCount(selectedPlayers.length, 'player')
-          : selectedPlayers[0]?.name
+          : selectedPlayers[0]?.displayName
       }
       presets={listPlayerPresets(options)}
       createAction={{
@@ -45,13 +45,14 @@ export function BatchPlayersField({ control, options, selectedPlayers }) {
   );
 }
 
-export function BatchTypesField({ control, options, selectedTypes }) {
+export function BatchTypesField({ control, options, selectedTypes, onChosen }) {
   const navigation = useNavigation();
-  const { lastBatchTypeIds: ids } = options;
+  const { latestTypeIds: ids } = options;
   return (
     <SelectionField
       control={control}
       name="typeIds"
+      onChosen={onChosen}
       items={options.types}
       label="Assessments"
       icon="timer-outline"

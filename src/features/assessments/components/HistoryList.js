@@ -6,18 +6,18 @@ import { SectionHeading } from '../../../components/SectionHeading';
 import { formatDate } from '../../../utils/dates';
 import { formatCount } from '../../../utils/text';
 import { groupResultsByDate, listHistoryEntries } from '../resultHistory';
+import { DayResultsCard } from './DayResultsCard';
 import { ProgressCard } from './ProgressCard';
 import { ResultRow } from './ResultRow';
-import { TestingDayCard } from './TestingDayCard';
 
-export function TestingDayList({ personalBests, onEditResult }) {
+export function DayResultsList({ personalBests, onEditResult }) {
   const days = useMemo(() => groupResultsByDate(personalBests), [personalBests]);
   return (
     <ScreenList
       data={days}
       initialNumToRender={3}
       keyExtractor={day => day.date}
-      renderItem={({ item: day }) => <TestingDayCard day={day} onEditResult={onEditResult} />}
+      renderItem={({ item: day }) => <DayResultsCard day={day} onEditResult={onEditResult} />}
     />
   );
 }
@@ -30,7 +30,7 @@ export function MetricResultList({ personalBest, onEditResult }) {
       ListHeaderComponent={
         <>
           <ProgressCard personalBest={personalBest} />
-          <SectionHeading title={formatCount(entries.length, 'result')} />
+          <SectionHeading title={formatCount(entries.length, 'day')} />
         </>
       }
       ListHeaderComponentStyle={styles.header}

@@ -4,27 +4,38 @@ import { ListRow } from '../../../components/ListRow';
 import { spacing } from '../../../theme';
 import { formatDate } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
+import { formatBodyWeightMultiple } from '../bodyWeight';
 import { formatResult } from '../formatResult';
-import { listTrendPoints } from '../resultHistory';
+import { computeMinAxisSpan, countResultDecimals, listTrendPoints } from '../resultHistory';
 import { ResultValue } from './ResultValue';
 
 const MIN_WIDE_WINDOW_WIDTH = 360;
 
 export function PersonalBestRow({ personalBest, onPress }) {
-  const { type, value, date, isNewBest, results } = personalBest;
+  const { type, value, date, isNewBest, days, bodyWeightMultiple } = personalBest;
   const sparklineWidth = useWindowDimensions().width < MIN_WIDE_WINDOW_WIDTH ? 40 : 76;
-  const detail = joinDetails(formatDate(date), isNewBest && 'new\u00a0best');
+  const detail = joinDetails(
+    formatDate(date),
+    isNewBest && 'new\u00a0best',
+    type.isNeutral && 'latest',
+    formatBodyWeightMultiple(bodyWeightMultiple),
+  );
+  const decimalCount = countResultDecimals(personalBest);
   return (
     <ListRow
-      label={`${type.name}, best ${formatResult(value, type)}, ${detail}`}
+      label={`${type.name}, ${type.isNeutral ? '' : 'best '}${formatResult(value, type, decimalCount)}, ${detail}`}
       title={type.name}
       detail={detail}
       trailing={
         <>
-          {results.length > 1 && (
-            <Sparkline points={listTrendPoints(personalBest)} width={sparklineWidth} />
+          {days.length > 1 && (
+            <Sparkline
+              points={listTrendPoints(personalBest)}
+              minSpan={computeMinAxisSpan(personalBest)}
+              width={sparklineWidth}
+            />
           )}
-          <ResultValue value={value} type={type} style={styles.value} />
+          <ResultValue value={value} type={type} decimalCount={decimalCount} style={styles.value} />
         </>
       }
       onPress={onPress}

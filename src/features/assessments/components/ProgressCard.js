@@ -6,26 +6,35 @@ import { StatStrip } from '../../../components/StatStrip';
 import { spacing } from '../../../theme';
 import { formatDate } from '../../../utils/dates';
 import { formatValue } from '../../../utils/numberFormatting';
-import { formatResult } from '../formatResult';
-import { describeChange, listTrendPoints } from '../resultHistory';
+import { useGetDayReportQuery } from '../assessmentsApi';
+import { describeChange, formatResult } from '../formatResult';
+import {
+  computeMinAxisSpan,
+  countResultDecimals,
+  isAxisInverted,
+  listTrendPoints,
+} from '../resultHistory';
 
-function describeProgress({ type, results }) {
-  if (results.length === 1) {
-    return 'One result so far. Record another to see a trend.';
+function describeProgress({ type, days }, decimalCount) {
+  if (days.length === 1) {
+    return 'One day so far. Record another to see a trend.';
   }
-  const [first] = results;
-  const change = describeChange(results.at(-1).value, first.value, type);
-  const axisNote = type.higherIsBetter
-    ? ''
-    : ' Lower is better, so better results are drawn higher.';
+  const [first] = days;
+  const change = describeChange(days.at(-1).value - first.value, type, decimalCount);
+  const axisNote = isAxisInverted(type)
+    ? ' Lower is better, so better results are drawn higher.'
+    : '';
   return `${change} since ${formatDate(first.date)}.${axisNote}`;
 }
 
-/** The headline figures and the line chart of one metric. */
+/** The best, latest and first values of one metric, and its line chart. */
 export function ProgressCard({ personalBest }) {
-  const { type, results, value: bestValue } = personalBest;
-  const firstText = formatResult(results[0].value, type);
-  const latestText = formatResult(results.at(-1).value, type);
+  const { type, days, value: bestValue } = personalBest;
+  const { data: report } = useGetDayReportQuery({ date: days.at(-1).date, typeId: type.id });
+  const decimalCount = countResultDecimals(personalBest);
+  const firstText = formatResult(days[0].value, type, decimalCount);
+  const latestText = formatResult(days.at(-1).value, type, decimalCount);
+  const bestText = formatResult(bestValue, type, decimalCount);
   return (
     <Card style={styles.card}>
       <AppText role="heading" variant="subheading">
@@ -34,7 +43,7 @@ export function ProgressCard({ personalBest }) {
       <StatStrip
         valueVariant="heading"
         items={[
-          { label: 'Best', value: formatResult(bestValue, type), color: 'accentText' },
+          ...(type.isNeutral ? [] : [{ label: 'Best', value: bestText, color: 'accentText' }]),
           { label: 'Latest', value: latestText },
           { label: 'First', value: firstText },
         ]}
@@ -43,10 +52,12 @@ export function ProgressCard({ personalBest }) {
       <LineChart
         label={`${type.name} over time, from ${firstText} to ${latestText}`}
         series={[{ points: listTrendPoints(personalBest) }]}
-        formatTick={value => formatValue(Math.abs(value), type)}
+        minSpan={computeMinAxisSpan(personalBest, report?.noiseThreshold)}
+        decimalCount={decimalCount}
+        formatTick={value => formatValue(Math.abs(value), type, decimalCount)}
       />
       <AppText variant="detail" color="textSecondary">
-        {describeProgress(personalBest)}
+        {describeProgress(personalBest, decimalCount)}
       </AppText>
     </Card>
   );

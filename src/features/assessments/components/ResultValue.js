@@ -3,11 +3,12 @@ import { formatValue } from '../../../utils/numberFormatting';
 import { getValueSuffix } from '../formatResult';
 
 /** A large value followed by its small unit. */
-export function ResultValue({ value, type, variant = 'heading', ...props }) {
-  const suffix = getValueSuffix(type);
+export function ResultValue({ value, type, decimalCount, variant = 'heading', ...props }) {
+  const valueText = formatValue(value, type, decimalCount);
+  const suffix = getValueSuffix(type, valueText);
   return (
     <AppText variant={variant} align="right" {...props}>
-      {formatValue(value, type)}
+      {valueText}
       {suffix !== '' && (
         <AppText variant="detail" color="textSecondary">
           {` ${suffix}`}

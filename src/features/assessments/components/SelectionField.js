@@ -15,6 +15,7 @@ import { hasEveryItem, toggleItems } from '../../../utils/collections';
  * @param presets List of `{key, title, icon, ids}`, each a chip that toggles all of its ids.
  * @param renderChecklist Receives `{selectedIds, onChange}` and returns the sheet's list.
  * @param createAction `{title, onPress}` of the sheet's button for an item that does not exist yet.
+ * @param onChosen Optional; called after Done or a preset, if anything is selected.
  */
 export function SelectionField({
   control,
@@ -23,6 +24,7 @@ export function SelectionField({
   presets,
   renderChecklist,
   createAction,
+  onChosen,
   ...fieldProps
 }) {
   const { field, fieldState } = useController({ control, name });
@@ -31,6 +33,14 @@ export function SelectionField({
     field.onChange([...field.value, ...createdItems.map(item => item.id)]),
   );
   const closeSheet = () => setIsSheetVisible(false);
+
+  function finishChoice(ids) {
+    closeSheet();
+    field.onChange(ids);
+    if (ids.length > 0) {
+      onChosen?.();
+    }
+  }
 
   function createItem() {
     closeSheet();
@@ -53,7 +63,7 @@ export function SelectionField({
               key={key}
               role="checkbox"
               isSelected={hasEveryItem(field.value, ids)}
-              onPress={() => field.onChange(toggleItems(field.value, ids))}
+              onPress={() => finishChoice(toggleItems(field.value, ids))}
               {...chipProps}
             />
           ))}
@@ -67,7 +77,11 @@ export function SelectionField({
         footer={
           <View style={styles.buttons}>
             <Button variant="secondary" title={createAction.title} onPress={createItem} />
-            <Button title="Done" onPress={closeSheet} style={styles.doneButton} />
+            <Button
+              title="Done"
+              onPress={() => finishChoice(field.value)}
+              style={styles.doneButton}
+            />
           </View>
         }
       >

@@ -10,12 +10,11 @@ import { RouteName } from '../../../navigation/routeNames';
 import { useServices } from '../../../services/ServicesContext';
 import { getToday } from '../../../utils/dates';
 import { formatCount } from '../../../utils/text';
-import { useGetDraftQuery } from '../../drafts/draftsApi';
-import { useGetBatchOptionsQuery } from '../assessmentsApi';
-import { BATCH_DRAFT_KEY, countEntries, createBatchValues } from '../batchForm';
+import { useGetBatchOptionsQuery, useGetBatchSourcesQuery } from '../assessmentsApi';
+import { createBatchValues, hasBatchEntry } from '../batchForm';
 import { BatchDraftBanner } from '../components/BatchDraftBanner';
 import { BatchForm } from '../components/BatchForm';
-import { NewBestsSummary } from '../components/NewBestsSummary';
+import { openStoredDay, resumeBatchValues } from '../reopenedDay';
 
 const SCREEN_TITLE = 'Record assessments';
 
@@ -29,36 +28,43 @@ function Prompt(props) {
   );
 }
 
-function BatchEntry({ options, draft, continuesDraft, ...preselection }) {
+function formatSavedMessage({ results, storedDate }) {
+  return storedDate ? 'Testing day saved' : `${formatCount(results.length, 'result')} saved`;
+}
+
+function BatchEntry({ options, draft, draftDayResults, dayResults, params }) {
+  const { continuesDraft, storedDate, ...preselection } = params;
   const navigation = useNavigation();
   const { clock } = useServices();
   const showToast = useToast();
-  const [initialValues, setInitialValues] = useState(
-    continuesDraft && draft ? draft.content : null,
-  );
-  const [outcome, setOutcome] = useState(null);
+  const resumeDraft = () => resumeBatchValues(draft, draftDayResults, options);
 
-  // There is one draft, so a new batch waits until typed results are continued or discarded.
-  const hasDraftEntries = draft !== undefined && countEntries(draft.content.texts) > 0;
-  if (initialValues === null && !hasDraftEntries) {
-    setInitialValues(createBatchValues({ today: getToday(clock), options, ...preselection }));
+  // There is one draft, so another day waits until the draft is continued or discarded.
+  function findInitialValues() {
+    if (draft && hasBatchEntry(draft.content, options)) {
+      const isSameDay = storedDate && storedDate === draft.content.storedDay?.date;
+      return continuesDraft || isSameDay ? resumeDraft() : null;
+    }
+    const values = createBatchValues({ today: getToday(clock), options, ...preselection });
+    return storedDate
+      ? openStoredDay({ ...values, date: storedDate }, dayResults, options)
+      : values;
   }
 
-  const reportOutcome = useCallback(
-    savedOutcome => {
-      if (savedOutcome.newBests.length > 0) {
-        setOutcome(savedOutcome);
-      } else {
-        showToast({ message: `${formatCount(savedOutcome.resultCount, 'result')} saved` });
-        navigation.goBack();
-      }
+  const [initialValues, setInitialValues] = useState(null);
+  const foundValues = initialValues === null ? findInitialValues() : null;
+  if (foundValues) {
+    setInitialValues(foundValues);
+  }
+
+  const showReport = useCallback(
+    batch => {
+      showToast({ message: formatSavedMessage(batch) });
+      navigation.popTo(RouteName.TESTING_DAY, { date: batch.date });
     },
     [navigation, showToast],
   );
 
-  if (outcome) {
-    return <NewBestsSummary outcome={outcome} players={options.players} />;
-  }
   if (options.players.length === 0) {
     return (
       <Prompt
@@ -81,22 +87,22 @@ function BatchEntry({ options, draft, continuesDraft, ...preselection }) {
         title="Pick up where you left off?"
         message="Continue the results you were entering, or discard them to start again."
       >
-        <BatchDraftBanner onContinue={() => setInitialValues(draft.content)} />
+        <BatchDraftBanner onContinue={() => setInitialValues(resumeDraft())} />
       </Prompt>
     );
   }
-  return <BatchForm options={options} initialValues={initialValues} onSaved={reportOutcome} />;
+  return <BatchForm options={options} initialValues={initialValues} onSaved={showReport} />;
 }
 
-/** Params, all optional: `playerIds` or a `leagueId`, and `typeIds`, to preselect, or `continuesDraft`. */
-export function BatchEntryScreen({ route }) {
-  const optionsQuery = useGetBatchOptionsQuery();
-  const draftQuery = useGetDraftQuery(BATCH_DRAFT_KEY);
-  // QueryState treats null data as a deleted record, but having no draft is the usual case.
-  const queries = draftQuery.data === null ? [optionsQuery] : [optionsQuery, draftQuery];
+/**
+ * Params, all optional: `playerIds` or a `leagueId`, and `typeIds`, to preselect; the `storedDate`
+ * of a day to reopen; or `continuesDraft`.
+ */
+export function BatchEntryScreen({ route: { params = {} } }) {
+  const sourcesQuery = useGetBatchSourcesQuery(params.storedDate ?? null);
   return (
-    <QueryState queries={queries} screenTitle={SCREEN_TITLE}>
-      {(options, draft) => <BatchEntry options={options} draft={draft} {...route.params} />}
+    <QueryState queries={[useGetBatchOptionsQuery(), sourcesQuery]} screenTitle={SCREEN_TITLE}>
+      {(options, sources) => <BatchEntry options={options} params={params} {...sources} />}
     </QueryState>
   );
 }

@@ -9,7 +9,7 @@ import { RouteName } from '../../../navigation/routeNames';
 import { SCREEN_GUTTER } from '../../../theme';
 import { useGetPlayerQuery } from '../../players/playersApi';
 import { useGetPersonalBestsQuery } from '../assessmentsApi';
-import { MetricResultList, TestingDayList } from '../components/HistoryList';
+import { MetricResultList, DayResultsList } from '../components/HistoryList';
 import { formatTypeLabel } from '../formatResult';
 import { useResultEditor } from '../useResultEditor';
 
@@ -46,7 +46,7 @@ function ResultHistory({ personalBests, initialTypeId }) {
       {selectedBest ? (
         <MetricResultList key={typeId} personalBest={selectedBest} onEditResult={editResult} />
       ) : (
-        <TestingDayList personalBests={personalBests} onEditResult={editResult} />
+        <DayResultsList personalBests={personalBests} onEditResult={editResult} />
       )}
       {resultEditor}
     </>

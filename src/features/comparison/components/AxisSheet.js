@@ -27,11 +27,11 @@ function explainStatus({ standing, values }, player) {
   }
 }
 
-function ResultSummary({ axis: { type, standing } }) {
+function ResultSummary({ axis: { type, standing, decimalCount } }) {
   return (
     <View style={styles.summary}>
       <View accessible style={styles.result}>
-        <AppText variant="hero">{formatResult(standing.value, type)}</AppText>
+        <AppText variant="hero">{formatResult(standing.value, type, decimalCount)}</AppText>
         <AppText variant="detail" color="textSecondary">
           {formatDate(standing.date)}
         </AppText>

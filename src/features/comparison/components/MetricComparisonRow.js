@@ -14,7 +14,7 @@ export function MetricComparisonRow({ radar: { player, otherPlayer }, axis, onPr
   const series = listSeries(axis);
   const players = [player, otherPlayer];
   const resultTexts = series.map(
-    ({ standing }, index) => `${players[index].name}: ${describeResult(standing, axis.type)}`,
+    ({ standing }, index) => `${players[index].name}: ${describeResult(standing, axis)}`,
   );
   return (
     <Touchable
@@ -34,7 +34,7 @@ export function MetricComparisonRow({ radar: { player, otherPlayer }, axis, onPr
           return (
             <View key={color} style={styles.fill}>
               <AppText variant="subheading" color={color} align={align}>
-                {formatResult(standing.value, axis.type)}
+                {formatResult(standing.value, axis.type, axis.decimalCount)}
               </AppText>
               <AppText variant="caption" color="textSecondary" align={align}>
                 {joinDetails(

@@ -7,8 +7,7 @@ import { Touchable } from '../../../components/Touchable';
 import { createStyleHook, radii, SCREEN_GUTTER, spacing } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
 import { getCategory } from '../../assessments/categories';
-import { getEntryUnit } from '../../assessments/formatResult';
-import { formatAxisLabel } from '../radarMetrics';
+import { formatDistinctName, getEntryUnit } from '../../assessments/formatResult';
 
 // Without this distance the list's pan gesture takes every touch from its scroll view on Android.
 const DRAG_ACTIVATION_DISTANCE = 12;
@@ -16,7 +15,7 @@ const DRAG_ACTIVATION_DISTANCE = 12;
 function MetricOrderRow({ type, types, isDragged, onDragStart, onChange }) {
   const styles = useStyles();
   const index = types.indexOf(type);
-  const label = formatAxisLabel(type, types);
+  const label = formatDistinctName(type, types);
   const otherTypes = types.filter(other => other !== type);
 
   function moveMetric(targetIndex) {

@@ -2,12 +2,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { StatStrip } from '../../../components/StatStrip';
 import { spacing } from '../../../theme';
+import { countDecimals } from '../../../utils/numberFormatting';
 import { formatResult } from '../../assessments/formatResult';
 import { DistributionLine } from './DistributionLine';
 
 /** The spread, median and best of the population's values on `axis`. */
 export function PopulationSummary({ axis }) {
-  const { type, values, median, best } = axis;
+  const { type, values, median, best, decimalCount } = axis;
   return (
     <View style={styles.summary}>
       <View>
@@ -25,8 +26,11 @@ export function PopulationSummary({ axis }) {
         valueVariant="bodyStrong"
         items={[
           { label: 'Assessed', value: values.length },
-          { label: 'Median', value: formatResult(median, type) },
-          { label: 'Best', value: formatResult(best, type) },
+          {
+            label: 'Median',
+            value: formatResult(median, type, Math.max(decimalCount, countDecimals([median]))),
+          },
+          { label: 'Best', value: formatResult(best, type, decimalCount) },
         ]}
       />
     </View>

@@ -9,10 +9,10 @@ import { joinDetails } from '../../../utils/text';
 import { formatResult } from '../../assessments/formatResult';
 
 /** A row of selectMetricRanking. `series` (see series.js) highlights a compared player. */
-export function RankingRow({ row, type, series, onPress }) {
+export function RankingRow({ row, axis: { type, decimalCount }, series, onPress }) {
   const { colors } = useAppTheme();
   const isRanked = row.rank !== null;
-  const valueText = formatResult(row.value, type);
+  const valueText = formatResult(row.value, type, decimalCount);
   const detail = joinDetails(
     isRanked ? formatDate(row.date) : 'No data',
     !row.active && 'Inactive',

@@ -38,7 +38,7 @@ function RankingHeader({ axis, comparedSeries, memberIds }) {
             leading={<Icon name="circle" size={14} color={color} />}
             trailing={
               <AppText variant="heading" color={color}>
-                {formatResult(standing.value, axis.type)}
+                {formatResult(standing.value, axis.type, axis.decimalCount)}
               </AppText>
             }
           />
@@ -98,7 +98,7 @@ function Ranking({ ranking: { player, otherPlayer, population, axis, rows } }) {
       renderItem={({ item: row }) => (
         <RankingRow
           row={row}
-          type={axis.type}
+          axis={axis}
           series={comparedSeries.find(series => series.player.id === row.id)}
           onPress={() => navigation.push(RouteName.PLAYER_PROFILE, { playerId: row.id })}
         />

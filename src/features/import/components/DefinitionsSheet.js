@@ -5,10 +5,7 @@ import { Button } from '../../../components/Button';
 import { ChoiceField } from '../../../components/form/ChoiceField';
 import { ToggleField } from '../../../components/form/ToggleField';
 import { spacing } from '../../../theme';
-import {
-  DIRECTION_OPTIONS,
-  VALUE_TYPE_OPTIONS as ASSESSMENT_VALUE_TYPE_OPTIONS,
-} from '../../assessments/assessmentTypeSchema';
+import { DIRECTION_OPTIONS, RESULT_TYPE_OPTIONS } from '../../assessments/assessmentTypeSchema';
 import { getValueSuffix } from '../../assessments/formatResult';
 import { VALUE_TYPE_OPTIONS } from '../../sports/statSchema';
 import { addChoices } from '../planning/choices';
@@ -32,7 +29,7 @@ function DefinitionFields({ control, definition, isStat }) {
         <ChoiceField
           control={control}
           name={`${path}.valueType`}
-          options={isStat ? VALUE_TYPE_OPTIONS : ASSESSMENT_VALUE_TYPE_OPTIONS}
+          options={isStat ? VALUE_TYPE_OPTIONS : RESULT_TYPE_OPTIONS}
         />
       )}
       <ChoiceField control={control} name={`${path}.higherIsBetter`} options={DIRECTION_OPTIONS} />

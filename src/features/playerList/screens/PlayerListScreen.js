@@ -25,7 +25,14 @@ export function PlayerListScreen({ navigation }) {
   const actions = (
     <>
       {playersQuery.data?.length > 0 && (
-        <IconButton {...layoutToggle} onPress={() => setLayout(nextLayout)} />
+        <>
+          <IconButton
+            icon="clipboard-text-clock-outline"
+            label="Past testing days"
+            onPress={() => navigation.navigate(RouteName.TESTING_DAYS)}
+          />
+          <IconButton {...layoutToggle} onPress={() => setLayout(nextLayout)} />
+        </>
       )}
       <IconButton icon="plus" label="New player" onPress={openEditor} />
     </>

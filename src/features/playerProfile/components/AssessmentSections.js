@@ -5,8 +5,8 @@ import { RowCard } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { RouteName } from '../../../navigation/routeNames';
+import { DayResultsCard } from '../../assessments/components/DayResultsCard';
 import { PersonalBestRow } from '../../assessments/components/PersonalBestRow';
-import { TestingDayCard } from '../../assessments/components/TestingDayCard';
 import { groupResultsByDate } from '../../assessments/resultHistory';
 import { useResultEditor } from '../../assessments/useResultEditor';
 
@@ -46,7 +46,7 @@ export function AssessmentSections({ playerId, personalBests }) {
               onPress={() => openHistory()}
             />
           </SectionHeading>
-          <TestingDayCard day={latestDay} onEditResult={editResult} />
+          <DayResultsCard day={latestDay} onEditResult={editResult} />
         </>
       )}
       {resultEditor}

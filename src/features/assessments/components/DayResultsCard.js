@@ -6,7 +6,7 @@ import { formatFullDate } from '../../../utils/dates';
 import { ResultRow } from './ResultRow';
 
 /** `day` comes from groupResultsByDate. */
-export function TestingDayCard({ day, onEditResult }) {
+export function DayResultsCard({ day, onEditResult }) {
   return (
     <RowCard>
       <AppText role="heading" variant="labelStrong" color="accentText" style={styles.date}>

@@ -1,9 +1,12 @@
-import { findDayValue } from '../assessments/personalBests';
+import { findDayValue } from './personalBests';
+
+// Later than every date.
+const MAX_DATE = '9999';
 
 // The results of the type bound to ?1 and the player `member.value`. Each subquery that uses this
 // costs one seek on AssessmentResultByTypeAndPlayer.
 const MEMBER_RESULTS_SQL = 'FROM AssessmentResult WHERE typeId = ?1 AND playerId = member.value';
-const LATEST_DATE_SQL = `(SELECT max(date) ${MEMBER_RESULTS_SQL})`;
+const LATEST_DATE_SQL = `(SELECT max(date) ${MEMBER_RESULTS_SQL} AND date < ?3)`;
 const LATEST_ATTEMPTS_SQL = `(SELECT json_group_array(value) ${MEMBER_RESULTS_SQL}
   AND date = ${LATEST_DATE_SQL})`;
 
@@ -13,7 +16,7 @@ export async function selectLatestValues({ database }, { type, playerIds }) {
   const [{ attemptLists }] = await database.selectRows(
     `SELECT '[' || ifnull(group_concat(${LATEST_ATTEMPTS_SQL}), '') || ']' AS attemptLists
      FROM json_each(?2) AS member`,
-    [type.id, JSON.stringify(playerIds)],
+    [type.id, JSON.stringify(playerIds), MAX_DATE],
   );
   return JSON.parse(attemptLists)
     .filter(attempts => attempts.length > 0)
@@ -21,11 +24,14 @@ export async function selectLatestValues({ database }, { type, playerIds }) {
 }
 
 /** Returns `{playerId, value, date}` of the latest day of each of `playerIds` who has one. */
-export async function selectLatestResults({ database }, { type, playerIds }) {
+export async function selectLatestResults(
+  { database },
+  { type, playerIds, beforeDate = MAX_DATE },
+) {
   const rows = await database.selectRows(
     `SELECT member.value AS playerId, ${LATEST_DATE_SQL} AS date, ${LATEST_ATTEMPTS_SQL} AS attempts
      FROM json_each(?2) AS member`,
-    [type.id, JSON.stringify(playerIds)],
+    [type.id, JSON.stringify(playerIds), beforeDate],
   );
   return rows
     .filter(row => row.date !== null)

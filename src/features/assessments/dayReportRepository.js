@@ -1,0 +1,70 @@
+import { groupBy } from '../../utils/collections';
+import { selectPlayers } from '../players/playersRepository';
+import { selectTypeDefinitions } from './assessmentTypesRepository';
+import { computeBodyWeightMultiple, listWeighings } from './bodyWeight';
+import { computeDayReport } from './dayReport';
+import { addDayValues } from './personalBests';
+
+/** Returns the days (see addDayValues) of `type` for each of `playerIds`, in the same order. */
+async function selectDayLists({ database }, type, playerIds) {
+  // SQLite returns one JSON cell per player much faster than one row per result.
+  const rows = await database.selectRows(
+    `SELECT (SELECT json_group_array(json_array(date, value)) FROM (
+        SELECT date, value FROM AssessmentResult
+        WHERE typeId = ? AND playerId = member.value ORDER BY date, id)) AS results
+    FROM json_each(?) AS member ORDER BY member.key`,
+    [type.id, JSON.stringify(playerIds)],
+  );
+  return rows.map(row => {
+    const days = [...groupBy(JSON.parse(row.results), ([date]) => date)].map(([date, results]) => ({
+      date,
+      attempts: results.map(([, value]) => value),
+    }));
+    return addDayValues(days, type);
+  });
+}
+
+async function selectWeighingLists(services, types, playerIds) {
+  const weightTypes = types.filter(type => type.isBodyWeight);
+  const dayLists = await Promise.all(
+    weightTypes.map(type => selectDayLists(services, type, playerIds)),
+  );
+  return playerIds.map((_id, playerIndex) =>
+    listWeighings(weightTypes.map((type, index) => ({ type, days: dayLists[index][playerIndex] }))),
+  );
+}
+
+async function selectTestedPlayers(services, { date, typeId }) {
+  const rows = await services.database.selectRows(
+    'SELECT DISTINCT playerId FROM AssessmentResult WHERE date = ? AND typeId = ?',
+    [date, typeId],
+  );
+  const testedIds = new Set(rows.map(row => row.playerId));
+  return (await selectPlayers(services)).filter(player => testedIds.has(player.id));
+}
+
+/**
+ * Returns the `type` of `typeId` with its report for `date` (see computeDayReport), or null when it
+ * has no result on that date. Each row also has `playerId`, `name` and `bodyWeightMultiple`.
+ */
+export async function selectDayReport(services, { date, typeId }) {
+  const players = await selectTestedPlayers(services, { date, typeId });
+  if (players.length === 0) {
+    return null;
+  }
+  const types = await selectTypeDefinitions(services);
+  const type = types.find(({ id }) => id === typeId);
+  const playerIds = players.map(player => player.id);
+  const dayLists = await selectDayLists(services, type, playerIds);
+  const weighingLists = type.isLift ? await selectWeighingLists(services, types, playerIds) : [];
+  const reportedPlayers = players.map((player, index) => {
+    const days = dayLists[index].filter(day => day.date <= date);
+    return {
+      playerId: player.id,
+      name: player.displayName,
+      bodyWeightMultiple: computeBodyWeightMultiple({ type, ...days.at(-1) }, weighingLists[index]),
+      days,
+    };
+  });
+  return { type, ...computeDayReport(type, reportedPlayers) };
+}

@@ -1,0 +1,35 @@
+import { countDecimals } from '../../utils/numberFormatting';
+import { capitalizeText } from '../../utils/text';
+import { Verdict } from './dayReport';
+import { describeChange, getChangeWord } from './formatResult';
+
+export const VERDICT_COLORS = {
+  [Verdict.BETTER]: 'success',
+  [Verdict.WITHIN_NOISE]: 'textSecondary',
+  [Verdict.WORSE]: 'error',
+};
+
+/** Returns "Faster" or "Better" for Verdict.BETTER, and "Slower" or "Worse" for Verdict.WORSE. */
+export function formatVerdict(verdict, type) {
+  const isIncrease = (verdict === Verdict.BETTER) === type.higherIsBetter;
+  return capitalizeText(getChangeWord(isIncrease ? 1 : -1, type));
+}
+
+/** Returns the decimals of a report's `values`, and those of its `estimates`, which need at least one. */
+export function countReportDecimals({ rows }) {
+  const values = countDecimals(rows.flatMap(row => [row.value, row.previousValue]));
+  return { values, estimates: Math.max(values, 1) };
+}
+
+/** Returns a row's verdict in words or, without one, its change. */
+export function describeRowChange({ change, verdict }, type, decimalCount) {
+  if (change === null) {
+    return 'First result';
+  }
+  if (verdict === null) {
+    return describeChange(change, type, decimalCount);
+  }
+  return verdict === Verdict.WITHIN_NOISE
+    ? 'Within normal variation'
+    : formatVerdict(verdict, type);
+}
