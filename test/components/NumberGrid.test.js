@@ -151,6 +151,14 @@ test('a blank cell shows its derived value', async () => {
   expect(screen.getByLabelText('Maya, Points: 6, from the other stats')).toBeOnTheScreen();
 });
 
+test('plus counts on from a derived value', async () => {
+  await typeCell('Maya', 'Goals', '2');
+  await pressControl(/^Maya, Points:/);
+  await pressControl('Add one');
+
+  expect(screen.getByLabelText('Maya, Points: 7')).toBeOnTheScreen();
+});
+
 test('a total adds typed values, and derived ones where nothing is typed', async () => {
   await typeCell('Maya', 'Goals', '2');
   await typeCell('Theo', 'Goals', '1');

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStyleHook, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
 import { stepCellText } from '../../utils/gridTexts';
-import { describeInput, describeValue } from '../../utils/numberFormatting';
+import { describeInput, describeValue, formatValueInput } from '../../utils/numberFormatting';
 import { formatCount, joinDetails } from '../../utils/text';
 import { AppText } from '../AppText';
 import { FieldError } from '../form/Field';
@@ -22,10 +22,15 @@ function BarKey({ icon, isAccented, ...props }) {
   );
 }
 
-const StepAndMoveKeys = memo(function StepAndMoveKeysView({ grid }) {
+const StepAndMoveKeys = memo(function StepAndMoveKeysView({ grid, derivedValue }) {
   const { key, column } = grid.focusedCell;
   const isTally = column.valueType === 'count' && !column.notation;
-  const addStep = step => grid.setCellText(key, stepCellText(grid.getCellText(key), column, step));
+
+  function addStep(step) {
+    const text = grid.getCellText(key) || formatValueInput(derivedValue, column);
+    grid.setCellText(key, stepCellText(text, column, step));
+  }
+
   return (
     <>
       <BarKey icon="minus" label="Subtract one" onPress={() => addStep(-1)} />
@@ -86,7 +91,7 @@ function FocusedCellBar({ grid }) {
       </View>
       <View style={styles.keys}>
         <FillKey fill={fill} />
-        <StepAndMoveKeys grid={grid} />
+        <StepAndMoveKeys grid={grid} derivedValue={cell.derivedValue} />
       </View>
     </View>
   );
