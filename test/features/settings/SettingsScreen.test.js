@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import packageManifest from '../../../package.json';
 import { createBackupText } from '../../builders/backupBuilders';
+import { createPlayers } from '../../builders/playerBuilders';
 import { createTestServices } from '../../support/createTestServices';
 import { pressControl, renderApp } from '../../support/renderApp';
 
@@ -48,6 +49,13 @@ describe('the Backup row', () => {
   test('says when there is no backup', async () => {
     await openSettings();
     expect(await screen.findByText('No backup yet')).toBeOnTheScreen();
+  });
+
+  test('counts the changes since the last backup', async () => {
+    await createBackupText(services);
+    await createPlayers(services, ['Amir', 'Mei']);
+    await openSettings();
+    expect(await screen.findByText('2 changes since the last backup')).toBeOnTheScreen();
   });
 
   test('shows the time of the last backup', async () => {

@@ -16,7 +16,8 @@ export function RestorePointCard({ restorePoint }) {
   const replaceData = useDataReplacement();
   const runWrite = useWriteAction();
   const [undoRestore, { isLoading: isUndoing }] = useUndoRestoreMutation();
-  const [deleteRestorePoint] = useDeleteRestorePointMutation();
+  const [deleteRestorePoint, { isLoading: isDeleting }] = useDeleteRestorePointMutation();
+  const isBusy = isUndoing || isDeleting;
   const replacedTime = formatTimestamp(restorePoint.replacedAt);
   const contents = formatSummary(restorePoint.summary);
 
@@ -48,12 +49,13 @@ export function RestorePointCard({ restorePoint }) {
     <Card style={styles.card}>
       <ListRow
         title={`Before ${replacedTime}`}
-        detail={contents}
+        detail={isDeleting ? 'Deleting…' : contents}
         trailing={
           <IconButton
             icon="delete-outline"
             label={`Delete the data replaced on ${replacedTime}`}
             variant="plain"
+            isDisabled={isBusy}
             onPress={confirmDeletion}
           />
         }
@@ -63,7 +65,7 @@ export function RestorePointCard({ restorePoint }) {
         icon="undo"
         variant="secondary"
         isBusy={isUndoing}
-        isDisabled={isUndoing}
+        isDisabled={isBusy}
         onPress={confirmUndo}
       />
     </Card>

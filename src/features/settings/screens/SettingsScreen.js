@@ -4,6 +4,7 @@ import { ScreenScrollView } from '../../../components/ScreenContent';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { RouteName } from '../../../navigation/routeNames';
 import { formatTimestamp } from '../../../utils/dates';
+import { formatCount } from '../../../utils/text';
 import { useGetBackupStatusQuery } from '../../backup/backupApi';
 import { LinkRow } from '../components/LinkRow';
 import { ThemePicker } from '../components/ThemePicker';
@@ -12,9 +13,12 @@ function describeLastBackup(status) {
   if (status === undefined) {
     return 'Save or restore everything';
   }
-  return status.lastBackupAt
-    ? `Last backup ${formatTimestamp(status.lastBackupAt)}`
-    : 'No backup yet';
+  if (status.lastBackupAt === null) {
+    return 'No backup yet';
+  }
+  return status.changeCount > 0
+    ? `${formatCount(status.changeCount, 'change')} since the last backup`
+    : `Last backup ${formatTimestamp(status.lastBackupAt)}`;
 }
 
 export function SettingsScreen() {
