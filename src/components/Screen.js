@@ -38,7 +38,14 @@ export function TabScreen({ title, ...props }) {
  * A pushed screen with a back button, or with a close button when `isClosable`. Its titles are cut
  * to one line each, unless it `wrapsTitles`.
  */
-export function Screen({ title, subtitle, isClosable, wrapsTitles, ...props }) {
+export function Screen({
+  title,
+  subtitle,
+  isClosable,
+  titleVariant = 'heading',
+  wrapsTitles,
+  ...props
+}) {
   const styles = useStyles();
   const navigation = useNavigation();
   const lineCount = wrapsTitles ? undefined : 1;
@@ -51,7 +58,7 @@ export function Screen({ title, subtitle, isClosable, wrapsTitles, ...props }) {
       />
       <View style={styles.titles}>
         {title ? (
-          <AppText role="heading" variant="heading" numberOfLines={lineCount}>
+          <AppText role="heading" variant={titleVariant} numberOfLines={lineCount}>
             {title}
           </AppText>
         ) : null}

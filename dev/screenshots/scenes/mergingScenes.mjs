@@ -39,7 +39,7 @@ export const scenes = [
     name: 'merge-conflicts-long-names',
     dataset: 'longNames',
     async open(preview) {
-      await preview.navigate('MergePlayers', { keptId: 1, removedId: 2 });
+      await preview.navigate('MergePlayers', { keptId: 1, removedId: 3 });
       await preview.press('Merge players');
       await preview.waitForText('still to choose');
     },

@@ -1,4 +1,3 @@
-import { sortByName } from '../../utils/text';
 import { selectAdjustedImpact } from '../analysis/impact/adjustedImpactRepository';
 import { applyAdjustment } from '../analysis/impact/applyAdjustment';
 import { selectImpact } from '../analysis/impact/impactRepository';
@@ -6,17 +5,21 @@ import { selectRadar } from '../comparison/radarRepository';
 import { computeRecord } from '../games/gameRecord';
 import { selectGames } from '../games/gamesRepository';
 import { selectLeague } from '../leagues/leaguesRepository';
+import { selectRoster } from '../leagues/rosterRepository';
 
 const IMPACT_ROW_COUNT = 3;
 
 /** Returns the `{id, name}` of each roster player who has an assessment result, by name. */
-async function selectAssessedPlayers({ database }, leagueId) {
-  const players = await database.selectRows(
-    `SELECT id, name FROM RosterEntry AS entry JOIN Player ON Player.id = entry.playerId
-    WHERE leagueId = ? AND EXISTS (SELECT 1 FROM AssessmentResult WHERE playerId = Player.id)`,
+async function selectAssessedPlayers(services, leagueId) {
+  const rows = await services.database.selectRows(
+    `SELECT playerId FROM RosterEntry AS entry
+    WHERE leagueId = ? AND EXISTS (SELECT 1 FROM AssessmentResult WHERE playerId = entry.playerId)`,
     [leagueId],
   );
-  return sortByName(players);
+  const assessedIds = new Set(rows.map(row => row.playerId));
+  return (await selectRoster(services, leagueId))
+    .filter(({ id }) => assessedIds.has(id))
+    .map(({ id, displayName }) => ({ id, name: displayName }));
 }
 
 /** Prefers `playerId`, then the highest impact row, among the players who have a result. */

@@ -58,8 +58,11 @@ test('typing narrows the opponent chips', async () => {
 });
 
 test('players with the same name are told apart by position', async () => {
-  const namesake = await createPlayer(services, { name: 'Theo Lind', positions: ['Goalkeeper'] });
-  await addToRoster(services, { leagueId: league.id, playerIds: [namesake.id] });
+  const sameNamePlayer = await createPlayer(services, {
+    name: 'Theo Lind',
+    positions: ['Goalkeeper'],
+  });
+  await addToRoster(services, { leagueId: league.id, playerIds: [sameNamePlayer.id] });
 
   await openEditor();
 

@@ -10,7 +10,7 @@ beforeEach(async () => {
   services = await createTestServices();
 });
 
-test('a card shows the sport, season, game count and record', async () => {
+test('a card shows the sport, season, game count and labelled record', async () => {
   const league = await createLeague(services);
   await recordGame(services, { leagueId: league.id, result: 'W' });
   await recordGame(services, { leagueId: league.id, result: 'D' });
@@ -18,7 +18,7 @@ test('a card shows the sport, season, game count and record', async () => {
   await renderApp(services);
 
   const card = await screen.findByRole('button', { name: /^Northside Rovers/ });
-  expect(card).toHaveTextContent(/Soccer · 2026\/27.*1–0–1.*2 games/);
+  expect(card).toHaveTextContent(/Soccer · 2026\/27 · 2\sgames.*1–0–1Won–lost–drawn/);
 });
 
 test('the first run leads to restoring a backup', async () => {

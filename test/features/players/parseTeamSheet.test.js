@@ -35,6 +35,7 @@ test.each([
   '7. Maya Okafor (GK)',
   '#7 - Maya Okafor - GK',
   'GK: 7 Maya Okafor',
+  '7\nMaya Okafor GK',
   'Maya Okafor #7 GK',
   'Maya Okafor (7): GK',
 ])('reads the number, name and position of %p', text => {
@@ -69,6 +70,10 @@ test('a last column after a full name is a position', () => {
   expect(parseTeamSheet('4\tLi Wei\tStopper')).toMatchObject([
     { name: 'Li Wei', position: 'Stopper' },
   ]);
+});
+
+test('a number that belongs to nobody is shown as left out', () => {
+  expect(parseTeamSheet('Li Wei\t4\t12').at(-1)).toMatchObject({ name: '12', isHeading: true });
 });
 
 test('any text gives names without surrounding spaces', () => {

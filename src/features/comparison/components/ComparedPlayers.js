@@ -3,6 +3,7 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { spacing } from '../../../theme';
+import { useGetPlayersQuery } from '../../players/playersApi';
 import { FIRST_SERIES, SECOND_SERIES } from './series';
 
 function PlayerName({ name, color }) {
@@ -18,17 +19,20 @@ function PlayerName({ name, color }) {
 
 /** The legend of the Compare screen. The second name is the button that changes that player. */
 export function ComparedPlayers({ radar: { player, otherPlayer }, onChoosePlayer }) {
+  const { data: players = [] } = useGetPlayersQuery();
+  const getName = ({ id, name }) => players.find(other => other.id === id)?.displayName ?? name;
+  const otherName = otherPlayer && getName(otherPlayer);
   return (
     <View style={styles.row}>
       <Card style={styles.player}>
-        <PlayerName name={player.name} color={FIRST_SERIES.color} />
+        <PlayerName name={getName(player)} color={FIRST_SERIES.color} />
       </Card>
       <Card
-        label={`Compare with: ${otherPlayer?.name ?? 'nobody yet'}`}
+        label={`Compare with: ${otherName ?? 'nobody yet'}`}
         onPress={onChoosePlayer}
         style={styles.player}
       >
-        <PlayerName name={otherPlayer?.name ?? 'Choose…'} color={SECOND_SERIES.color} />
+        <PlayerName name={otherName ?? 'Choose…'} color={SECOND_SERIES.color} />
         <Icon name="chevron-down" size={18} color="textSecondary" />
       </Card>
     </View>

@@ -23,7 +23,7 @@ export function GroupCard({ group, players, onPress }) {
       />
       {members.length > 0 && (
         <AppText variant="detail" color="textSecondary" numberOfLines={2} style={styles.names}>
-          {members.map(member => member.name).join(', ')}
+          {members.map(member => member.displayName).join(', ')}
         </AppText>
       )}
     </Card>

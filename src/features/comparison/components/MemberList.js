@@ -11,7 +11,7 @@ import { formatPositions } from '../../players/positions';
 function renderMember({ item: player }) {
   return (
     <ListRow
-      title={player.name}
+      title={player.displayName}
       detail={formatPositions(player)}
       leading={<Avatar name={player.name} />}
       trailing={player.active ? null : <Badge text="Inactive" />}

@@ -10,7 +10,7 @@ import { toggleItem } from '../../../utils/collections';
 import { AddPlayersSheet } from '../../leagues/components/AddPlayersSheet';
 import { formatShirtNumber } from '../../players/displayNames';
 
-/** "#7 Maya" or "Noah (guest)". A `name` that tells namesakes apart may already end in the number. */
+/** "#7 Maya" or "Noah (guest)". A display name may already end in the number. */
 function formatChipText(player, name) {
   const number = formatShirtNumber(player);
   return [

@@ -39,7 +39,10 @@ export function LeagueCard({ league, onPress }) {
             {name}
           </AppText>
           <AppText variant="detail" color="textSecondary" numberOfLines={2}>
-            {detail}
+            {joinDetails(
+              detail,
+              hasGames && formatCount(record.gameCount, 'game').replace(' ', '\u00a0'),
+            )}
           </AppText>
         </View>
         <Icon name="chevron-right" color="textSecondary" />
@@ -50,9 +53,7 @@ export function LeagueCard({ league, onPress }) {
             {formatRecord(record)}
           </AppText>
           <AppText variant="detail" color="textSecondary">
-            {hasGames
-              ? joinDetails('Won–lost–drawn', formatCount(record.gameCount, 'game'))
-              : 'No games yet'}
+            {hasGames ? 'Won–lost–drawn' : 'No games yet'}
           </AppText>
         </View>
         {hasGames && <FormGuide results={recentResults} />}

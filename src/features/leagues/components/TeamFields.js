@@ -16,7 +16,8 @@ export function TeamFields({ control }) {
         control={control}
         name="teamName"
         label="Team name"
-        placeholder="Optional, replaces “Us” on scoreboards"
+        placeholder="Optional"
+        hint="Scoreboards show it instead of “Us”."
         autoCapitalize="words"
       />
       <Field label="Team colour">

@@ -21,7 +21,7 @@ function describeMatch({ player, shirtNumber, isLikelyMatch }) {
 /** Returns the `text` that says what saving does with `line`, and its `color`. */
 function describeStatus(line) {
   if (line.isDropped) {
-    return { text: line.isHeading ? 'Heading, left out' : 'Left out', color: 'textSecondary' };
+    return { text: line.isHeading ? 'Not a name, left out' : 'Left out', color: 'textSecondary' };
   }
   if (line.choice === undefined) {
     return {

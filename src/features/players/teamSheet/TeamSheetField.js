@@ -15,8 +15,8 @@ function summarizeLines({ lines, keptLines }) {
   const labelledCounts = [
     [newCount, 'new'],
     [validLines.length - newCount, 'matched'],
-    [keptLines.length - validLines.length, 'to check'],
-    [lines.length - keptLines.length, 'left out'],
+    [keptLines.length - validLines.length, 'to\u00a0check'],
+    [lines.length - keptLines.length, 'left\u00a0out'],
   ];
   return joinDetails(
     ...labelledCounts.map(([count, label]) => count > 0 && `${count}\u00a0${label}`),

@@ -6,11 +6,14 @@ const BULLET_PATTERN = /^[-–—*•·]+ ?/;
 const LIST_INDEX_PATTERN = /^(\d+) ?[.)]\s*/;
 const LABEL_PATTERN = /^([^:\t]+):\s*(.*)$/;
 const NUMBER_FIELD_PATTERN = /^#?(\d{1,3})\.?$/;
+// A table copied from a web page often has each number on a row of its own, above the name.
+const NUMBER_ROW_PATTERN = /^(#?\d{1,3}) *[\r\n]+(?=\p{L})/gmu;
 const FIELD_SEPARATOR_PATTERN = /(\t|[,;|]| [-–—] )/;
 const NAME_SUFFIX_PATTERN = /^(jr|sr|jnr|snr|ii|iii)\.?$/i;
 
 function splitRows(text) {
   return text
+    .replace(NUMBER_ROW_PATTERN, '$1\t')
     .split(/[\r\n\u2028\u2029]+/)
     .map(row => row.split('\t').map(cleanName).join('\t').trim().replace(BULLET_PATTERN, ''));
 }
@@ -52,6 +55,10 @@ function isSingleName(name) {
   return name.split(' ').slice(0, -1).every(isSurnameParticle);
 }
 
+function createHeading(text) {
+  return { name: text, shirtNumber: '', position: '', isHeading: true };
+}
+
 /** Groups the fields of one row into players, each with the `separator` that precedes its name. */
 function readPlayers(fields) {
   const players = [];
@@ -79,7 +86,8 @@ function readPlayers(fields) {
       leadingFields = {};
     }
   }
-  return players;
+  const strayNumber = leadingFields.shirtNumber;
+  return strayNumber ? [...players, createHeading(strayNumber)] : players;
 }
 
 /** Returns whether two of `players` read as "Okafor, Maya". */
@@ -112,8 +120,8 @@ function splitAtSemicolons(players) {
 }
 
 /**
- * Reads typed or pasted players as a list of `{name, shirtNumber, position}`, all text. A line such
- * as "Subs:" has `isHeading`. A name read from "Okafor, Maya" has `parts`: the two players that the
+ * Reads typed or pasted players as a list of `{name, shirtNumber, position}`, all text. "Subs:" or
+ * a stray number has `isHeading`. A name read from "Okafor, Maya" has `parts`: the two players that the
  * text would otherwise mean.
  */
 export function parseTeamSheet(text) {
@@ -124,7 +132,7 @@ export function parseTeamSheet(text) {
   const isCommaList = rows.some(({ groups }) => groups.some(players => players.length > 2));
 
   return rows.flatMap(({ heading, position = '', groups }) => [
-    ...(heading ? [{ name: heading, shirtNumber: '', position: '', isHeading: true }] : []),
+    ...(heading ? [createHeading(heading)] : []),
     ...groups
       .flatMap(players =>
         !isCommaList && isSurnameFirst(players) ? joinSurnameFirst(players) : players,
