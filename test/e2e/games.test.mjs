@@ -64,7 +64,7 @@ testPreview('half a game survives a reload and is saved with the rest', {}, asyn
   await openSoccerLeague(preview);
   await preview.press('Record a game');
   await preview.typeText('Opponent', 'Quarry Bank');
-  await preview.typeText('Our score', '2');
+  await preview.typeText('Our score', '20');
   await preview.press('Everyone');
   await preview.typeCell('Maya Okafor', 'Goals', '17');
   await waitUntilDraftStored(preview, '"17"');
@@ -79,9 +79,9 @@ testPreview('half a game survives a reload and is saved with the rest', {}, asyn
 
   assert.deepEqual(await selectNewestGame(preview), {
     opponent: 'Quarry Bank',
-    ourScore: 2,
+    ourScore: 20,
     theirScore: 4,
-    result: 'L',
+    result: 'W',
     values: [
       { player: 'Maya Okafor', stat: 'Goals', value: 17 },
       { player: 'Theo Lind', stat: 'Assists', value: 1 },

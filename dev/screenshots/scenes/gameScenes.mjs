@@ -47,13 +47,50 @@ async function leaveDraft(preview) {
 
 async function reviseLastGame(preview) {
   await editLastGame(preview, soccer);
-  await preview.typeText('Our score', '6');
+  await preview.typeText('Our score', '9');
   await preview.typeText('Venue', 'Kings Meadow');
   await preview.press('Everyone');
   await preview.typeCell('Maya Okafor', 'Goals', '4');
   await preview.typeCell('Maya Okafor', 'Assists', '2');
   await preview.press('Save game');
   await preview.waitForText('Revision 3');
+}
+
+async function typeShootout(preview) {
+  await startLineup(preview, soccer);
+  await preview.typeText('Our score', '2');
+  await preview.typeText('Their score', '2');
+  await preview.press('Add a shoot-out');
+  await preview.typeText('Our shoot-out score', '4');
+  await preview.typeText('Their shoot-out score', '3');
+}
+
+async function markForfeit(preview) {
+  await startGame(preview, soccer);
+  await preview.typeText('Opponent', 'Quarry Bank');
+  await preview.press('Forfeit', 'switch');
+  await preview.press('Win', 'radio');
+}
+
+/** Records a cup tie and a forfeit on one day. */
+async function recordTournament(preview) {
+  for (const fillEditor of [typeShootout, markForfeit]) {
+    await fillEditor(preview);
+    await preview.press('Save game');
+    await preview.getControl('Save game').waitFor({ state: 'detached' });
+  }
+}
+
+/** Opens a draft whose score and notes a later restore also changed. */
+async function openConflict(preview) {
+  await editLastGame(preview, soccer);
+  await preview.typeText('Their score', '7');
+  await preview.typeText('Notes', 'Heavy pitch, and the floodlights failed at half time.');
+  await preview.press('Close');
+  for (const name of [/^Revision 1/, 'Restore this revision', 'Restore', 'Continue']) {
+    await preview.press(name);
+  }
+  await preview.press(/^Result, your edit/, 'radio');
 }
 
 /** Returns a scene's `open`, which runs `openScreen` and then presses each of `buttonNames`. */
@@ -96,6 +133,46 @@ const longNameScenes = [
 export const scenes = [
   ...longNameScenes,
   { name: 'games-list', open: defineSteps(openGames, soccer) },
+  {
+    name: 'games-list-search',
+    async open(preview) {
+      await openGames(preview, soccer);
+      await preview.typeText('Search by opponent', 'old');
+    },
+  },
+  { name: 'games-list-one-day', open: recordTournament },
+  {
+    name: 'games-detail-shootout',
+    height: 1100,
+    open: defineSteps(recordTournament, soccer, /on penalties/),
+  },
+  { name: 'games-detail-forfeit', open: defineSteps(recordTournament, soccer, /by forfeit/) },
+  { name: 'games-editor-shootout', height: TALL, open: typeShootout },
+  { name: 'games-editor-forfeit', open: markForfeit },
+  { name: 'games-editor-conflict', open: openConflict },
+  {
+    name: 'games-editor-omission',
+    open: defineSteps(editLastGame, soccer, 'Everyone', 'Untick all', 'Save game'),
+  },
+  {
+    name: 'games-editor-score-error',
+    async open(preview) {
+      await editLastGame(preview, basketball);
+      await preview.typeText('Our score', '3');
+      await preview.press('Save game');
+      await preview.waitForText('more than our score');
+    },
+  },
+  {
+    name: 'games-undo-failure',
+    async open(preview) {
+      await defineSteps(openLastGame, soccer, 'Delete game', 'Delete')(preview);
+      await preview.waitForText('Undo');
+      await preview.injectFailure('database', 'executeTransaction');
+      await preview.press('Undo');
+      await preview.waitForText('Couldn’t bring back');
+    },
+  },
   { name: 'games-draft-offer', open: leaveDraft },
   { name: 'games-draft-discard', open: defineSteps(leaveDraft, soccer, 'Discard') },
   { name: 'games-draft-resumed', open: defineSteps(leaveDraft, soccer, 'Continue') },

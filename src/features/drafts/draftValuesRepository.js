@@ -19,3 +19,16 @@ function listCells({ leagueId, content }) {
 export async function selectDraftCells(services) {
   return (await selectDrafts(services)).flatMap(listCells);
 }
+
+/**
+ * Returns the `valueCount` of the draft cells that match `filter`, one of `{leagueId}`,
+ * `{playerId}`, `{statId}` and `{typeId}`, and for a league its `draftCount`.
+ */
+export async function selectDraftUsage(services, filter) {
+  const [[name, id]] = Object.entries(filter);
+  const drafts = await selectDrafts(services);
+  return {
+    draftCount: drafts.filter(draft => draft.leagueId === filter.leagueId).length,
+    valueCount: drafts.flatMap(listCells).filter(cell => cell[name] === id).length,
+  };
+}

@@ -1,13 +1,13 @@
 import { baseApi, defineMutation, defineQuery } from '../../store/baseApi';
 import { CacheTag } from '../../store/cacheTags';
 import { deleteDraft, saveDraft, selectDraft, selectLeagueDrafts } from './draftsRepository';
-import { selectDraftCells } from './draftValuesRepository';
+import { selectDraftUsage } from './draftValuesRepository';
 
 export const draftsApi = baseApi.injectEndpoints({
   endpoints: builder => ({
     getDraft: defineQuery(builder, selectDraft, [CacheTag.DRAFTS]),
     getLeagueDrafts: defineQuery(builder, selectLeagueDrafts, [CacheTag.DRAFTS]),
-    getDraftCells: defineQuery(builder, selectDraftCells, [CacheTag.DRAFTS]),
+    getDraftUsage: defineQuery(builder, selectDraftUsage, [CacheTag.DRAFTS]),
     saveDraft: defineMutation(builder, saveDraft, [CacheTag.DRAFTS]),
     deleteDraft: defineMutation(builder, deleteDraft, [CacheTag.DRAFTS]),
   }),
@@ -15,7 +15,8 @@ export const draftsApi = baseApi.injectEndpoints({
 
 export const {
   useDeleteDraftMutation,
-  useGetDraftCellsQuery,
+  useGetDraftUsageQuery,
+  useLazyGetDraftUsageQuery,
   useGetDraftQuery,
   useGetLeagueDraftsQuery,
 } = draftsApi;

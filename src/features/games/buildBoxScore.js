@@ -1,4 +1,5 @@
 import { indexById } from '../../utils/collections';
+import { countDecimals } from '../../utils/numberFormatting';
 import { roundValue } from '../../utils/numberParsing';
 import { sortByName } from '../../utils/text';
 import { computeDerivedValues, sumTerms } from '../sports/lineValues';
@@ -30,8 +31,8 @@ function listStatColumns(snapshot, { stats, derivedStats }) {
 
 /**
  * Returns the table of a snapshot: `rows` of `{id, name, shirtNumber}`, and `columns` that each
- * have a stat's definition, `cells` of `{value, isDerived}` in row order, and a `total` that is
- * null where adding means nothing. A column without any value is omitted.
+ * have a stat's definition, `cells` of `{value, isDerived}` in row order, their `decimalCount`,
+ * and a `total` that is null where adding means nothing. A column without a value is omitted.
  *
  * @param model The league's `stats` and, to compute them, its `derivedStats` and `differences`.
  */
@@ -62,7 +63,8 @@ export function buildBoxScore(snapshot, { stats, derivedStats = [], differences 
         isDerived: !(column.id in line),
       }));
       const total = roundValue(cells.reduce((sum, cell) => sum + (cell.value ?? 0), 0));
-      return { ...column, cells, total: column.hasTotal ? total : null };
+      const decimalCount = countDecimals(cells.map(cell => cell.value));
+      return { ...column, cells, decimalCount, total: column.hasTotal ? total : null };
     },
   );
   return { rows, columns: columns.filter(({ cells }) => cells.some(cell => cell.value !== null)) };

@@ -118,7 +118,7 @@ describe('a field that both changed', () => {
 
   test.each([
     ['Result, your edit: 4–0', 4],
-    ['Result, saved since: 5–0', 5],
+    ['Result, newer version: 5–0', 5],
   ])('is saved as chosen with %s', async (choice, ourScore) => {
     await pressControl(choice, 'radio');
     await pressControl('Continue editing');

@@ -11,7 +11,8 @@ import { useFormSave } from '../../../hooks/useFormSave';
 import { useFormLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useWriteAction } from '../../../hooks/useWriteAction';
 import { formatCount } from '../../../utils/text';
-import { useDraftValueCount, useDraftWarning } from '../../drafts/useDraftWarning';
+import { useDraftValueCount } from '../../drafts/useDraftValueCount';
+import { useDraftWarning } from '../../drafts/useDraftWarning';
 import { TIME_SCALE_OPTIONS } from '../../sports/statSchema';
 import { useDeleteCustomTypeMutation, useSaveCustomTypeMutation } from '../assessmentsApi';
 import {
@@ -92,7 +93,7 @@ export function AssessmentTypeForm({ type = NEW_TYPE }) {
   const [deleteCustomType] = useDeleteCustomTypeMutation();
   const { id, name, resultCount } = type;
   const draftValueCount = useDraftValueCount({ typeId: id });
-  const draftWarning = useDraftWarning({ typeId: id });
+  const fetchDraftWarning = useDraftWarning();
   const form = useForm({
     defaultValues: createFormValues(type),
     resolver: yupResolver(assessmentTypeSchema),
@@ -109,6 +110,7 @@ export function AssessmentTypeForm({ type = NEW_TYPE }) {
   const { disableGuard } = useFormLeaveGuard(form, { formSave });
 
   async function confirmDeletion() {
+    const draftWarning = await fetchDraftWarning({ typeId: id });
     const isConfirmed = await confirm({
       title: `Delete ${name}?`,
       message: `No results have been saved for it. ${draftWarning}`.trim(),

@@ -6,7 +6,7 @@ import { spacing } from '../../../theme';
 import { formatFullDate } from '../../../utils/dates';
 import { capitalizeText } from '../../../utils/text';
 import { getTeamLabel } from '../../leagues/teamName';
-import { formatDecider, RESULT_LABELS } from '../gameOutcome';
+import { formatDecider, formatOutcome } from '../gameOutcome';
 import { ResultBadge } from './ResultBadge';
 
 function TeamScore({ teamName, score, isWinner }) {
@@ -48,7 +48,7 @@ export function Scoreboard({ league, game }) {
         <View style={styles.manualResult}>
           <ResultBadge result={result} size={48} />
           <View style={styles.manualResultTexts}>
-            <AppText variant="title">{RESULT_LABELS[result]}</AppText>
+            <AppText variant="title">{formatOutcome(game, league.sport.shootOut)}</AppText>
             <AppText variant="labelMedium" color="textSecondary">
               vs {opponent}
             </AppText>
@@ -61,8 +61,8 @@ export function Scoreboard({ league, game }) {
           <TeamScore teamName={opponent} score={theirScore} />
         </View>
       )}
-      {decider && (
-        <AppText variant="bodyStrong" align={ourScore === null ? 'left' : 'center'}>
+      {decider && ourScore !== null && (
+        <AppText variant="bodyStrong" align="center">
           {capitalizeText(decider)}
         </AppText>
       )}

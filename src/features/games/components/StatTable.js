@@ -14,15 +14,39 @@ const INITIAL_COLUMN_COUNT = 5;
 
 function formatCell(value, column) {
   if (!column.isSigned || !value) {
-    return formatValue(value, column);
+    return formatValue(value, column, column.decimalCount);
   }
-  return `${value > 0 ? '+' : '−'}${formatValue(Math.abs(value), column)}`;
+  return `${value > 0 ? '+' : '−'}${formatValue(Math.abs(value), column, column.decimalCount)}`;
 }
 
 function Cell({ style, ...textProps }) {
   return (
     <View style={[useStyles().cell, style]}>
       <AppText variant="labelStrong" maxFontSizeMultiplier={MAX_CELL_FONT_SCALE} {...textProps} />
+    </View>
+  );
+}
+
+function NameCell({ row, hasShirtNumbers }) {
+  const styles = useStyles();
+  const textProps = { maxFontSizeMultiplier: MAX_CELL_FONT_SCALE };
+  return (
+    <View accessible style={[styles.cell, styles.nameCell]}>
+      {hasShirtNumbers && (
+        <AppText
+          variant="detail"
+          color="textSecondary"
+          align="right"
+          isTabular
+          style={styles.shirtNumber}
+          {...textProps}
+        >
+          {row.shirtNumber}
+        </AppText>
+      )}
+      <AppText variant="labelStrong" numberOfLines={2} style={styles.name} {...textProps}>
+        {row.name}
+      </AppText>
     </View>
   );
 }
@@ -73,6 +97,7 @@ function StatColumn({ column, rows, hasTotals }) {
 export function StatTable({ boxScore: { rows, columns } }) {
   const styles = useStyles();
   const mountedColumnCount = useDeferredValue(columns.length, INITIAL_COLUMN_COUNT);
+  const hasShirtNumbers = rows.some(row => row.shirtNumber);
   const hasTotals = columns.some(column => column.total !== null);
   const hasDerivedValues = columns.some(({ cells }) =>
     cells.some(cell => cell.isDerived && cell.value !== null),
@@ -85,15 +110,7 @@ export function StatTable({ boxScore: { rows, columns } }) {
             Player
           </Cell>
           {rows.map(row => (
-            <Cell key={row.id} numberOfLines={2}>
-              {row.shirtNumber && (
-                <AppText variant="label" color="textSecondary">
-                  {row.shirtNumber}
-                  {'\u2002'}
-                </AppText>
-              )}
-              {row.name}
-            </Cell>
+            <NameCell key={row.id} row={row} hasShirtNumbers={hasShirtNumbers} />
           ))}
           {hasTotals && <Cell color="accentText">Team</Cell>}
         </View>
@@ -115,12 +132,15 @@ export function StatTable({ boxScore: { rows, columns } }) {
 
 const useStyles = createStyleHook(colors => ({
   table: { flexDirection: 'row', overflow: 'hidden', paddingRight: 0, paddingVertical: 0 },
-  names: { width: '38%' },
+  names: { width: '42%' },
   wideNames: { width: '55%' },
   scroller: { flex: 1 },
   columns: { flexGrow: 1 },
   column: { flexGrow: 1, minWidth: 46 },
   cell: { borderTopColor: colors.divider, borderTopWidth: 1, height: 48, justifyContent: 'center' },
+  nameCell: { alignItems: 'center', flexDirection: 'row', gap: 6 },
+  shirtNumber: { minWidth: 16 },
+  name: { flex: 1 },
   headerCell: { borderTopWidth: 0, height: 38 },
   valueCell: { paddingHorizontal: spacing.sm },
 }));

@@ -10,9 +10,17 @@ import { Screen } from '../../../components/Screen';
 import { ScreenScrollView } from '../../../components/ScreenContent';
 import { spacing } from '../../../theme';
 
-const SIDE_TITLES = { edited: 'Your edit', saved: 'Saved since' };
+const SIDE_TITLES = { edited: 'Your edit', saved: 'Newer version' };
+
+// A row's title is cut after two lines, and its detail is not.
+const MAX_TITLE_LENGTH = 40;
+
+function getRowTexts(text, sideTitle, isLong) {
+  return isLong ? { title: sideTitle, detail: text } : { title: text, detail: sideTitle };
+}
 
 function ConflictCard({ conflict, choice, onChoose }) {
+  const isLong = Math.max(conflict.edited.length, conflict.saved.length) > MAX_TITLE_LENGTH;
   return (
     <Card style={styles.card}>
       <AppText role="heading" variant="overline" color="textSecondary">
@@ -25,9 +33,7 @@ function ConflictCard({ conflict, choice, onChoose }) {
             <CheckRow
               role="radio"
               label={`${conflict.label}, ${sideTitle.toLowerCase()}: ${conflict[side]}`}
-              {...(conflict.key === 'notes'
-                ? { title: sideTitle, detail: conflict[side] }
-                : { title: conflict[side], detail: sideTitle })}
+              {...getRowTexts(conflict[side], sideTitle, isLong)}
               isChecked={choice === side}
               onPress={() => onChoose(side)}
             />
@@ -57,8 +63,8 @@ export function ConflictScreen({ game, conflicts, onResolve }) {
         />
         {conflicts.length > 1 && (
           <View style={styles.shortcuts}>
-            <Button title="All mine" variant="text" onPress={() => chooseAll('edited')} />
-            <Button title="All saved since" variant="text" onPress={() => chooseAll('saved')} />
+            <Button title="Keep all mine" variant="text" onPress={() => chooseAll('edited')} />
+            <Button title="Keep all newer" variant="text" onPress={() => chooseAll('saved')} />
           </View>
         )}
         {conflicts.map(conflict => (

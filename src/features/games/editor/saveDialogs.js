@@ -29,7 +29,7 @@ function describeOmittedCells(values, { league, players }) {
         .filter(cell => cell.error || !attendeeIds.includes(player.id))
         .map(({ error, value }) =>
           error
-            ? `${stat.name} “${values.cells[getCellKey(player.id, stat.id)]}”`
+            ? `${stat.name} “${values.cells[getCellKey(player.id, stat.id)]}” (not valid)`
             : `${stat.name} ${formatValue(value, stat)}`,
         ),
     );
@@ -38,24 +38,24 @@ function describeOmittedCells(values, { league, players }) {
 }
 
 function createOmissionDialog(values, data) {
-  const lines = describeOmittedCells(values, data);
-  if (values.isForfeit && (values.attendeeIds.length > 0 || lines.length > 0)) {
-    const ticked = formatCount(values.attendeeIds.length, 'ticked player');
+  const cellsText = describeOmittedCells(values, data).join('\n');
+  const tickedCount = values.attendeeIds.length;
+  if (values.isForfeit && tickedCount > 0) {
+    const ticked = formatCount(tickedCount, 'ticked player');
     return {
       title: 'Save as a forfeit?',
-      message: [`Nobody plays in a forfeit, so it is saved without the ${ticked}.`, ...lines].join(
-        '\n\n',
-      ),
+      message:
+        `Nobody plays in a forfeit, so it is saved without the ${ticked}.\n\n${cellsText}`.trim(),
       confirmLabel: 'Save without players',
       isDestructive: true,
     };
   }
-  if (lines.length === 0) {
+  if (cellsText === '') {
     return null;
   }
   return {
     title: 'Leave out these stats?',
-    message: ['Only the valid stats of ticked players are saved.', ...lines].join('\n\n'),
+    message: `${cellsText}\n\nA player’s stats are saved only if they are ticked under Who played.`,
     confirmLabel: 'Save without them',
     isDestructive: true,
   };

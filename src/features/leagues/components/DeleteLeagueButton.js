@@ -2,7 +2,7 @@ import { Button } from '../../../components/Button';
 import { useConfirm } from '../../../components/overlay/OverlayProvider';
 import { useWriteAction } from '../../../hooks/useWriteAction';
 import { joinDetails, formatCount } from '../../../utils/text';
-import { useLeagueDraftWarning } from '../../drafts/useDraftWarning';
+import { useDraftWarning } from '../../drafts/useDraftWarning';
 import { useDeleteLeagueMutation } from '../leaguesApi';
 
 function describeDeletion({ gameCount }, draftWarning) {
@@ -17,12 +17,12 @@ export function DeleteLeagueButton({ league, onDeleted }) {
   const confirm = useConfirm();
   const runWrite = useWriteAction();
   const [deleteLeague] = useDeleteLeagueMutation();
-  const draftWarning = useLeagueDraftWarning(league.id);
+  const fetchDraftWarning = useDraftWarning();
 
   async function confirmDeletion() {
     const isConfirmed = await confirm({
       title: `Delete ${joinDetails(league.name, league.season)}?`,
-      message: describeDeletion(league, draftWarning),
+      message: describeDeletion(league, await fetchDraftWarning({ leagueId: league.id })),
       confirmLabel: 'Delete',
       isDestructive: true,
     });

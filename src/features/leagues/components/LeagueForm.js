@@ -10,7 +10,7 @@ import { useConfirm } from '../../../components/overlay/OverlayProvider';
 import { useFormSave } from '../../../hooks/useFormSave';
 import { useFormLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { RouteName } from '../../../navigation/routeNames';
-import { useLeagueDraftWarning } from '../../drafts/useDraftWarning';
+import { useDraftWarning } from '../../drafts/useDraftWarning';
 import { buildLeagueChanges } from '../leagueFormValues';
 import { openLeagueDetail, openLeagueList } from '../leagueNavigation';
 import { useSaveLeagueMutation } from '../leaguesApi';
@@ -45,12 +45,15 @@ export function LeagueForm({
   const sportId = useWatch({ control, name: 'sportId' });
   const sport = sports.find(({ id }) => id === sportId);
   const confirm = useConfirm();
-  const draftWarning = useLeagueDraftWarning(storedLeague?.id);
+  const fetchDraftWarning = useDraftWarning();
 
-  function confirmSportChange(values) {
+  async function confirmSportChange(values) {
+    if (!storedLeague || values.sportId === storedLeague.sport.id) {
+      return true;
+    }
+    const draftWarning = await fetchDraftWarning({ leagueId: storedLeague.id });
     return (
       draftWarning === '' ||
-      values.sportId === storedLeague.sport.id ||
       confirm({
         title: `Change the sport to ${sport.name}?`,
         message: draftWarning,

@@ -16,9 +16,10 @@ function DeleteButton({ player }) {
   const showToast = useToast();
   const runWrite = useWriteAction();
   const [deletePlayer] = useDeletePlayerMutation();
-  const draftWarning = useDraftWarning({ playerId: player.id });
+  const fetchDraftWarning = useDraftWarning();
 
   async function confirmDeletion() {
+    const draftWarning = await fetchDraftWarning({ playerId: player.id });
     const results = formatCount(player.resultCount, 'assessment result');
     const losses = [player.resultCount > 0 && `This also deletes ${results}.`, draftWarning].filter(
       Boolean,

@@ -9,6 +9,7 @@ import { useConfirm } from '../../../components/overlay/OverlayProvider';
 import { Sheet } from '../../../components/overlay/Sheet';
 import { useFormSave } from '../../../hooks/useFormSave';
 import { useFormLeaveGuard } from '../../../hooks/useLeaveGuard';
+import { useDraftValueCount } from '../../drafts/useDraftValueCount';
 import { useDraftWarning } from '../../drafts/useDraftWarning';
 import { createStatValues, parseStatValues } from '../statFormValues';
 import { createStatSchema, MAX_STAT_CODE_LENGTH } from '../statSchema';
@@ -51,10 +52,12 @@ export function StatSheet({ stat, otherStats, hasValues, onSubmit, onDelete, onC
   });
   const { changeName, changeCode } = useSuggestedCode(form, otherStats, !stat);
   const confirm = useConfirm();
-  const draftWarning = useDraftWarning({ statId: stat?.id });
+  const fetchDraftWarning = useDraftWarning();
+  const draftValueCount = useDraftValueCount({ statId: stat?.id });
   const { requestClose } = useFormLeaveGuard(form, { onClose });
 
   async function requestDeletion() {
+    const draftWarning = stat.id ? await fetchDraftWarning({ statId: stat.id }) : '';
     const dialog = {
       title: `Delete ${stat.name}?`,
       message: draftWarning,
@@ -88,7 +91,7 @@ export function StatSheet({ stat, otherStats, hasValues, onSubmit, onDelete, onC
         autoCorrect={false}
         onChangeText={changeCode}
       />
-      <StatKindFields form={form} isNew={!stat} isTypeLocked={hasValues || Boolean(draftWarning)} />
+      <StatKindFields form={form} isNew={!stat} isTypeLocked={hasValues || draftValueCount > 0} />
       {hasValues && (
         <Banner message="This stat has recorded values, so it can’t be deleted. Untick it in a league to hide it there." />
       )}

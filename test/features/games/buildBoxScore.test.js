@@ -1,0 +1,70 @@
+import { buildBoxScore } from '../../../src/features/games/buildBoxScore';
+import { createSnapshot } from '../../../src/features/games/gameSnapshot';
+import { indexById } from '../../../src/utils/collections';
+
+const PLAYERS = [
+  { id: 1, name: 'Maya' },
+  { id: 2, name: 'Theo' },
+];
+const STATS = [7, 8].map(id => ({ id, valueType: 'count', hasTotal: true, isEnabled: true }));
+
+/** Each of `entries` is `[playerId, statId, value]`. */
+function listColumns(entries, model) {
+  const statValues = entries.map(([playerId, statId, value]) => ({ playerId, statId, value }));
+  const names = { playersById: indexById(PLAYERS), stats: STATS };
+  const snapshot = createSnapshot({ attendeeIds: [1, 2], statValues }, names);
+  return buildBoxScore(snapshot, { stats: STATS, ...model }).columns;
+}
+
+test('a total is rounded as a value is', () => {
+  expect(
+    listColumns([
+      [1, 7, 0.1],
+      [2, 7, 0.2],
+    ]),
+  ).toMatchObject([{ total: 0.3 }]);
+});
+
+test('a column has one number of decimals', () => {
+  expect(
+    listColumns([
+      [1, 7, 3],
+      [2, 7, 3.05],
+    ]),
+  ).toMatchObject([{ decimalCount: 2 }]);
+});
+
+test('a typed value is used instead of the derived one', () => {
+  const derivedStats = [{ statId: 8, terms: [{ statId: 7, weight: 2 }] }];
+
+  const [, column] = listColumns(
+    [
+      [1, 7, 1],
+      [2, 7, 1],
+      [2, 8, 5],
+    ],
+    { derivedStats },
+  );
+
+  expect(column.cells).toEqual([
+    { value: 2, isDerived: true },
+    { value: 5, isDerived: false },
+  ]);
+});
+
+test('plus-minus can be negative, is blank for an untracked player, and has no total', () => {
+  const terms = [
+    { statId: 7, weight: 1 },
+    { statId: 8, weight: -1 },
+  ];
+
+  const columns = listColumns(
+    [
+      [1, 7, 1],
+      [1, 8, 3],
+    ],
+    { differences: [{ key: 'plusMinus', terms }] },
+  );
+
+  expect(columns.at(-1)).toMatchObject({ cells: [{ value: -2 }, { value: null }], total: null });
+});
