@@ -76,7 +76,11 @@ export async function selectCustomSport({ database }, sportId) {
     `SELECT id, key, name, isCustom, scoreUnit,
       (SELECT json_group_array(name) FROM League WHERE sportId = Sport.id) AS leagueNames,
       EXISTS (SELECT 1 FROM League JOIN Game ON leagueId = League.id
-        WHERE sportId = Sport.id AND ourScore IS NOT NULL) AS hasScoredGames
+        JOIN GameRevision ON gameId = Game.id
+        WHERE sportId = Sport.id AND snapshot ->> 'ourScore' IS NOT NULL)
+      OR EXISTS (SELECT 1 FROM League JOIN Draft ON leagueId = League.id
+        WHERE sportId = Sport.id
+          AND trim((content ->> 'ourScore') || (content ->> 'theirScore')) <> '') AS hasScoredGames
     FROM Sport WHERE id = ? AND isCustom`,
     [sportId],
   );

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { formatOutcome } from '../../../src/features/games/gameOutcome';
 import { selectGame } from '../../../src/features/games/gamesRepository';
 import { restoreRevision } from '../../../src/features/games/revisionsRepository';
+import { createLeague } from '../../builders/leagueBuilders';
 import { pressControl, renderApp, typeText } from '../../support/renderApp';
 import { createSoccerFixture, createStatValue } from './createSoccerFixture';
 import { saveEditor, typeScore } from './editorActions';
@@ -142,4 +143,13 @@ describe('a forfeit', () => {
     expect(await screen.findByText('50%')).toBeOnTheScreen();
     expect(screen.getByText('2 goals for, 4 against')).toBeOnTheScreen();
   });
+});
+
+test('an imported shoot-out can be edited in a sport without a score', async () => {
+  const golf = await createLeague(services, { sportKey: 'golf' });
+  const gameId = await saveLeagueGame({ ...SHOOTOUT, leagueId: golf.id, result: 'D' });
+
+  await renderApp(services, 'GameEditor', { leagueId: golf.id, gameId });
+
+  expect(await screen.findByLabelText(/^Our .+ score$/)).toHaveDisplayValue('4');
 });

@@ -95,3 +95,28 @@ describe.each([
     await expect(deleteStat()).rejects.toThrow('can’t be deleted');
   });
 });
+
+test.each([
+  [
+    'an earlier revision',
+    async leagueId => {
+      const id = await recordGame(services, { leagueId });
+      await recordGame(services, { id, leagueId, result: 'W' });
+    },
+  ],
+  [
+    'a draft',
+    leagueId =>
+      saveDraft(services, {
+        key: `newGame:${leagueId}`,
+        leagueId,
+        content: { ourScore: '3', theirScore: '' },
+      }),
+  ],
+])('a custom sport keeps its score while %s has one', async (_location, enterScore) => {
+  const sport = await selectCustomSport(services, league.sport.id);
+  await saveCustomSport(services, { ...sport, scoreUnit: 'points' });
+  await enterScore(league.id);
+
+  await expect(saveCustomSport(services, sport)).rejects.toThrow('has to keep a score');
+});

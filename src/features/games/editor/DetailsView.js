@@ -10,6 +10,7 @@ import { ForfeitField } from './ForfeitField';
 import { hasScoreUnit } from './gameFormValues';
 import { ResultField } from './ResultField';
 import { ScoreField } from './ScoreField';
+import { ShootoutField } from './ShootoutField';
 import { SuggestedTextField } from './SuggestedTextField';
 
 function StatsSection({ grid }) {
@@ -51,7 +52,11 @@ export function DetailsView({ form, league, suggestedGames, grid, attendance }) 
         {hasScoreUnit(league) ? (
           <ScoreField control={control} league={league} />
         ) : (
-          <ResultField control={control} />
+          <>
+            <ResultField control={control} />
+            {/* Not offered without a score unit, but an import can have stored one. */}
+            <ShootoutField control={control} shootOut={league.sport.shootOut} isDrawn={false} />
+          </>
         )}
         <ForfeitField control={control} />
       </View>

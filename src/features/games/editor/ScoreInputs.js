@@ -49,10 +49,10 @@ function ScoreInput({ title, label, variant, score }) {
 }
 
 /**
- * Our score and theirs, with `children` between them. `ours` and `theirs` are each the `name` of a
- * form field, the input's `label` and an optional `title` above it.
+ * Our score and theirs, with `children` or else `separatorText` between them. `ours` and `theirs`
+ * are each the `name` of a form field, the input's `label` and an optional `title` above it.
  */
-export function ScoreInputs({ control, label, ours, theirs, variant, children }) {
+export function ScoreInputs({ control, label, ours, theirs, variant, separatorText, children }) {
   const styles = useStyles();
   const fieldRef = useRef(null);
   const ourScore = useScore(control, ours.name, fieldRef);
@@ -61,7 +61,13 @@ export function ScoreInputs({ control, label, ours, theirs, variant, children })
     <Field ref={fieldRef} label={label} error={ourScore.error ?? theirScore.error}>
       <View style={styles.scores}>
         <ScoreInput {...ours} variant={variant} score={ourScore} />
-        <View style={styles.separator}>{children}</View>
+        <View style={styles.separator}>
+          {children ?? (
+            <AppText variant="labelStrong" color="textSecondary">
+              {separatorText}
+            </AppText>
+          )}
+        </View>
         <ScoreInput {...theirs} variant={variant} score={theirScore} />
       </View>
     </Field>
