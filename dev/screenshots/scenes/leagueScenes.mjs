@@ -219,6 +219,15 @@ export const scenes = [
     },
   },
   {
+    name: 'roster-add-guest',
+    async open(preview) {
+      await preview.navigate('GameEditor', { leagueId: ROVERS_ID });
+      await preview.press('Add player');
+      await preview.typeText('Names', 'Noah Reed');
+      await preview.press(/^Guest for this game only/, 'switch');
+    },
+  },
+  {
     name: 'roster-add-correction',
     async open(preview) {
       await openAddPlayers(preview);
@@ -231,7 +240,10 @@ export const scenes = [
     height: 1100,
     async open(preview) {
       await openAddPlayers(preview);
-      await preview.typeText('Names', '1 Maya Okafor\n27\tLi Wei\tGK\nTeo Lind\nSubs:\n27 Eve Dunn\nAsante, Kofi');
+      await preview.typeText(
+        'Names',
+        '1 Maya Okafor\n27\tLi Wei\tGK\nTeo Lind\nSubs:\n27 Eve Dunn\nAsante, Kofi',
+      );
     },
   },
   {

@@ -82,14 +82,6 @@ function AddPlayersForm({ leagueId, isForGame, players, roster, onClose, onAdded
       {isListShown && form.formState.errors.namesText && (
         <FieldError message={review.error ?? 'Tick at least one player'} />
       )}
-      {isForGame && (
-        <ToggleField
-          control={form.control}
-          name="isGuest"
-          title="Guest for this game only"
-          detail="Not offered again, or carried into next season"
-        />
-      )}
       <SaveButton formSave={formSave} title={formatSaveLabel(addedCount, isGuest)} />
     </>
   );
@@ -98,6 +90,14 @@ function AddPlayersForm({ leagueId, isForGame, players, roster, onClose, onAdded
     <Sheet title={TITLE} hasList={isListShown} footer={footer} onClose={requestClose}>
       {offeredPlayers.length > 0 && (
         <SegmentedControl options={MODE_OPTIONS} value={mode} onChange={setMode} />
+      )}
+      {isForGame && (
+        <ToggleField
+          control={form.control}
+          name="isGuest"
+          title="Guest for this game only"
+          detail="Not offered again, or carried into next season"
+        />
       )}
       {isListShown ? (
         <PlayerChecklist

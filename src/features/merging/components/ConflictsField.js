@@ -42,6 +42,7 @@ export function ConflictsField({ control, conflicts, players: { kept, removed } 
               icon="check-all"
               title={`All from ${player.displayName}`}
               onPress={() => chooseValues(conflicts, player)}
+              style={styles.shortcut}
             />
           ))}
         </View>
@@ -66,6 +67,7 @@ export function ConflictsField({ control, conflicts, players: { kept, removed } 
 
 const styles = StyleSheet.create({
   shortcuts: { columnGap: spacing.xl, flexDirection: 'row', flexWrap: 'wrap' },
+  shortcut: { maxWidth: '100%' },
   conflict: { paddingBottom: spacing.sm },
   heading: { minHeight: 0, paddingBottom: 0 },
 });
