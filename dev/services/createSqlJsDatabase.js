@@ -86,8 +86,11 @@ function readRows(statement) {
 export function createSqlJsDatabase({ loadSqlJs, loadBytes, onCommit }) {
   let connection = null;
 
-  function enableForeignKeys() {
+  /** Sets the same pragmas as the phone's adapter. */
+  function configureConnection() {
     connection.run('PRAGMA foreign_keys = ON');
+    connection.run('PRAGMA temp_store = MEMORY');
+    connection.run('PRAGMA cache_size = -32000');
   }
 
   return {
@@ -95,7 +98,7 @@ export function createSqlJsDatabase({ loadSqlJs, loadBytes, onCommit }) {
       if (connection === null) {
         const { Database } = await loadSqlJs();
         connection = new Database(await loadBytes?.());
-        enableForeignKeys();
+        configureConnection();
       }
     },
 
@@ -123,7 +126,7 @@ export function createSqlJsDatabase({ loadSqlJs, loadBytes, onCommit }) {
         throw error;
       } finally {
         if (disablesForeignKeys) {
-          enableForeignKeys();
+          connection.run('PRAGMA foreign_keys = ON');
         }
       }
       await onCommit?.();
@@ -142,7 +145,7 @@ export function createSqlJsDatabase({ loadSqlJs, loadBytes, onCommit }) {
     exportBytes() {
       // export() reopens the connection, which resets its pragmas.
       const bytes = connection.export();
-      enableForeignKeys();
+      configureConnection();
       return bytes;
     },
   };

@@ -64,6 +64,8 @@ export function createDatabase() {
       // Large sorts and statement journals use temporary files. This build of SQLite falls back on
       // directories such as /tmp for them, which an Android app cannot write.
       await connection.executeAsync('PRAGMA temp_store = MEMORY');
+      // Up to 32 MB of pages, so that a restore or an import writes each page once.
+      await connection.executeAsync('PRAGMA cache_size = -32000');
     },
 
     async selectRows(sql, params = []) {
