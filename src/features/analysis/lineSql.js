@@ -11,7 +11,7 @@ function buildStoredValueSql(statId) {
 }
 
 /** The weighted sum of the stored values of `terms`, or NULL when all are blank. */
-export function buildTermSumSql(terms) {
+function buildTermSumSql(terms) {
   const termQueries = terms.map(
     ({ statId, weight }) => `SELECT ${weight} * ${buildStoredValueSql(statId)} AS term`,
   );
@@ -62,6 +62,19 @@ export function buildStoredLinesSql(scope, statIds, blankStatIds = []) {
   // Each range passes through the merges after it, and a template lists its common stats first.
   const rangeQueries = statIds.map(statId => buildRangeSql(scope, statId, LINE_COLUMNS)).reverse();
   return excludeLines(scope, rangeQueries.join(' UNION '), blankStatIds);
+}
+
+/**
+ * The same for the lines in which one of the league's `partialSums` is unknown: it is blank beside a
+ * positive input, and cannot be derived because another input is disabled.
+ */
+export function buildUnknownSumLinesSql(scope, { statId, terms }) {
+  const linesSql = buildStoredLinesSql(
+    scope,
+    terms.map(term => term.statId),
+    [statId],
+  );
+  return `SELECT * FROM (${linesSql}) AS Line WHERE ${buildTermSumSql(terms)} > 0`;
 }
 
 /** A query for `{leagueId, playerId, gameId, value}` of the sum of `terms`, where any has a value. */

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { buildDayOrderCommand } from '../../../src/features/games/gameOrder';
 import { buildGames, createSeason } from '../../builders/analysisBuilders';
 import { createTestServices } from '../../support/createTestServices';
 import { openAnalysis } from '../../support/openAnalysis';
@@ -106,4 +107,21 @@ describe('team', () => {
 
     expect(screen.getByText('Team F')).toBeOnTheScreen();
   });
+});
+
+test('a record of 11–8–1 is a win rate of 58%', async () => {
+  await openSeason(buildGames(`${'W'.repeat(11)}${'L'.repeat(8)}D`, { Maya: {} }), 'Team');
+
+  expect(screen.getByText('58%')).toBeOnTheScreen();
+});
+
+test('the streak follows the order of two games on one day', async () => {
+  const services = await createTestServices();
+  const games = [...'WL'].map(result => ({ result, date: '2026-09-01' }));
+  const { league, gameIds } = await createSeason(services, { games });
+  await services.database.executeTransaction([buildDayOrderCommand(gameIds.toReversed())]);
+
+  await openAnalysis(services, league, 'Team');
+
+  expect(screen.getByText('Won the last game')).toBeOnTheScreen();
 });

@@ -232,7 +232,7 @@ describe('records', () => {
     await openLeaderboards([{ Maya: { goals: 1 }, Theo: { goals: 1 } }]);
     await pressControl('Records', 'radio');
 
-    await pressControl(/^Goals: 1, 2 tied/);
+    await pressControl(/^Goals: 1, Shared by 2/);
 
     expect(screen.getByText('Maya, Theo')).toBeOnTheScreen();
   });

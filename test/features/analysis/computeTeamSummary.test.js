@@ -65,3 +65,28 @@ test('a game without a venue belongs to no venue', () => {
 
   expect(venues).toMatchObject([{ name: 'Mill Lane', record: { gameCount: 1 } }]);
 });
+
+describe('a forfeit', () => {
+  const GAMES = [
+    { isForfeit: true, ourScore: 3, theirScore: 0 },
+    { ourScore: 1, theirScore: 0 },
+  ];
+
+  test('counts in the record', () => {
+    expect(summarizeGames(GAMES).record.winCount).toBe(2);
+  });
+
+  test('extends a streak', () => {
+    expect(summarizeGames(GAMES).streaks.current).toEqual({ result: 'W', length: 2 });
+  });
+
+  test('is left out of the score averages', () => {
+    expect(summarizeGames(GAMES).scores.averageFor).toBe(1);
+  });
+});
+
+test('a game won on penalties ends a winning streak', () => {
+  const shootOutWin = { result: 'D', ourShootoutScore: 4, theirShootoutScore: 3 };
+
+  expect(summarizeGames([{}, shootOutWin, {}]).streaks.longestWinning).toBe(1);
+});

@@ -86,6 +86,20 @@ test('a forfeit is not a game with no attendance', async () => {
   expect(await selectDataGaps(services, league.id)).toEqual([]);
 });
 
+test('a blank sum whose inputs are not all enabled says what to switch on', async () => {
+  const { gaps } = await findGaps([{ Pat: { atBats: 4, hits: 2 } }], {
+    sportKey: 'softball',
+    enabledStatKeys: ['atBats', 'hits', 'homeRuns', 'totalBases'].map(key => `softball.${key}`),
+  });
+
+  expect(gaps.map(describeGap)).toEqual([
+    {
+      title: 'Total bases: left blank in 1 game',
+      message: 'Fill it in, or switch on doubles and triples to have it worked out.',
+    },
+  ]);
+});
+
 describe('a missing measurement', () => {
   test('a golfer with no score in any round is named', async () => {
     const lineups = Array(2).fill({ Ana: { putts: 30 }, Maya: { strokes: 90 } });

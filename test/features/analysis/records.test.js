@@ -37,7 +37,7 @@ describe('a player’s record', () => {
     expect(await selectSummary('soccer.goals', GOALS)).toMatchObject({
       valueText: '4',
       playersText: 'Maya',
-      detail: 'vs Harbour Athletic · Tue 1 Sep 2026',
+      detail: 'vs Harbour Athletic · 1 Sep 2026',
     });
   });
 
@@ -55,8 +55,8 @@ describe('a player’s record', () => {
 
   test('is shared by everyone who equalled it', async () => {
     expect(await selectSummary('soccer.goals', [...GOALS, { Theo: { goals: 4 } }])).toMatchObject({
-      playersText: '2 tied',
-      detail: 'In 2 games, first on Tue 1 Sep 2026',
+      playersText: 'Shared by 2',
+      detail: 'In 2 games, first on 1 Sep 2026',
     });
   });
 
@@ -91,6 +91,13 @@ describe('a player’s record', () => {
       valueText: '5/23',
       playersText: 'Finn',
     });
+  });
+
+  test('is absent for a zero that four players share', async () => {
+    const batting = { atBats: 3 };
+    const lineups = [{ Al: batting, Bea: batting, Cy: batting, Dot: batting }];
+
+    expect(await selectSummary('softball.strikeouts', lineups)).toBeUndefined();
   });
 
   test.each([

@@ -26,6 +26,6 @@ export function AssociationBanner() {
 }
 
 const styles = StyleSheet.create({
-  banner: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs + 2 },
+  banner: { alignItems: 'center', flexDirection: 'row', gap: 6, paddingVertical: spacing.xs },
   text: { flex: 1 },
 });

@@ -1,16 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Sheet } from '../../../components/overlay/Sheet';
 import { RouteName } from '../../../navigation/routeNames';
 import { spacing } from '../../../theme';
 import { GameRow } from '../../games/components/GameRow';
+import { useGetLeagueQuery } from '../../leagues/leaguesApi';
 
 const MAX_UNVIRTUALIZED_GAME_COUNT = 6;
 
 /** A sheet that lists `games`; each opens its detail screen. `getCaption(game)` is optional. */
 export function GameListSheet({ games, getCaption, onClose, ...props }) {
   const navigation = useNavigation();
+  const { data: league } = useGetLeagueQuery(useRoute().params.leagueId);
   const hasList = games.length > MAX_UNVIRTUALIZED_GAME_COUNT;
 
   function openGame(gameId) {
@@ -23,7 +25,7 @@ export function GameListSheet({ games, getCaption, onClose, ...props }) {
     return (
       <View key={game.id} style={styles.game}>
         {caption ? <AppText variant="labelStrong">{caption}</AppText> : null}
-        <GameRow game={game} onPress={() => openGame(game.id)} />
+        <GameRow game={game} shootOut={league?.sport.shootOut} onPress={() => openGame(game.id)} />
       </View>
     );
   }

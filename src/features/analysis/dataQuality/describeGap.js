@@ -46,6 +46,10 @@ const DESCRIBERS_BY_TYPE = {
       : `No result for ${formatPlayers(gap)}`,
     message: `Missing in ${formatGameCount(gap)}. A blank is left out of averages.`,
   }),
+  [GapType.UNKNOWN_SUM]: gap => ({
+    title: `${gap.statName}: left blank in ${formatGameCount(gap)}`,
+    message: `Fill it in, or switch on ${joinNames(gap.disabledNames).toLowerCase()} to have it worked out.`,
+  }),
   [GapType.BROKEN_CONSTRAINT]: gap => ({
     title: `${formatGameCount(gap)} with stats that don’t add up`,
     message: capitalizeText(

@@ -9,6 +9,7 @@ export const GapType = {
   LATE_STAT: 'lateStat',
   STOPPED_STAT: 'stoppedStat',
   UNMEASURED: 'unmeasured',
+  UNKNOWN_SUM: 'unknownSum',
   BROKEN_CONSTRAINT: 'brokenConstraint',
 };
 

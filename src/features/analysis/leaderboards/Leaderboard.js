@@ -13,8 +13,8 @@ import { TableHeader } from './TableHeader';
 import { useTableLayout } from './tableLayout';
 import { TableRow } from './TableRow';
 
-// In a shorter window the podium would push the table out of view.
-const MIN_PODIUM_WINDOW_HEIGHT = 720;
+// A shorter window has no podium and closer rows, so that the table starts in view.
+const MIN_FULL_LAYOUT_HEIGHT = 720;
 
 const HEADER_ITEM = { key: 'header' };
 const BLANK_ROWS_ITEM = { key: 'blankRows' };
@@ -28,7 +28,7 @@ function createRowItems(rows) {
 /** A podium and a sortable table, with `caption` above them and `footer` below. */
 export function Leaderboard({ board, selectedSort, caption, footer, onSort, onOpenPlayer }) {
   const [isExpanded, setIsExpanded] = useState(false);
-  const hasPodium = useWindowDimensions().height >= MIN_PODIUM_WINDOW_HEIGHT;
+  const isCompact = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
   const defaultColumn = getDefaultColumn(board);
   const sort = selectedSort ?? createBestFirstSort(defaultColumn);
   const { columns, isStacked } = useTableLayout(board, sort.columnKey);
@@ -64,6 +64,7 @@ export function Leaderboard({ board, selectedSort, caption, footer, onSort, onOp
         columns={columns}
         sortedColumnKey={sort.columnKey}
         isStacked={isStacked}
+        isCompact={isCompact}
         isLast={isLast}
         onPress={() => onOpenPlayer(item.row.player.id)}
       />
@@ -77,7 +78,7 @@ export function Leaderboard({ board, selectedSort, caption, footer, onSort, onOp
           <SectionHeading title={caption} />
         </View>
       )}
-      {hasPodium && (
+      {!isCompact && (
         <Podium entries={buildPodium(board)} column={defaultColumn} onOpenPlayer={onOpenPlayer} />
       )}
     </View>

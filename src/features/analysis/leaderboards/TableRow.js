@@ -44,7 +44,16 @@ function RankAndName({ row: { rank, player } }) {
 }
 
 /** The rank, name and values, above a line with the games and the last column's interval. */
-export function TableRow({ board, row, columns, sortedColumnKey, isStacked, isLast, onPress }) {
+export function TableRow({
+  board,
+  row,
+  columns,
+  sortedColumnKey,
+  isStacked,
+  isCompact,
+  isLast,
+  onPress,
+}) {
   const tableStyles = useTableStyles();
   const detail = formatRowDetail(board, row);
   // One value is enough for a best.
@@ -53,7 +62,11 @@ export function TableRow({ board, row, columns, sortedColumnKey, isStacked, isLa
     <Touchable
       label={buildLabel(row, columns, [detail, isSmallSample && 'Small sample'])}
       onPress={onPress}
-      style={[tableStyles.row, styles.row, isLast && tableStyles.lastRow]}
+      style={[
+        tableStyles.row,
+        isCompact ? styles.compactRow : styles.row,
+        isLast && tableStyles.lastRow,
+      ]}
     >
       {isStacked && <RankAndName row={row} />}
       <View style={tableStyles.line}>
@@ -89,6 +102,7 @@ export function TableRow({ board, row, columns, sortedColumnKey, isStacked, isLa
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 6 },
+  compactRow: { paddingVertical: 4 },
   rank: { minWidth: RANK_WIDTH, paddingRight: 2 },
   identity: { alignItems: 'center', flexDirection: 'row', width: '100%' },
   name: { flex: 1, minWidth: 0 },

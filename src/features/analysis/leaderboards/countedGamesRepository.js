@@ -1,7 +1,7 @@
 import {
   addInputStatIds,
   buildStoredLinesSql,
-  buildTermSumSql,
+  buildUnknownSumLinesSql,
   buildValueSql,
   buildValuesSql,
 } from '../lineSql';
@@ -62,21 +62,11 @@ function selectUncountedTotals({ database, league, scope }, statIds, statIdGroup
   );
 }
 
-/**
- * Finds the players for whom a sum in `statIds` is unknown in some game: it is blank beside a
- * positive input, and cannot be derived because another input is disabled.
- */
+/** Finds the players for whom a sum in `statIds` is unknown in some game. */
 function selectPlayersWithUnknownSums({ database, league, scope }, statIds) {
   const lineQueries = league.partialSums
     .filter(({ statId }) => statIds.includes(statId))
-    .map(({ statId, terms }) => {
-      const linesSql = buildStoredLinesSql(
-        scope,
-        terms.map(term => term.statId),
-        [statId],
-      );
-      return `SELECT DISTINCT playerId FROM (${linesSql}) AS Line WHERE ${buildTermSumSql(terms)} > 0`;
-    });
+    .map(sum => `SELECT DISTINCT playerId FROM (${buildUnknownSumLinesSql(scope, sum)})`);
   return lineQueries.length === 0
     ? new Map()
     : selectRowsByPlayerId(database, lineQueries.join(' UNION '));

@@ -11,13 +11,13 @@ import { listColumns } from './boardColumns';
 
 // Approximate advance widths of the table's two text sizes, in points.
 const VALUE_CHARACTER_WIDTH = 9.5;
-const HEADING_CHARACTER_WIDTH = 6.3;
-const SORT_ICON_WIDTH = 12;
+const HEADING_CHARACTER_WIDTH = 6.5;
+const SORT_ICON_WIDTH = 13;
 
 const ROW_PADDING = 10;
 export const RANK_WIDTH = 20;
-const MIN_PLAYER_COLUMN_WIDTH = 84;
-const PREFERRED_PLAYER_COLUMN_WIDTH = 132;
+const MIN_PLAYER_COLUMN_WIDTH = 88;
+const PREFERRED_PLAYER_COLUMN_WIDTH = 136;
 const MAX_EXTRA_COLUMN_WIDTH = 24;
 
 /** Returns the character count of the longer line of `label`, broken into two at the best space. */
@@ -33,7 +33,7 @@ function measureColumn(column, rows, isSorted) {
   return Math.max(
     countLongerLineLength(column.label) * HEADING_CHARACTER_WIDTH +
       (isSorted ? SORT_ICON_WIDTH : 0),
-    ...rows.map(row => column.formatValue(row).length * VALUE_CHARACTER_WIDTH),
+    ...rows.map(row => column.formatValue(row).length * VALUE_CHARACTER_WIDTH + spacing.xs),
   );
 }
 
@@ -51,7 +51,7 @@ export function computeTableLayout(board, sortedColumnKey, { width, fontScale })
       measureColumn(column, board.rows, column.key === sortedColumnKey) * scale,
     ),
   );
-  const valuesWidth = minWidths.reduce((sum, minWidth) => sum + minWidth + spacing.xs, 0);
+  const valuesWidth = minWidths.reduce((sum, minWidth) => sum + minWidth, 0);
   const playerWidth = width - 2 * (SCREEN_GUTTER + ROW_PADDING + 1) - valuesWidth;
   const spareWidth = Math.max(playerWidth - PREFERRED_PLAYER_COLUMN_WIDTH * scale, 0);
   const extraWidth = Math.min(spareWidth / columns.length, MAX_EXTRA_COLUMN_WIDTH);
@@ -78,6 +78,6 @@ export const useTableStyles = createStyleHook(colors => ({
   headerBackground: { backgroundColor: colors.screen },
   firstRow: { borderTopLeftRadius: radii.lg, borderTopRightRadius: radii.lg, borderTopWidth: 1 },
   lastRow: { borderBottomLeftRadius: radii.lg, borderBottomRightRadius: radii.lg },
-  line: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs },
+  line: { alignItems: 'center', flexDirection: 'row' },
   playerCell: { alignItems: 'center', flex: 1, flexDirection: 'row' },
 }));

@@ -33,14 +33,15 @@ function describeCount({ stat }, row, [totalColumn, averageColumn]) {
 function describeRankedValue(board, row, columns) {
   const defaultColumn = getDefaultColumn(board);
   const otherColumn = columns.find(column => column.key !== defaultColumn.key);
+  const cellText = describeCell(otherColumn, row);
+  const gamesText = formatGameCounts(board, row);
   return {
     valueText: defaultColumn.formatValue(row),
     detail: joinDetails(
       board.stat && defaultColumn.label,
-      describeCell(otherColumn, row),
       row.interval
-        ? `95% CI ${formatRateInterval(row.interval, board.rate)}`
-        : formatGameCounts(board, row),
+        ? `${cellText} (95% CI ${formatRateInterval(row.interval, board.rate)})`
+        : `${cellText} (${gamesText})`,
     ),
   };
 }

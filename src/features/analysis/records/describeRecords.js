@@ -1,9 +1,9 @@
 import { indexById } from '../../../utils/collections';
-import { formatFullDate } from '../../../utils/dates';
+import { formatDate } from '../../../utils/dates';
 import { formatValue } from '../../../utils/numberFormatting';
 import { formatCount, joinDetails } from '../../../utils/text';
 import { formatScore } from '../../games/gameOutcome';
-import { formatSigned, formatTiedNames } from '../leaderboards/boardFormatting';
+import { formatSigned } from '../leaderboards/boardFormatting';
 import { findTeamRecords } from './findTeamRecords';
 
 // A summary is `{key, name, valueText, playersText, detail, holders}`. Each holder is `{game,
@@ -26,12 +26,17 @@ function formatRecordName({ name, stats: [stat, ...laterStats] }) {
   return isFewest ? `Fewest ${name.toLowerCase()}` : name;
 }
 
+function formatHolderNames(holders) {
+  const playerCount = new Set(holders.map(holder => holder.player)).size;
+  return playerCount === 1 ? holders[0].player.displayName : `Shared by ${playerCount}`;
+}
+
 function describeHolders(holders) {
   const gameCount = new Set(holders.map(holder => holder.game.id)).size;
   const [{ game }] = holders;
   return gameCount === 1
-    ? joinDetails(`vs ${game.opponent}`, formatFullDate(game.date))
-    : `In ${formatCount(gameCount, 'game')}, first on ${formatFullDate(game.date)}`;
+    ? joinDetails(`vs ${game.opponent}`, formatDate(game.date))
+    : `In ${formatCount(gameCount, 'game')}, first on ${formatDate(game.date)}`;
 }
 
 /** Summarizes the `records` of selectRecords, whose holders are among `players` and `games`. */
@@ -52,7 +57,7 @@ export function summarizePlayerRecords(records, players, games) {
           key: record.key,
           name: formatRecordName(record),
           valueText: formatRecordValue(record),
-          playersText: formatTiedNames([...new Set(holders.map(holder => holder.player))]),
+          playersText: formatHolderNames(holders),
           detail: describeHolders(holders),
           holders,
         };

@@ -15,6 +15,17 @@ import {
   buildValuesSql,
 } from '../lineSql';
 
+// A keeper's clean sheet is a record. A zero that much of the squad has had is not.
+const MAX_ZERO_RECORD_PLAYER_COUNT = 3;
+
+function isNoteworthy(bestRows, { higherIsBetter }) {
+  if (bestRows.length === 0) {
+    return false;
+  }
+  const playerCount = new Set(bestRows.map(row => row.playerId)).size;
+  return bestRows[0].value > 0 || (!higherIsBetter && playerCount <= MAX_ZERO_RECORD_PLAYER_COUNT);
+}
+
 /** A query for the value of a role's count in each line of that role. A blank there is a zero. */
 function buildRoleValuesSql(scope, league, stat) {
   const role = league.roles.find(({ key }) => key === stat.roleKey);
@@ -55,7 +66,7 @@ async function selectRecord(context, { key, name, separator = '' }, stats) {
     buildRecordValuesSql(scope, league, firstStat),
     firstStat,
   );
-  if (rows.length === 0 || (firstStat.higherIsBetter && rows[0].value <= 0)) {
+  if (!isNoteworthy(rows, firstStat)) {
     return [];
   }
   const values = [rows[0].value];
