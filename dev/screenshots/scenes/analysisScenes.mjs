@@ -146,7 +146,7 @@ export const scenes = [
     open: createBoardOpener(soccer, 'Saves', 'Filter leaderboards', ['Forward', 'radio'], 'Done'),
   },
   { name: 'analysis-leaders', open: createBoardOpener(cricket, 'Leaders') },
-  { name: 'analysis-team', height: 1900, open: createOpener(soccer, 'Team') },
+  { name: 'analysis-team', height: 2100, open: createOpener(soccer, 'Team') },
   { name: 'analysis-team-one-game', ...LONG_NAMES, open: createOpener(2, 'Team') },
   { name: 'analysis-team-long-names', ...LONG_NAMES, height: 1500, open: createOpener(1, 'Team') },
   {

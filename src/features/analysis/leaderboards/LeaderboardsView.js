@@ -9,7 +9,7 @@ import { useGetLeaderboardsQuery } from '../analysisApi';
 import { BoardChips } from '../components/BoardChips';
 import { ActionEmptyState, NoAttendanceState } from '../components/emptyStates';
 import { RecordsView } from '../records/RecordsView';
-import { DEFAULT_FILTERS, filterLeaderboards, hasFilters, listPositions } from './filters';
+import { DEFAULT_FILTERS, filterLeaderboards, hasFilters, keepCurrentData, listPositions } from './filters';
 import { FilterSheet } from './FilterSheet';
 import { LeaderboardContent } from './LeaderboardContent';
 import { findMainBoard } from './leaders';
@@ -70,7 +70,7 @@ function LeaderboardBrowser({ league, leaderboards: { boards, players }, games, 
           onPress={() => setIsFilterSheetVisible(true)}
         />
       </View>
-      <QueryState queries={[rangeQuery]}>
+      <QueryState queries={[keepCurrentData(rangeQuery)]}>
         {rangeLeaderboards => {
           const filtered = filterLeaderboards(rangeLeaderboards, filters);
           return boardKey === RECORDS_OPTION.key ? (

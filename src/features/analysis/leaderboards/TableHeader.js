@@ -3,7 +3,7 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { createBestFirstSort, PLAYER_COLUMN_KEY } from './rankBoard';
-import { useTableStyles } from './tableLayout';
+import { HEADING_PADDING, useTableStyles } from './tableLayout';
 
 // higherIsBetter is false so that the first press sorts from A to Z.
 const PLAYER_COLUMN = { key: PLAYER_COLUMN_KEY, label: 'Player', higherIsBetter: false };
@@ -53,12 +53,12 @@ export function TableHeader({ board, columns, ...sortProps }) {
             </AppText>
           )}
         </ColumnHeading>
-        {columns.map(column => (
+        {columns.map((column, index) => (
           <ColumnHeading
             key={column.key}
             column={column}
             align="right"
-            style={[styles.valueHeading, { width: column.width }]}
+            style={[styles.valueHeading, index > 0 && styles.laterHeading, { width: column.width }]}
             {...sortProps}
           />
         ))}
@@ -69,5 +69,6 @@ export function TableHeader({ board, columns, ...sortProps }) {
 
 const styles = StyleSheet.create({
   valueHeading: { alignItems: 'center', flexDirection: 'row', gap: 1, justifyContent: 'flex-end' },
+  laterHeading: { paddingLeft: HEADING_PADDING },
   label: { flexShrink: 1, paddingVertical: 6 },
 });

@@ -43,3 +43,8 @@ export function filterLeaderboards(leaderboards, filters) {
   }));
   return { ...leaderboards, players, boards };
 }
+
+/** Drops from `query` the data of an earlier argument, which would show under the new filter's name. */
+export function keepCurrentData(query) {
+  return { ...query, data: query.currentData };
+}

@@ -14,6 +14,8 @@ const VALUE_CHARACTER_WIDTH = 9.5;
 const HEADING_CHARACTER_WIDTH = 6.5;
 const SORT_ICON_WIDTH = 13;
 
+// Keeps a heading apart from the one before it.
+export const HEADING_PADDING = 6;
 const ROW_PADDING = 10;
 export const RANK_WIDTH = 20;
 const MIN_PLAYER_COLUMN_WIDTH = 88;
@@ -29,10 +31,9 @@ function countLongerLineLength(label) {
 }
 
 /** A column never breaks a value, and its heading takes at most two lines. */
-function measureColumn(column, rows, isSorted) {
+function measureColumn(column, rows, headingExtraWidth) {
   return Math.max(
-    countLongerLineLength(column.label) * HEADING_CHARACTER_WIDTH +
-      (isSorted ? SORT_ICON_WIDTH : 0),
+    countLongerLineLength(column.label) * HEADING_CHARACTER_WIDTH + headingExtraWidth,
     ...rows.map(row => column.formatValue(row).length * VALUE_CHARACTER_WIDTH + spacing.xs),
   );
 }
@@ -45,12 +46,11 @@ function measureColumn(column, rows, isSorted) {
 export function computeTableLayout(board, sortedColumnKey, { width, fontScale }) {
   const scale = Math.min(fontScale, MAX_FONT_SCALE);
   const columns = listColumns(board);
-  const minWidths = columns.map(column =>
-    Math.max(
-      MIN_TOUCH_SIZE,
-      measureColumn(column, board.rows, column.key === sortedColumnKey) * scale,
-    ),
-  );
+  const minWidths = columns.map((column, index) => {
+    const sortedExtraWidth = SORT_ICON_WIDTH + (index > 0 ? HEADING_PADDING : 0);
+    const headingExtraWidth = column.key === sortedColumnKey ? sortedExtraWidth : 0;
+    return Math.max(MIN_TOUCH_SIZE, measureColumn(column, board.rows, headingExtraWidth) * scale);
+  });
   const valuesWidth = minWidths.reduce((sum, minWidth) => sum + minWidth, 0);
   const playerWidth = width - 2 * (SCREEN_GUTTER + ROW_PADDING + 1) - valuesWidth;
   const spareWidth = Math.max(playerWidth - PREFERRED_PLAYER_COLUMN_WIDTH * scale, 0);

@@ -5,7 +5,7 @@ import { SectionHeading } from '../../../components/SectionHeading';
 import { joinDetails } from '../../../utils/text';
 import { useGetRecordsQuery } from '../analysisApi';
 import { listScopeGames } from '../gameScope';
-import { describeFilters, hasFilters } from '../leaderboards/filters';
+import { describeFilters, hasFilters, keepCurrentData } from '../leaderboards/filters';
 import { NoValuesState } from '../leaderboards/NoValuesState';
 import { summarizePlayerRecords, summarizeTeamRecords } from './describeRecords';
 import { RecordCard } from './RecordCard';
@@ -40,7 +40,7 @@ export function RecordsView({ players, ...emptyStateProps }) {
     );
   }
 
-  return <QueryState queries={[recordsQuery]}>{renderRecords}</QueryState>;
+  return <QueryState queries={[keepCurrentData(recordsQuery)]}>{renderRecords}</QueryState>;
 }
 
 const styles = StyleSheet.create({ content: { paddingTop: 0 } });

@@ -10,7 +10,7 @@ export function WinRateCard({ summary: { record, winRate, warnings } }) {
     <Card style={styles.card}>
       <StatStrip
         items={[
-          { label: 'Played', value: record.gameCount },
+          { label: 'Games', value: record.gameCount },
           { label: 'Won', value: record.winCount, color: 'accentText' },
           { label: 'Lost', value: record.lossCount },
           { label: 'Drawn', value: record.drawCount },
