@@ -9,7 +9,13 @@ import { useGetLeaderboardsQuery } from '../analysisApi';
 import { BoardChips } from '../components/BoardChips';
 import { ActionEmptyState, NoAttendanceState } from '../components/emptyStates';
 import { RecordsView } from '../records/RecordsView';
-import { DEFAULT_FILTERS, filterLeaderboards, hasFilters, keepCurrentData, listPositions } from './filters';
+import {
+  DEFAULT_FILTERS,
+  filterLeaderboards,
+  hasFilters,
+  keepCurrentData,
+  listPositions,
+} from './filters';
 import { FilterSheet } from './FilterSheet';
 import { LeaderboardContent } from './LeaderboardContent';
 import { findMainBoard } from './leaders';
