@@ -214,7 +214,7 @@ describe('rows with nothing to show', () => {
 
     await pressControl('Yellow cards', 'radio');
 
-    expect(screen.getByRole('button', { name: '2 with none recorded, 1st' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'None recorded: 2 players, 1st' })).toBeOnTheScreen();
   });
 });
 

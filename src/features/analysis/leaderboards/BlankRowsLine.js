@@ -10,7 +10,8 @@ import { RankText } from './TableRow';
 /** The line that stands for `rows`, which have nothing to show, and expands into them. */
 export function BlankRowsLine({ board, rows, isExpanded, isLast, onPress }) {
   const tableStyles = useTableStyles();
-  const { rank } = rows[0];
+  // The rank matters when these players lead, as those who were never booked do.
+  const rank = rows[0].rank === 1 ? 1 : null;
   const text = formatBlankRows(board, rows);
   return (
     <Touchable

@@ -70,5 +70,5 @@ export function TableHeader({ board, columns, ...sortProps }) {
 const styles = StyleSheet.create({
   valueHeading: { alignItems: 'center', flexDirection: 'row', gap: 1, justifyContent: 'flex-end' },
   laterHeading: { paddingLeft: HEADING_PADDING },
-  label: { flexShrink: 1, paddingVertical: 6 },
+  label: { flexShrink: 1, paddingVertical: 2 },
 });

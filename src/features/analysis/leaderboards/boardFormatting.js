@@ -107,8 +107,11 @@ export function formatRowDetail(board, row) {
 
 /** Names the blank `rows` that share one line: "7 didn’t bowl". */
 export function formatBlankRows(board, rows) {
-  const fallbackLabel = rows[0].isRankable ? 'with none recorded' : 'not recorded';
-  return `${rows.length} ${findAbsenceLabel(board, rows) ?? fallbackLabel}`;
+  const absenceLabel = findAbsenceLabel(board, rows);
+  if (absenceLabel) {
+    return `${rows.length} ${absenceLabel}`;
+  }
+  return `${rows[0].isRankable ? 'None' : 'Not'} recorded: ${formatCount(rows.length, 'player')}`;
 }
 
 /** Returns the name of the only one of `players`, or "3 tied". */

@@ -30,7 +30,7 @@ function countLongerLineLength(label) {
   return Math.min(label.length, ...lengths);
 }
 
-/** A column never breaks a value, and its heading takes at most two lines. */
+/** A column never breaks a value, and has room for about half of its heading on a line. */
 function measureColumn(column, rows, headingExtraWidth) {
   return Math.max(
     countLongerLineLength(column.label) * HEADING_CHARACTER_WIDTH + headingExtraWidth,
