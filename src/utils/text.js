@@ -86,3 +86,11 @@ export function capitalizeText(text) {
 export function formatShortList([firstText = '', ...otherTexts]) {
   return otherTexts.length > 0 ? `${firstText}\u00a0+${otherTexts.length}` : firstText;
 }
+
+/**
+ * Returns `items` without those named like the optional `storedItem`, for its uniqueness check. Stored
+ * names can already be equal, because format 1 told more spellings apart.
+ */
+export function excludeSameName(items, storedItem) {
+  return items.filter(item => !storedItem || !isSameName(item.name, storedItem.name));
+}

@@ -105,3 +105,15 @@ test('a radar switches to all players when its group is deleted', async () => {
     await screen.findByRole('button', { name: 'Compare against: All players · 3 players' }),
   ).toBeOnTheScreen();
 });
+
+test('a stored group can be saved although another differs only by its apostrophe', async () => {
+  await createGroup(services, { name: "Women's" });
+  await createGroup(services, { name: 'Women’s', players: [ana] });
+  await renderApp(services, 'Groups');
+  await pressControl('Women’s, 1 player');
+  await pressControl('Ben', 'checkbox');
+
+  await pressControl('Save group');
+
+  expect(await screen.findByRole('button', { name: 'Women’s, 2 players' })).toBeOnTheScreen();
+});

@@ -16,6 +16,7 @@ import { useFormSave } from '../../../hooks/useFormSave';
 import { useFormLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useWriteAction } from '../../../hooks/useWriteAction';
 import { SCREEN_GUTTER, spacing } from '../../../theme';
+import { excludeSameName } from '../../../utils/text';
 import { PlayerChecklist } from '../../players/components/PlayerChecklist';
 import { useGetPlayersQuery } from '../../players/playersApi';
 import { useDeleteGroupMutation, useGetGroupsQuery, useSaveGroupMutation } from '../comparisonApi';
@@ -33,7 +34,7 @@ function GroupForm({ title, groupId, groups, players }) {
   const [deleteGroup] = useDeleteGroupMutation();
   // The form outlives the stored group while the screen closes after a deletion.
   const [group] = useState(groups.find(({ id }) => id === groupId) ?? NEW_GROUP);
-  const schema = createGroupSchema(groups.filter(({ id }) => id !== groupId));
+  const schema = createGroupSchema(excludeSameName(groups, group));
   const form = useForm({ defaultValues: group, resolver: yupResolver(schema) });
   const { field: members } = useController({ control: form.control, name: 'playerIds' });
   const formSave = useFormSave({

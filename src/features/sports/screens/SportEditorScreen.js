@@ -10,6 +10,7 @@ import { QueryState } from '../../../components/QueryState';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { useFormSave } from '../../../hooks/useFormSave';
 import { useFormLeaveGuard } from '../../../hooks/useLeaveGuard';
+import { excludeSameName } from '../../../utils/text';
 import { DeleteSportButton } from '../components/DeleteSportButton';
 import { EditableStatList } from '../components/EditableStatList';
 import {
@@ -39,9 +40,7 @@ function SportForm({ title, sports, storedSport, initialName = '' }) {
     defaultValues: createSportValues(
       storedSport ?? { name: initialName, scoreUnit: 'points', stats: [] },
     ),
-    resolver: yupResolver(
-      createSportSchema(sports.filter(sport => sport.name !== storedSport?.name)),
-    ),
+    resolver: yupResolver(createSportSchema(excludeSameName(sports, storedSport))),
   });
   const { control } = form;
   const hasScore = useWatch({ control, name: 'hasScore' });
