@@ -111,7 +111,7 @@ module.exports = {
   overrides: [
     {
       files: ['App.js', 'index.js', 'src/**'],
-      globals: { atob: 'readonly', btoa: 'readonly' },
+      globals: { atob: 'readonly', btoa: 'readonly', TextEncoder: 'readonly' },
       rules: {
         'no-restricted-globals': [
           'error',

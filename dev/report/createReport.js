@@ -1,12 +1,10 @@
-import { detectFileKind, FILE_KINDS } from '../../src/features/import/fileKinds';
-import { importTable, selectImportContext } from '../../src/features/import/importRepository';
-import { NO_CHOICES } from '../../src/features/import/planning/choices';
-import { planImport } from '../../src/features/import/planning/planImport';
+import { FILE_KINDS, listNamedFields } from '../../src/features/import/fileKinds';
+import { detectFileKind } from '../../src/features/import/planning/detectFileKind';
 import { readTable } from '../../src/features/import/reading/readTable';
 import { saveLeague } from '../../src/features/leagues/leaguesRepository';
 import { saveCustomSport, selectSports } from '../../src/features/sports/sportsRepository';
-import { normalizeName } from '../../src/utils/text';
 import { UserFacingError } from '../../src/utils/UserFacingError';
+import { importFile } from './importFile';
 import { REPORT_VIEWS } from './reportViews';
 import { selectBoardReport } from './selectBoardReport';
 
@@ -39,29 +37,8 @@ async function createLeague(services, sportKey) {
   });
 }
 
-/** Every new stat is a higher-is-better count, except that minutes and seconds stay a duration. */
-function defineStats(newStats, scoringNames) {
-  const scoringKeys = scoringNames.map(normalizeName);
-  return Object.fromEntries(
-    newStats.map(({ definitionKey, name, valueType }) => [
-      definitionKey,
-      {
-        valueType: valueType === 'duration' ? valueType : 'count',
-        higherIsBetter: true,
-        isScoring: scoringKeys.includes(normalizeName(name)),
-      },
-    ]),
-  );
-}
-
-/** Imports one file as a user who accepts the proposed matches would. Returns the plan. */
-async function importFile(services, { table, kind, leagueId, scoringNames, formats }) {
-  const context = await selectImportContext(services, { kind, leagueId });
-  const choices = { ...NO_CHOICES, ...formats };
-  const plan = planImport({ table, context, choices, clock: services.clock });
-  const definitions = defineStats(plan.newStats, scoringNames);
-  await importTable(services, { table, kind, leagueId, choices: { ...choices, definitions } });
-  return plan;
+function hasPlayerColumn({ table }) {
+  return table.headers.flatMap(listNamedFields).includes('player');
 }
 
 /**
@@ -70,17 +47,16 @@ async function importFile(services, { table, kind, leagueId, scoringNames, forma
  */
 export async function createReport(
   services,
-  { texts, sportKey, boardName, viewName = 'summary', scoringNames = [], formats = {} },
+  { texts, sportKey, boardName, viewName = 'summary', ...importOptions },
 ) {
-  const files = texts.map(readTable).map(table => ({ table, kind: detectFileKind(table.headers) }));
+  const tables = await Promise.all(texts.map(text => readTable(text, services)));
+  const files = tables.map(table => ({ table, kind: detectFileKind(table) }));
   const needsLeague = files.some(({ kind }) => FILE_KINDS[kind].needsLeague);
   const leagueId = needsLeague ? await createLeague(services, sportKey) : undefined;
   const typeMatches = [];
-  for (const kind of Object.keys(FILE_KINDS)) {
-    for (const file of files.filter(other => other.kind === kind)) {
-      const plan = await importFile(services, { ...file, leagueId, scoringNames, formats });
-      typeMatches.push(...plan.typeMatches);
-    }
+  for (const file of files.sort((left, right) => hasPlayerColumn(left) - hasPlayerColumn(right))) {
+    const plan = await importFile(services, { ...file, leagueId, ...importOptions });
+    typeMatches.push(...plan.typeMatches);
   }
   return boardName
     ? selectBoardReport(services, leagueId ?? null, boardName)

@@ -18,7 +18,13 @@ const USAGE = `Usage: npm run --silent report -- FILE... [options]
   --scoring NAMES            Comma-separated stats that count as scoring
   --date-order dmy|mdy       Order of ambiguous dates such as 03/04/2026
   --decimal-separator .|,    Decimal separator of ambiguous numbers such as 1,500
-  --score-order ${SCORE_ORDERS.join('|')}    Order of ambiguous scores such as 3-1`;
+  --score-order ${SCORE_ORDERS.join('|')}    Order of ambiguous scores such as 3-1
+  --season TEXT              The season to import from a file with several
+  --team NAME                Our team in a file with home and away teams
+  --year N                   The year of the first date, for dates without one
+  --date YYYY-MM-DD          The date of assessments in a file without one
+  --blank-lines played|absent    What a player's row without any stat means; played by default
+  --skip-bad-rows            Import the other rows of a file with bad ones`;
 
 function parseArguments() {
   const { values, positionals } = parseArgs({
@@ -31,6 +37,12 @@ function parseArguments() {
       'date-order': { type: 'string' },
       'decimal-separator': { type: 'string' },
       'score-order': { type: 'string' },
+      season: { type: 'string' },
+      team: { type: 'string' },
+      year: { type: 'string' },
+      date: { type: 'string' },
+      'blank-lines': { type: 'string' },
+      'skip-bad-rows': { type: 'boolean' },
     },
   });
   const { scoring, 'date-order': dateOrder, 'decimal-separator': decimalSeparator } = values;
@@ -49,7 +61,18 @@ function parseArguments() {
     boardName: values.board,
     viewName: values.view,
     scoringNames: scoring.split(',').filter(Boolean),
-    formats: { dateOrder: DATE_ORDERS[dateOrder], decimalSeparator, scoreOrder },
+    skipsBadRows: values['skip-bad-rows'],
+    answerTexts: {
+      dateOrder: DATE_ORDERS[dateOrder],
+      decimalSeparator,
+      scoreOrder,
+      season: values.season,
+      team: values.team,
+      year: values.year,
+      date: values.date,
+      blankLines: values['blank-lines'],
+      dashLines: values['blank-lines'],
+    },
   };
 }
 

@@ -1,5 +1,6 @@
 import { selectAdjustedImpactReport } from './selectAdjustedImpactReport';
 import { selectAssessmentReport } from './selectAssessmentReport';
+import { selectGamesReport } from './selectGamesReport';
 import { selectLeagueReport } from './selectLeagueReport';
 import { selectResultsReport, selectTestingDayReport } from './selectTestingDayReport';
 
@@ -9,6 +10,7 @@ import { selectResultsReport, selectTestingDayReport } from './selectTestingDayR
  */
 export const REPORT_VIEWS = {
   adjustedImpact: selectAdjustedImpactReport,
+  games: selectGamesReport,
   summary: (services, { leagueId, typeMatches }) =>
     leagueId === undefined
       ? selectAssessmentReport(services, typeMatches)

@@ -5,7 +5,8 @@ import {
   MAX_BACKUP_MEGABYTES,
   MAX_BACKUP_SIZE,
 } from '../features/backup/backupFormat';
-import { MAX_CSV_SIZE, OVERSIZED_CSV_MESSAGE } from '../features/import/reading/readTable';
+import { MAX_CSV_SIZE } from '../features/export/csvLayouts';
+import { OVERSIZED_CSV_MESSAGE } from '../features/import/reading/readTable';
 import { RouteName } from '../navigation/routeNames';
 import { useServices } from '../services/ServicesContext';
 

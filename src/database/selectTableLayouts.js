@@ -1,5 +1,5 @@
 /** These tables describe the phone and not the user's data, so no backup holds them. */
-const DEVICE_TABLE_NAMES = ['SchemaVersion', 'RestorePoint'];
+const DEVICE_TABLE_NAMES = ['SchemaVersion', 'RestorePoint', 'ImportUndo'];
 
 /** Selects the `tableName` and `columnName` of each stored column of user data. */
 export const USER_COLUMNS_SQL = `

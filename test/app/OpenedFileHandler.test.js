@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { MAX_BACKUP_SIZE } from '../../src/features/backup/backupFormat';
-import { MAX_CSV_SIZE } from '../../src/features/import/reading/readTable';
+import { MAX_CSV_SIZE } from '../../src/features/export/csvLayouts';
 import { createLeague } from '../builders/leagueBuilders';
 import { createTestServices } from '../support/createTestServices';
 import { renderApp } from '../support/renderApp';
@@ -22,7 +22,7 @@ test('a CSV file opens Import', async () => {
 
   await openFile(GAMES_TEXT);
 
-  expect(await screen.findByText('Games · 1 row')).toBeOnTheScreen();
+  expect(await screen.findByText('Games and stats · 1 row')).toBeOnTheScreen();
 });
 
 test('a file goes to the league for which Import is open', async () => {

@@ -6,7 +6,7 @@ import { selectLeague } from '../../src/features/leagues/leaguesRepository';
 import { addToRoster } from '../../src/features/leagues/rosterRepository';
 import { createCustomType } from '../builders/assessmentBuilders';
 import { createPopulatedBackupText } from '../builders/backupBuilders';
-import { createRequest } from '../builders/importBuilders';
+import { importLines, planLines } from '../builders/importBuilders';
 import { buildStatFields, createCustomSport } from '../builders/leagueBuilders';
 import { createPlayer } from '../builders/playerBuilders';
 
@@ -20,7 +20,10 @@ async function createRestorePoint(services) {
 }
 
 function createImportCase(lines) {
-  return ['importTable', () => createRequest(lines, { leagueId: id })];
+  return [
+    'saveImport',
+    async services => ({ plan: await planLines(services, lines, { leagueId: id }) }),
+  ];
 }
 
 /** The mutations that only read. */
@@ -111,6 +114,13 @@ export const WRITE_CASES = [
   ['setPlayerActive', () => ({ playerId: id, active: false })],
   ['setRosterActive', () => ({ ...rosterEntry, active: false })],
   ['setShirtNumber', () => ({ ...rosterEntry, shirtNumber: '00' })],
+  [
+    'undoImport',
+    services =>
+      importLines(services, 'Date,Opponent,Result,Attendees\n2027-01-03,Oakfield,W,Noah', {
+        leagueId: id,
+      }),
+  ],
   ['undoRestore', createRestorePoint],
   ['validateBackup', () => createPopulatedBackupText()],
 ];

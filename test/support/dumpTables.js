@@ -1,8 +1,8 @@
-/** Returns every row of every table but the change log, keyed by table name. */
+/** Returns every row of every table but the change and undo logs, keyed by table name. */
 export async function dumpTables({ database }) {
   const tables = await database.selectRows(
     `SELECT name FROM sqlite_master
-    WHERE type = 'table' AND name NOT IN ('sqlite_sequence', 'ChangedRecord')`,
+    WHERE type = 'table' AND name NOT IN ('sqlite_sequence', 'ChangedRecord', 'ImportUndo')`,
   );
   const rowsByTable = {};
   for (const { name } of tables) {

@@ -20,6 +20,20 @@ Theo Lind,2025-03-02,Squat,kg,95
 Theo Lind,2025-03-02,Hill climb,,6:30
 Dev Anand,2025-03-02,Juggling,touches,41`;
 
+const TESTING_SHEET_TEXT = `Pre-season testing 2 Mar 2025
+Name,20m sprint 1,20m sprint 2,Squat (kg),2 km run (min:sec)
+Maya Okafor,3.41,3.37,950,8.30
+Theo Lind,3.52,33.9,95,8:05`;
+
+const FIXTURES_TEXT = `Date,Home Team,Away Team,Result
+14 Nov,Rovers,Red Lion,4 - 2
+21 Nov,Old Foundry,Red Lion,0 - 0
+2 Jan,Old Foundry,Rovers,2 - 2 (3-4 pens)`;
+
+const SEASONS_TEXT = `Year,Date,Opponent,Result
+2024,2024-03-03,Red Lion,W
+2025,2025-03-02,Red Lion,L`;
+
 function openText(preview, text, leagueId = SOCCER_LEAGUE_ID) {
   return preview.navigate('Import', { leagueId, text });
 }
@@ -30,9 +44,9 @@ async function openStats(preview, { leagueId = SOCCER_LEAGUE_ID, name = 'Dev Ana
     leagueId,
   ]);
   const longHeader = leagueId === SOCCER_LEAGUE_ID ? 'Distance (km)' : LONG_NAME;
-  const text = `Date,Player,Goals,Nutmegs,${longHeader},Mood
-${date},Maya Okafor,4,2,8.4,Happy
-${date},${name},0,1,7.9,Tired`;
+  const text = `Date,Player,Assists,Nutmegs,${longHeader},Mood,Pass %
+${date},Maya Okafor,1,2,8.4,Happy,81%
+${date},${name},0,1,7.9,Tired,77%`;
   await openText(preview, text, leagueId);
 }
 
@@ -59,7 +73,15 @@ const openGames = preview => openText(preview, GAMES_TEXT);
 const openAssessments = preview => openText(preview, ASSESSMENTS_TEXT);
 const openWithoutLeague = preview => preview.navigate('Import', { text: GAMES_TEXT });
 const openLongNames = preview => openStats(preview, { leagueId: 1, name: LONG_NAME });
+const openTestingSheet = preview => openText(preview, TESTING_SHEET_TEXT);
 const LONG_NAMES = { dataset: 'longNames' };
+
+async function importGames(preview) {
+  await openGames(preview);
+  await preview.press('Import');
+  await preview.press('Import more');
+  await preview.waitForText('Your last import');
+}
 
 export const scenes = [
   defineScene('start', openStart),
@@ -100,13 +122,50 @@ export const scenes = [
   defineScene('new-games', openGames, [/^New games/]),
   defineScene('updated-games', openStats, [/^Updated games/]),
   defineScene('skipped-rows', openGames, [/^Skipped rows/]),
+  defineScene(
+    'bad-rows-skipped',
+    preview => openText(preview, `${BAD_GAMES_TEXT}\n2025-04-06,Red Lion,2,1,W`),
+    [/^Skip \d/, /^Skipped rows/],
+  ),
+  defineScene('testing-sheet', openTestingSheet),
+  defineScene('unusual-values', openTestingSheet, [/^Unusual values/]),
+  defineScene('unusual-value', openTestingSheet, [/^Unusual values/, /^Maya Okafor, Squat/]),
+  defineScene('new-results', openTestingSheet, [/^New results/]),
+  defineScene('team-question', preview => openText(preview, FIXTURES_TEXT)),
+  defineScene(
+    'year-question',
+    preview => openText(preview, 'Date,Opponent,Result\n14 Nov,Ajax,W'),
+    [/^In which year/],
+  ),
+  defineScene('season-question', preview => openText(preview, SEASONS_TEXT)),
+  defineScene('other-league', preview => openText(preview, SEASONS_TEXT.replace('2024,', '2025,'))),
+  defineScene('season-totals', preview => openText(preview, 'No,Name,GP,Goals\n7,Dev Anand,12,9')),
+  defineScene(
+    'roster',
+    preview => openText(preview, 'No,Name,Pos\n31,Dev Anand,GK\n32,Theo Lind,'),
+    [/^Roster/],
+  ),
+  {
+    name: 'import-replaced-values',
+    async open(preview) {
+      await importGames(preview);
+      await openText(preview, GAMES_TEXT.replace('Mill Lane,3,1', 'The Rec,4,1'));
+      await preview.press(/^Replaced values/);
+    },
+  },
+  { name: 'import-undo-offer', open: importGames },
+  {
+    name: 'import-undo-dialog',
+    async open(preview) {
+      await importGames(preview);
+      await preview.press('Undo import');
+    },
+  },
   defineScene('done', openGames, ['Import'], { expectedText: 'Games imported' }),
   {
     name: 'import-nothing-new',
     async open(preview) {
-      await openGames(preview);
-      await preview.press('Import');
-      await preview.press('Import more');
+      await importGames(preview);
       await openGames(preview);
       await preview.waitForText('Nothing new.');
     },

@@ -11,6 +11,7 @@ import { sportTables } from './initial/sportTables';
 import { assessmentChanges } from './version2/assessmentChanges';
 import { backupChanges } from './version2/backupChanges';
 import { gameChanges } from './version2/gameChanges';
+import { importChanges } from './version2/importChanges';
 import { leagueChanges } from './version2/leagueChanges';
 import { sportChanges } from './version2/sportChanges';
 
@@ -34,6 +35,7 @@ const version2Migration = [
   ...leagueChanges,
   ...gameChanges,
   ...assessmentChanges,
+  ...importChanges,
   ...backupChanges,
 ];
 

@@ -16,9 +16,14 @@ export const GAME_HEADERS = {
   attendees: 'Attendees',
   revision: 'Revision',
   updatedAt: 'Updated At',
+  forfeit: 'Forfeit',
+  ourShootoutScore: 'Our Shoot-out Score',
+  theirShootoutScore: 'Their Shoot-out Score',
+  dayOrder: 'Order In Day',
+  guests: 'Guests',
 };
 
-/** One column per stat, headed by the stat's name, follows these. */
+/** One column per stat, headed by the stat's name, follows these. ROSTER_HEADERS come last. */
 export const PLAYER_STAT_HEADERS = {
   gameId: 'Game ID',
   date: 'Date',
@@ -26,6 +31,8 @@ export const PLAYER_STAT_HEADERS = {
   playerId: 'Player ID',
   player: 'Player',
 };
+
+export const ROSTER_HEADERS = { shirtNumber: 'Shirt Number', guest: 'Guest' };
 
 export const ASSESSMENT_HEADERS = {
   playerId: 'Player ID',
@@ -38,20 +45,39 @@ export const ASSESSMENT_HEADERS = {
   better: 'Better',
   value: 'Value',
   batchId: 'Batch ID',
+  notation: 'Notation',
 };
 
 export const CSV_MIME_TYPE = 'text/csv';
+
+// Import refuses a larger file, so export divides one into parts.
+export const MAX_CSV_SIZE = 20 * 1024 * 1024;
+export const MAX_CELL_COUNT = 1500000;
+
+/** The preference that holds the delimiter of exported files, "," or ";". */
+export const DELIMITER_PREFERENCE_KEY = 'csvDelimiter';
 
 // Text that already looks escaped is escaped again, so that unescapeFormula is an exact inverse.
 const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
 const ESCAPED_FORMULA_PATTERN = /^'(?='*[=+\-@\t\r])/;
 
+function formatDecimalComma(cell) {
+  return typeof cell === 'number' ? String(cell).replace('.', ',') : cell;
+}
+
 /**
- * Writes `rows`, the header included, as RFC 4180 with a byte order mark. Null is an empty cell.
- * Text that a spreadsheet would evaluate is prefixed with an apostrophe.
+ * Writes `rows` as RFC 4180 lines. Null is an empty cell. Text that a spreadsheet would evaluate is
+ * prefixed with an apostrophe. With the `delimiter` ";", numbers have a decimal comma.
  */
-export function formatCsv(rows) {
-  return `${Papa.BYTE_ORDER_MARK}${Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN })}\r\n`;
+export function formatCsvLines(rows, delimiter = ',') {
+  const cells = delimiter === ';' ? rows.map(row => row.map(formatDecimalComma)) : rows;
+  const text = Papa.unparse(cells, { delimiter, escapeFormulae: FORMULA_PATTERN });
+  return rows.length === 0 ? '' : `${text}\r\n`;
+}
+
+/** Writes the start of a file: a byte order mark, and `rows` as formatCsvLines does. */
+export function formatCsv(rows, delimiter) {
+  return Papa.BYTE_ORDER_MARK + formatCsvLines(rows, delimiter);
 }
 
 /** Removes the apostrophe that formatCsv adds to a cell. */

@@ -1,17 +1,25 @@
 import { groupBy, indexById } from '../../utils/collections';
 import { normalizeName } from '../../utils/text';
 import { getCategory } from '../assessments/categories';
-import { ASSESSMENT_HEADERS, formatList, GAME_HEADERS, PLAYER_STAT_HEADERS } from './csvLayouts';
+import {
+  ASSESSMENT_HEADERS,
+  formatList,
+  GAME_HEADERS,
+  PLAYER_STAT_HEADERS,
+  ROSTER_HEADERS,
+} from './csvLayouts';
 import { formatGameId, formatPlayerId } from './exportedIds';
-
-// Each function returns the rows of one file, its header first. `players` is every player, by name.
 
 function arrangeCells(headers, record) {
   return Object.keys(headers).map(field => record[field]);
 }
 
-/** Maps each player id to its exported id, its position in `players` and its Attendees entry. */
-function indexPlayers(players) {
+function formatFlag(isSet) {
+  return isSet ? 'Yes' : null;
+}
+
+/** Maps the id of each of `players`, which are in order of name, to the player and its cells. */
+export function indexPlayers(players) {
   const playersByName = groupBy(players, player => normalizeName(player.name));
   return indexById(
     players.map((player, sortIndex) => {
@@ -24,8 +32,7 @@ function indexPlayers(players) {
 }
 
 /** Returns `games`, each with its `exportedId` and its `attendees` ordered by name. */
-export function joinAttendees({ league, games, attendance, players }) {
-  const playersById = indexPlayers(players);
+export function joinAttendees({ league, games, attendance, playersById }) {
   const attendanceByGameId = groupBy(attendance, entry => entry.gameId);
   return games.map(game => ({
     ...game,
@@ -36,39 +43,53 @@ export function joinAttendees({ league, games, attendance, players }) {
   }));
 }
 
-export function buildGameRows(league, games) {
-  const rows = games.map(game =>
-    arrangeCells(GAME_HEADERS, {
-      ...game,
-      gameId: game.exportedId,
-      league: league.name,
-      season: league.season,
-      attendees: formatList(game.attendees.map(({ player }) => player.attendeeLabel)),
-    }),
-  );
-  return [Object.values(GAME_HEADERS), ...rows];
-}
-
-/** The `values` of each attendee are in the order of `stats`. */
-export function buildPlayerStatRows(games, stats) {
-  const rows = games.flatMap(({ exportedId, date, opponent, attendees }) =>
-    attendees.map(({ player, values }) =>
-      arrangeCells(PLAYER_STAT_HEADERS, {
-        gameId: exportedId,
-        date,
-        opponent,
-        playerId: player.exportedId,
-        player: player.name,
-      }).concat(values),
+export function buildGameRow(league, game) {
+  const players = game.attendees.map(({ player }) => player);
+  return arrangeCells(GAME_HEADERS, {
+    ...game,
+    gameId: game.exportedId,
+    league: league.name,
+    season: league.season,
+    attendees: formatList(players.map(player => player.attendeeLabel)),
+    guests: formatList(
+      players.filter(player => player.isGuest).map(player => player.attendeeLabel),
     ),
-  );
-  return [[...Object.values(PLAYER_STAT_HEADERS), ...stats.map(stat => stat.name)], ...rows];
+    forfeit: formatFlag(game.isForfeit),
+  });
 }
 
-export function buildAssessmentRows({ players, results, types }) {
-  const typesById = indexById(types);
+export function listPlayerStatHeaders(stats) {
+  return [
+    ...Object.values(PLAYER_STAT_HEADERS),
+    ...stats.map(stat => stat.name),
+    ...Object.values(ROSTER_HEADERS),
+  ];
+}
+
+export function buildPlayerStatRows({ exportedId: gameId, date, opponent, attendees }) {
+  return attendees.map(({ player: { exportedId, name, shirtNumber, isGuest }, values }) => [
+    ...arrangeCells(PLAYER_STAT_HEADERS, {
+      gameId,
+      date,
+      opponent,
+      playerId: exportedId,
+      player: name,
+    }),
+    ...values,
+    ...arrangeCells(ROSTER_HEADERS, { shirtNumber, guest: formatFlag(isGuest) }),
+  ]);
+}
+
+function formatBetter({ isNeutral, higherIsBetter }) {
+  if (isNeutral) {
+    return 'Neither';
+  }
+  return higherIsBetter ? 'Higher' : 'Lower';
+}
+
+export function buildAssessmentRows({ players, results, typesById }) {
   const resultsByPlayerId = groupBy(results, result => result.playerId);
-  const rows = players.flatMap(player => {
+  return players.flatMap(player => {
     const playerId = formatPlayerId(player);
     const positions = formatList(player.positions);
     return (resultsByPlayerId.get(player.id) ?? []).map(({ typeId, date, value, batchId }) => {
@@ -81,11 +102,11 @@ export function buildAssessmentRows({ players, results, types }) {
         assessment: type.name,
         category: getCategory(type.category).label,
         unit: type.unit,
-        better: type.higherIsBetter ? 'Higher' : 'Lower',
+        better: formatBetter(type),
         value,
         batchId,
+        notation: type.notation,
       });
     });
   });
-  return [Object.values(ASSESSMENT_HEADERS), ...rows];
 }

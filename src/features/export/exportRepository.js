@@ -1,16 +1,32 @@
+import { indexById } from '../../utils/collections';
+import { mapInSlices } from '../../utils/mapInSlices';
 import { sortByName } from '../../utils/text';
 import { UserFacingError } from '../../utils/UserFacingError';
 import { selectTypeDefinitions } from '../assessments/assessmentTypesRepository';
 import { OLDEST_FIRST_SQL } from '../games/gameOrder';
+import { SNAPSHOT_FIELDS } from '../games/gameSnapshot';
 import { selectLeague, selectLeagues } from '../leagues/leaguesRepository';
 import { parsePlayerRow } from '../players/playersRepository';
-import { buildFileName } from './buildFileName';
-import { formatCsv } from './csvLayouts';
-import { buildAssessmentRows, buildGameRows, buildPlayerStatRows, joinAttendees } from './csvRows';
+import { createCsvWriter } from './createCsvWriter';
+import { ASSESSMENT_HEADERS, GAME_HEADERS } from './csvLayouts';
+import {
+  buildAssessmentRows,
+  buildGameRow,
+  buildPlayerStatRows,
+  indexPlayers,
+  joinAttendees,
+  listPlayerStatHeaders,
+} from './csvRows';
 
-async function selectExportedPlayers(database) {
+const GAMES_PER_SLICE = 25;
+const PLAYERS_PER_SLICE = 10;
+
+/** Returns every player by name, with their entry in the league `leagueId` if they have one. */
+async function selectExportedPlayers(database, leagueId = null) {
   const rows = await database.selectRows(
-    'SELECT id, name, positions, active, createdAt FROM Player',
+    `SELECT id, name, positions, Player.active, createdAt, shirtNumber, isGuest
+    FROM Player LEFT JOIN RosterEntry ON playerId = id AND leagueId = ?`,
+    [leagueId],
   );
   return sortByName(rows.map(parsePlayerRow));
 }
@@ -29,7 +45,7 @@ async function selectExportedStats(database, league) {
 // The two queries below return one JSON cell, which leaves SQLite much faster than many rows.
 
 /** Returns `[{gameId, playerId, values}]`, with one value or null for each of `stats`. */
-async function selectAttendance(database, leagueId, stats) {
+async function selectAttendance(database, games, stats) {
   const valueQuery = `(SELECT value FROM StatEntry WHERE leagueId = attendee.leagueId
     AND statId = ? AND playerId = attendee.playerId AND gameId = attendee.gameId)`;
   const [{ attendance }] = await database.selectRows(
@@ -37,26 +53,32 @@ async function selectAttendance(database, leagueId, stats) {
       'gameId', gameId,
       'playerId', playerId,
       'values', json_array(${stats.map(() => valueQuery).join(', ')}))) AS attendance
-    FROM Attendance AS attendee WHERE leagueId = ?`,
-    [...stats.map(stat => stat.id), leagueId],
+    FROM Attendance AS attendee WHERE gameId IN (SELECT value FROM json_each(?))`,
+    [...stats.map(stat => stat.id), JSON.stringify(games.map(game => game.id))],
   );
   return JSON.parse(attendance);
 }
 
-/** Returns every result by date, then in the order saved, which decides the latest of a day. */
-async function selectResults(database) {
+/** Returns the results of `players` by date, then in the order saved, which is that of attempts. */
+async function selectResults(database, players) {
   const [{ results }] = await database.selectRows(
     `SELECT json_group_array(
       json_object('playerId', playerId, 'typeId', typeId, 'date', date, 'value', value,
         'batchId', batchId)
       ORDER BY date, id) AS results
-    FROM AssessmentResult`,
+    FROM AssessmentResult WHERE playerId IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(players.map(player => player.id))],
   );
   return JSON.parse(results);
 }
 
-function buildCsvFile(clock, nameParts, rows) {
-  return { fileName: buildFileName(clock, nameParts, 'csv'), content: formatCsv(rows) };
+function selectExportedGames(database, leagueId) {
+  return database.selectRows(
+    `SELECT id, sourceId, ${SNAPSHOT_FIELDS.join(', ')}, revision, updatedAt,
+      row_number() OVER (PARTITION BY date ORDER BY ${OLDEST_FIRST_SQL}) AS dayOrder
+    FROM Game WHERE leagueId = ? ORDER BY ${OLDEST_FIRST_SQL}`,
+    [leagueId],
+  );
 }
 
 /** Returns the games file and the player stats file, each as `{fileName, content}`. */
@@ -67,32 +89,36 @@ export async function buildLeagueCsvFiles(services, leagueId) {
     throw new UserFacingError('This league has been deleted.');
   }
   const stats = await selectExportedStats(database, league);
-  const games = joinAttendees({
-    league,
-    games: await database.selectRows(
-      `SELECT id, sourceId, date, opponent, venue, ourScore, theirScore, result, notes, revision,
-        updatedAt
-      FROM Game WHERE leagueId = ? ORDER BY ${OLDEST_FIRST_SQL}`,
-      [leagueId],
-    ),
-    attendance: await selectAttendance(database, leagueId, stats),
-    players: await selectExportedPlayers(database),
+  const playersById = indexPlayers(await selectExportedPlayers(database, leagueId));
+  const createWriter = (fileTitle, headers) =>
+    createCsvWriter(services, { nameParts: [league.name, league.season, fileTitle], headers });
+  const gameWriter = await createWriter('games', Object.values(GAME_HEADERS));
+  const statWriter = await createWriter('player stats', listPlayerStatHeaders(stats));
+
+  const allGames = await selectExportedGames(database, leagueId);
+  await mapInSlices(allGames, { clock, sliceLength: GAMES_PER_SLICE }, async games => {
+    const attendance = await selectAttendance(database, games, stats);
+    const attendedGames = joinAttendees({ league, games, attendance, playersById });
+    gameWriter.appendRows(attendedGames.map(game => buildGameRow(league, game)));
+    statWriter.appendRows(attendedGames.flatMap(buildPlayerStatRows));
   });
-  const { name, season } = league;
-  return [
-    buildCsvFile(clock, [name, season, 'games'], buildGameRows(league, games)),
-    buildCsvFile(clock, [name, season, 'player stats'], buildPlayerStatRows(games, stats)),
-  ];
+  return [...gameWriter.listFiles(), ...statWriter.listFiles()];
 }
 
-/** Returns a list of one `{fileName, content}` that holds every player's results. */
+/** Returns a list with the `{fileName, content}` that holds every player's results. */
 export async function buildAssessmentCsvFiles(services) {
-  const rows = buildAssessmentRows({
-    players: await selectExportedPlayers(services.database),
-    results: await selectResults(services.database),
-    types: await selectTypeDefinitions(services),
+  const { clock, database } = services;
+  const typesById = indexById(await selectTypeDefinitions(services));
+  const writer = await createCsvWriter(services, {
+    nameParts: ['assessments'],
+    headers: Object.values(ASSESSMENT_HEADERS),
   });
-  return [buildCsvFile(services.clock, ['assessments'], rows)];
+  const allPlayers = await selectExportedPlayers(database);
+  await mapInSlices(allPlayers, { clock, sliceLength: PLAYERS_PER_SLICE }, async players => {
+    const results = await selectResults(database, players);
+    writer.appendRows(buildAssessmentRows({ players, results, typesById }));
+  });
+  return writer.listFiles();
 }
 
 /** Returns what there is to export: `{leagues, resultCount}`, each league with its `gameCount`. */

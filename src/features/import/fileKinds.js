@@ -1,60 +1,74 @@
-import { BUILT_IN_TYPES } from '../assessments/builtInTypes';
-import { ASSESSMENT_HEADERS, GAME_HEADERS, PLAYER_STAT_HEADERS } from '../export/csvLayouts';
+import {
+  ASSESSMENT_HEADERS,
+  GAME_HEADERS,
+  PLAYER_STAT_HEADERS,
+  ROSTER_HEADERS,
+} from '../export/csvLayouts';
 
-// Revision and Updated At describe the exporting phone's history, and are never imported.
-const { revision, updatedAt, ...IMPORTED_GAME_HEADERS } = GAME_HEADERS;
+// Revision describes the exporting phone's history, and is never imported.
+const { revision, ...IMPORTED_GAME_HEADERS } = GAME_HEADERS;
 
-/**
- * `headers` maps each field that can be imported to its usual header. `synonyms` are the headers
- * that mean a field in this kind only: in player stats, "GA" or "Score" is a stat.
- */
+const PLAYER_HEADERS = {
+  playerId: PLAYER_STAT_HEADERS.playerId,
+  player: PLAYER_STAT_HEADERS.player,
+  lastName: 'Last Name',
+  positions: ASSESSMENT_HEADERS.positions,
+};
+
+/** The fields that describe a game, as opposed to a player's line in it. */
+export const GAME_FIELD_HEADERS = {
+  ...IMPORTED_GAME_HEADERS,
+  score: 'Score',
+  homeTeam: 'Home Team',
+  awayTeam: 'Away Team',
+  homeScore: 'Home Score',
+  awayScore: 'Away Score',
+};
+
+/** `headers` maps each field to its usual header. `synonyms` apply in that kind only. */
 export const FILE_KINDS = {
-  games: {
-    label: 'Games',
-    description: 'One row for each game',
-    icon: 'scoreboard-outline',
-    headers: { ...IMPORTED_GAME_HEADERS, score: 'Score' },
-    synonyms: {
-      opponent: ['Against'],
-      ourScore: ['For', 'F', 'GF', 'PF', 'Goals For', 'Points For', 'Runs For'],
-      theirScore: ['Against', 'A', 'GA', 'PA', 'Goals Against', 'Points Against', 'Runs Against'],
-      score: ['Final Score', 'Full Time', 'FT'],
-    },
-    requiredFields: ['date', 'opponent'],
+  roster: {
+    label: 'Roster',
+    description: 'Names, with shirt numbers and positions',
+    icon: 'account-group-outline',
+    headers: { ...PLAYER_HEADERS, ...ROSTER_HEADERS },
+    synonyms: { shirtNumber: ['#', 'No', 'Num', 'Number'] },
     needsLeague: true,
   },
-  playerStats: {
-    label: 'Player stats',
-    description: 'One row for each player in a game, one column for each stat',
-    icon: 'table-account',
-    headers: { ...PLAYER_STAT_HEADERS, lastName: 'Last Name' },
-    synonyms: { lastName: ['Surname'] },
-    requiredFields: ['player'],
+  games: {
+    label: 'Games and stats',
+    description: 'One row for each game, or for each player in a game',
+    icon: 'scoreboard-outline',
+    headers: { ...GAME_FIELD_HEADERS, ...PLAYER_HEADERS, played: 'Played', ...ROSTER_HEADERS },
+    synonyms: { opponent: ['Against'], score: ['Final Score', 'Full Time', 'FT'] },
     needsLeague: true,
   },
   assessments: {
     label: 'Assessments',
     description: 'One row for each result, or one column for each assessment',
     icon: 'timer-outline',
-    headers: { ...ASSESSMENT_HEADERS, lastName: 'Last Name' },
-    synonyms: { lastName: ['Surname'], value: ['Result', 'Score'] },
-    requiredFields: ['player', 'date', 'assessment', 'value'],
+    headers: { ...PLAYER_HEADERS, ...ASSESSMENT_HEADERS },
+    synonyms: { value: ['Result', 'Score'] },
     needsLeague: false,
   },
 };
 
 const HEADER_SYNONYMS = {
-  gameId: ['Game', 'Game No', 'Game Number', 'Match ID'],
+  gameId: ['Game', 'Game No', 'Game #', 'Game Number', 'Match ID', 'Match No', 'Match Number'],
+  season: ['Year'],
   date: ['Game Date', 'Match Date', 'Test Date'],
   opponent: ['Opponents', 'Opposition', 'Opp', 'Vs', 'Versus'],
-  venue: ['Location', 'Ground', 'Pitch'],
+  venue: ['Location', 'Ground', 'Pitch', 'Field'],
   ourScore: ['Us', 'Score For', 'Team Score'],
   theirScore: ['Them', 'Score Against', 'Opponent Score', 'Opp Score'],
   result: ['Outcome', 'W/L', 'W/L/D', 'W/D/L', 'W/L/T'],
   notes: ['Note', 'Comment', 'Comments'],
-  attendees: ['Players', 'Lineup', 'Squad', 'Who Played'],
-  player: ['Name', 'Player Name', 'Full Name', 'First Name', 'Athlete'],
+  attendees: ['Attendance', 'Players', 'Lineup', 'Squad', 'Who Played'],
+  player: ['Name', 'Player Name', 'Full Name', 'First Name', 'First', 'Athlete'],
+  lastName: ['Surname', 'Last'],
   positions: ['Position', 'Pos'],
+  played: ['Present', 'Attended', 'Attendance', 'GP'],
+  shirtNumber: ['Shirt', 'Shirt No', 'Jersey', 'Jersey Number'],
   assessment: ['Test', 'Exercise'],
   unit: ['Units'],
 };
@@ -64,36 +78,31 @@ export function normalizeHeader(header) {
   return header
     .normalize('NFC')
     .toLowerCase()
-    .replace(/[\s_\-./:*]/g, '');
+    .replace(/[\s_\-./:*?]/g, '');
 }
 
-const FIELD_BY_HEADER_KEY = new Map(
-  Object.entries({ ...GAME_HEADERS, ...PLAYER_STAT_HEADERS, ...ASSESSMENT_HEADERS }).flatMap(
-    ([field, header]) =>
-      [header, ...(HEADER_SYNONYMS[field] ?? [])].map(text => [normalizeHeader(text), field]),
-  ),
+const HEADER_KEYS = Object.entries(
+  Object.assign({ revision }, ...Object.values(FILE_KINDS).map(kind => kind.headers)),
+).flatMap(([field, header]) =>
+  [header, ...(HEADER_SYNONYMS[field] ?? [])].map(text => ({ field, key: normalizeHeader(text) })),
 );
 
-/** Returns the field of any file kind that `header` names, or undefined. */
-export function findField(header) {
-  return FIELD_BY_HEADER_KEY.get(normalizeHeader(header));
+/** Returns the fields of any file kind that `header` names. */
+export function listNamedFields(header) {
+  const headerKey = normalizeHeader(header);
+  return HEADER_KEYS.filter(({ key }) => key === headerKey).map(({ field }) => field);
 }
 
-const BUILT_IN_TYPE_KEYS = new Set(BUILT_IN_TYPES.map(type => normalizeHeader(type.name)));
+// The leading headers that the exports of every format share.
+const EXPORT_SIGNATURES = [
+  Object.values(GAME_HEADERS).slice(0, 13),
+  Object.values(PLAYER_STAT_HEADERS),
+  Object.values(ASSESSMENT_HEADERS).slice(0, 10),
+];
 
-/** Tells whether `header` is the name of a built-in assessment, with or without a unit after it. */
-function isAssessmentHeader(header) {
-  return BUILT_IN_TYPE_KEYS.has(normalizeHeader(header.split(/[([]/)[0]));
-}
-
-/** Returns the key in FILE_KINDS that `headers` suggest. */
-export function detectFileKind(headers) {
-  const fields = new Set(headers.map(findField));
-  const hasGameReference = fields.has('gameId') || fields.has('opponent');
-  const hasResults =
-    fields.has('assessment') || fields.has('value') || headers.some(isAssessmentHeader);
-  if (!hasGameReference && hasResults) {
-    return 'assessments';
-  }
-  return fields.has('player') ? 'playerStats' : 'games';
+/** Tells whether the app wrote these `headers`. Its cells need no interpretation. */
+export function isExportLayout(headers) {
+  return EXPORT_SIGNATURES.some(signature =>
+    signature.every((header, index) => header === headers[index]),
+  );
 }

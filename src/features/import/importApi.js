@@ -1,15 +1,24 @@
 import { baseApi, defineMutation, defineQuery } from '../../store/baseApi';
 import { CacheTag } from '../../store/cacheTags';
-import { importTable, selectImportContext } from './importRepository';
+import { saveImport, selectImportContext } from './importRepository';
+import { selectUndoableImport, undoImport } from './importUndo';
 
-const { ASSESSMENTS, GAMES, LEAGUES, PLAYERS, SPORTS } = CacheTag;
-const IMPORTED_TAGS = [ASSESSMENTS, GAMES, LEAGUES, PLAYERS, SPORTS];
+const { ASSESSMENTS, COMPARISON, GAMES, LEAGUES, PLAYERS, SPORTS } = CacheTag;
+// A change to any of these outdates a review, and ends the chance to undo an import.
+const DATA_TAGS = [ASSESSMENTS, COMPARISON, GAMES, LEAGUES, PLAYERS, SPORTS];
 
 export const importApi = baseApi.injectEndpoints({
   endpoints: builder => ({
-    getImportContext: defineQuery(builder, selectImportContext, IMPORTED_TAGS),
-    importTable: defineMutation(builder, importTable, IMPORTED_TAGS),
+    getImportContext: defineQuery(builder, selectImportContext, DATA_TAGS),
+    getUndoableImport: defineQuery(builder, selectUndoableImport, DATA_TAGS),
+    saveImport: defineMutation(builder, saveImport, DATA_TAGS),
+    undoImport: defineMutation(builder, undoImport, DATA_TAGS),
   }),
 });
 
-export const { useGetImportContextQuery, useImportTableMutation } = importApi;
+export const {
+  useGetImportContextQuery,
+  useGetUndoableImportQuery,
+  useSaveImportMutation,
+  useUndoImportMutation,
+} = importApi;

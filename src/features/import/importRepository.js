@@ -1,112 +1,176 @@
+import { selectChangeNumber } from '../../database/changeLog';
 import { createIdGenerator } from '../../database/createIdGenerator';
+import { mapInSlices } from '../../utils/mapInSlices';
 import { sortByName } from '../../utils/text';
 import { UserFacingError } from '../../utils/UserFacingError';
 import { selectTypeDefinitions } from '../assessments/assessmentTypesRepository';
+import { buildLines } from '../games/gameLines';
+import {
+  listSnapshotValues,
+  parseSnapshot,
+  pickGameFields,
+  SNAPSHOT_FIELDS,
+} from '../games/gameSnapshot';
 import { selectLeague } from '../leagues/leaguesRepository';
+import { addDisplayNames } from '../players/displayNames';
 import { parsePlayerRow } from '../players/playersRepository';
 import { FILE_KINDS } from './fileKinds';
-import { buildImportCommands } from './importCommands';
-import { planImport } from './planning/planImport';
-import { listBlockers, listChanges } from './planning/planSummary';
+import { buildImportCommands, listChangedScopes } from './importCommands';
+import { makeUndoable } from './importUndo';
+import { countChanges, listBlockers } from './planning/planSummary';
 
 const MAX_REPORTED_BLOCKER_COUNT = 20;
+const GAMES_PER_SLICE = 25;
+const PLAYERS_PER_SLICE = 50;
 
-const ID_TABLES = {
-  game: 'Game',
-  player: 'Player',
-  result: 'AssessmentResult',
-  stat: 'StatDef',
-  type: 'AssessmentType',
-};
+/** The tables in which an import creates rows with an id, parents first. */
+const ID_TABLE_NAMES = [
+  'Player',
+  'League',
+  'StatDef',
+  'Game',
+  'AssessmentType',
+  'AssessmentResult',
+  'ResultCorrection',
+];
 
 async function selectNextIds(database) {
   const nextIds = {};
-  for (const [name, tableName] of Object.entries(ID_TABLES)) {
-    nextIds[name] = (await createIdGenerator(database, tableName))();
+  for (const tableName of ID_TABLE_NAMES) {
+    nextIds[tableName] = (await createIdGenerator(database, tableName))();
   }
   return nextIds;
 }
 
 async function selectPlayerCandidates(database, leagueId) {
   const rows = await database.selectRows(
-    `SELECT id, name, positions, active, createdAt,
-      id IN (SELECT playerId FROM RosterEntry WHERE leagueId = ?) AS isOnRoster
-    FROM Player`,
+    `SELECT id, name, positions, Player.active, createdAt, shirtNumber,
+      leagueId IS NOT NULL AS isOnRoster, id IN (SELECT playerId FROM RosterEntry) AS isInLeague
+    FROM Player LEFT JOIN RosterEntry ON playerId = id AND leagueId = ?`,
     [leagueId],
   );
-  return sortByName(
-    rows.map(row => ({ ...parsePlayerRow(row), isOnRoster: row.isOnRoster === 1 })),
-  );
-}
-
-/** The current snapshot holds a game's attendees and values in one cell, instead of hundreds. */
-function selectGamesWithSnapshots(database, leagueId) {
-  return database.selectRows(
-    `SELECT id, leagueId, sourceId, opponent, date, venue, ourScore, theirScore, result, notes,
-      isForfeit, ourShootoutScore, theirShootoutScore, Game.revision, snapshot
-    FROM Game JOIN GameRevision ON gameId = id AND GameRevision.revision = Game.revision
-    WHERE leagueId = ?`,
-    [leagueId],
+  return addDisplayNames(
+    sortByName(rows).map(row => ({
+      ...parsePlayerRow(row),
+      isOnRoster: row.isOnRoster === 1,
+      isInLeague: row.isInLeague === 1,
+    })),
   );
 }
 
 /**
- * Maps each player id to a JSON list of `[typeId, date, value]`, to be parsed only for the players
- * of a file. Values from before a correction count, so an old file does not bring a mistake back.
+ * Returns the league's `games`, each with its `versions` (see reviseGame.js), the current one first.
+ * `snapshotAliases` are the names that players had in them, which may since have changed.
  */
-async function selectKnownResults(database) {
-  const rows = await database.selectRows(
-    `SELECT playerId, json_group_array(json_array(typeId, date, value)) AS json FROM (
-      SELECT playerId, typeId, date, value FROM AssessmentResult
-      UNION ALL
-      SELECT playerId, typeId, previousDate, previousValue
-      FROM ResultCorrection JOIN AssessmentResult ON AssessmentResult.id = resultId)
-    GROUP BY playerId`,
+async function selectGameVersions({ database, clock }, leagueId) {
+  const gameRows = await database.selectRows(
+    `SELECT id, sourceId, revision, updatedAt, ${SNAPSHOT_FIELDS.join()} FROM Game WHERE leagueId = ?`,
+    [leagueId],
   );
-  return Object.fromEntries(rows.map(({ playerId, json }) => [playerId, json]));
+  const aliasByKey = new Map();
+
+  function parseVersion(snapshotJson) {
+    const snapshot = parseSnapshot(snapshotJson);
+    for (const { id, name } of snapshot.attendees) {
+      aliasByKey.set(`${id} ${name}`, { sourceId: '', nameKey: name, playerId: id });
+    }
+    const attendeeIds = snapshot.attendees.map(({ id }) => id);
+    return {
+      ...pickGameFields(snapshot),
+      lines: buildLines({ attendeeIds, statValues: listSnapshotValues(snapshot) }),
+    };
+  }
+
+  const slices = await mapInSlices(
+    gameRows,
+    { clock, sliceLength: GAMES_PER_SLICE },
+    async rows => {
+      const revisions = await database.selectRows(
+        `SELECT gameId, snapshot FROM GameRevision
+      WHERE gameId IN (SELECT value FROM json_each(?)) ORDER BY revision DESC`,
+        [JSON.stringify(rows.map(({ id }) => id))],
+      );
+      return rows.map(({ id, sourceId, revision, updatedAt, ...fields }) => {
+        const [current, ...earlierVersions] = revisions
+          .filter(({ gameId }) => gameId === id)
+          .map(({ snapshot }) => parseVersion(snapshot));
+        const versions = [
+          { ...fields, isForfeit: fields.isForfeit === 1, lines: current.lines },
+          ...earlierVersions,
+        ];
+        return { id, sourceId, revision, updatedAt, versions };
+      });
+    },
+  );
+  return { games: slices.flat(), snapshotAliases: [...aliasByKey.values()] };
+}
+
+/**
+ * Maps each player id to a JSON list of `{id, typeId, date, value, corrections: [[date, value]]}`,
+ * oldest first, to be parsed only for the players of a file.
+ */
+async function selectResultJson({ database, clock }, players) {
+  const slices = await mapInSlices(players, { clock, sliceLength: PLAYERS_PER_SLICE }, slice =>
+    database.selectRows(
+      `SELECT playerId, json_group_array(json_object(
+        'id', id, 'typeId', typeId, 'date', date, 'value', value,
+        'corrections', json((SELECT json_group_array(json_array(previousDate, previousValue))
+          FROM ResultCorrection WHERE resultId = AssessmentResult.id))) ORDER BY date, id) AS json
+      FROM AssessmentResult WHERE playerId IN (SELECT value FROM json_each(?)) GROUP BY playerId`,
+      [JSON.stringify(slice.map(({ id }) => id))],
+    ),
+  );
+  return Object.fromEntries(slices.flat().map(({ playerId, json }) => [playerId, json]));
 }
 
 /** Returns the stored data that a file of `kind` is matched with; null if the league is missing. */
 export async function selectImportContext(services, { kind, leagueId }) {
   const { database } = services;
+  const changeNumber = await selectChangeNumber(database);
   const { needsLeague } = FILE_KINDS[kind];
   const league = needsLeague ? await selectLeague(services, leagueId) : null;
   if (needsLeague && !league) {
     return null;
   }
+  const players = await selectPlayerCandidates(database, league?.id ?? null);
+  const { games, snapshotAliases } = await selectGameVersions(services, league?.id ?? null);
+  const storedAliases = await database.selectRows(
+    'SELECT sourceId, nameKey, playerId FROM PlayerAlias',
+  );
   return {
     kind,
     league,
+    changeNumber,
     nextIds: await selectNextIds(database),
-    players: await selectPlayerCandidates(database, league?.id ?? null),
-    aliases: await database.selectRows('SELECT sourceId, nameKey, playerId FROM PlayerAlias'),
-    games: league ? await selectGamesWithSnapshots(database, league.id) : [],
+    players,
+    playerAliases: [...storedAliases, ...snapshotAliases],
+    importAliases: await database.selectRows('SELECT scope, name, target FROM ImportAlias'),
+    games,
     types: league ? [] : await selectTypeDefinitions(services),
-    resultJsonByPlayerId: league ? {} : await selectKnownResults(database),
+    resultJsonByPlayerId: league ? {} : await selectResultJson(services, players),
   };
 }
 
 /**
- * Imports `table` (see readTable) in one transaction and returns what changed (see listChanges).
- * The plan is made again from current data. Throws UserFacingError if it has a problem or question.
+ * Writes `plan` (see planImport) in one transaction, and returns what changed (see countChanges).
+ * Throws UserFacingError if it has a problem or an open question, or if the data changed since.
  *
- * @param onStage Awaited with "checking" and then "saving", before that stage starts.
+ * @param onProgress Optional. Receives the fraction that is ready to be written.
  */
-export async function importTable(services, { table, kind, leagueId, choices, onStage }) {
+export async function saveImport(services, { plan, onProgress }) {
   const { database, clock } = services;
-  await onStage?.('checking');
-  const context = await selectImportContext(services, { kind, leagueId });
-  if (!context) {
-    throw new UserFacingError('This league no longer exists. Choose another.');
-  }
-  const plan = planImport({ table, context, choices, clock });
   const blockers = listBlockers(plan);
   if (blockers.length > 0) {
     throw new UserFacingError(blockers.slice(0, MAX_REPORTED_BLOCKER_COUNT).join('\n'));
   }
-
-  await onStage?.('saving');
-  const savedAt = clock.getCurrentTime().toISOString();
-  await database.executeTransaction(buildImportCommands(plan, context, savedAt));
-  return listChanges(plan);
+  if ((await selectChangeNumber(database)) !== plan.context.changeNumber) {
+    throw new UserFacingError('Your data changed during the review. Check it and import again.');
+  }
+  const changes = countChanges(plan);
+  if (changes.length > 0) {
+    const commands = await buildImportCommands(plan, { clock, onProgress });
+    const undo = { nextIds: plan.context.nextIds, scopes: listChangedScopes(plan), changes };
+    await database.executeTransaction(await makeUndoable(services, commands, undo));
+  }
+  return changes;
 }

@@ -61,7 +61,7 @@ export async function selectLeague({ database }, leagueId) {
 }
 
 /** Inserts `league`. If its id exists, it is updated and keeps its `createdAt` and `previousLeagueId`. */
-function buildLeagueUpsertCommand(league) {
+export function buildLeagueUpsertCommand(league) {
   return buildInsertCommand(
     'League',
     ['id', 'name', 'season', 'teamName', 'teamColor', 'sportId', 'previousLeagueId', 'createdAt'],

@@ -1,9 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { selectPersonalBests } from '../../../src/features/assessments/resultsRepository';
+import { buildLeagueCsvFiles } from '../../../src/features/export/exportRepository';
 import { selectGames } from '../../../src/features/games/gamesRepository';
 import { selectLeague } from '../../../src/features/leagues/leaguesRepository';
 import { selectRoster } from '../../../src/features/leagues/rosterRepository';
 import { selectPlayers } from '../../../src/features/players/playersRepository';
+import { recordGame } from '../../builders/gameBuilders';
 import { importLines } from '../../builders/importBuilders';
 import { createLeague } from '../../builders/leagueBuilders';
 import { createPlayer, createPlayers } from '../../builders/playerBuilders';
@@ -70,7 +72,7 @@ test("the player stats template is shared with the league's stats as columns", a
 
   await waitFor(() => expect(services.share.requests).toHaveLength(1));
   const [{ uris }] = services.share.requests;
-  expect(services.fileSystem.files.get(uris[0]).content).toContain('Date,Opponent,Player,Goals,');
+  expect(services.fileSystem.files.get(uris[0]).content).toContain('Result,Player,Goals,');
 });
 
 test('with several leagues, the user chooses the target', async () => {
@@ -96,7 +98,7 @@ test('a league that is created for the rows becomes the target', async () => {
   expect(await screen.findByRole('button', { name: /into: Summer sevens/ })).toBeOnTheScreen();
 });
 
-test('a bad row is listed with its number, column and cause, and cannot be imported', async () => {
+test('a bad row is listed with its number, column and cause, and is not imported unasked', async () => {
   await openImport('Date,Opponent,Our Score,Their Score\n2027-01-03,Red Lion,#DIV/0!,1');
 
   expect(await screen.findByText('Row 2, Our Score')).toBeOnTheScreen();
@@ -187,7 +189,7 @@ test('a new game is shown as it was read before it is saved', async () => {
 
   await pressControl(/^New games/);
 
-  expect(await screen.findByText('Loss · 1–3')).toBeOnTheScreen();
+  expect(await screen.findByText('Loss · 1–3 · 0 players')).toBeOnTheScreen();
 });
 
 test('leaving the review asks before it discards an answer', async () => {
@@ -203,9 +205,9 @@ test('a change to a stored game is shown before it is saved', async () => {
   await importLines(services, GAMES_TEXT, { leagueId });
   await openImport('Date,Opponent,Our Score,Their Score\n2027-01-03,Red Lion,1,3');
 
-  await pressControl(/^Updated games/);
+  await pressControl(/^Replaced values/);
 
-  expect(await screen.findByText('Win becomes 1–3')).toBeOnTheScreen();
+  expect(await screen.findByText(/^Win becomes 1–3/)).toBeOnTheScreen();
 });
 
 test('a file that was imported before has nothing new', async () => {
@@ -245,4 +247,92 @@ test('"Import more" returns to the start', async () => {
   await pressControl('Import more');
 
   expect(await screen.findByRole('button', { name: 'Paste rows' })).toBeOnTheScreen();
+});
+
+test('the good rows are imported once the user skips the bad ones', async () => {
+  await openImport(`${GAMES_TEXT}\nsoon\tAjax\tW`);
+
+  await pressControl('Skip 1 bad row');
+  await screen.findByRole('button', { name: 'Skipped rows: 1 row' });
+  await finishImport();
+
+  expect(await selectGames(services, leagueId)).toMatchObject([{ opponent: 'Red Lion' }]);
+});
+
+test('an import can be undone from its result', async () => {
+  await openImport(GAMES_TEXT);
+  await finishImport();
+
+  await pressControl('Undo import');
+  await pressControl('Undo');
+
+  await screen.findByText('Import undone');
+  expect(await selectGames(services, leagueId)).toEqual([]);
+});
+
+test('the last import can be undone after a restart', async () => {
+  await importLines(services, GAMES_TEXT, { leagueId });
+
+  await openImport();
+
+  expect(await screen.findByRole('button', { name: 'Undo import' })).toBeOnTheScreen();
+});
+
+test.each([0, 1])('file %i of an export goes to its own league, not the last one', async index => {
+  const { id: playerId } = await createPlayer(services);
+  const hoops = await createLeague(services, {
+    name: 'Hoops',
+    sportKey: 'basketball',
+    playerIds: [playerId],
+  });
+  await recordGame(services, { leagueId: hoops.id, attendeeIds: [playerId] });
+
+  await openImport((await buildLeagueCsvFiles(services, hoops.id))[index].content);
+
+  expect(await screen.findByRole('button', { name: /into: Hoops/ })).toBeOnTheScreen();
+});
+
+test('rows that name an unknown league ask for one', async () => {
+  await openImport('League,Date,Opponent,Result\nHoops,2027-01-03,Ajax,W');
+
+  expect(await screen.findByText('Which league are they for?')).toBeOnTheScreen();
+});
+
+test('season totals offer the roster instead', async () => {
+  await openImport('Number,Name,GP,Goals\n7,Maya Okafor,12,9');
+
+  await pressControl('Import only the roster');
+  await finishImport();
+
+  expect(await selectRoster(services, leagueId)).toMatchObject([{ shirtNumber: '7' }]);
+});
+
+test('an unusual value is stored as the user fixes it', async () => {
+  await openImport('Name,Date,Squat (kg)\nMaya,2027-01-03,950');
+
+  await pressControl('Check 1 unusual value');
+  await pressControl('Maya, Squat: Keep 950 kg');
+  await pressControl('Use 95 kg', 'radio');
+  await screen.findByRole('button', { name: 'Maya, Squat: Use 95 kg' });
+  await pressControl('Done');
+  await finishImport();
+
+  const [player] = await selectPlayers(services);
+  expect(await selectPersonalBests(services, player.id)).toMatchObject([{ value: 95 }]);
+});
+
+test('dates without a year are imported in the year that the user chooses', async () => {
+  await openImport('Date,Opponent,Result\n14 Nov,Ajax,W');
+
+  await pressControl(/^In which year/);
+  await pressControl('2025', 'radio');
+  await finishImport();
+
+  expect(await selectGames(services, leagueId)).toMatchObject([{ date: '2025-11-14' }]);
+});
+
+test('a file beyond a limit says so', async () => {
+  await openImport(`Game ID,Date,Opponent,Result\n${'x'.repeat(101)},2027-01-03,Ajax,W`);
+
+  expect(await screen.findByText(/over 100 characters in an ID/)).toBeOnTheScreen();
 });

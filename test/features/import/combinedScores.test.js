@@ -20,7 +20,10 @@ beforeEach(async () => {
 /** Imports one game for each of `outcomes`, its Score and Result cells. Returns the stored scores. */
 async function importScores(outcomes, scoreOrder) {
   const lines = outcomes.map((cells, index) => `2027-01-0${index + 1},Ajax,${cells}`);
-  await importLines(services, ['Date,Opponent,Score,Result', ...lines], { leagueId, scoreOrder });
+  await importLines(services, ['Date,Opponent,Score,Result', ...lines], {
+    leagueId,
+    answers: { scoreOrder },
+  });
   return (await selectGames(services, leagueId)).map(formatScore).reverse();
 }
 
@@ -59,7 +62,7 @@ test.each([
   ['1-3,W', OURS_FIRST, 'Row 3, Result: “W”: The score 1–3 is a loss'],
   ['L 3-1,W', OURS_FIRST, 'Row 3, Result: “W”: The score’s column has another result'],
   ['03-Jan,W', OURS_FIRST, 'Row 3, Score: “03-Jan”: Enter both scores as text'],
-  ['1-1 (4-3 pens),W', OURS_FIRST, 'Row 3, Score: “1-1 (4-3 pens)”: Enter both scores'],
+  ['2-1 (1-0),W', OURS_FIRST, 'Row 3, Score: “2-1 (1-0)”: Enter both scores'],
   ['10000-1,W', OURS_FIRST, 'Row 3, Score: “10000-1”: Use 9,999 or less'],
 ])('the cells %j in the order %s are reported', async (cells, scoreOrder, message) => {
   await expect(importScores(['2-0,W', cells], scoreOrder)).rejects.toThrow(message);

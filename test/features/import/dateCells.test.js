@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import {
   DAY_FIRST,
   detectDateOrder,
+  inferYears,
   MONTH_FIRST,
   parseDateCell,
 } from '../../../src/features/import/reading/dateCells';
@@ -25,6 +26,8 @@ test.each([
   'Jan. 10, 2027',
   '10/01/2027',
   '10.1.27',
+  '46397',
+  '46397.75',
   '2027-01-10T23:30:00-08:00',
   '10/01/2027 7:30 PM',
 ])('%s is 10 January 2027', text => {
@@ -34,8 +37,7 @@ test.each([
 test.each([
   ['2026-02-30', 'There is no such date'],
   ['01/13/2026', 'with the day first'],
-  ['10 Jan', 'with its year'],
-  ['46397', 'Format this column as dates'],
+  ['soon', 'Enter a date'],
   ['0027-01-10', 'There is no such date'],
 ])('%s is refused with its cause', (text, message) => {
   expect(parseDate(text).error).toContain(message);
@@ -100,4 +102,25 @@ test('any text gives a real date or a named error', () => {
     }),
     { numRuns: 2000 },
   );
+});
+
+test.each([
+  [
+    ['14 Nov', '12 Dec', '2 Jan'],
+    [2025, 2025, 2026],
+  ],
+  [
+    ['6 Sep', '20 Sep', '4 Apr'],
+    [2025, 2025, 2026],
+  ],
+  [
+    ['2 Jan', '12 Dec', '14 Nov'],
+    [2025, 2024, 2024],
+  ],
+  [
+    ['2 May', '28 Apr', '9 May', '16 May'],
+    [2025, 2025, 2025, 2025],
+  ],
+])('from 2025, the dates %j are in the years %j', (texts, years) => {
+  expect([...inferYears(texts, { firstYear: 2025, now }).values()]).toEqual(years);
 });

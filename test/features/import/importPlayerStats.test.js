@@ -9,7 +9,8 @@ import { createTestServices } from '../../support/createTestServices';
 let services;
 let leagueId;
 
-const importStats = (lines, choices) => importLines(services, lines, { leagueId, ...choices });
+const importStats = (lines, choices) =>
+  importLines(services, lines, { leagueId, answers: { blankLines: 'played' }, ...choices });
 
 beforeEach(async () => {
   services = await createTestServices();
@@ -86,7 +87,7 @@ test('a hidden stat that receives a value is enabled', async () => {
 });
 
 test('an unknown column becomes a stat of this league with the confirmed definition', async () => {
-  const definition = { valueType: 'measurement', higherIsBetter: false, isScoring: true };
+  const definition = { valueType: 'measurement', direction: 'lower', isScoring: true };
 
   await importStats(['Game ID,Player,Nutmegs', 'R1,Maya,2'], {
     definitions: { 'stat 2': definition },
@@ -95,7 +96,9 @@ test('an unknown column becomes a stat of this league with the confirmed definit
   expect((await listEnabledStats()).at(-1)).toMatchObject({
     name: 'Nutmegs',
     leagueId,
-    ...definition,
+    valueType: 'measurement',
+    higherIsBetter: false,
+    isScoring: true,
   });
 });
 

@@ -28,7 +28,7 @@ async function listTargets(lines, options) {
   return (await listMatches(lines, options)).map(match => match.target);
 }
 
-test.each([' siobhán  O’BRIEN', "Siobhan O'Brien"])('%j matches the stored player', async name => {
+test.each([' siobhán  O’BRIEN', "Siobhán O'Brien"])('%j matches the stored player', async name => {
   const player = await createPlayer(services, { name: 'Siobhán O’Brien' });
 
   expect(await listTargets(buildLines(`,${name}`))).toEqual([player.id]);
@@ -105,4 +105,50 @@ test('the user can merge two new names into one player', async () => {
   await importLines(services, lines, { players: { [misspelled.key]: correct.key } });
 
   expect(await selectPlayers(services)).toMatchObject([{ name: 'Maya Okafor' }]);
+});
+
+test.each(["Siobhan O'Brien", 'Siobhán O’Brian'])(
+  '%j is offered the stored player, not joined',
+  async name => {
+    const player = await createPlayer(services, { name: 'Siobhán O’Brien' });
+
+    expect(await listMatches(buildLines(`,${name}`))).toMatchObject([
+      { target: null, suggestions: [{ id: player.id }] },
+    ]);
+  },
+);
+
+test('an alias whose key an earlier version stored still matches', async () => {
+  const player = await createPlayer(services);
+  await services.database.executeTransaction([
+    {
+      sql: 'INSERT INTO PlayerAlias VALUES (?, ?, ?)',
+      params: ['', 'm. okafor – jones', player.id],
+    },
+  ]);
+
+  expect(await listTargets(buildLines(',M. Okafor – Jones'))).toEqual([player.id]);
+});
+
+describe('a name from another league only', () => {
+  const LINES = ['Date,Opponent,Result,Attendees', '2027-01-03,A,W,Maya Okafor'];
+  let leagueId;
+
+  beforeEach(async () => {
+    await createLeague(services, { playerIds: [(await createPlayer(services)).id] });
+    leagueId = (await createLeague(services, { name: 'Cup run' })).id;
+  });
+
+  test('is a question', async () => {
+    await expect(importLines(services, LINES, { leagueId })).rejects.toThrow('Other leagues');
+  });
+
+  test.each([
+    ['same', 1],
+    ['different', 2],
+  ])('answered with %j leaves %i of that name', async (otherLeagues, playerCount) => {
+    await importLines(services, LINES, { leagueId, answers: { otherLeagues } });
+
+    expect(await selectPlayers(services)).toHaveLength(playerCount);
+  });
 });

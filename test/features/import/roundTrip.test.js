@@ -1,17 +1,25 @@
 import fc from 'fast-check';
 import { selectLeagueReport } from '../../../dev/report/selectLeagueReport';
 import { selectPersonalBests } from '../../../src/features/assessments/resultsRepository';
+import { DELIMITER_PREFERENCE_KEY } from '../../../src/features/export/csvLayouts';
 import {
   buildAssessmentCsvFiles,
   buildLeagueCsvFiles,
 } from '../../../src/features/export/exportRepository';
+import { buildDayOrderCommand } from '../../../src/features/games/gameOrder';
 import { selectGames } from '../../../src/features/games/gamesRepository';
+import { addToRoster, selectRoster } from '../../../src/features/leagues/rosterRepository';
 import { selectPlayers } from '../../../src/features/players/playersRepository';
+import { savePreference } from '../../../src/features/preferences/preferencesRepository';
 import { addCalendarDays } from '../../../src/utils/dates';
-import { createCustomType, recordResult } from '../../builders/assessmentBuilders';
+import {
+  createCustomType,
+  findAssessmentType,
+  recordResult,
+} from '../../builders/assessmentBuilders';
 import { recordGame } from '../../builders/gameBuilders';
-import { importLines } from '../../builders/importBuilders';
-import { createLeague } from '../../builders/leagueBuilders';
+import { importLines, listImportedGames } from '../../builders/importBuilders';
+import { buildStatFields, createLeague } from '../../builders/leagueBuilders';
 import { createPlayers } from '../../builders/playerBuilders';
 import { createTestServices } from '../../support/createTestServices';
 import { dumpTables } from '../../support/dumpTables';
@@ -91,7 +99,7 @@ async function createOtherPhone() {
 
 async function importFiles(services, files, leagueId) {
   for (const { content } of files) {
-    await importLines(services, content, { leagueId });
+    await importLines(services, content, { leagueId, answers: { brokenRules: 'keep' } });
   }
 }
 
@@ -186,5 +194,117 @@ test("export then import on another phone reproduces each player's results", asy
       expect(await listHistories(target)).toEqual(await listHistories(source));
     }),
     RUN_OPTIONS,
+  );
+});
+
+describe('on another phone', () => {
+  let services;
+  let leagueId;
+  let playerId;
+
+  async function createSourceLeague(statNames = []) {
+    const newStats = statNames.map((name, index) => buildStatFields({ name, code: `C${index}` }));
+    const league = await createLeague(services, {
+      enabledStatKeys: [],
+      playerIds: [playerId],
+      newStats,
+    });
+    leagueId = league.id;
+    return league;
+  }
+
+  async function moveLeague() {
+    return importIntoOtherPhone(await buildLeagueCsvFiles(services, leagueId));
+  }
+
+  async function expectSameGames() {
+    const target = await moveLeague();
+    expect(await listImportedGames(target.services, target.leagueId)).toEqual(
+      await listImportedGames(services, leagueId),
+    );
+  }
+
+  async function moveResults(type, resultValues) {
+    for (const value of resultValues) {
+      await recordResult(services, { playerId, typeId: type.id, value });
+    }
+    const target = await createTestServices();
+    await importFiles(target, await buildAssessmentCsvFiles(services));
+    const [best] = await selectPersonalBests(target, (await selectPlayers(target))[0].id);
+    return { ...best.type, resultValues: best.results.map(({ value }) => value) };
+  }
+
+  beforeEach(async () => {
+    services = await createTestServices();
+    [{ id: playerId }] = await createPlayers(services, ['Maya']);
+  });
+
+  test.each(['Position', 'Result', 'Surname', 'Shirt Number', 'Guest', 'Played', 'Pass %', 'K'])(
+    'a custom stat named %j keeps its values',
+    async name => {
+      const { enabledStats } = await createSourceLeague([name]);
+      const statValues = [{ playerId, statId: enabledStats[0].id, value: 3 }];
+      await recordGame(services, { leagueId, attendeeIds: [playerId], statValues });
+
+      await expectSameGames();
+    },
+  );
+
+  test('a file with semicolons keeps its decimals', async () => {
+    const { enabledStats } = await createSourceLeague(['Distance']);
+    const statValues = [{ playerId, statId: enabledStats[0].id, value: 1.333 }];
+    await recordGame(services, { leagueId, attendeeIds: [playerId], statValues });
+    await savePreference(services, { key: DELIMITER_PREFERENCE_KEY, value: ';' });
+
+    await expectSameGames();
+  });
+
+  test('forfeits, shoot-outs and the order of a day are kept', async () => {
+    await createSourceLeague();
+    const gameIds = [
+      await recordGame(services, { leagueId, result: 'L', isForfeit: true }),
+      await recordGame(services, {
+        leagueId,
+        ourScore: 2,
+        theirScore: 2,
+        attendeeIds: [playerId],
+        ourShootoutScore: 3,
+        theirShootoutScore: 4,
+      }),
+    ];
+    await services.database.executeTransaction([buildDayOrderCommand(gameIds.toReversed())]);
+
+    await expectSameGames();
+  });
+
+  test('shirt numbers and guests are kept', async () => {
+    await createSourceLeague();
+    const lines = [{ name: 'Ringer', shirtNumber: '00' }];
+    const attendeeIds = await addToRoster(services, { leagueId, lines, isGuest: true });
+    await recordGame(services, { leagueId, attendeeIds });
+
+    const target = await moveLeague();
+
+    expect(await selectRoster(target.services, target.leagueId)).toMatchObject([
+      { name: 'Ringer', shirtNumber: '00', isGuest: true },
+    ]);
+  });
+
+  test('beep test attempts keep their level and shuttle', async () => {
+    const type = await findAssessmentType(services, 'beepTest');
+
+    expect(await moveResults(type, [82, 73, 82])).toMatchObject({
+      key: 'beepTest',
+      resultValues: [82, 73, 82],
+    });
+  });
+
+  test.each([{ isNeutral: true }, { valueType: 'duration', unit: 's', notation: 'hours' }])(
+    'a custom assessment keeps %j',
+    async fields => {
+      const type = await createCustomType(services, fields);
+
+      expect(await moveResults(type, [8.3])).toMatchObject({ ...fields, resultValues: [8.3] });
+    },
   );
 });

@@ -172,6 +172,17 @@ describe('an export made before the merge', () => {
 
     expect(await selectPlayers(services)).toMatchObject([{ name: 'John Price' }]);
   });
+
+  test.each(['john', 'jon'])('keeps the chosen value of %s', async name => {
+    const gameId = await saveLines([
+      [john, 1],
+      [jon, 2],
+    ]);
+
+    await importAfterMerge({ john, jon }[name]);
+
+    expect(await selectLines(gameId)).toEqual([['John Price', { john: 1, jon: 2 }[name], null]]);
+  });
 });
 
 test('a file that has only the removed name imports under the kept player', async () => {

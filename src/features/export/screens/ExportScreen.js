@@ -6,15 +6,19 @@ import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { ScreenScrollView } from '../../../components/ScreenContent';
 import { SectionHeading } from '../../../components/SectionHeading';
+import { ToggleRow } from '../../../components/Toggle';
 import { RouteName } from '../../../navigation/routeNames';
 import { formatCount } from '../../../utils/text';
+import { usePreference } from '../../preferences/usePreference';
 import { CsvExportRow } from '../components/CsvExportRow';
 import { LeagueExports } from '../components/LeagueExports';
+import { DELIMITER_PREFERENCE_KEY } from '../csvLayouts';
 import { useBuildAssessmentCsvFilesMutation, useGetExportOptionsQuery } from '../exportApi';
 
 export function ExportScreen({ navigation, route }) {
   const optionsQuery = useGetExportOptionsQuery();
   const [buildAssessmentCsvFiles] = useBuildAssessmentCsvFilesMutation();
+  const [delimiter, setDelimiter] = usePreference(DELIMITER_PREFERENCE_KEY, ',');
 
   function renderOptions({ leagues, resultCount }) {
     if (leagues.length === 0 && resultCount === 0) {
@@ -49,6 +53,15 @@ export function ExportScreen({ navigation, route }) {
             }
             isDisabled={resultCount === 0}
             buildFiles={() => buildAssessmentCsvFiles().unwrap()}
+          />
+        </RowCard>
+        <SectionHeading title="CSV format" />
+        <RowCard>
+          <ToggleRow
+            title="Semicolons and decimal commas"
+            detail="For a spreadsheet that writes 1,33 instead of 1.33"
+            isOn={delimiter === ';'}
+            onChange={isOn => setDelimiter(isOn ? ';' : ',')}
           />
         </RowCard>
         <SectionHeading title="Everything" />

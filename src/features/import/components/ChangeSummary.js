@@ -7,7 +7,7 @@ import { joinDetails } from '../../../utils/text';
 
 const MAX_STRIP_ITEM_COUNT = 3;
 
-/** `changes` come from listChanges, and must not be empty. `note` follows them. */
+/** `changes` come from countChanges, and must not be empty. `note` follows them. */
 export function ChangeSummary({ changes, note }) {
   const stripItems = changes.slice(0, MAX_STRIP_ITEM_COUNT).map(({ count, label }, index) => ({
     label,

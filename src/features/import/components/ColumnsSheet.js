@@ -1,41 +1,42 @@
 import { FILE_KINDS } from '../fileKinds';
-import { chooseColumnTarget, CREATE, IGNORE, RESULTS } from '../planning/choices';
+import { ATTENDANCE, chooseColumnTarget, CREATE, IGNORE, RESULTS } from '../planning/choices';
 import { listFields } from '../planning/matchColumns';
 import { formatSamples } from '../planning/planSummary';
 import { MatchSheet } from './MatchSheet';
 
-function listTargetOptions({ kind, league }) {
-  const { headers, requiredFields } = FILE_KINDS[kind];
-  const fieldOptions = listFields(kind, league).map(field => ({
-    key: field,
-    name: headers[field],
-    detail: requiredFields.includes(field) ? 'Required' : undefined,
-  }));
-  const ignoreOption = { key: IGNORE, name: 'Not imported' };
-  if (kind === 'games') {
-    return [ignoreOption, ...fieldOptions];
-  }
-  if (kind === 'assessments') {
-    const detail = 'The column’s name is the assessment';
-    return [ignoreOption, { key: RESULTS, name: 'Results', detail }, ...fieldOptions];
-  }
-  const statOptions = league.stats.map(({ id, name, code }) => ({ key: id, name, detail: code }));
-  return [ignoreOption, { key: CREATE, name: 'New stat' }, ...fieldOptions, ...statOptions];
-}
+const EXTRA_OPTIONS = {
+  roster: [],
+  games: [
+    { value: CREATE, title: 'New stat' },
+    { value: ATTENDANCE, title: 'A player’s games', detail: 'The column’s name is the player' },
+  ],
+  assessments: [
+    { value: RESULTS, title: 'Results', detail: 'The column’s name is the assessment' },
+  ],
+};
 
-export function ColumnsSheet({ plan, context, choices, onChangeChoices, onClose }) {
-  const options = listTargetOptions(context);
-  const matches = plan.columns.map(({ index, label, samples, target }) => ({
+export function ColumnsSheet({ plan: { context, columns }, choices, onChangeChoices, onClose }) {
+  const { kind, league } = context;
+  const stats = kind === 'games' ? league.stats : [];
+  const options = [
+    { value: IGNORE, title: 'Not imported' },
+    ...EXTRA_OPTIONS[kind],
+    ...listFields(context).map(field => ({ value: field, title: FILE_KINDS[kind].headers[field] })),
+    ...stats.map(({ id, name, code }) => ({ value: id, title: name, detail: code })),
+  ];
+  const matches = columns.map(({ index, label, samples, target, isComputed }) => ({
     key: index,
     name: label,
     detail: formatSamples(samples),
     target,
-    targetName: options.find(option => option.key === target).name,
+    targetName: isComputed
+      ? 'Worked out by the app'
+      : options.find(option => option.value === target).title,
   }));
   return (
     <MatchSheet
       title="Columns"
-      subtitle="Tap a column to change what it is imported as."
+      subtitle="Tap a column to change what it is imported as. Your choice is remembered."
       matches={matches}
       listOptions={() => options}
       onSelect={(index, target) => onChangeChoices(chooseColumnTarget(choices, index, target))}

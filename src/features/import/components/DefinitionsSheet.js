@@ -5,13 +5,17 @@ import { Button } from '../../../components/Button';
 import { ChoiceField } from '../../../components/form/ChoiceField';
 import { ToggleField } from '../../../components/form/ToggleField';
 import { spacing } from '../../../theme';
-import { DIRECTION_OPTIONS, RESULT_TYPE_OPTIONS } from '../../assessments/assessmentTypeSchema';
+import {
+  TYPE_DIRECTION_OPTIONS,
+  RESULT_TYPE_OPTIONS,
+} from '../../assessments/assessmentTypeSchema';
 import { getValueSuffix } from '../../assessments/formatResult';
 import { VALUE_TYPE_OPTIONS } from '../../sports/statSchema';
 import { addChoices } from '../planning/choices';
 import { formatSamples, listDefinitions } from '../planning/planSummary';
 import { ListSheet } from './ListSheet';
 
+const STAT_DIRECTION_OPTIONS = TYPE_DIRECTION_OPTIONS.filter(({ fields }) => !fields.isNeutral);
 const STAT_SUBTITLE =
   'A count adds up, like goals. A measure or time is averaged over the games that have one.';
 
@@ -32,7 +36,11 @@ function DefinitionFields({ control, definition, isStat }) {
           options={isStat ? VALUE_TYPE_OPTIONS : RESULT_TYPE_OPTIONS}
         />
       )}
-      <ChoiceField control={control} name={`${path}.higherIsBetter`} options={DIRECTION_OPTIONS} />
+      <ChoiceField
+        control={control}
+        name={`${path}.direction`}
+        options={isStat ? STAT_DIRECTION_OPTIONS : TYPE_DIRECTION_OPTIONS}
+      />
       {isStat && (
         <ToggleField control={control} name={`${path}.isScoring`} title="Counts as scoring" />
       )}
@@ -42,13 +50,13 @@ function DefinitionFields({ control, definition, isStat }) {
 
 /** Confirms the value type, direction and scoring flag of each new stat or assessment type. */
 export function DefinitionsSheet({ plan, choices, onChangeChoices, onClose }) {
-  const isStat = plan.kind === 'playerStats';
+  const isStat = plan.context.league !== null;
   const definitions = listDefinitions(plan);
   const form = useForm({
     defaultValues: {
-      definitions: definitions.map(({ valueType, higherIsBetter, isScoring }) => ({
+      definitions: definitions.map(({ valueType, direction, isScoring }) => ({
         valueType,
-        higherIsBetter,
+        direction,
         isScoring,
       })),
     },

@@ -3,6 +3,7 @@ import { RowCard } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { SCREEN_GUTTER, spacing, useAppTheme } from '../../../theme';
+import { formatPercent } from '../../../utils/numberFormatting';
 
 const STAGE_LABELS = {
   reading: 'Reading the rows',
@@ -10,8 +11,8 @@ const STAGE_LABELS = {
   saving: 'Saving',
 };
 
-/** `stage` is a key of STAGE_LABELS. */
-export function ImportProgress({ stage }) {
+/** `stage` is a key of STAGE_LABELS, and `fraction` is how much of it is done. */
+export function ImportProgress({ stage, fraction }) {
   const { colors } = useAppTheme();
   const currentIndex = Object.keys(STAGE_LABELS).indexOf(stage);
 
@@ -33,6 +34,11 @@ export function ImportProgress({ stage }) {
           <ListRow
             key={label}
             title={label}
+            detail={
+              index === currentIndex && fraction > 0 && fraction < 1
+                ? formatPercent(fraction)
+                : null
+            }
             titleColor={index > currentIndex ? 'textSecondary' : 'text'}
             leading={<View style={styles.mark}>{renderMark(index)}</View>}
           />

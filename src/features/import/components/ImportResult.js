@@ -6,25 +6,27 @@ import { ScreenScrollView } from '../../../components/ScreenContent';
 import { RouteName } from '../../../navigation/routeNames';
 import { openLeagueDetail } from '../../leagues/leagueNavigation';
 import { ChangeSummary } from './ChangeSummary';
+import { UndoImport } from './UndoImport';
 
 const NEXT_STEP_MESSAGES = {
-  games: 'If you also have player stats for these games, import them next.',
-  playerStats: 'The leaderboards and player impact now include them.',
+  roster: 'They are ready for your next game.',
+  games: 'The record, leaderboards and player impact now include them.',
   assessments: 'They are in each player’s history and radar.',
 };
 
 const TITLES = {
+  roster: 'Roster imported',
   games: 'Games imported',
-  playerStats: 'Player stats imported',
   assessments: 'Results imported',
 };
 
-export function ImportResult({ kind, league, changes, onImportMore }) {
+export function ImportResult({ plan, changes, onImportMore, onUndone }) {
   const navigation = useNavigation();
+  const { kind, league } = plan.context;
 
   function showImportedData() {
     if (league) {
-      openLeagueDetail(navigation, league.id);
+      openLeagueDetail(navigation, plan.isSplit ? plan.context.nextIds.League : league.id);
     } else {
       navigation.popTo(RouteName.TABS, { screen: RouteName.PLAYERS_TAB });
     }
@@ -34,7 +36,8 @@ export function ImportResult({ kind, league, changes, onImportMore }) {
     <>
       <ScreenScrollView>
         <EmptyState icon="check-bold" title={TITLES[kind]} message={NEXT_STEP_MESSAGES[kind]}>
-          {changes.length > 0 && <ChangeSummary changes={changes} />}
+          <ChangeSummary changes={changes} />
+          <UndoImport onUndone={onUndone} />
         </EmptyState>
       </ScreenScrollView>
       <BottomBar>

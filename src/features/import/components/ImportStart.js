@@ -11,6 +11,7 @@ import { SectionHeading } from '../../../components/SectionHeading';
 import { spacing } from '../../../theme';
 import { PasteSheet } from './PasteSheet';
 import { TemplateList } from './TemplateList';
+import { UndoImport } from './UndoImport';
 
 function RouteCard({ icon, title, steps }) {
   return (
@@ -42,6 +43,7 @@ export function ImportStart({ leagueId, errorMessage, pasteForm, onPaste }) {
     <>
       <ScreenScrollView>
         {errorMessage && <Banner tone="error" message={errorMessage} />}
+        <UndoImport hasSummary />
         <RouteCard
           icon="content-paste"
           title="Paste from a spreadsheet"
@@ -56,8 +58,8 @@ export function ImportStart({ leagueId, errorMessage, pasteForm, onPaste }) {
           ]}
         />
         <Banner
-          title="Games first, then their player stats."
-          message="You check everything before it is saved, and importing twice adds nothing."
+          title="Bring your sheet as it is."
+          message="Results, box scores, attendance, testing days and rosters all work. You check everything first, and can undo it."
         />
         <SectionHeading title="Templates" />
         <TemplateList leagueId={leagueId} />

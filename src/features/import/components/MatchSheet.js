@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { CheckRow } from '../../../components/CheckRow';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { CREATE, IGNORE } from '../planning/choices';
 import { ListSheet } from './ListSheet';
+import { OptionListSheet } from './OptionField';
 
 const TARGET_COLORS = { [CREATE]: 'accentText', [IGNORE]: 'textSecondary' };
 
@@ -38,14 +38,14 @@ function MatchRow({ match: { name, detail, target, targetName }, onPress }) {
 
 /**
  * Shows what each of `matches`, `{key, name, detail, target, targetName}`, is imported as, and lets
- * the user change it. `listOptions(match)` returns `{key, name, detail}`, where `key` is a target.
+ * the user change it. `listOptions(match)` returns `{value, title, detail}` for each target.
  */
-export function MatchSheet({ matches, listOptions, onSelect, onClose, ...sheetProps }) {
+export function MatchSheet({ matches, listOptions, onSelect, onDone, onClose, ...sheetProps }) {
   const [openMatch, setOpenMatch] = useState(null);
 
-  function selectTarget(target) {
-    setOpenMatch(null);
-    onSelect(openMatch.key, target);
+  function finishMatching() {
+    onDone?.();
+    onClose();
   }
 
   return (
@@ -54,22 +54,15 @@ export function MatchSheet({ matches, listOptions, onSelect, onClose, ...sheetPr
       items={matches}
       renderItem={match => <MatchRow match={match} onPress={() => setOpenMatch(match)} />}
       onClose={onClose}
-      footer={<Button title="Done" onPress={onClose} />}
+      footer={<Button title="Done" onPress={finishMatching} />}
     >
       {openMatch && (
-        <ListSheet
+        <OptionListSheet
           title={`Import “${openMatch.name}” as`}
           subtitle={openMatch.detail}
-          items={listOptions(openMatch)}
-          renderItem={option => (
-            <CheckRow
-              role="radio"
-              title={option.name}
-              detail={option.detail}
-              isChecked={option.key === openMatch.target}
-              onPress={() => selectTarget(option.key)}
-            />
-          )}
+          options={listOptions(openMatch)}
+          value={openMatch.target}
+          onSelect={target => onSelect(openMatch.key, target)}
           onClose={() => setOpenMatch(null)}
         />
       )}

@@ -2,20 +2,26 @@ import { useWatch } from 'react-hook-form';
 import { Button } from '../../../components/Button';
 import { TextField } from '../../../components/form/TextField';
 import { Sheet } from '../../../components/overlay/Sheet';
-import { tryReadTable } from '../reading/readTable';
+import { useServices } from '../../../services/ServicesContext';
+import { UserFacingError } from '../../../utils/UserFacingError';
+import { readTable } from '../reading/readTable';
 
-/** `form` has the field `text`. `onSubmit` receives text that holds a table. */
+/** `form` has the field `text`. `onSubmit` receives its table. */
 export function PasteSheet({ form, isVisible, onClose, onSubmit }) {
+  const { clock } = useServices();
   const hasText = useWatch({ control: form.control, name: 'text' }) !== '';
 
-  function submitText({ text }) {
-    const { errorMessage } = tryReadTable(text);
-    if (errorMessage) {
-      form.setError('text', { message: errorMessage });
-      return;
+  async function submitText({ text }) {
+    try {
+      const table = await readTable(text, { clock });
+      onClose();
+      onSubmit(table);
+    } catch (error) {
+      if (!(error instanceof UserFacingError)) {
+        throw error;
+      }
+      form.setError('text', { message: error.message });
     }
-    onClose();
-    onSubmit(text);
   }
 
   return (

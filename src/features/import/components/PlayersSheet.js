@@ -1,41 +1,26 @@
 import { useState } from 'react';
-import { formatTimestamp } from '../../../utils/dates';
-import { joinDetails, normalizeSearchText, sortByName } from '../../../utils/text';
+import { joinDetails, sortByName } from '../../../utils/text';
+import { formatPositions } from '../../players/positions';
 import { addChoices, CREATE } from '../planning/choices';
 import { MatchSheet } from './MatchSheet';
 
-const CREATE_OPTION = { key: CREATE, name: 'New player' };
+const CREATE_OPTION = { value: CREATE, title: 'New player' };
 
-function createPlayerOption({ id, name, positions, isOnRoster }) {
-  return {
-    key: id,
-    name,
-    detail: joinDetails(isOnRoster && 'On this roster', positions.join(', ')),
-  };
+function createPlayerOption(player) {
+  const detail = joinDetails(player.isOnRoster && 'On this roster', formatPositions(player));
+  return { value: player.id, title: player.displayName, detail };
 }
 
-/** The date of creation helps to tell two players of one name apart. */
-function createNamesakeOption(player) {
-  const option = createPlayerOption(player);
-  return {
-    ...option,
-    detail: joinDetails(option.detail, `Added ${formatTimestamp(player.createdAt)}`),
-  };
-}
-
-/** Returns the match's namesakes, a new player, the roster, the file's new players, and the rest. */
-function listTargetOptions(match, matches, players) {
-  const searchKey = normalizeSearchText(match.name);
-  const namesakes = players.filter(player => normalizeSearchText(player.name) === searchKey);
-  const others = players.filter(player => !namesakes.includes(player));
-  const newPlayerOptions = matches
-    .filter(({ key, target }) => target === CREATE && key !== match.key)
-    .map(({ key, name }) => ({ key, name, detail: 'New in these rows' }));
+/** Returns the likely players, a new player, the roster, the file's new players, and the rest. */
+function listTargetOptions({ key, suggestions }, matches, players) {
+  const others = players.filter(player => !suggestions.includes(player));
   return [
-    ...namesakes.map(createNamesakeOption),
+    ...suggestions.map(createPlayerOption),
     CREATE_OPTION,
     ...others.filter(player => player.isOnRoster).map(createPlayerOption),
-    ...newPlayerOptions,
+    ...matches
+      .filter(match => match.target === CREATE && match.key !== key)
+      .map(match => ({ value: match.key, title: match.name, detail: 'New in these rows' })),
     ...others.filter(player => !player.isOnRoster).map(createPlayerOption),
   ];
 }
@@ -48,26 +33,30 @@ function orderMatchKeys(matches) {
     .map(match => match.key);
 }
 
-export function PlayersSheet({ plan, context, choices, onChangeChoices, onClose }) {
+export function PlayersSheet({ plan, choices, onChangeChoices, onClose }) {
   const { matches } = plan.players;
   // The order is fixed when the sheet opens, so that a row stays in place when it is changed.
   const [orderedKeys] = useState(() => orderMatchKeys(matches));
   const matchByKey = new Map(matches.map(match => [match.key, match]));
   const rows = orderedKeys
     .flatMap(key => matchByKey.get(key) ?? [])
-    .map(({ key, name, sourceId, isNameShared, target, player }) => ({
+    .map(({ key, name, sourceId, isNameShared, suggestions = [], target, player }) => ({
       key,
       name,
-      detail: isNameShared && sourceId ? `Player ID ${sourceId.toUpperCase()}` : undefined,
+      detail: joinDetails(
+        isNameShared && sourceId && `Player ID ${sourceId.toUpperCase()}`,
+        target === null && suggestions.length === 1 && `Is this ${suggestions[0].name}?`,
+      ),
+      suggestions,
       target,
-      targetName: target === CREATE ? CREATE_OPTION.name : player.name,
+      targetName: target === CREATE ? CREATE_OPTION.title : (player.displayName ?? player.name),
     }));
   return (
     <MatchSheet
       title="Players"
       subtitle="Tap a name to change who it is."
       matches={rows}
-      listOptions={match => listTargetOptions(match, matches, context.players)}
+      listOptions={match => listTargetOptions(match, matches, plan.context.players)}
       onSelect={(key, target) => onChangeChoices(addChoices(choices, 'players', { [key]: target }))}
       onClose={onClose}
     />

@@ -5,33 +5,35 @@ import { RowCard } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { formatCount } from '../../../utils/text';
 import { formatProblemCause, formatProblemLocation } from '../planning/planSummary';
-import { ListSheet } from './ListSheet';
+import { DetailSheet } from './ListSheet';
 
 const PREVIEW_COUNT = 4;
-const MAX_LISTED_COUNT = 500;
 
-function renderProblem({ key, name, detail }) {
-  return <ListRow key={key} title={name} detail={detail} />;
+function describeItem(problem) {
+  return { name: formatProblemLocation(problem), detail: formatProblemCause(problem) };
 }
 
-export function ProblemList({ problems }) {
+export function ProblemList({ plan: { problems, hasSeasonTotals } }) {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const countText = formatCount(problems.length, 'problem');
-  const items = problems.slice(0, MAX_LISTED_COUNT).map((problem, key) => ({
-    key,
-    name: formatProblemLocation(problem),
-    detail: formatProblemCause(problem),
-  }));
+  const title = formatCount(problems.length, 'problem');
+  if (hasSeasonTotals) {
+    return <Banner tone="error" message={formatProblemCause(problems[0])} />;
+  }
   return (
     <>
       <Banner
         tone="error"
-        title={`${countText} to fix.`}
-        message="Nothing has been saved. Correct your rows and bring them in again, or change how they were matched."
+        title={`${title}.`}
+        message="Nothing has been saved. Correct your rows and bring them in again, or carry on below."
       />
       <RowCard>
-        {items.slice(0, PREVIEW_COUNT).map(renderProblem)}
-        {items.length > PREVIEW_COUNT && (
+        {problems
+          .slice(0, PREVIEW_COUNT)
+          .map(describeItem)
+          .map(({ name, detail }, index) => (
+            <ListRow key={index} title={name} detail={detail} />
+          ))}
+        {problems.length > PREVIEW_COUNT && (
           <Button
             title="See more problems"
             variant="text"
@@ -39,14 +41,12 @@ export function ProblemList({ problems }) {
           />
         )}
       </RowCard>
-      <ListSheet
-        isVisible={isSheetVisible}
-        title={countText}
-        subtitle={items.length < problems.length ? `These are the first ${items.length}.` : null}
-        items={items}
-        renderItem={renderProblem}
-        onClose={() => setIsSheetVisible(false)}
-      />
+      {isSheetVisible && (
+        <DetailSheet
+          section={{ title, items: problems, describeItem }}
+          onClose={() => setIsSheetVisible(false)}
+        />
+      )}
     </>
   );
 }

@@ -1,100 +1,193 @@
+import { formatDate } from '../../../utils/dates';
 import { formatCount, joinDetails } from '../../../utils/text';
+import { formatResult } from '../../assessments/formatResult';
+import { formatOutcome, RESULT_LABELS } from '../../games/gameOutcome';
+import { formatShirtNumber } from '../../players/displayNames';
 import { CREATE, IGNORE } from '../planning/choices';
-import { listDefinitions } from '../planning/planSummary';
-import { NewGamesSheet, RevisedGamesSheet, SkippedRowsSheet } from './ChangeSheets';
+import { describeGame } from '../planning/matchGames';
+import { formatSamples, listDefinitions } from '../planning/planSummary';
 import { ColumnsSheet } from './ColumnsSheet';
 import { DefinitionsSheet } from './DefinitionsSheet';
+import { DetailSheet } from './ListSheet';
 import { PlayersSheet } from './PlayersSheet';
+import { SecondLooksSheet } from './SecondLooksSheet';
 import { TypesSheet } from './TypesSheet';
 
-/** Maps each section's key to the sheet that it opens. */
-export const SECTION_SHEETS = {
-  columns: ColumnsSheet,
-  players: PlayersSheet,
-  types: TypesSheet,
-  definitions: DefinitionsSheet,
-  newGames: NewGamesSheet,
-  revisedGames: RevisedGamesSheet,
-  skippedRows: SkippedRowsSheet,
-};
-
-function describeMatches(matches, noun) {
-  const countTargets = target => matches.filter(match => match.target === target).length;
-  const undecidedCount = countTargets(null);
-  const newCount = countTargets(CREATE);
-  const ignoredCount = countTargets(IGNORE);
-  const matchedCount = matches.length - undecidedCount - newCount - ignoredCount;
+function describeMatches(items, noun) {
+  const countTargets = target => items.filter(match => match.target === target).length;
+  const [undecidedCount, newCount, ignoredCount] = [null, CREATE, IGNORE].map(countTargets);
+  const matchedCount = items.length - undecidedCount - newCount - ignoredCount;
+  const ignoredLabels = items.filter(({ target }) => target === IGNORE).map(({ label }) => label);
   return {
-    itemCount: matches.length,
+    items,
     detail: joinDetails(
       undecidedCount > 0 && `${undecidedCount} to choose`,
       matchedCount > 0 && `${matchedCount} matched`,
       newCount > 0 && `${newCount} new`,
-      ignoredCount > 0 && `${ignoredCount} not imported`,
+      ignoredCount > 0 && `${ignoredCount} left out: ${formatSamples(ignoredLabels)}`,
     ),
     requiredAction: undecidedCount > 0 ? `Match ${formatCount(undecidedCount, noun)}` : null,
   };
 }
 
-function describeDefinitions(plan, choices) {
-  const definitions = listDefinitions(plan);
-  const noun = plan.kind === 'playerStats' ? 'stat' : 'assessment';
-  const openCount = definitions.filter(item => !choices.definitions[item.definitionKey]).length;
+function describeConfirmations(items, isConfirmed, verb, noun) {
+  const openCount = items.filter(item => !isConfirmed(item)).length;
   return {
-    title: `New ${noun}s`,
-    itemCount: definitions.length,
-    detail: openCount > 0 ? `${openCount} to confirm` : `${definitions.length} confirmed`,
-    requiredAction: openCount > 0 ? `Confirm ${formatCount(openCount, `new ${noun}`)}` : null,
+    items,
+    detail: openCount > 0 ? `${openCount} to ${verb.toLowerCase()}` : `${items.length} confirmed`,
+    requiredAction: openCount > 0 ? `${verb} ${formatCount(openCount, noun)}` : null,
   };
 }
 
-/**
- * Returns the parts of `plan` that the user can inspect, as `{key, icon, title, detail}`. A section
- * with a `requiredAction`, which is a button title, must be completed before the import.
- */
-export function listReviewSections(plan, choices) {
-  const { columns, players, typeMatches, newGames, revisedGames, skippedRows } = plan;
+function listDecisionSections(plan) {
+  const { choices, context } = plan;
+  const noun = context.league ? 'stat' : 'assessment';
   return [
     {
       key: 'columns',
       icon: 'table-column',
       title: 'Columns',
-      ...describeMatches(columns, 'column'),
-      requiredAction: plan.hasMissingColumns ? 'Match the columns' : null,
+      Sheet: ColumnsSheet,
+      ...describeMatches(plan.columns, 'column'),
     },
     {
       key: 'players',
       icon: 'account-group-outline',
       title: 'Players',
-      ...describeMatches(players.matches, 'player'),
+      Sheet: PlayersSheet,
+      ...describeMatches(plan.players.matches, 'player'),
     },
     {
       key: 'types',
       icon: 'timer-outline',
       title: 'Assessments',
-      ...describeMatches(typeMatches, 'assessment'),
+      Sheet: TypesSheet,
+      ...describeMatches(plan.typeMatches, 'assessment'),
     },
-    { key: 'definitions', icon: 'shape-plus-outline', ...describeDefinitions(plan, choices) },
     {
-      key: 'newGames',
-      icon: 'scoreboard-outline',
+      key: 'definitions',
+      icon: 'shape-plus-outline',
+      title: `New ${noun}s`,
+      Sheet: DefinitionsSheet,
+      ...describeConfirmations(
+        listDefinitions(plan),
+        item => choices.definitions[item.definitionKey],
+        'Confirm',
+        `new ${noun}`,
+      ),
+    },
+    {
+      key: 'secondLooks',
+      icon: 'eye-outline',
+      title: 'Unusual values',
+      Sheet: SecondLooksSheet,
+      ...describeConfirmations(
+        plan.secondLooks,
+        look => choices.secondLooks[look.key],
+        'Check',
+        'unusual value',
+      ),
+    },
+  ];
+}
+
+/** Each has a `describeItem`, which gives the `name` and `detail` of a row in its sheet. */
+function listDetailSections(plan) {
+  const { context, players, skippedRows } = plan;
+  const findById = (lists, id) =>
+    lists.map(list => list.find(item => item.id === id)).find(Boolean);
+  const describeGameRow = game => {
+    const outcome = formatOutcome(game, context.league.sport.shootOut);
+    const resultLabel = game.ourScore !== null && RESULT_LABELS[game.result];
+    return {
+      name: `vs ${describeGame(game)}`,
+      detail: joinDetails(
+        resultLabel,
+        outcome,
+        formatCount(game.lines.size, 'player'),
+        game.changeSummary,
+      ),
+    };
+  };
+  return [
+    {
       title: 'New games',
-      itemCount: newGames.length,
-      detail: 'Check the dates and results',
+      icon: 'scoreboard-outline',
+      items: plan.newGames,
+      noun: 'game',
+      describeItem: describeGameRow,
     },
     {
-      key: 'revisedGames',
-      icon: 'history',
       title: 'Updated games',
-      itemCount: revisedGames.length,
-      detail: `See what changes in ${formatCount(revisedGames.length, 'game')}`,
+      icon: 'history',
+      items: plan.revisedGames,
+      noun: 'game',
+      subtitle: 'The earlier version of each stays in its edit history.',
+      describeItem: describeGameRow,
     },
     {
-      key: 'skippedRows',
-      icon: 'table-row-remove',
-      title: 'Skipped rows',
-      itemCount: skippedRows.length,
-      detail: `${formatCount(skippedRows.length, 'row')} with totals or no result`,
+      title: 'New results',
+      icon: 'clipboard-text-outline',
+      items: plan.newResults,
+      noun: 'result',
+      describeItem({ playerId, typeId, date, value }) {
+        const { type } = plan.typeMatches.find(match => match.type.id === typeId);
+        const player = findById([players.newPlayers, context.players], playerId);
+        return {
+          name: `${player.name}, ${type.name}`,
+          detail: joinDetails(formatResult(value, type), formatDate(date)),
+        };
+      },
     },
-  ].filter(section => section.itemCount > 0);
+    {
+      title: 'Roster',
+      icon: 'tshirt-crew-outline',
+      items: players.rosterEntries,
+      noun: 'player',
+      describeItem: ({ player, ...entry }) => ({
+        name: player.name,
+        detail: joinDetails(
+          !player.isOnRoster && (entry.isGuest ? 'Joins as a guest' : 'Joins the roster'),
+          formatShirtNumber(entry),
+          player.shirtNumber && `Was ${formatShirtNumber(player)}`,
+          players.positionUpdates.find(update => update.player === player)?.positions.join(', '),
+        ),
+      }),
+    },
+    {
+      title: 'Replaced values',
+      icon: 'swap-horizontal',
+      items: plan.replacements,
+      noun: 'value',
+      describeItem: ({ label, title, oldText, newText }) => ({
+        name: label,
+        detail: joinDetails(`${oldText} becomes ${newText}`, title),
+      }),
+    },
+    {
+      title: 'Skipped rows',
+      icon: 'table-row-remove',
+      items: skippedRows,
+      noun: 'row',
+      describeItem: ({ row, reason }) => ({
+        name: `Row ${row.number}: ${formatSamples(row.cells.filter(Boolean))}`,
+        detail: reason,
+      }),
+    },
+  ].map(section => ({
+    ...section,
+    key: section.title,
+    detail: formatCount(section.items.length, section.noun),
+    Sheet: DetailSheet,
+  }));
+}
+
+/**
+ * Returns the parts of `plan` that the user can inspect, as `{key, icon, title, detail, items,
+ * Sheet}`. One with a `requiredAction`, which is a button title, must be completed first.
+ */
+export function listReviewSections(plan) {
+  return [...listDecisionSections(plan), ...listDetailSections(plan)].filter(
+    section => section.items.length > 0,
+  );
 }

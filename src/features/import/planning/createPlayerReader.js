@@ -1,21 +1,79 @@
-import { playerNameSchema } from '../../players/playerSchema';
+import { normalizeName } from '../../../utils/text';
+import { playerNameSchema, positionSchema, shirtNumberSchema } from '../../players/playerSchema';
 import { createSchemaParser, memoizeByText } from '../reading/createRowReader';
-import { createPlayerReference } from './matchPlayers';
+import { parseListCell, parseMarkCell } from '../reading/listCells';
+import { isBlankNumber } from '../reading/numberCells';
+
+// Export appends the Player ID to an attendee whose name two players share.
+const IDENTIFIED_ATTENDEE_PATTERN = /^(.+) \[(P\d+-[0-9a-z]+)\]$/i;
+
+export function getAliasKey({ sourceId, nameKey }) {
+  return `${sourceId}\n${nameKey}`;
+}
 
 /** `name` may already be a full name, which a Last Name column repeats for sorting. */
 function appendLastName(name, lastName) {
   return lastName === '' || name.endsWith(` ${lastName}`) ? name : `${name} ${lastName}`;
 }
 
-/** Returns a function from a row to the reference of its player; undefined for an invalid name. */
+function collectValues(results) {
+  return results.find(({ error }) => error) ?? { value: results.map(({ value }) => value) };
+}
+
+/**
+ * Collects `references`: each spelling of a player in the file, as `{key, name, nameKey, sourceId,
+ * positions, shirtNumber, isGuest}`. `sourceId` is the file's Player ID, or blank.
+ */
 export function createPlayerReader(reader) {
+  const references = [];
   const parseName = createSchemaParser(playerNameSchema);
-  const getReferenceFactory = memoizeByText(name =>
-    memoizeByText(playerIdText => createPlayerReference(name, playerIdText)),
+  const parsePosition = createSchemaParser(positionSchema);
+  const parsePositions = memoizeByText(text =>
+    collectValues(parseListCell(text).map(parsePosition)),
   );
-  return function readPlayer(row) {
+  const parseDigits = createSchemaParser(shirtNumberSchema);
+  const parseShirtNumber = text =>
+    parseDigits(isBlankNumber(text) ? '' : text.replace(/^#|\.0$/g, ''));
+
+  const getReferenceParser = memoizeByText(playerIdText =>
+    memoizeByText(nameText => {
+      const { value: name, error } = parseName(nameText);
+      if (error) {
+        return { error };
+      }
+      const identity = { sourceId: playerIdText.toLowerCase(), nameKey: normalizeName(name) };
+      references.push({ ...identity, key: getAliasKey(identity), name, positions: new Set() });
+      return { value: references.at(-1) };
+    }),
+  );
+
+  /** Returns the reference of the row's player, or undefined for an invalid name. */
+  function readPlayer(row) {
+    const parseReference = getReferenceParser(reader.getText(row, 'playerId'));
     const lastName = reader.getText(row, 'lastName');
-    const name = reader.readField(row, 'player', text => parseName(appendLastName(text, lastName)));
-    return name && getReferenceFactory(name)(reader.getText(row, 'playerId'));
-  };
+    const reference = reader.readField(row, 'player', text =>
+      parseReference(appendLastName(text, lastName)),
+    );
+    if (reference) {
+      reader
+        .readField(row, 'positions', parsePositions)
+        ?.forEach(position => reference.positions.add(position));
+      reference.shirtNumber =
+        reader.readField(row, 'shirtNumber', parseShirtNumber) || reference.shirtNumber;
+      reference.isGuest = reader.readField(row, 'guest', parseMarkCell) || reference.isGuest;
+    }
+    return reference;
+  }
+
+  /** Returns `{value}` with the references of `names`, or `{error}`. */
+  function parseAttendees(names) {
+    return collectValues(
+      names.map(text => {
+        const [, nameText = text, playerIdText = ''] = IDENTIFIED_ATTENDEE_PATTERN.exec(text) ?? [];
+        return getReferenceParser(playerIdText)(nameText);
+      }),
+    );
+  }
+
+  return { references, readPlayer, parseAttendees };
 }

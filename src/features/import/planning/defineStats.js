@@ -1,50 +1,67 @@
 import { createStatSchema } from '../../sports/statSchema';
 import { suggestStatCode } from '../../sports/suggestStatCode';
-import { validateInput } from '../reading/createRowReader';
+import { assertWithinLimit } from '../limits';
+import { getCellText, validateInput } from '../reading/createRowReader';
 import { CREATE } from './choices';
+import { isStatColumn } from './matchColumns';
 
-function suggestValueType(texts) {
+function suggestValueType(texts, normalizeNumber) {
   if (texts.some(text => text.includes(':'))) {
     return 'duration';
   }
-  return texts.some(text => /\.0*[1-9]/.test(text)) ? 'measurement' : 'count';
+  return texts.some(text => /\.0*[1-9]/.test(normalizeNumber(text))) ? 'measurement' : 'count';
 }
 
-function defineStat(column, stats, { rows, reader, context, choices }) {
+function defineStat(column, stats, { table, reader, context, choices, normalizeNumber }) {
   const nameSchema = createStatSchema(stats).fields.name;
   const { value: name = column.label, error } = validateInput(nameSchema, column.header);
   if (error) {
     reader.reportColumn(column, `${error}. Rename this column in the file, or don’t import it`);
   }
   const definitionKey = `stat ${column.index}`;
-  const valueType = suggestValueType(reader.listNumberTexts(rows, column));
-  return {
-    id: context.nextIds.stat + stats.length - context.league.stats.length,
+  const texts = new Set(table.rows.map(row => getCellText(row, column)));
+  const valueType = suggestValueType([...texts], normalizeNumber);
+  const stat = {
+    id: context.nextIds.StatDef + stats.length - context.league.stats.length,
     leagueId: context.league.id,
     definitionKey,
     name,
     code: suggestStatCode(
       name,
-      stats.map(stat => stat.code),
+      stats.map(other => other.code),
     ),
     samples: column.samples,
     valueType,
-    higherIsBetter: valueType !== 'duration',
+    direction: valueType === 'duration' ? 'lower' : 'higher',
     isScoring: false,
+    isEnabled: true,
     ...choices.definitions[definitionKey],
+  };
+  return {
+    ...stat,
+    higherIsBetter: stat.direction === 'higher',
+    notation: stat.valueType === 'duration' ? 'minutes' : null,
   };
 }
 
 /** Returns `statColumns`, each with its stored or new `stat`, and the `newStats` among them. */
-export function defineStats(columns, input) {
+export async function defineStats(input) {
   const storedStats = input.context.league.stats;
   const stats = [...storedStats];
-  const statColumns = columns.map(column => {
-    if (column.target !== CREATE) {
-      return { ...column, stat: storedStats.find(stat => stat.id === column.target) };
+  const statColumns = [];
+  assertWithinLimit(
+    'new stats or assessments',
+    input.columns.filter(({ target }) => target === CREATE).length,
+  );
+  for (const column of input.columns.filter(isStatColumn)) {
+    if (column.target === CREATE) {
+      await input.clock.yieldToEventLoop();
+      stats.push(defineStat(column, stats, input));
     }
-    stats.push(defineStat(column, stats, input));
-    return { ...column, stat: stats.at(-1) };
-  });
+    statColumns.push({
+      ...column,
+      stat: stats.find(stat => stat.id === column.target) ?? stats.at(-1),
+    });
+  }
   return { statColumns, newStats: stats.slice(storedStats.length) };
 }

@@ -1,103 +1,228 @@
-import { normalizeName } from '../../../utils/text';
-import { FILE_KINDS, findField, normalizeHeader } from '../fileKinds';
-import { isBlankNumber } from '../reading/numberCells';
-import { CREATE, IGNORE, RESULTS } from './choices';
+import { isSameName } from '../../../utils/text';
+import { PLAYER_STAT_HEADERS, ROSTER_HEADERS } from '../../export/csvLayouts';
+import { FILE_KINDS, listNamedFields, normalizeHeader } from '../fileKinds';
+import {
+  hasNumbers,
+  hasOnlyMarks,
+  hasOnlyNumbers,
+  hasOutcomes,
+  isMeasuredColumn,
+  listSamples,
+} from '../reading/columnSamples';
+import { ATTENDANCE, CREATE, IGNORE, isExclusiveTarget, RESULTS } from './choices';
+import { isTrialHeader } from './matchTypes';
+import {
+  isComputedColumn,
+  isRoleDependent,
+  listAbbreviatedStats,
+  listRoleTargets,
+} from './statHeaders';
 
-const SAMPLE_COUNT = 3;
-const SCORE_FIELDS = ['ourScore', 'theirScore', 'score'];
-// In these sports "145-6" or "2-11" is one team's score, and not both.
-const TWO_PART_SCORE_SPORT_KEYS = ['cricket', 'gaelicFootball', 'hurling'];
-const NUMBER_LIKE_PATTERN = /^[#\d.,-]/;
-const ROW_LABEL_PATTERN = /^(#|no\.?|number|jersey|shirt|row|id|age|dob)$/i;
+const SCORE_FIELDS = ['ourScore', 'theirScore', 'score', 'homeScore', 'awayScore'];
+const GAME_FLAG_PATTERN =
+  /^(|home|away|ha|ot|overtime|playoffs?|cup|friendly|paid|[wldt]|wins?|won|loss(es)?|lost|draws?|ties?|cleansheet|points|pts)$/;
+const TRIAL_SUMMARY_PATTERN = /\b(avg|average|best)\b/i;
+
+// Each maps two fields to patterns of normalized headers, which name them only together.
+const HEADER_PAIRS = [
+  { homeTeam: /^home$/, awayTeam: /^(away|visitors?)$/ },
+  { homeScore: /^home(goals|points|runs)$/, awayScore: /^away(goals|points|runs)$/ },
+  {
+    ourScore: /^([gr]f|(goals|points|runs|sets)?for)$/,
+    theirScore: /^([gr]a|(goals|points|runs|sets)?against)$/,
+  },
+  {
+    ourScore: /^(?!opp|their).+(runs|goals|points|score)$/,
+    theirScore: /^(opp|opponents?|their)(runs|goals|points|score)$/,
+  },
+];
+
+// Beside a Player column, one of these alone is a player's stat instead.
+const TEAM_SCORE_PATTERNS = {
+  ourScore: /^([gp]?f|(goals|points|runs)?for)$/,
+  theirScore: /^([gp]?a|(goals|points|runs)?against)$/,
+};
+
+/** What a column must hold to be the field that its header suggests: "Players" can be a count. */
+const CONTENT_CHECKS = {
+  attendees: (column, hasPlayers) => !hasPlayers && !hasOnlyNumbers(column),
+  guests: (column, hasPlayers) => !hasPlayers && !hasOnlyNumbers(column),
+  positions: (column, hasPlayers) =>
+    hasPlayers && !(column.key === 'position' && hasOnlyNumbers(column)),
+  played: (column, hasPlayers) => hasPlayers && hasOnlyMarks(column),
+  score: (column, hasPlayers) => !hasPlayers || hasOutcomes(column),
+  result: (column, hasPlayers) => !hasPlayers || hasOutcomes(column),
+};
 
 /** Returns the fields that a column can be matched with. */
-export function listFields(kind, league) {
+export function listFields({ kind, league }) {
   const fields = Object.keys(FILE_KINDS[kind].headers);
   if (league?.sport.scoreUnit === null) {
     return fields.filter(field => !SCORE_FIELDS.includes(field));
   }
-  const hasTwoPartScores = TWO_PART_SCORE_SPORT_KEYS.includes(league?.sport.key);
-  return hasTwoPartScores ? fields.filter(field => field !== 'score') : fields;
+  return league?.sport.hasTwoPartScore ? fields.filter(field => field !== 'score') : fields;
 }
 
-function listSamples(rows, index) {
-  const texts = rows.map(({ cells }) => cells[index]).filter(Boolean);
-  return [...new Set(texts)].slice(0, SAMPLE_COUNT);
+/** Columns that were matched by hand are remembered for files of one kind and sport. */
+export function getColumnScope({ kind, league }) {
+  return `${kind} ${league?.sport.id ?? ''}`.trim();
 }
 
-function isUnknownNumberColumn({ header, index }, rows) {
-  const isNumberLike = ({ cells }) =>
-    NUMBER_LIKE_PATTERN.test(cells[index] ?? '') && !isBlankNumber(cells[index]);
-  return (
-    header !== '' &&
-    !findField(header) &&
-    !ROW_LABEL_PATTERN.test(header) &&
-    rows.some(isNumberLike)
+function listPairedFields(column, columns) {
+  return HEADER_PAIRS.flatMap(pair => {
+    const [firstField, secondField] = Object.keys(pair);
+    const listMatches = field =>
+      columns.filter(
+        other => pair[field].test(other.key) && hasNumbers(other) === SCORE_FIELDS.includes(field),
+      );
+    const [second] = listMatches(secondField);
+    const getDistance = ({ index }) => Math.abs(index - second.index);
+    const first =
+      second && listMatches(firstField).sort((a, b) => getDistance(a) - getDistance(b))[0];
+    return first ? [column === first && firstField, column === second && secondField] : [];
+  });
+}
+
+/** Returns the functions that propose targets for a column, the most certain one first. */
+function listMatchRules(context, columns, { hasPlayers, isExport }) {
+  const { kind, league, importAliases } = context;
+  const { headers, synonyms } = FILE_KINDS[kind];
+  // A league's own stat may have the name of a built-in one that it does not use.
+  const stats =
+    kind === 'games' && hasPlayers
+      ? [...new Set([...league.enabledStats, ...league.stats.toReversed()])]
+      : [];
+  const listAliasTargets = (column, scope) =>
+    importAliases
+      .filter(alias => alias.scope === scope && normalizeHeader(alias.name) === column.key)
+      .map(alias => alias.target);
+  const matchFields = isMatch => column =>
+    listFields(context).filter(
+      field =>
+        isMatch(field, column) &&
+        (isExport || (CONTENT_CHECKS[field]?.(column, hasPlayers) ?? true)),
+    );
+  const matchStats = isMatch => column =>
+    stats.filter(stat => isMatch(stat, column)).map(stat => stat.id);
+
+  const matchUsualHeader = matchFields((field, { key }) => normalizeHeader(headers[field]) === key);
+  const matchStatName = matchStats((stat, { header }) => isSameName(stat.name, header));
+  const matchFormerStatName = matchStats(
+    (stat, column) => listAliasTargets(column, `stat ${stat.id}`).length > 0,
   );
-}
-
-/** Returns the target for an unmatched column of numbers, or null when `kind` has no use for one. */
-function getNumberColumnTarget(kind, usedTargets) {
-  if (kind === 'assessments') {
-    return usedTargets.has('assessment') || usedTargets.has('value') ? null : RESULTS;
+  if (isExport) {
+    return [
+      column => (column.isExportedStat ? matchStatName(column) : matchUsualHeader(column)),
+      matchFormerStatName,
+    ];
   }
-  return kind === 'playerStats' ? CREATE : null;
-}
-
-/** Returns the rules that propose targets for a header, the most certain rule first. */
-function listMatchRules(kind, league) {
-  const fields = listFields(kind, league);
-  const stats = kind === 'playerStats' ? league.stats : [];
-  const matchStats = (property, normalize) => header =>
-    stats.filter(stat => normalize(stat[property]) === normalize(header)).map(stat => stat.id);
   return [
-    header =>
-      fields.filter(
-        field => normalizeHeader(FILE_KINDS[kind].headers[field]) === normalizeHeader(header),
-      ),
-    matchStats('name', normalizeName),
-    header => fields.filter(field => field === findField(header)),
-    header =>
-      fields.filter(field =>
-        FILE_KINDS[kind].synonyms[field]?.map(normalizeHeader).includes(normalizeHeader(header)),
-      ),
-    matchStats('name', normalizeHeader),
-    matchStats('code', normalizeName),
+    column => listAliasTargets(column, getColumnScope(context)),
+    column => listPairedFields(column, columns),
+    matchUsualHeader,
+    column => (isRoleDependent(column.header) ? [] : matchStatName(column)),
+    column => (stats.length > 0 ? listRoleTargets(column, columns, league) : []),
+    matchStatName,
+    matchFormerStatName,
+    matchFields((field, { header }) => listNamedFields(header).includes(field)),
+    column =>
+      stats.length > 0 ? listAbbreviatedStats(column.header, league).map(stat => stat.id) : [],
+    matchFields((field, { key }) => synonyms[field]?.map(normalizeHeader).includes(key)),
+    matchFields((field, { key }) => !hasPlayers && TEAM_SCORE_PATTERNS[field]?.test(key)),
   ];
 }
 
+/** Returns `{target, isComputed?}` for a column that is no field and no stored stat. */
+function proposeTarget(column, columns, { kind, league }) {
+  const targets = columns.map(({ target }) => target);
+  if (kind === 'assessments') {
+    const hasValues =
+      targets.includes('value') ||
+      (targets.includes('assessment') && !isTrialHeader(column.header));
+    const isComputed =
+      TRIAL_SUMMARY_PATTERN.test(column.header) &&
+      columns.some(({ header }) => isTrialHeader(header));
+    return {
+      target: isMeasuredColumn(column) && !hasValues && !isComputed ? RESULTS : IGNORE,
+      isComputed,
+    };
+  }
+  if (kind === 'roster') {
+    return { target: IGNORE };
+  }
+  if (column.isExportedStat) {
+    return { target: hasNumbers(column) ? CREATE : IGNORE };
+  }
+  if (targets.includes('player')) {
+    const isComputed = isComputedColumn(column, league, targets);
+    return { target: isMeasuredColumn(column) && !isComputed ? CREATE : IGNORE, isComputed };
+  }
+  const isPlayerColumn = other =>
+    [undefined, ATTENDANCE].includes(other.target) &&
+    !GAME_FLAG_PATTERN.test(other.key) &&
+    hasOnlyMarks(other);
+  // One column of ticks is more often a fact about the game than a team of one.
+  return {
+    target:
+      isPlayerColumn(column) && columns.filter(isPlayerColumn).length > 1 ? ATTENDANCE : IGNORE,
+  };
+}
+
+/** In the app's player stats file these are stats, whatever their names: "Position", "Result". */
+function isExportedStat({ headers, isExport }, index) {
+  const fieldHeaders = Object.values(PLAYER_STAT_HEADERS);
+  const rosterHeaders = Object.values(ROSTER_HEADERS);
+  const rosterIndex = headers.findLastIndex((_header, start) =>
+    rosterHeaders.every((header, offset) => headers[start + offset] === header),
+  );
+  const isRosterColumn = rosterIndex !== -1 && [0, 1].includes(index - rosterIndex);
+  return (
+    isExport && headers[1] === fieldHeaders[1] && index >= fieldHeaders.length && !isRosterColumn
+  );
+}
+
 /**
- * Returns `{index, header, label, samples, target}` for each column. `target` is a field name, a
- * stat id, CREATE (a new stat), RESULTS or IGNORE. No field or stat is the target of two columns.
+ * Returns `{index, header, label, samples, target, isComputed}` for each column of `table`. See
+ * NO_CHOICES.columns for `target`. No field or stat is the target of two columns.
  */
-export function matchColumns({ table, kind, league, chosenTargets }) {
+export function matchColumns(table, context, chosenTargets) {
   const columns = table.headers.map((header, index) => ({
     index,
     header,
+    key: normalizeHeader(header),
     label: header || `Column ${index + 1}`,
     samples: listSamples(table.rows, index),
+    isExportedStat: isExportedStat(table, index),
     target: chosenTargets[index],
   }));
-  const usedTargets = new Set(Object.values(chosenTargets));
+  const isPlayerAlias = ({ key }) =>
+    context.importAliases.some(
+      ({ name, target }) => target === 'player' && normalizeHeader(name) === key,
+    );
+  const hasPlayers = columns.some(column =>
+    column.target
+      ? column.target === 'player'
+      : listNamedFields(column.header).includes('player') || isPlayerAlias(column),
+  );
+  const offeredTargets = [
+    ...listFields(context),
+    ...(context.league?.stats ?? []).map(stat => stat.id),
+  ];
+  const isAvailable = target =>
+    !isExclusiveTarget(target) ||
+    (offeredTargets.includes(target) && !columns.some(column => column.target === target));
 
-  for (const listTargets of listMatchRules(kind, league)) {
+  for (const listTargets of listMatchRules(context, columns, { ...table, hasPlayers })) {
     for (const column of columns.filter(({ header, target }) => header && !target)) {
-      column.target = listTargets(column.header).find(target => !usedTargets.has(target));
-      usedTargets.add(column.target);
+      column.target = listTargets(column).find(isAvailable);
     }
   }
-  const numberTarget = getNumberColumnTarget(kind, usedTargets);
-  for (const column of columns) {
-    column.target ??=
-      numberTarget && isUnknownNumberColumn(column, table.rows) ? numberTarget : IGNORE;
+  for (const column of columns.filter(({ target }) => !target)) {
+    Object.assign(column, proposeTarget(column, columns, context));
   }
   return columns;
 }
 
 export function isStatColumn({ target }) {
   return target === CREATE || typeof target === 'number';
-}
-
-export function isResultsColumn({ target }) {
-  return target === RESULTS;
 }

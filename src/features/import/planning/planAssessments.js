@@ -1,105 +1,205 @@
+import { formatDate } from '../../../utils/dates';
+import { formatValue } from '../../../utils/numberFormatting';
+import { describeSecondLook, findSecondLooks } from '../../../utils/secondLooks';
 import { DURATION_UNIT } from '../../assessments/assessmentTypeSchema';
 import { getTypeIdentity } from '../../assessments/assessmentTypesRepository';
 import { formatDirection, formatTypeLabel } from '../../assessments/formatResult';
-import { CREATE } from './choices';
+import { parseValueCell } from '../reading/valueCells';
+import { askAboutOlderFile, CREATE, resolveSecondLook } from './choices';
+import { createPlayerReader } from './createPlayerReader';
 import { matchPlayers } from './matchPlayers';
 import { matchTypes } from './matchTypes';
-import { readResultRows } from './readResultRows';
+import { readResults } from './readResults';
 
-function getResultKey({ playerId, typeId, date, value }) {
-  return `${playerId} ${typeId} ${date} ${value}`;
-}
+export const CORRECTION = 'correction';
+export const ATTEMPT = 'attempt';
 
-/** Removes one of `results` for each equal stored one, so two equal attempts in a file stay two. */
-function omitStoredResults(results, resultJsonByPlayerId) {
-  const countByKey = new Map();
-  for (const playerId of new Set(results.map(result => result.playerId))) {
-    for (const [typeId, date, value] of JSON.parse(resultJsonByPlayerId[playerId] ?? '[]')) {
-      const key = getResultKey({ playerId, typeId, date, value });
-      countByKey.set(key, (countByKey.get(key) ?? 0) + 1);
-    }
-  }
-  return results.filter(result => {
-    const key = getResultKey(result);
-    const storedCount = countByKey.get(key) ?? 0;
-    countByKey.set(key, storedCount - 1);
-    return storedCount <= 0;
-  });
-}
-
-function checkDirection({ type, rows }, reader) {
-  const contradictingRow = rows.find(
-    ({ higherIsBetter }) => higherIsBetter === !type.higherIsBetter,
-  );
-  if (contradictingRow && !type.isNew) {
+function checkType({ target, type, spellings }, allTypes, reader) {
+  const reportRows = (spelling, field, message) =>
+    reader.reportField({ ...spelling.rows[0], rows: spelling.rows }, field, message);
+  const opposite = type.higherIsBetter ? 'lower' : 'higher';
+  const contradiction = spellings.find(({ direction }) => direction === opposite);
+  if (contradiction && !type.isNew && !type.isNeutral) {
     const direction = formatDirection(type).toLowerCase();
-    reader.reportField(
-      contradictingRow.row,
+    reportRows(
+      contradiction,
       'better',
       `For ${formatTypeLabel(type)}, ${direction}. Correct this, or give your assessment another name`,
     );
   }
-}
-
-/** A type without a unit that is confirmed as a duration takes the unit of durations. */
-function checkUniqueness({ target, type, rows }, otherTypes, reader) {
+  // A type without a unit that is confirmed as a duration takes the unit of durations.
   const isDuplicate = other => other !== type && getTypeIdentity(other) === getTypeIdentity(type);
-  if (target === CREATE && type.unit !== rows[0].unit && otherTypes.some(isDuplicate)) {
-    const message = 'There is already such an assessment in seconds. Enter s as its unit';
-    reader.reportField(rows[0].row, 'assessment', message);
+  if (target === CREATE && type.unit !== spellings[0].unit && allTypes.some(isDuplicate)) {
+    reportRows(
+      spellings[0],
+      'assessment',
+      'There is already such an assessment in seconds. Enter s as its unit',
+    );
   }
 }
 
-/** Returns the first positions that the file gives for each player who has none. */
-function listPositionUpdates(resultRows, players) {
-  const positionsByPlayerId = new Map();
-  for (const { reference, positions } of resultRows) {
-    const player = players.getPlayer(reference);
-    if (positions.length > 0 && !player.positions?.length && !positionsByPlayerId.has(player.id)) {
-      positionsByPlayerId.set(player.id, positions);
+function appendToGroup(groups, key, item) {
+  if (!groups.has(key)) {
+    groups.set(key, []);
+  }
+  groups.get(key).push(item);
+}
+
+function removeFirst(items, isMatch) {
+  const index = items.findIndex(isMatch);
+  return index === -1 ? undefined : items.splice(index, 1)[0];
+}
+
+/**
+ * Compares one player's `entries` of the file with their `storedResults`. Each entry gets the
+ * `previousValue` of its type, and `isStored` if an equal result is; two equal attempts stay two.
+ * Otherwise it may get `outdatedBy`, a result that was corrected from its value, or `rival`, a
+ * result of that day that the file lacks.
+ */
+function compareWithStored(entries, storedResults) {
+  const resultsByType = new Map();
+  const openResultsByDay = new Map();
+  for (const result of storedResults) {
+    appendToGroup(resultsByType, result.typeId, result);
+    appendToGroup(openResultsByDay, `${result.typeId} ${result.date}`, result);
+  }
+  const listOpenResults = ({ definition, date }) =>
+    openResultsByDay.get(`${definition.id} ${date}`) ?? [];
+  for (const entry of entries) {
+    entry.isStored = Boolean(
+      removeFirst(listOpenResults(entry), ({ value }) => value === entry.value),
+    );
+    entry.previousValue = resultsByType
+      .get(entry.definition.id)
+      ?.findLast(({ date }) => date < entry.date)?.value;
+  }
+  const otherEntries = entries.filter(({ isStored }) => !isStored);
+  for (const entry of otherEntries) {
+    entry.outdatedBy = resultsByType
+      .get(entry.definition.id)
+      ?.find(result =>
+        result.corrections.some(([date, value]) => date === entry.date && value === entry.value),
+      );
+    removeFirst(listOpenResults(entry), result => result === entry.outdatedBy);
+  }
+  for (const entry of otherEntries.filter(({ outdatedBy }) => !outdatedBy)) {
+    entry.rival = listOpenResults(entry).shift();
+  }
+}
+
+function askAboutRival({ name, definition, date, value, rival }, ask) {
+  const answer = ask({
+    key: 'rivalResults',
+    text: `Some results differ from those saved for the same day. ${name} on ${formatDate(date)} is ${formatValue(rival.value, definition)} here and ${formatValue(value, definition)} in the file. What are the file’s values?`,
+    options: [
+      { value: CORRECTION, title: 'Corrections', detail: 'They replace the saved values' },
+      { value: ATTEMPT, title: 'More attempts', detail: 'The best of the day counts' },
+    ],
+  });
+  return answer === CORRECTION;
+}
+
+/** Adds `entry` to `plan` as a new result, a correction, or neither. */
+function addResult(plan, entry, { context, choices, reader, ask }) {
+  const { row, column, player, definition, date, look, outdatedBy, rival } = entry;
+  if (entry.isStored) {
+    plan.unchangedCount += 1;
+    return;
+  }
+  if (outdatedBy && !askAboutOlderFile(ask)) {
+    reader.skipRows([row], `${definition.name} has been corrected since`);
+    return;
+  }
+  const name = `${player.name}, ${definition.name}`;
+  const key = `${row.number} ${column.index}`;
+  const value = look ? resolveSecondLook({ ...look, key }, choices) : entry.value;
+  if (look) {
+    plan.secondLooks.push({
+      ...look,
+      key,
+      name,
+      detail: formatDate(date),
+      message: describeSecondLook(look),
+    });
+  }
+  if (value === null || value === rival?.value) {
+    return;
+  }
+  const correctedResult = outdatedBy ?? (rival && askAboutRival({ ...entry, name }, ask) && rival);
+  if (correctedResult) {
+    plan.corrections.push({ resultId: correctedResult.id, date, value });
+    plan.replacements.push({
+      label: name,
+      title: formatDate(date),
+      oldText: formatValue(correctedResult.value, definition),
+      newText: formatValue(value, definition),
+    });
+  } else {
+    const firstId = context.nextIds.AssessmentResult;
+    const batchId = reader.getText(row, 'batchId') || `${date}-${firstId}`;
+    // Ids follow the file's order, which is that of a day's attempts.
+    plan.newResults.push({
+      id: firstId + plan.newResults.length,
+      playerId: player.id,
+      typeId: definition.id,
+      date,
+      value,
+      batchId,
+    });
+  }
+}
+
+export async function planAssessments(rows, input) {
+  const { table, context, choices, reader, forEachRow } = input;
+  const playerReader = createPlayerReader(reader);
+  const file = await readResults(rows, playerReader, input);
+  if (!file) {
+    return {};
+  }
+  const { matches: typeMatches, newTypes } = matchTypes(file.spellings, context, choices);
+  typeMatches.forEach(match => checkType(match, [...context.types, ...newTypes], reader));
+  const players = await matchPlayers(playerReader.references, input);
+
+  const entries = [];
+  const entriesByPlayer = new Map();
+  const entriesByDay = new Map();
+  await forEachRow(file.results, ({ row, column, reference, date, spelling, valueText }) => {
+    const { type: definition, unit } = spelling;
+    const notation =
+      definition.unit === DURATION_UNIT && definition.valueType !== 'duration'
+        ? { notation: 'seconds' }
+        : definition;
+    const value = reader.readCell(row, column, () =>
+      parseValueCell(file.normalizeNumber(valueText), notation, { unit, isExport: table.isExport }),
+    );
+    if (typeof value === 'number') {
+      entries.push({ row, column, player: players.getPlayer(reference), definition, date, value });
+      appendToGroup(entriesByPlayer, entries.at(-1).player, entries.at(-1));
+      appendToGroup(entriesByDay, `${definition.id} ${date}`, entries.at(-1));
     }
-  }
-  return [...positionsByPlayerId].map(([id, positions]) => ({ id, positions }));
-}
+  });
 
-export function planAssessments({ rows, columns, reader, context, choices }) {
-  const resultRows = readResultRows(rows, columns, reader);
-  const { matches: typeMatches, newTypes } = matchTypes(resultRows, context, choices);
-  const players = matchPlayers(
-    resultRows.map(({ reference }) => reference),
-    context,
-    choices.players,
+  const visitGroups = (groups, visit) =>
+    forEachRow([...groups], visit, Math.ceil(entries.length / Math.max(groups.size, 1)));
+  await visitGroups(entriesByPlayer, ([player, ownEntries]) =>
+    compareWithStored(ownEntries, JSON.parse(context.resultJsonByPlayerId[player.id] ?? '[]')),
   );
-  const allTypes = [...context.types, ...newTypes];
-  const typeByRow = new Map();
-  for (const match of typeMatches) {
-    checkDirection(match, reader);
-    checkUniqueness(match, allTypes, reader);
-    match.rows.forEach(resultRow => typeByRow.set(resultRow, match.type));
-  }
-
-  const results = resultRows
-    .map(resultRow => {
-      const { row, column, reference, date, batchId } = resultRow;
-      const type = typeByRow.get(resultRow);
-      const valueType = type.unit === DURATION_UNIT ? 'duration' : type.valueType;
-      return {
-        playerId: players.getPlayer(reference).id,
-        typeId: type.id,
-        date,
-        value: reader.readValue(row, column, valueType),
-        batchId: batchId || `${date}-${context.nextIds.result}`,
-      };
-    })
-    .filter(({ value }) => typeof value === 'number');
-  const newResults = omitStoredResults(results, context.resultJsonByPlayerId);
-
-  return {
-    players,
-    typeMatches,
-    newTypes,
-    positionUpdates: listPositionUpdates(resultRows, players),
-    newResults,
-    unchangedCount: results.length - newResults.length,
+  await visitGroups(entriesByDay, ([, dayEntries]) => {
+    const comparisons = dayEntries.map(entry => ({
+      entry,
+      value: entry.value,
+      definition: entry.definition,
+      previousValue: entry.previousValue,
+    }));
+    findSecondLooks(comparisons).forEach(({ entry, ...look }) => Object.assign(entry, { look }));
+  });
+  const plan = {
+    newResults: [],
+    corrections: [],
+    secondLooks: [],
+    replacements: [],
+    unchangedCount: 0,
   };
+  await forEachRow(entries, entry => addResult(plan, entry, input));
+  return { ...plan, players, typeMatches, newTypes };
 }

@@ -1,24 +1,28 @@
+import { mapInSlices } from '../../../utils/mapInSlices';
 import { FILE_KINDS } from '../fileKinds';
-import { createRowReader, createTextGetter } from '../reading/createRowReader';
-import { isSummaryRow } from '../reading/isSummaryRow';
-import { isUnplayedGame } from '../reading/isUnplayedGame';
-import { detectFormats } from './detectFormats';
-import { isResultsColumn, matchColumns } from './matchColumns';
+import { assertWithinLimit } from '../limits';
+import { createRowReader } from '../reading/createRowReader';
+import { createRowFiller, isSummaryRow } from '../reading/prepareRows';
+import { ATTENDANCE, createQuestionnaire, RESULTS } from './choices';
+import { createPlayerReader } from './createPlayerReader';
+import { isStatColumn, matchColumns } from './matchColumns';
+import { matchPlayers } from './matchPlayers';
 import { planAssessments } from './planAssessments';
 import { planGames } from './planGames';
-import { planPlayerStats } from './planPlayerStats';
-import { hasOpenFormat } from './planSummary';
-import { listValueColumns } from './readResultRows';
+import { formatProblemCause } from './planSummary';
 
-const PLANNERS = { games: planGames, playerStats: planPlayerStats, assessments: planAssessments };
+const CELLS_PER_SLICE = 2000;
+// About how often planning visits each row.
+const PASS_COUNT = 5;
+const ID_FIELDS = ['gameId', 'playerId', 'batchId'];
 
 const EMPTY_PLAN = {
   problems: [],
-  hasMissingColumns: false,
+  questions: [],
+  warnings: [],
   skippedRows: [],
-  formats: {},
-  players: { matches: [], newPlayers: [], aliases: [] },
-  positionUpdates: [],
+  secondLooks: [],
+  players: { matches: [], newPlayers: [], aliases: [], positionUpdates: [], rosterEntries: [] },
   newGames: [],
   revisedGames: [],
   sourceIds: [],
@@ -27,73 +31,153 @@ const EMPTY_PLAN = {
   typeMatches: [],
   newTypes: [],
   newResults: [],
+  corrections: [],
+  replacements: [],
   unchangedCount: 0,
+  hasSeasonTotals: false,
+  /** Whether each season of the file gets a new league. */
+  isSplit: false,
 };
 
-function listMissingColumns(kind, columns) {
-  const { headers, requiredFields } = FILE_KINDS[kind];
-  const hasField = field => columns.some(column => column.target === field);
-  // A column of results names its assessment and holds the values.
-  const impliedFields = columns.some(isResultsColumn) ? ['assessment', 'value'] : [];
-  const missingHeaders = requiredFields
-    .filter(field => !hasField(field) && !impliedFields.includes(field))
-    .map(field => headers[field]);
-  if (kind === 'playerStats' && !hasField('gameId') && !hasField('date')) {
-    missingHeaders.push(`${headers.date} or ${headers.gameId}`);
-  }
-  const hasScores = hasField('score') || (hasField('ourScore') && hasField('theirScore'));
-  if (kind === 'games' && !hasField('result') && !hasScores) {
-    missingHeaders.push(`${headers.result}, or with both scores`);
-  }
-  return missingHeaders.map(header => ({
-    message: `No column is matched with ${header}. Match one, or add it to the file`,
-  }));
+async function planRoster(rows, input) {
+  const playerReader = createPlayerReader(input.reader);
+  await input.forEachRow(rows, playerReader.readPlayer);
+  return { players: await matchPlayers(playerReader.references, input) };
 }
 
-/** Tells whether a row describes an assessment or a game that did not take place. */
-function lacksOutcome(row, { kind, columns, reader, dateOrder, clock }) {
-  if (kind === 'assessments') {
-    return listValueColumns(row, columns).length === 0;
+const PLANNERS = { roster: planRoster, games: planGames, assessments: planAssessments };
+
+/** Returns the lists of fields of which a table of `kind` needs one each. */
+function listRequiredFields(kind, hasField) {
+  if (kind === 'games') {
+    return [['date', 'gameId']];
   }
-  return (
-    kind === 'games' && isUnplayedGame(field => reader.getText(row, field), { dateOrder, clock })
-  );
+  const resultFields = hasField(RESULTS) ? [] : [['assessment'], ['value']];
+  return [['player'], ...(kind === 'assessments' ? resultFields : [])];
+}
+
+function findMissingColumns(kind, columns) {
+  const { hasField } = createRowReader(columns);
+  const missingHeaders = listRequiredFields(kind, hasField)
+    .filter(fields => !fields.some(hasField))
+    .map(fields => fields.map(field => FILE_KINDS[kind].headers[field]).join(' or '));
+  if (kind === 'games' && missingHeaders.length > 0 && columns.some(isStatColumn)) {
+    const message =
+      'These look like season totals. Tallyside works its figures out game by game, so each row needs the date of its game';
+    return { problems: [{ message }], hasSeasonTotals: true };
+  }
+  if (kind === 'games' && !['player', 'attendees', ATTENDANCE].some(hasField)) {
+    const hasScores = [
+      ['ourScore', 'theirScore'],
+      ['homeScore', 'awayScore'],
+      ['score'],
+      ['result'],
+    ].some(fields => fields.every(hasField));
+    missingHeaders.push(
+      ...(hasField('opponent') || hasField('homeTeam') ? [] : ['Opponent']),
+      ...(hasScores ? [] : ['Result, or with both scores']),
+    );
+  }
+  const problems = missingHeaders.map(header => ({
+    message: `No column is matched with ${header}. Match one, or add it to the file`,
+  }));
+  return problems.length > 0 ? { problems } : null;
+}
+
+/** Plans the rows of `table` that have no entry in `problemByRowNumber`. */
+async function planRows(
+  problemByRowNumber,
+  { table, columns, context, choices, clock, signal, onProgress },
+) {
+  const reader = createRowReader(columns);
+  const { listQuestions, ask, hasOpenQuestion } = createQuestionnaire(choices.answers);
+  let visitedCount = 0;
+
+  /** Visits `items`, each the work of about `rowCount` rows, without freezing the screen. */
+  function forEachRow(items, visit, rowCount = 1) {
+    const sliceLength = Math.ceil(CELLS_PER_SLICE / (columns.length * rowCount));
+    return mapInSlices(items, { clock, sliceLength }, slice => {
+      if (signal?.aborted) {
+        throw new Error('planImport was aborted through its signal');
+      }
+      slice.forEach(item => visit(item));
+      visitedCount += slice.length * rowCount;
+      onProgress?.(Math.min(1, visitedCount / (PASS_COUNT * table.rows.length)));
+    });
+  }
+
+  const rows = [];
+  const fillRow = createRowFiller(columns, reader);
+  await forEachRow(table.rows, tableRow => {
+    if (isSummaryRow(tableRow, reader)) {
+      reader.skipRows([tableRow], 'Totals');
+      return;
+    }
+    const row = fillRow(tableRow);
+    const extraText = row.cells.slice(columns.length).find(Boolean);
+    ID_FIELDS.forEach(field =>
+      assertWithinLimit('characters in an ID', reader.getText(row, field).length),
+    );
+    if (problemByRowNumber.has(row.number)) {
+      reader.skipRows([row], formatProblemCause(problemByRowNumber.get(row.number)));
+    } else if (extraText) {
+      // A cell beyond the last header usually means that a separator has shifted the row.
+      const message =
+        'This is beyond the last column. Remove it, or put quotes around any cell with a comma';
+      reader.reportCell(row, undefined, message, extraText);
+    } else {
+      rows.push(row);
+    }
+  });
+
+  const input = {
+    table,
+    columns,
+    context,
+    choices,
+    clock,
+    reader,
+    ask,
+    hasOpenQuestion,
+    forEachRow,
+  };
+  return {
+    ...(await PLANNERS[context.kind](rows, input)),
+    questions: listQuestions(),
+    skippedRows: reader.skippedRows.sort((left, right) => left.row.number - right.row.number),
+    problems: reader.problems.sort((left, right) => (left.rowNumber ?? 0) - (right.rowNumber ?? 0)),
+  };
 }
 
 /**
- * Works out everything that importing `table` would write, and what prevents it. Pure.
+ * Works out everything that importing `table` would write, and what prevents it. It reads and
+ * writes nothing. Throws UserFacingError for a file beyond a limit.
  *
  * @param context The stored data, from selectImportContext. New records take ids from its `nextIds`.
  * @param choices See NO_CHOICES.
- * @returns The properties of EMPTY_PLAN, with `kind` and `columns`.
+ * @param signal An optional AbortSignal.
+ * @param onProgress Optional. Receives an estimate of the completed fraction.
+ * @returns The properties of EMPTY_PLAN, with `context`, `choices` and `columns`.
  */
-export function planImport({ table, context, choices, clock }) {
-  const { kind, league } = context;
-  const columns = matchColumns({ table, kind, league, chosenTargets: choices.columns });
-  const missingColumns = listMissingColumns(kind, columns);
-  if (missingColumns.length > 0) {
-    return { ...EMPTY_PLAN, kind, columns, problems: missingColumns, hasMissingColumns: true };
+export async function planImport(request) {
+  const { table, context, choices } = request;
+  const columns = matchColumns(table, context, choices.columns);
+  const emptyPlan = { ...EMPTY_PLAN, context, choices, columns };
+  const refusal = findMissingColumns(context.kind, columns);
+  if (refusal) {
+    return { ...emptyPlan, ...refusal };
   }
 
-  const getText = createTextGetter(columns);
-  const dataRows = table.rows.filter(row => !isSummaryRow(row, kind, getText));
-  const formats = detectFormats(dataRows, { table, columns, context, choices });
-  const plan = { ...EMPTY_PLAN, kind, columns, formats };
-  if (hasOpenFormat(plan)) {
-    return plan;
+  // Skipping a row can spoil another, such as the lines of a skipped game.
+  const problemByRowNumber = new Map();
+  for (;;) {
+    const plan = await planRows(problemByRowNumber, { ...request, columns });
+    const rowProblems = plan.problems.filter(problem => problem.rowNumbers);
+    if (!choices.skipsBadRows || rowProblems.length === 0) {
+      return { ...emptyPlan, ...plan };
+    }
+    for (const problem of rowProblems.reverse()) {
+      problem.rowNumbers.forEach(number => problemByRowNumber.set(number, problem));
+    }
   }
-
-  const dateOrder = formats.dateOrder.value;
-  const decimalSeparator = formats.decimalSeparator.value;
-  const reader = createRowReader({ columns, clock, dateOrder, decimalSeparator });
-  const keptRows = new Set(
-    dataRows.filter(row => !lacksOutcome(row, { kind, columns, reader, dateOrder, clock })),
-  );
-  const rows = [...keptRows].filter(reader.checkCellCount);
-  return {
-    ...plan,
-    ...PLANNERS[kind]({ rows, columns, formats, reader, context, choices, clock }),
-    skippedRows: table.rows.filter(row => !keptRows.has(row)),
-    problems: reader.problems.sort((left, right) => (left.rowNumber ?? 0) - (right.rowNumber ?? 0)),
-  };
 }

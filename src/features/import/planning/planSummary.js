@@ -1,4 +1,4 @@
-import { collapseWhitespace, formatCount } from '../../../utils/text';
+import { collapseWhitespace } from '../../../utils/text';
 import { CREATE } from './choices';
 
 const MAX_QUOTED_LENGTH = 40;
@@ -28,65 +28,48 @@ export function formatProblemCause({ text = '', message }) {
   return text === '' ? sentence : `“${abbreviateText(text)}”: ${sentence}`;
 }
 
-/** Maps the name of each format to a function from its `example` to the question about it. */
-export const FORMAT_QUESTIONS = {
-  dateOrder: text => `Does the day or the month come first in “${abbreviateText(text)}”?`,
-  decimalSeparator: text => `Is “${text}” a decimal number, or one in the thousands?`,
-  scoreOrder: pair => `Whose score comes first in “${pair.join('–')}”?`,
-};
-
-/** Rows are not read until every format is known. */
-export function hasOpenFormat({ formats }) {
-  return Object.values(formats).some(format => format.value === null);
-}
-
 /** Returns the new stats or assessment types, which the user confirms. */
 export function listDefinitions({ newStats, newTypes }) {
   return [...newStats, ...newTypes];
 }
 
-function listQuestions({ formats, players, typeMatches }) {
-  const isUndecided = match => match.target === null;
-  return [
-    ...Object.entries(formats)
-      .filter(([, { value }]) => value === null)
-      .map(([name, { example }]) => FORMAT_QUESTIONS[name](example)),
-    ...players.matches.filter(isUndecided).map(({ name }) => `Which player is “${name}”?`),
-    ...typeMatches.filter(isUndecided).map(({ name }) => `In which unit is “${name}” measured?`),
-  ];
+export function listOpenQuestions({ questions }) {
+  return questions.filter(({ answer }) => answer === null);
 }
 
 /** Returns one message for each problem and open question. A plan without any can be written. */
 export function listBlockers(plan) {
-  const problems = plan.problems.map(
-    problem => `${formatProblemLocation(problem)}: ${formatProblemCause(problem)}`,
-  );
-  return [...problems, ...listQuestions(plan)];
+  const isUndecided = match => match.target === null;
+  return [
+    ...plan.problems.map(
+      problem => `${formatProblemLocation(problem)}: ${formatProblemCause(problem)}`,
+    ),
+    ...listOpenQuestions(plan).map(({ text }) => text),
+    ...plan.players.matches.filter(isUndecided).map(({ name }) => `Which player is “${name}”?`),
+    ...plan.typeMatches
+      .filter(isUndecided)
+      .map(({ name }) => `In which unit is “${name}” measured?`),
+  ];
 }
 
-/** Returns what the plan writes, such as "3 new games". Empty when the file adds nothing. */
-export function listChanges(plan) {
-  const newPlayerIds = new Set(plan.players.newPlayers.map(player => player.id));
-  const valueCount = plan.revisedGames.reduce((sum, game) => sum + game.writtenValues.length, 0);
+/** Returns `{count, label}` for what the plan writes: 3 "new games". Empty when it adds nothing. */
+export function countChanges(plan) {
+  const { newGames, revisedGames, players } = plan;
+  const countStored = updates => updates.filter(({ player }) => !player.isNew).length;
   return [
-    [plan.newGames.length, 'new game'],
-    [plan.revisedGames.length, 'updated game'],
-    [plan.sourceIds.length, 'new Game ID'],
-    [valueCount, 'stat value'],
+    [plan.isSplit ? new Set(newGames.map(game => game.label)).size : 0, 'new league'],
+    [newGames.length, 'new game'],
+    [revisedGames.length, 'updated game'],
+    [[...newGames, ...revisedGames].reduce((sum, game) => sum + game.valueCount, 0), 'stat value'],
     [plan.newResults.length, 'new result'],
-    [plan.players.matches.filter(({ target }) => target === CREATE).length, 'new player'],
-    [plan.positionUpdates.filter(({ id }) => !newPlayerIds.has(id)).length, 'player position'],
+    [plan.corrections.length, 'correction'],
+    [players.matches.filter(({ target }) => target === CREATE).length, 'new player'],
+    [plan.isSplit ? 0 : countStored(players.rosterEntries), 'roster update'],
+    [countStored(players.positionUpdates), 'player position'],
+    [plan.sourceIds.length, 'new Game ID'],
     [plan.newStats.length, 'new stat'],
     [plan.newTypes.length, 'new assessment'],
   ]
     .filter(([count]) => count > 0)
     .map(([count, noun]) => ({ count, label: count === 1 ? noun : `${noun}s` }));
-}
-
-/** Returns a sentence about the rows that are already stored, or null. */
-export function describeUnchanged({ kind, unchangedCount }) {
-  const records = formatCount(unchangedCount, kind === 'assessments' ? 'result' : 'game');
-  return unchangedCount === 0
-    ? null
-    : `${records} ${unchangedCount === 1 ? 'is' : 'are'} already up to date.`;
 }

@@ -1,86 +1,122 @@
-import { groupBy } from '../../../utils/collections';
 import { formatDate } from '../../../utils/dates';
-import { formatCount, normalizeName } from '../../../utils/text';
-import { formatOutcome, formatScore } from '../../games/gameOutcome';
-import { listSnapshotValues, parseSnapshot } from '../../games/gameSnapshot';
+import { formatValue } from '../../../utils/numberFormatting';
+import { formatCount, isSameName, joinDetails } from '../../../utils/text';
+import { formatOutcome, OUTCOME_FIELDS } from '../../games/gameOutcome';
 
-const TEXT_FIELDS = ['opponent', 'venue', 'notes'];
+// A version of a game is its fields and its `lines`, a Map from player id to `{[statId]: value}`.
 
-/** A blank cell keeps the stored value, and so does a change of letter case or spacing. */
-function mergeFields(game, fields) {
-  const changedFields = {};
-  const changes = [];
-  if (fields.date !== game.date) {
-    changedFields.date = fields.date;
-    changes.push(`Date was ${formatDate(game.date)}`);
-  }
-  for (const field of TEXT_FIELDS) {
-    if (fields[field] !== '' && normalizeName(fields[field]) !== normalizeName(game[field])) {
-      changedFields[field] = fields[field];
-      changes.push(field === 'opponent' ? `Opponent was ${game.opponent}` : `New ${field}`);
-    }
-  }
-  const { ourScore, theirScore, result } = fields;
-  if (result !== game.result || (ourScore !== null && formatScore(fields) !== formatScore(game))) {
-    Object.assign(changedFields, { ourScore, theirScore, result });
-    changes.push(`${formatOutcome(game)} becomes ${formatOutcome(fields)}`);
-  }
-  return { changedFields, changes };
-}
+const TEXT_LABELS = { opponent: 'Opponent', venue: 'Venue', notes: 'Notes' };
 
-function mergeValues(storedValues, fileValues) {
-  const storedValuesByPlayerId = groupBy(storedValues, entry => entry.playerId);
-  const addedValues = [];
-  const replacedValues = [];
-  for (const entry of fileValues) {
-    const storedEntry = storedValuesByPlayerId
-      .get(entry.playerId)
-      ?.find(({ statId }) => statId === entry.statId);
-    if (!storedEntry) {
-      addedValues.push(entry);
-    } else if (storedEntry.value !== entry.value) {
-      storedEntry.value = entry.value;
-      replacedValues.push(entry);
-    }
-  }
-  return { statValues: storedValues.concat(addedValues), addedValues, replacedValues };
+/** A file that omits the score, forfeit or shoot-out of the same result leaves them as they are. */
+function isOutcomeChanged(version, fields) {
+  const isStated = field => fields[field] !== null && fields[field] !== false;
+  return (
+    fields.result !== '' &&
+    OUTCOME_FIELDS.some(field => isStated(field) && fields[field] !== version[field])
+  );
 }
 
 /**
- * Applies what a file says to a stored game. Nothing is removed: attendees and values that the
- * file lacks are kept. Returns the next revision for buildGameCommands, with `changes` describing
- * it and the `writtenValues` that are new or different, or null when the game would not change.
+ * Returns what the file's `fields` and `lines` change in `version`. A change is `{fields, label,
+ * oldText, newText}`, `{playerId}` for an added player, or `{playerId, statId, oldValue, value}`.
+ * A blank cell changes nothing, and neither does letter case or spacing.
  */
-export function reviseGame(storedGame, { fields, attendeeIds, statValues: fileValues = [] }) {
-  const { snapshot: snapshotJson, ...game } = storedGame;
-  const snapshot = parseSnapshot(snapshotJson);
-  const storedAttendeeIds = snapshot.attendees.map(attendee => attendee.id);
-  const addedAttendeeIds = attendeeIds.filter(id => !storedAttendeeIds.includes(id));
-  const { changedFields, changes } = mergeFields(game, fields ?? game);
-  const { statValues, addedValues, replacedValues } = mergeValues(
-    listSnapshotValues(snapshot),
-    fileValues,
-  );
-
-  for (const [items, noun, verb] of [
-    [addedAttendeeIds, 'player', 'added'],
-    [addedValues, 'value', 'added'],
-    [replacedValues, 'value', 'replaced'],
-  ]) {
-    if (items.length > 0) {
-      changes.push(`${formatCount(items.length, noun)} ${verb}`);
+export function listChanges(version, { fields, lines }, { sport }) {
+  const changes = [];
+  if (fields.date !== '' && fields.date !== version.date) {
+    changes.push({
+      fields: { date: fields.date },
+      label: 'Date',
+      oldText: formatDate(version.date),
+      newText: formatDate(fields.date),
+    });
+  }
+  // A row without a result only refers to its game, so it never renames the opponent.
+  const textFields = fields.result === '' ? ['venue', 'notes'] : Object.keys(TEXT_LABELS);
+  for (const field of textFields.filter(
+    name => fields[name] !== '' && !isSameName(fields[name], version[name]),
+  )) {
+    changes.push({
+      fields: { [field]: fields[field] },
+      label: TEXT_LABELS[field],
+      oldText: version[field],
+      newText: fields[field],
+    });
+  }
+  if (isOutcomeChanged(version, fields)) {
+    const isScoreKept = fields.ourScore === null && fields.result === version.result;
+    const changedFields = OUTCOME_FIELDS.filter(
+      field => !isScoreKept || !['ourScore', 'theirScore'].includes(field),
+    );
+    const outcome = Object.fromEntries(changedFields.map(field => [field, fields[field]]));
+    changes.push({
+      fields: outcome,
+      label: 'Result',
+      oldText: formatOutcome(version, sport.shootOut),
+      newText: formatOutcome({ ...version, ...outcome }, sport.shootOut),
+    });
+  }
+  for (const [playerId, values] of lines) {
+    const storedValues = version.lines.get(playerId);
+    if (!storedValues) {
+      changes.push({ playerId });
+    }
+    for (const statId in values) {
+      if (values[statId] !== storedValues?.[statId]) {
+        changes.push({
+          playerId,
+          statId: Number(statId),
+          oldValue: storedValues?.[statId],
+          value: values[statId],
+        });
+      }
     }
   }
-  if (changes.length === 0) {
-    return null;
+  return changes;
+}
+
+/** Returns `version` with `changes`. Nothing is removed. */
+export function applyChanges(version, changes, fileLines) {
+  const lines = new Map(version.lines);
+  for (const [playerId, values] of fileLines) {
+    lines.set(playerId, { ...lines.get(playerId), ...values });
   }
-  return {
-    ...game,
-    ...changedFields,
-    revision: game.revision + 1,
-    attendeeIds: [...storedAttendeeIds, ...addedAttendeeIds],
-    statValues,
-    changes,
-    writtenValues: addedValues.concat(replacedValues),
-  };
+  return Object.assign({}, version, ...changes.flatMap(change => change.fields ?? []), { lines });
+}
+
+/** "Date changed · 2 players added · 14 values" */
+export function summarizeChanges(changes) {
+  const playerCount = changes.filter(({ playerId, statId }) => playerId && !statId).length;
+  const valueCount = changes.filter(({ statId }) => statId).length;
+  return joinDetails(
+    ...changes.map(({ label }) => label && `${label} changed`),
+    playerCount > 0 && `${formatCount(playerCount, 'player')} added`,
+    valueCount > 0 && formatCount(valueCount, 'value'),
+  );
+}
+
+/** Returns `{label, oldText, newText}` for each of `changes` that replaces something. */
+export function listReplacements(changes, { playerById, statById }) {
+  return changes.flatMap(({ playerId, statId, oldValue, value, label, oldText, newText }) => {
+    if (oldValue === undefined) {
+      return oldText ? { label, oldText, newText } : [];
+    }
+    const stat = statById.get(statId);
+    return {
+      label: `${playerById.get(playerId).name}, ${stat.name}`,
+      oldText: formatValue(oldValue, stat),
+      newText: formatValue(value, stat),
+    };
+  });
+}
+
+/** Returns `version` with the `attendeeIds` and `statValues` that the games feature takes. */
+export function expandLines({ lines, ...fields }, getStatId = statId => statId) {
+  const statValues = [];
+  for (const [playerId, values] of lines) {
+    for (const statId in values) {
+      statValues.push({ playerId, statId: getStatId(Number(statId)), value: values[statId] });
+    }
+  }
+  return { ...fields, attendeeIds: [...lines.keys()], statValues };
 }

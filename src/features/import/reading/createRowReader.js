@@ -1,10 +1,12 @@
 import { ValidationError } from 'yup';
-import { createDateSchema } from '../../../utils/fieldSchemas';
-import { parseValue } from '../../../utils/numberParsing';
-import { parseDateCell } from './dateCells';
-import { normalizeNumberCell } from './numberCells';
 
-const COMBINED_FIELDS = { ourScore: 'score', theirScore: 'score', result: 'score' };
+/** The column that holds a field when the table has none of its own for it. */
+const SUBSTITUTE_FIELDS = {
+  opponent: ['awayTeam'],
+  ourScore: ['score', 'homeScore', 'result'],
+  theirScore: ['score', 'awayScore', 'result'],
+  result: ['score', 'ourScore', 'homeScore'],
+};
 
 /** A column repeats few distinct texts, and validating one costs far more than looking it up. */
 export function memoizeByText(parseText) {
@@ -36,83 +38,48 @@ export function createSchemaParser(schema) {
   return memoizeByText(text => validateInput(schema, text));
 }
 
-/** Returns a function that gives the text of a field in a row; blank if no column holds it. */
-export function createTextGetter(columns) {
-  const indexByField = new Map(columns.map(column => [column.target, column.index]));
-  return (row, field) => row.cells[indexByField.get(field)] ?? '';
+export function getCellText(row, column) {
+  return (column && row.cells[column.index]) ?? '';
 }
 
 /**
- * Reads typed values from rows, and collects each failure in `problems` as
- * `{rowNumber, header, text, message}`. A read that fails returns undefined.
+ * Reads cells from rows. A read that fails returns undefined, and adds `{rowNumber, rowNumbers,
+ * header, text, message}` to `problems`. `rowNumbers` are the rows that the problem spoils: those
+ * of `row.rows` for a row that stands for a whole game.
  */
-export function createRowReader({ columns, clock, dateOrder, decimalSeparator }) {
+export function createRowReader(columns) {
   const problems = [];
+  const skippedRows = [];
   const columnByField = new Map(columns.map(column => [column.target, column]));
-  const getText = createTextGetter(columns);
-  const dateSchema = createDateSchema(clock);
 
-  const parseDate = memoizeByText(text => {
-    const date = parseDateCell(text, { dateOrder, now: clock.getCurrentTime() });
-    return date.error ? date : validateInput(dateSchema, date.value);
-  });
-
-  function createValueParser(valueType, notation) {
-    return memoizeByText(text =>
-      parseValue(normalizeNumberCell(text, decimalSeparator), { valueType, notation }),
-    );
+  function reportCell(row, column, message, text = getCellText(row, column)) {
+    const rowNumbers = (row.rows ?? [row]).map(({ number }) => number);
+    problems.push({ rowNumber: row.number, rowNumbers, header: column?.label, text, message });
   }
 
-  const valueParsers = {
-    count: createValueParser('count'),
-    measurement: createValueParser('measurement'),
-    duration: createValueParser('duration', 'seconds'),
-  };
-
-  function reportCell(row, column, message) {
-    const text = row.cells[column?.index] ?? '';
-    problems.push({ rowNumber: row.number, header: column?.label, text, message });
-  }
-
-  /** A score or result may have been read from the column that combines them. */
   function reportField(row, field, message) {
-    const column = columnByField.get(field) ?? columnByField.get(COMBINED_FIELDS[field]);
-    reportCell(row, column, message);
+    const fields = [field, ...(SUBSTITUTE_FIELDS[field] ?? [])];
+    reportCell(row, columnByField.get(fields.find(other => columnByField.has(other))), message);
   }
 
   function readCell(row, column, parseText) {
-    const { value, error } = parseText(row.cells[column?.index] ?? '');
+    const { value, error } = parseText(getCellText(row, column));
     if (error) {
       reportCell(row, column, error);
     }
     return value;
   }
 
-  /** A cell beyond the last header usually means that a separator has shifted the row. */
-  function checkCellCount(row) {
-    const extraText = row.cells.slice(columns.length).find(Boolean);
-    if (extraText) {
-      const message =
-        'This is beyond the last column. Remove it, or put quotes around any cell with a comma';
-      problems.push({ rowNumber: row.number, text: extraText, message });
-    }
-    return !extraText;
-  }
-
   return {
     problems,
-    checkCellCount,
-    listNumberTexts: (rows, { index }) =>
-      [...new Set(rows.map(({ cells }) => cells[index] ?? ''))].map(text =>
-        normalizeNumberCell(text, decimalSeparator),
-      ),
-    reportColumn: (column, message) => problems.push({ header: column.label, message }),
-    getText,
-    getColumn: field => columnByField.get(field),
-    getNumberText: (row, field) => normalizeNumberCell(getText(row, field), decimalSeparator),
-    reportField,
+    skippedRows,
+    skipRows: (rows, reason) => rows.forEach(row => skippedRows.push({ row, reason })),
+    hasField: field => columnByField.has(field),
+    getText: (row, field) => getCellText(row, columnByField.get(field)),
+    readCell,
     readField: (row, field, parseText) => readCell(row, columnByField.get(field), parseText),
-    readDate: row => readCell(row, columnByField.get('date'), parseDate),
-    readValue: (row, column, valueType) => readCell(row, column, valueParsers[valueType]),
+    reportCell,
+    reportField,
+    reportColumn: (column, message) => problems.push({ header: column.label, message }),
   };
 }

@@ -1,9 +1,12 @@
-const BLANK_PATTERN = /^([-–—]*|n\/?a|null|nan|none)$/i;
+const BLANK_PATTERN = /^([-–—]*|n\/?a|null|nan|none|dn[bfs])$/i;
 
 // "1,500" and "1.500" are 1500 or 1.5, depending on the file's decimal separator.
 const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
-const DECIMAL_PATTERN = /^[\d:]*([.,])\d+$/;
+const DECIMAL_PATTERN = /^[\d:]*([.,])\d+(e[+-]?\d+)?$/i;
 const SPACE_GROUPED_PATTERN = /^[1-9]\d{0,2}([\s'’]\d{3})+([.,]\d+)?$/;
+// A spreadsheet writes a computed 3.41 as 3.41E+00 or 3.4100000000000001.
+const FLOATING_POINT_PATTERN = /^\d+(\.\d+)?e[+-]?\d\d?$|^\d*\.\d{12,}$/i;
+const SIGNIFICANT_DIGIT_COUNT = 12;
 
 /** For each decimal separator, the numbers whose thousands are grouped with the other mark. */
 const GROUPED_PATTERNS = {
@@ -53,5 +56,10 @@ function removeGrouping(text, decimalSeparator) {
 
 /** Rewrites a spreadsheet's number as the forms' parsers expect it: "1.234,5" gives "1234.5". */
 export function normalizeNumberCell(text, decimalSeparator) {
-  return isBlankNumber(text) ? '' : removeGrouping(text, decimalSeparator).replace(',', '.');
+  const numberText = isBlankNumber(text)
+    ? ''
+    : removeGrouping(text, decimalSeparator).replace(',', '.');
+  return FLOATING_POINT_PATTERN.test(numberText)
+    ? String(Number(Number(numberText).toPrecision(SIGNIFICANT_DIGIT_COUNT)))
+    : numberText;
 }

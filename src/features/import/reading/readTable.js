@@ -1,16 +1,16 @@
 import Papa from 'papaparse';
 import { UserFacingError } from '../../../utils/UserFacingError';
-import { unescapeFormula } from '../../export/csvLayouts';
-import { findField } from '../fileKinds';
+import { MAX_CSV_SIZE, unescapeFormula } from '../../export/csvLayouts';
+import { isExportLayout, listNamedFields } from '../fileKinds';
+import { assertWithinLimit } from '../limits';
 
-export const MAX_CSV_SIZE = 20 * 1024 * 1024;
 export const OVERSIZED_CSV_MESSAGE =
   'This file is over 20 MB. Split it into smaller files and import them one at a time.';
 
-const MAX_COLUMN_COUNT = 200;
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_LENGTH = 32 * 1024;
 const HEADER_SEARCH_ROW_COUNT = 30;
+const CHUNK_LENGTH = 64 * 1024;
 
 function cleanCell(cell) {
   const text = cell.trim();
@@ -20,7 +20,7 @@ function cleanCell(cell) {
 /** Known headers outweigh any number of other cells, so a title never beats the header row. */
 function scoreHeaderRow(cells) {
   const texts = cells.map(cleanCell).filter(Boolean);
-  const fieldCount = new Set(texts.map(findField).filter(Boolean)).size;
+  const fieldCount = new Set(texts.flatMap(listNamedFields)).size;
   return texts.length < 2 ? 0 : fieldCount * HEADER_SEARCH_LENGTH + texts.length;
 }
 
@@ -43,23 +43,54 @@ function findHeaderRow(text) {
   return best.score > 0 ? best : null;
 }
 
-function parseRows(text, delimiter) {
-  const { data, errors } = Papa.parse(text, { delimiter, newline: '\n' });
-  if (errors.length > 0) {
-    throw new UserFacingError(
-      `Row ${errors[0].row + 1} has a quotation mark (") that isn’t closed properly. ` +
-        'Correct it, or save the file from your spreadsheet again.',
-    );
+/** Resolves to the rows that are not blank. */
+function parseRows(text, delimiter, { clock, onProgress }) {
+  const rows = [];
+  let rowCount = 0;
+  let cellCount = 0;
+
+  async function addChunk({ data, errors, meta }) {
+    const error = errors.find(({ row }) => row < data.length);
+    if (error) {
+      throw new UserFacingError(
+        `Row ${rowCount + error.row + 1} has a quotation mark (") that isn’t closed properly. ` +
+          'Correct it, or save the file from your spreadsheet again.',
+      );
+    }
+    for (const cells of data.map(rawCells => rawCells.map(cleanCell))) {
+      rowCount += 1;
+      if (cells.some(Boolean)) {
+        cellCount += cells.findLastIndex(Boolean) + 1;
+        rows.push({ number: rowCount, cells });
+      }
+    }
+    assertWithinLimit('cells', cellCount);
+    onProgress?.(meta.cursor / text.length);
+    await clock.yieldToEventLoop();
   }
-  return data.map((cells, index) => ({ number: index + 1, cells: cells.map(cleanCell) }));
+
+  return new Promise((resolve, reject) => {
+    Papa.parse(text, {
+      delimiter,
+      newline: '\n',
+      chunkSize: CHUNK_LENGTH,
+      chunk(results, parser) {
+        parser.pause();
+        addChunk(results).then(() => parser.resume(), reject);
+      },
+      complete: () => resolve(rows),
+    });
+  });
 }
 
 /**
- * Splits CSV or pasted text into `{delimiter, headers, rows: [{number, cells}]}`. `number` is the
- * row number in a spreadsheet. Rows above the header, blank rows and repeated headers are dropped.
- * Throws UserFacingError when `text` holds no table.
+ * Splits CSV or pasted text into `{delimiter, title, headers, isExport, rows: [{number, cells}]}`.
+ * `number` is the row number in a spreadsheet, and `title` holds the rows above the header. Blank
+ * rows and repeated headers are dropped. Throws UserFacingError when `text` holds no table.
+ *
+ * @param options `{clock, onProgress?}`, as for mapInSlices.
  */
-export function readTable(text) {
+export async function readTable(text, options) {
   if (text.length > MAX_CSV_SIZE) {
     throw new UserFacingError(OVERSIZED_CSV_MESSAGE);
   }
@@ -71,31 +102,24 @@ export function readTable(text) {
     );
   }
 
-  const [{ cells: headerCells }, ...bodyRows] = parseRows(
-    normalizedText,
-    headerRow.delimiter,
-  ).slice(headerRow.rowIndex);
+  const { delimiter, rowIndex } = headerRow;
+  const allRows = await parseRows(normalizedText, delimiter, options);
+  const headerIndex = allRows.findIndex(({ number }) => number > rowIndex);
+  const headerCells = allRows[headerIndex].cells;
   const headers = headerCells.slice(0, headerCells.findLastIndex(Boolean) + 1);
-  if (headers.length > MAX_COLUMN_COUNT) {
-    throw new UserFacingError(`This table has over ${MAX_COLUMN_COUNT} columns. Remove some.`);
-  }
-  const rows = bodyRows.filter(
-    ({ cells }) => cells.some(Boolean) && headers.some((header, index) => header !== cells[index]),
-  );
+  assertWithinLimit('columns', headers.length);
+  const rows = allRows
+    .slice(headerIndex + 1)
+    .filter(({ cells }) => headers.some((header, index) => header !== cells[index]));
   if (rows.length === 0) {
     throw new UserFacingError('There are column names, but no rows below them.');
   }
-  return { delimiter: headerRow.delimiter, headers, rows };
-}
-
-/** Returns `{table}`, or `{errorMessage}` for text that readTable refuses. */
-export function tryReadTable(text) {
-  try {
-    return { table: readTable(text) };
-  } catch (error) {
-    if (error instanceof UserFacingError) {
-      return { errorMessage: error.message };
-    }
-    throw error;
-  }
+  const titleCells = allRows.slice(0, headerIndex).flatMap(({ cells }) => cells.filter(Boolean));
+  return {
+    delimiter,
+    title: titleCells.join(' '),
+    headers,
+    isExport: isExportLayout(headers),
+    rows,
+  };
 }

@@ -9,28 +9,75 @@ const RESULT_PATTERNS = {
   D: /^(d|draw|drawn|drew|t|tie|tied)$/i,
 };
 
-const MAX_CELL_LENGTH = 40;
+const MAX_CELL_LENGTH = 60;
 const SCORE_PAIR_PATTERN = /(\d+) ?[-–—:] ?(\d+)/;
-// Brackets and commas, and the marks for overtime and extra time.
-const DECORATION_PATTERN = /[(),]|\b\d?(ot|aet)\b/gi;
+const INCOMPLETE_PAIR_PATTERN = /[\d?]+ ?[-–—:] ?\?+|\?+ ?[-–—:] ?\d+/;
+// Whatever follows a drawn score and holds another pair: "(3-4 pens)", ", won 4–3 on penalties".
+const SHOOTOUT_PATTERN = /(?<=\d ?[-–—:] ?\d+\)?)[ ,]*[(,[ ][^\d]*\d+ ?[-–—:] ?\d+.*$/;
+const SHOOTOUT_WORD_PATTERN = /pen|pk|shoot|\bp?so\b|\bp\b|^[^a-z]*$/i;
+const FORFEIT_PATTERN = /(\b(by|on|via) )?\b(forfeit(ed|ure)?|walk ?-?over|w\/o|default(ed)?)\b/i;
+const FORFEIT_CODE_PATTERN = /\b(f|ff|fft|wo)\b/i;
+// Brackets and commas, the marks for overtime and extra time, and a margin: "by 5 wickets".
+const DECORATION_PATTERN = /[(),[\]-]|\b\d?(ot|aet)\b|\bby \d+ \w+/gi;
+const UNPLAYED_PATTERN =
+  /^(p( ?[-–] ?p)?|bye|tb[acd]|n\/r|vs?\.?)$|^(postponed|ppd|cancell?ed|abandoned|rain(ed)?( ?-?o(ff|ut))?|washed out|called off|no result|rescheduled)\b/i;
+
+export function isUnplayedText(text) {
+  return UNPLAYED_PATTERN.test(text);
+}
+
+export function mentionsForfeit(text) {
+  return FORFEIT_PATTERN.test(text);
+}
+
+function findPair(text) {
+  return SCORE_PAIR_PATTERN.exec(text)?.slice(1).map(Number) ?? null;
+}
+
+function findResult(word) {
+  return Object.keys(RESULT_PATTERNS).find(key => RESULT_PATTERNS[key].test(word)) ?? '';
+}
 
 /**
- * Reads a Score or Result cell such as "Win", "3-1" or "W 70-68 (OT)". Returns `{result, pair}`,
- * where `result` is blank and `pair` is null if absent, or null when `text` holds anything else.
+ * Reads a Score or Result cell such as "Win", "3-1", "W 70-68 (OT)", "W (F)" or "2-2 (4-3 pens)".
+ * Returns `{result, pair, isForfeit, shootout}`, or null when `text` holds anything else. `result`
+ * is blank and the others are null or false if absent. `shootout` is `{result, pair}`.
  */
 export function parseOutcomeCell(text) {
   if (text.length > MAX_CELL_LENGTH) {
     return null;
   }
-  const pair = SCORE_PAIR_PATTERN.exec(text)?.slice(1).map(Number) ?? null;
-  const word = text.replace(SCORE_PAIR_PATTERN, ' ').replace(DECORATION_PATTERN, '').trim();
-  const result = Object.keys(RESULT_PATTERNS).find(key => RESULT_PATTERNS[key].test(word));
-  return result || word === '' ? { result: result ?? '', pair } : null;
+  const shootoutText = SHOOTOUT_PATTERN.exec(text)?.[0] ?? '';
+  const mainText = text.replace(shootoutText, '').replace(INCOMPLETE_PAIR_PATTERN, ' ');
+  const pair = findPair(mainText);
+  const word = [SCORE_PAIR_PATTERN, FORFEIT_PATTERN, FORFEIT_CODE_PATTERN, DECORATION_PATTERN]
+    .reduce((rest, pattern) => rest.replace(pattern, ' '), mainText)
+    .trim();
+  const result = findResult(word);
+  const shootout = shootoutText && {
+    result: shootoutText.split(/\W+/).map(findResult).find(Boolean) ?? result,
+    pair: findPair(shootoutText),
+  };
+  const isShootoutValid =
+    !shootout || (!isUneven(pair) && SHOOTOUT_WORD_PATTERN.test(shootoutText));
+  if ((!result && word !== '') || !isShootoutValid) {
+    return null;
+  }
+  const isForfeit = FORFEIT_PATTERN.test(mainText) || FORFEIT_CODE_PATTERN.test(mainText);
+  return { result, pair, isForfeit, shootout: shootout || null };
 }
 
 /** Combines the parsed Score and Result cells of one row. */
 export function mergeOutcomes(scoreCell, resultCell) {
-  return { result: resultCell.result || scoreCell.result, pair: scoreCell.pair ?? resultCell.pair };
+  const result = resultCell.result || scoreCell.result;
+  const shootout = scoreCell.shootout ?? resultCell.shootout;
+  return {
+    // A team that wins a shoot-out writes W, but the game is a draw.
+    result: shootout ? 'D' : result,
+    pair: scoreCell.pair ?? resultCell.pair,
+    isForfeit: scoreCell.isForfeit || resultCell.isForfeit,
+    shootout: shootout && { ...shootout, result: shootout.result || result },
+  };
 }
 
 function isUneven(pair) {
@@ -53,6 +100,11 @@ function inferOrder({ result, pair: [first, second] }) {
 export function detectScoreOrder(outcomes) {
   const unevenOutcomes = outcomes.filter(({ pair }) => isUneven(pair));
   const [order = OURS_FIRST, ...otherOrders] = new Set(unevenOutcomes.map(inferOrder));
+  // A shoot-out without a winner follows the order that the other rows prove.
+  const openShootout = outcomes.find(({ shootout }) => shootout && !inferOrder(shootout));
+  if (unevenOutcomes.length === 0 && openShootout) {
+    return { value: null, example: openShootout.shootout.pair };
+  }
   if (order !== null && otherOrders.length === 0) {
     return { value: order, example: null };
   }

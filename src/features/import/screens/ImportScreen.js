@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
@@ -6,7 +6,8 @@ import { useGetLeaguesQuery } from '../../leagues/leaguesApi';
 import { ImportFlow } from '../components/ImportFlow';
 import { ImportProgress } from '../components/ImportProgress';
 import { ImportStart } from '../components/ImportStart';
-import { tryReadTable } from '../reading/readTable';
+import { readTable } from '../reading/readTable';
+import { useTask } from '../useTask';
 
 /** Route params: `leagueId`, and from an opened file either its `text` or an `errorMessage`. */
 export function ImportScreen({ navigation, route }) {
@@ -14,34 +15,34 @@ export function ImportScreen({ navigation, route }) {
   const leaguesQuery = useGetLeaguesQuery();
   // The form outlives the review, so that rows with a problem can be corrected where they were typed.
   const pasteForm = useForm({ defaultValues: { text: '' } });
-  const [pastedText, setPastedText] = useState(null);
-  const text = pastedText ?? openedText;
-  // Deferred, so that progress is drawn before a large file is parsed.
-  const deferredText = useDeferredValue(text, null);
-  const content = useMemo(
-    () => (deferredText === null ? {} : tryReadTable(deferredText)),
-    [deferredText],
+  const [pastedTable, setPastedTable] = useState(null);
+  const reading = useTask(
+    useCallback(
+      async options => openedText !== null && readTable(openedText, options),
+      [openedText],
+    ),
   );
+  const table = pastedTable ?? (openedText !== null && reading.data);
 
   function startOver({ nextLeagueId, isImported }) {
     if (isImported) {
       pasteForm.reset();
     }
-    setPastedText(null);
+    setPastedTable(null);
     navigation.setParams({ leagueId: nextLeagueId, text: null, errorMessage: undefined });
   }
 
   function renderBody() {
-    if (text !== null && text !== deferredText) {
-      return <ImportProgress stage="reading" />;
+    if (openedText !== null && reading.isRunning) {
+      return <ImportProgress stage="reading" fraction={reading.fraction} />;
     }
-    if (text === null || !content.table) {
+    if (!table) {
       return (
         <ImportStart
           leagueId={leagueId}
-          errorMessage={content.errorMessage ?? errorMessage}
+          errorMessage={reading.errorMessage ?? errorMessage}
           pasteForm={pasteForm}
-          onPaste={setPastedText}
+          onPaste={setPastedTable}
         />
       );
     }
@@ -49,10 +50,10 @@ export function ImportScreen({ navigation, route }) {
       <QueryState queries={[leaguesQuery]}>
         {leagues => (
           <ImportFlow
-            table={content.table}
-            isPasted={pastedText !== null}
+            table={table}
+            isPasted={pastedTable !== null}
             leagues={leagues}
-            initialLeagueId={leagueId}
+            openedLeagueId={leagueId}
             onStartOver={startOver}
           />
         )}

@@ -1,0 +1,143 @@
+import { groupBy } from '../../../utils/collections';
+import { formatCount, normalizeName } from '../../../utils/text';
+import { parseMarkCell } from '../reading/listCells';
+import {
+  BY_RESULT,
+  detectScoreOrder,
+  mentionsForfeit,
+  mergeOutcomes,
+  orderScores,
+  OURS_FIRST,
+  parseOutcomeCell,
+  THEIRS_FIRST,
+} from '../reading/scoreCells';
+import { listFields } from './matchColumns';
+
+const CELL_ERRORS = {
+  score: 'Enter both scores as text, like 3-1, or change how this column is matched',
+  result: 'Enter W, L or D',
+};
+
+/** Returns the normalized name of the user's team among the home and away teams of `rows`. */
+export function askTeam(rows, { context, reader, ask }) {
+  const names = rows.flatMap(row =>
+    ['homeTeam', 'awayTeam'].map(field => reader.getText(row, field)),
+  );
+  const teams = [...groupBy(names.filter(Boolean), normalizeName)].sort(
+    (left, right) => right[1].length - left[1].length,
+  );
+  const teamKey = normalizeName(context.league.teamName || context.league.name);
+  return ask({
+    key: 'team',
+    text: 'Which team is yours?',
+    options: teams.map(([value, spellings]) => ({
+      value,
+      title: spellings[0],
+      detail: formatCount(spellings.length, 'game'),
+    })),
+    defaultValue: teams.some(([value]) => value === teamKey) ? teamKey : null,
+  });
+}
+
+function askScoreOrder(rows, { reader, ask }) {
+  const outcomes = rows
+    .filter(
+      row => reader.getText(row, 'ourScore') === '' && reader.getText(row, 'theirScore') === '',
+    )
+    .map(row => ['score', 'result'].map(field => parseOutcomeCell(reader.getText(row, field))))
+    .filter(cells => !cells.includes(null))
+    .map(cells => mergeOutcomes(...cells));
+  const { value, example } = detectScoreOrder(outcomes);
+  const [first, second] = example ?? [];
+  return (
+    value ??
+    ask({
+      key: 'scoreOrder',
+      text: `Whose score comes first in “${first}–${second}”?`,
+      options: [
+        { value: OURS_FIRST, title: 'Ours, in every row', detail: `Us ${first}, them ${second}` },
+        {
+          value: THEIRS_FIRST,
+          title: 'Theirs, in every row',
+          detail: `Us ${second}, them ${first}`,
+        },
+        {
+          value: BY_RESULT,
+          title: 'The home team’s, or the winner’s',
+          detail: 'Each row needs a W or an L',
+        },
+      ],
+    })
+  );
+}
+
+/**
+ * Returns `readOutcome(row, homeOrder, normalizeNumber)`, which gives a row's outcome as the game
+ * editor's texts, or undefined after reporting a problem. `homeOrder` says whose score is first in
+ * a row with home and away teams. A column for each score takes precedence over a pair, "3-1".
+ */
+export function createOutcomeReader(rows, input) {
+  const { table, context, reader } = input;
+  const hasPairs = listFields(context).includes('score');
+  const fileOrder = hasPairs && !reader.hasField('homeTeam') ? askScoreOrder(rows, input) : null;
+
+  function readOutcomeCell(row, field) {
+    return reader.readField(row, field, text => {
+      const value = parseOutcomeCell(text);
+      return value ? { value } : { error: CELL_ERRORS[field] };
+    });
+  }
+
+  return function readOutcome(row, homeOrder, normalizeNumber) {
+    const [scoreCell, resultCell] = ['score', 'result'].map(field => readOutcomeCell(row, field));
+    const isMarkedForfeit = reader.readField(row, 'forfeit', parseMarkCell);
+    if (!scoreCell || !resultCell) {
+      return undefined;
+    }
+    const { result, pair, shootout, isForfeit } = mergeOutcomes(scoreCell, resultCell);
+    if (!shootout && scoreCell.result !== '' && scoreCell.result !== result) {
+      reader.reportField(row, 'result', 'The score’s column has another result');
+      return undefined;
+    }
+
+    const scoreOrder = homeOrder ?? fileOrder ?? BY_RESULT;
+    const readColumns = (...fields) => {
+      const texts = fields.map(field => normalizeNumber(reader.getText(row, field)));
+      return texts.some(Boolean) ? texts : null;
+    };
+    const sideFields =
+      homeOrder === THEIRS_FIRST ? ['awayScore', 'homeScore'] : ['homeScore', 'awayScore'];
+    const scores =
+      readColumns('ourScore', 'theirScore') ??
+      (homeOrder && readColumns(...sideFields)) ??
+      (hasPairs && pair ? orderScores({ result, pair }, scoreOrder) : ['', '']);
+    const shootoutScores = shootout
+      ? (orderScores(shootout, BY_RESULT) ?? orderScores(shootout, scoreOrder))
+      : (readColumns('ourShootoutScore', 'theirShootoutScore') ?? ['', '']);
+    if (!scores || !shootoutScores) {
+      reader.reportField(
+        row,
+        scoreCell.pair ? 'score' : 'result',
+        'Add W or L, to show which score is ours',
+      );
+      return undefined;
+    }
+    // A note on a game with players' lines, or in an export, describes a game that was played.
+    const isNotedForfeit =
+      !table.isExport &&
+      reader.getText(row, 'player') === '' &&
+      mentionsForfeit(reader.getText(row, 'notes'));
+    const [ourScore, theirScore, ourShootoutScore, theirShootoutScore] = [
+      ...scores,
+      ...shootoutScores,
+    ].map(String);
+    return {
+      result,
+      ourScore,
+      theirScore,
+      ourShootoutScore,
+      theirShootoutScore,
+      isForfeit: Boolean(isForfeit || isMarkedForfeit || isNotedForfeit),
+    };
+  };
+}

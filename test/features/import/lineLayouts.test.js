@@ -1,0 +1,145 @@
+import { importIntoSport, planLines } from '../../builders/importBuilders';
+import { createLeague } from '../../builders/leagueBuilders';
+import { createTestServices } from '../../support/createTestServices';
+
+function buildLines(header, rows) {
+  return [`Date,Opponent,Result,Player,${header}`, ...rows.map(row => `2027-01-03,A,W,${row}`)];
+}
+
+async function importPlayerLines(sportKey, header, rows, choices) {
+  const [game] = await importIntoSport(sportKey, buildLines(header, rows), choices);
+  return game.lines;
+}
+
+async function planPlayerLines(sportKey, header, rows) {
+  const services = await createTestServices();
+  const { id: leagueId } = await createLeague(services, { sportKey });
+  return planLines(services, buildLines(header, rows), { leagueId });
+}
+
+test('lines create the games whose fields are only on their first row', async () => {
+  const games = await importIntoSport('soccer', [
+    'Date,Opponent,Score,Player,Goals',
+    '2027-01-03,A,W 3-1,Maya,2',
+    ',,,Theo,1',
+    '2027-01-10,B,L 0-2,Theo,0',
+  ]);
+
+  expect(games).toMatchObject([
+    { ourScore: 3, lines: { Maya: { goals: 2 }, Theo: { goals: 1 } } },
+    { ourScore: 0, lines: { Theo: { goals: 0 } } },
+  ]);
+});
+
+test('a skipped first line leaves its game to the other lines', async () => {
+  const lines = ['Date,Opponent,Result,Player,Goals', '2027-01-03,A,W,Maya,two', ',,,Theo,1'];
+
+  const [game] = await importIntoSport('soccer', lines, { skipsBadRows: true });
+
+  expect(game.lines).toEqual({ Theo: { goals: 1 } });
+});
+
+test.each([
+  [
+    'basketball',
+    'FG,3PT,FT',
+    '5-11,1/4,2-2',
+    {
+      fieldGoalsMade: 5,
+      fieldGoalsAttempted: 11,
+      threePointersMade: 1,
+      threePointersAttempted: 4,
+      freeThrowsMade: 2,
+      freeThrowsAttempted: 2,
+    },
+  ],
+  ['basketball', 'FGM-A', '5-11', { fieldGoalsMade: 5, fieldGoalsAttempted: 11 }],
+  ['basketball', 'MIN', '24:30', { minutes: 24.5 }],
+  ['basketball', 'PTS,FG%,+/-', '13,45.5%,+6', { points: 13 }],
+  ['softball', 'AB,H,1B,K,AVG', '4,2,2,1,.500', { atBats: 4, hits: 2, strikeouts: 1 }],
+  [
+    'softball',
+    'IP,H,R,BB,K',
+    '5.1,3,2,1,6',
+    { outsPitched: 16, hitsAllowed: 3, walksAllowed: 1, battersStruckOut: 6 },
+  ],
+  [
+    'softball',
+    'AB,K,IP,K',
+    '4,1,2,3',
+    { atBats: 4, strikeouts: 1, outsPitched: 6, battersStruckOut: 3 },
+  ],
+  ['softball', 'Outs pitched', '16', { outsPitched: 16 }],
+  [
+    'cricket',
+    'Runs,Overs,Runs conceded',
+    '45,7.3,23',
+    { runs: 45, ballsBowled: 45, runsConceded: 23 },
+  ],
+  [
+    'cricket',
+    'Runs,Balls,O,M,R,W',
+    '12,20,4,1,18,2',
+    { runs: 12, ballsBowled: 24, maidens: 1, runsConceded: 18, wickets: 2, ballsFaced: 20 },
+  ],
+  ['cricket', 'Balls bowled', '45', { ballsBowled: 45 }],
+])('in %s, the columns %j with %j are %j', async (sportKey, header, cells, line) => {
+  expect(await importPlayerLines(sportKey, header, [`Maya,${cells}`])).toEqual({ Maya: line });
+});
+
+test('a starred score is not out, an unstarred one beside it is out, and DNB is blank', async () => {
+  expect(await importPlayerLines('cricket', 'Runs', ['Maya,45*', 'Theo,12', 'Sam,DNB'])).toEqual({
+    Maya: { runs: 45, timesOut: 0 },
+    Theo: { runs: 12, timesOut: 1 },
+    Sam: {},
+  });
+});
+
+test('a rate is listed as worked out by the app', async () => {
+  const { columns } = await planPlayerLines('softball', 'AB,H,OBP', ['Maya,4,2,.500']);
+
+  expect(columns.filter(column => column.isComputed)).toMatchObject([{ header: 'OBP' }]);
+});
+
+test.each([
+  ['Played,Goals', ['Maya,Y,', 'Theo,N,']],
+  ['Present,Goals', ['Maya,x,0', 'Theo,,']],
+  ['Goals,Assists', ['Maya,0,0', 'Theo,-,-']],
+  ['Goals,Assists', ['Maya,0,0', 'Theo,DNP,']],
+  ['Goals,Status', ['Maya,0,', 'Theo,0,Did not play']],
+])('under %j, the second of %j is absent', async (header, rows) => {
+  expect(Object.keys(await importPlayerLines('soccer', header, rows))).toEqual(['Maya']);
+});
+
+test('a row without any stat raises the question', async () => {
+  await expect(importPlayerLines('soccer', 'Goals', ['Maya,1', 'Theo,'])).rejects.toThrow(
+    'Did those players play?',
+  );
+});
+
+test.each([
+  ['played', ['Maya', 'Theo']],
+  ['absent', ['Maya']],
+])('rows without any stat that are answered with %j leave %j', async (blankLines, names) => {
+  const lines = await importPlayerLines('soccer', 'Goals', ['Maya,1', 'Theo,'], {
+    answers: { blankLines },
+  });
+
+  expect(Object.keys(lines)).toEqual(names);
+});
+
+test.each([
+  ['basketball', 'FGM,FGA', 'Maya,11,5', /Row 2, FGM.*more than field goals attempted/],
+  ['basketball', 'FG', 'Maya,11-5', /Row 2, FG.*more than field goals attempted/],
+  ['cricket', 'Overs', 'Maya,7.6', 'An over has 6 balls'],
+  ['soccer', 'Played,Goals', 'Maya,N,2', 'This player has stats in this game'],
+  ['soccer', 'Us,Them,Goals', 'Maya,2,1,3', 'more than our score of 2'],
+])('in %s, %j with %j is a bad row', async (sportKey, header, row, message) => {
+  await expect(importPlayerLines(sportKey, header, [row])).rejects.toThrow(message);
+});
+
+test('an implausible value gets a second look', async () => {
+  const { secondLooks } = await planPlayerLines('cricket', 'Runs', ['Maya,450']);
+
+  expect(secondLooks).toMatchObject([{ name: 'Maya, Runs', value: 450, suggestedValue: 45 }]);
+});
