@@ -64,10 +64,10 @@ testPreview('half a game survives a reload and is saved with the rest', {}, asyn
   await openSoccerLeague(preview);
   await preview.press('Record a game');
   await preview.typeText('Opponent', 'Quarry Bank');
-  await preview.typeText('Our score', '20');
+  await preview.typeText('Our score', '3');
   await preview.press('Everyone');
-  await preview.typeCell('Maya Okafor', 'Goals', '17');
-  await waitUntilDraftStored(preview, '"17"');
+  await preview.typeCell('Maya Okafor', 'Goals', '2');
+  await waitUntilDraftStored(preview, '"2"');
 
   await preview.reload();
   await openSoccerLeague(preview);
@@ -79,11 +79,11 @@ testPreview('half a game survives a reload and is saved with the rest', {}, asyn
 
   assert.deepEqual(await selectNewestGame(preview), {
     opponent: 'Quarry Bank',
-    ourScore: 20,
+    ourScore: 3,
     theirScore: 4,
-    result: 'W',
+    result: 'L',
     values: [
-      { player: 'Maya Okafor', stat: 'Goals', value: 17 },
+      { player: 'Maya Okafor', stat: 'Goals', value: 2 },
       { player: 'Theo Lind', stat: 'Assists', value: 1 },
     ],
   });
