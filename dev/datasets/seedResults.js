@@ -23,9 +23,9 @@ const RANGES = {
 };
 
 // Fractions of a type's range.
-const MIN_STEP = -0.14;
+const MIN_STEP = -0.08;
 const MAX_STEP = 0.24;
-const ATTEMPT_SPREAD = 0.1;
+const ATTEMPT_SPREAD = 0.12;
 
 /** Returns a player's level, from 0 to 1, on each of `dayCount` days: a walk that tends upward. */
 function generateLevels(random, dayCount, drift = 1) {

@@ -21,6 +21,13 @@ function listResultLines(cells) {
   return [...lines, ...(otherCount > 0 ? [`and ${otherCount} more`] : [])].join('\n');
 }
 
+export const RUNNING_STOPWATCH_DIALOG = {
+  title: 'The stopwatch is still running',
+  message: 'Saving stops it, and anyone who hasn’t finished gets no time.',
+  confirmLabel: 'Stop it and save',
+  cancelLabel: 'Keep timing',
+};
+
 /** Answers true to keep `date`, and "today" to change it. */
 export function createDraftDateDialog(date) {
   return {

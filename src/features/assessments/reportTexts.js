@@ -1,7 +1,7 @@
 import { countDecimals } from '../../utils/numberFormatting';
 import { capitalizeText } from '../../utils/text';
 import { Verdict } from './dayReport';
-import { describeChange, getChangeWord } from './formatResult';
+import { formatChangeSize, getChangeWord } from './formatResult';
 
 export const VERDICT_COLORS = {
   [Verdict.BETTER]: 'success',
@@ -21,13 +21,14 @@ export function countReportDecimals({ rows }) {
   return { values, estimates: Math.max(values, 1) };
 }
 
-/** Returns a row's verdict in words or, without one, its change. */
+/** Returns a row's verdict in words or, without one, its signed change. */
 export function describeRowChange({ change, verdict }, type, decimalCount) {
   if (change === null) {
     return 'First result';
   }
   if (verdict === null) {
-    return describeChange(change, type, decimalCount);
+    const sign = change < 0 ? '−' : '+';
+    return change === 0 ? 'No change' : `${sign}${formatChangeSize(change, type, decimalCount)}`;
   }
   return verdict === Verdict.WITHIN_NOISE
     ? 'Within normal variation'

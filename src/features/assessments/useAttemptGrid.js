@@ -1,6 +1,7 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { useNumberGrid } from '../../components/numberGrid/useNumberGrid';
 import { indexById } from '../../utils/collections';
+import { getCellKey } from '../../utils/gridTexts';
 import { parseValue } from '../../utils/numberParsing';
 import { createPlayerRows } from '../players/createPlayerRows';
 import {
@@ -55,6 +56,7 @@ function findOtherAttemptErrors(texts, columns) {
  */
 export function useAttemptGrid({ form, players, types }) {
   const [attemptNumberByTypeId, setAttemptNumberByTypeId] = useState({});
+  const latestNumbersRef = useRef(attemptNumberByTypeId);
   const rows = useMemo(() => createPlayerRows(players), [players]);
   const columns = useMemo(
     () => types.map(type => createColumn(type, attemptNumberByTypeId[type.id])),
@@ -62,11 +64,23 @@ export function useAttemptGrid({ form, players, types }) {
   );
   const findErrors = useCallback(texts => findOtherAttemptErrors(texts, columns), [columns]);
   const grid = useNumberGrid({ form, name: 'texts', rows, columns, findErrors, getCellSummary });
+  const { focusCell: focusColumnCell } = grid;
+
+  // The grid redraws its cells in the background, so a tapped one can name an earlier attempt.
+  const focusCell = useCallback(
+    (playerId, columnId) => {
+      const { typeId } = parseAttemptKey(getCellKey(playerId, columnId));
+      const attemptNumber = latestNumbersRef.current[typeId] ?? 1;
+      focusColumnCell(playerId, getAttemptColumnId(typeId, attemptNumber));
+    },
+    [focusColumnCell],
+  );
 
   function focusAttempt({ playerId, typeId, attemptNumber }) {
-    setAttemptNumberByTypeId(numbers => ({ ...numbers, [typeId]: attemptNumber }));
-    grid.focusCell(playerId, getAttemptColumnId(typeId, attemptNumber));
+    latestNumbersRef.current = { ...latestNumbersRef.current, [typeId]: attemptNumber };
+    setAttemptNumberByTypeId(latestNumbersRef.current);
+    focusCell(playerId, typeId);
   }
 
-  return { ...grid, focusAttempt };
+  return { ...grid, focusCell, focusAttempt };
 }

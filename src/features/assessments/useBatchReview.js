@@ -14,6 +14,7 @@ import {
   createOmittedDialog,
   createOpenDayDialog,
   createRemovedDialog,
+  RUNNING_STOPWATCH_DIALOG,
 } from './batchDialogs';
 import { isCellChanged, listCells, listRemovedResults, listSelectedCells } from './batchForm';
 import { listConflicts } from './reopenedDay';
@@ -36,6 +37,10 @@ export function useBatchReview({ form, options, grid, openDay }) {
     const { playerId, typeId } = parseAttemptKey(cell.key);
     const player = options.players.find(({ id }) => id === playerId);
     return { ...cell, player, type: options.types.find(({ id }) => id === typeId) };
+  }
+
+  function confirmRunningStopwatch() {
+    return !form.getValues('stopwatch') || confirm(RUNNING_STOPWATCH_DIALOG);
   }
 
   async function confirmDraftDate() {
@@ -122,7 +127,7 @@ export function useBatchReview({ form, options, grid, openDay }) {
   }
 
   return async function confirmSave() {
-    if (!(await confirmDraftDate())) {
+    if (!(await confirmRunningStopwatch()) || !(await confirmDraftDate())) {
       return false;
     }
     const { date, storedDay, playerIds, typeIds } = form.getValues();

@@ -220,9 +220,7 @@ describe('after an earlier jump of 50 cm', () => {
   test('a higher jump is reported as a new personal best', async () => {
     await enterJump('54');
     await saveResults();
-    expect(
-      await findButton('Maya Okafor, 54 cm, was 50, 4 cm better, personal best'),
-    ).toBeOnTheScreen();
+    expect(await findButton('Maya Okafor, 54 cm, was 50, +4 cm, personal best')).toBeOnTheScreen();
   });
 
   test('declining the second look saves nothing', async () => {

@@ -63,13 +63,13 @@ describe('after a retest', () => {
     await openRetest();
     await pressControl('20 m sprint', 'radio');
     expect(
-      await screen.findByText('95% CI 0.19 s slower to 0.25 s faster. This could be chance.'),
+      await screen.findByText('95% CI 0.19 s slower to 0.25 s faster. Could be chance.'),
     ).toBeOnTheScreen();
   });
 
   test('a gain in weight is neither better nor a best', async () => {
     await openRetest();
-    expect(await findButton('Ana, 73 kg, was 70, 3 kg more')).toBeOnTheScreen();
+    expect(await findButton('Ana, 73 kg, was 70, +3 kg')).toBeOnTheScreen();
   });
 
   test('a first testing day is a starting point', async () => {

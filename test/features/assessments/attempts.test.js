@@ -115,6 +115,11 @@ describe('the stopwatch', () => {
       expect(await screen.findAllByText('3.4')).not.toHaveLength(0);
     });
 
+    test('saving before it ends asks first', async () => {
+      await pressControl('Save results');
+      expect(await screen.findByText('The stopwatch is still running')).toBeOnTheScreen();
+    });
+
     test('ending it early asks first', async () => {
       await pressControl('End the run');
       expect(await screen.findByText(/^1 player will have no time/)).toBeOnTheScreen();

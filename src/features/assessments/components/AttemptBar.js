@@ -45,7 +45,7 @@ function AttemptChips({ grid, cell, texts }) {
         <Chip
           icon="plus"
           label="Add an attempt"
-          title={attemptCount === 1 ? 'Attempt' : String(attemptCount + 1)}
+          title={attemptCount === 1 ? 'Attempt' : `Try ${attemptCount + 1}`}
           onPress={() => focusAttempt(attemptCount + 1)}
         />
       )}

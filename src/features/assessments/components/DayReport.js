@@ -46,7 +46,7 @@ function ExplanationSheet({ onClose }) {
 
 function formatRowsTitle({ type, rows }) {
   const attemptCount = Math.max(...rows.map(row => row.attempts.length));
-  return attemptCount > 1 && !type.isNeutral ? `Best of ${attemptCount} attempts` : 'Results';
+  return attemptCount > 1 && !type.isNeutral ? `Best of ${attemptCount}` : 'Results';
 }
 
 /** `report` is the result of selectDayReport. `footer` follows its rows. */
@@ -105,6 +105,6 @@ export function DayReport({ report, footer }) {
 
 const styles = StyleSheet.create({
   content: { gap: 0 },
-  note: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs, maxWidth: '55%' },
+  note: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs, maxWidth: '65%' },
   noteText: { flexShrink: 1 },
 });

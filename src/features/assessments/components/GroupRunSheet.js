@@ -1,64 +1,63 @@
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { Divider } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
-import { ListRow } from '../../../components/ListRow';
 import { useGridTexts } from '../../../components/numberGrid/useNumberGrid';
 import { Sheet } from '../../../components/overlay/Sheet';
-import { spacing } from '../../../theme';
+import { Touchable } from '../../../components/Touchable';
+import { createStyleHook, radii, spacing } from '../../../theme';
+import { joinDetails } from '../../../utils/text';
 import { hasFreeAttempt, MAX_ATTEMPT_COUNT, parseAttemptKey } from '../attemptCells';
 import { ElapsedTime } from './ElapsedTime';
 
-function RunnerRow({ row, type, texts, stopwatch: { run, recordFinish, undoFinish } }) {
-  const recordedKey = run?.recordedKeys.find(key => parseAttemptKey(key).playerId === row.id);
-  if (recordedKey) {
-    return (
-      <ListRow
-        title={row.name}
-        leading={<Icon name="flag-checkered" color="accentText" />}
-        trailing={
-          <>
-            <AppText variant="subheading" color="accentText" isTabular>
-              {texts[recordedKey]}
-            </AppText>
-            <IconButton
-              icon="undo"
-              variant="plain"
-              label={`Undo the time of ${row.name}`}
-              onPress={() => undoFinish(recordedKey)}
-            />
-          </>
-        }
-        style={styles.row}
-      />
-    );
-  }
-  const canFinish = hasFreeAttempt(texts, { playerId: row.id, typeId: type.id });
+function FinishedTile({ name, timeText, onUndo }) {
+  const styles = useStyles();
   return (
-    <ListRow
-      label={`${row.name} finished`}
-      title={row.name}
-      detail={!canFinish && `Already has ${MAX_ATTEMPT_COUNT} attempts`}
-      leading={<Icon name="run" color="textSecondary" />}
-      trailing={null}
-      isDisabled={!run || !canFinish}
-      onPress={() => recordFinish(row.id)}
-      style={styles.row}
-    />
+    <View style={[styles.tile, styles.finishedTile]}>
+      <View style={styles.texts}>
+        <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+          {name}
+        </AppText>
+        <AppText variant="bodyStrong" color="accentText" isTabular>
+          {timeText}
+        </AppText>
+      </View>
+      <IconButton icon="undo" variant="plain" label={`Undo the time of ${name}`} onPress={onUndo} />
+    </View>
   );
 }
 
-/** Times the players of `grid` on `type` from one start. The rows stay in order as they finish. */
+function RunnerTile({ row, type, texts, stopwatch: { run, recordFinish, undoFinish } }) {
+  const styles = useStyles();
+  const key = run?.recordedKeys.find(other => parseAttemptKey(other).playerId === row.id);
+  if (key) {
+    return <FinishedTile name={row.name} timeText={texts[key]} onUndo={() => undoFinish(key)} />;
+  }
+  const canFinish = hasFreeAttempt(texts, { playerId: row.id, typeId: type.id });
+  return (
+    <Touchable
+      label={`${row.name} finished`}
+      isDisabled={!run || !canFinish}
+      onPress={() => recordFinish(row.id)}
+      style={styles.tile}
+    >
+      <AppText variant="labelStrong" numberOfLines={2} style={styles.texts}>
+        {joinDetails(row.name, !canFinish && `has ${MAX_ATTEMPT_COUNT} attempts`)}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** Times the players of `grid` on `type` from one start. The tiles keep their positions. */
 export function GroupRunSheet({ grid, type, stopwatch, onEndRun, onClose }) {
+  const styles = useStyles();
   const texts = useGridTexts(grid);
   const { run, startRun } = stopwatch;
   return (
     <Sheet
       hasList
       title={type.name}
-      subtitle="Start once, then tap each player as they finish."
+      subtitle="Tap each player as they finish."
       onClose={onClose}
       footer={
         run ? (
@@ -77,13 +76,27 @@ export function GroupRunSheet({ grid, type, stopwatch, onEndRun, onClose }) {
       <FlatList
         data={grid.rows}
         initialNumToRender={15}
-        ItemSeparatorComponent={Divider}
+        numColumns={2}
+        columnWrapperStyle={styles.tileRow}
         renderItem={({ item }) => (
-          <RunnerRow row={item} type={type} texts={texts} stopwatch={stopwatch} />
+          <RunnerTile row={item} type={type} texts={texts} stopwatch={stopwatch} />
         )}
       />
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: spacing.xs } });
+const useStyles = createStyleHook(colors => ({
+  tileRow: { justifyContent: 'space-between', marginBottom: 6 },
+  tile: {
+    alignItems: 'center',
+    backgroundColor: colors.muted,
+    borderRadius: radii.md,
+    flexDirection: 'row',
+    minHeight: 48,
+    paddingLeft: spacing.md,
+    width: '49%',
+  },
+  finishedTile: { backgroundColor: colors.accentTint },
+  texts: { flex: 1 },
+}));

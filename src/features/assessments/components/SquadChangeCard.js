@@ -17,14 +17,14 @@ function SquadChange({ report: { type, squadChange, squadVerdict }, decimalCount
   return (
     <View accessible>
       <AppText variant="detail" color="textSecondary">
-        Squad average, against each player’s last test
+        Squad average, since each one’s last test
       </AppText>
       <AppText variant="hero" color={isUnclear ? 'text' : VERDICT_COLORS[squadVerdict]}>
         {describeChange(estimate, type, decimalCount)}
       </AppText>
       <AppText variant="detail" color="textSecondary">
         95% CI {boundTexts.join(' to ')}
-        {isUnclear && '. This could be chance.'}
+        {isUnclear && '. Could be chance.'}
       </AppText>
     </View>
   );

@@ -11,19 +11,18 @@ import { ScreenList, ScreenScrollView } from '../../../components/ScreenContent'
 import { RouteName } from '../../../navigation/routeNames';
 import { spacing } from '../../../theme';
 import { formatFullDate } from '../../../utils/dates';
-import { formatCount, joinDetails } from '../../../utils/text';
 import { useGetTestingDatesQuery, useGetTestingDayQuery } from '../assessmentsApi';
 import { formatPlayerNames } from '../batchDialogs';
 import { getDisplayCategory } from '../categories';
 import { BatchDraftBanner } from '../components/BatchDraftBanner';
 
-const MAX_NAMED_TYPE_COUNT = 3;
+const MAX_NAMED_TYPE_COUNT = 2;
 
-function describeDay({ players, types, resultCount }) {
+function describeDay({ players, types }) {
   const typeNames = types.slice(0, MAX_NAMED_TYPE_COUNT).map(type => type.name);
   const otherTypeCount = types.length - typeNames.length;
   return [
-    joinDetails(formatPlayerNames(players), formatCount(resultCount, 'result')),
+    formatPlayerNames(players),
     `${typeNames.join(', ')}${otherTypeCount > 0 ? `\u00a0+${otherTypeCount}` : ''}`,
   ].join('\n');
 }

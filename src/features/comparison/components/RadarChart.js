@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { useLayoutWidth } from '../../../hooks/useLayoutWidth';
+import { typography } from '../../../theme';
 import { computeRadarLayout } from '../radarLayout';
 import { ScoreStatus } from '../standings';
 import { STATUS_LABELS } from '../standingTexts';
@@ -13,13 +15,32 @@ const SCORE_LABEL_SIZE = { width: 66, height: 53 };
 const STATUS_LABEL_SIZE = { width: 78, height: 64 };
 const LABEL_WIDTH_FRACTION = 0.22;
 
+/** Measures how much the labels' text is enlarged, which need not equal the system's setting. */
+function FontScaleProbe({ onMeasure }) {
+  return (
+    <AppText
+      aria-hidden
+      variant="caption"
+      maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+      onLayout={({ nativeEvent: { layout } }) =>
+        onMeasure(Math.max(layout.height / typography.caption.lineHeight, 1))
+      }
+      style={styles.probe}
+    >
+      0
+    </AppText>
+  );
+}
+
 /**
  * Draws the `axes` of selectRadar, 3 to 10 of them, across the width of its parent. With
  * `onAxisPress(axis)` each label is a button. The labels are the chart's text equivalent.
  */
 export function RadarChart({ axes, onAxisPress }) {
   const [width, handleLayout] = useLayoutWidth(280);
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_LABEL_FONT_SCALE);
+  const [fontScale, setFontScale] = useState(
+    Math.min(useWindowDimensions().fontScale, MAX_LABEL_FONT_SCALE),
+  );
   const statuses = axes.flatMap(listSeries).map(({ standing }) => standing.status);
   const labelSize = statuses.includes(ScoreStatus.NO_POPULATION)
     ? STATUS_LABEL_SIZE
@@ -33,6 +54,7 @@ export function RadarChart({ axes, onAxisPress }) {
 
   return (
     <View role="group" aria-label="Radar chart" onLayout={handleLayout} style={styles.chart}>
+      <FontScaleProbe onMeasure={setFontScale} />
       <RadarPlot axes={axes} width={width} layout={layout} />
       {axes.map((axis, index) => (
         <RadarAxisLabel
@@ -51,4 +73,7 @@ export function RadarChart({ axes, onAxisPress }) {
   );
 }
 
-const styles = StyleSheet.create({ chart: { alignSelf: 'stretch', overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  chart: { alignSelf: 'stretch', overflow: 'hidden' },
+  probe: { opacity: 0, position: 'absolute' },
+});
