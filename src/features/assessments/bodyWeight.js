@@ -1,4 +1,4 @@
-import { countDaysBetween } from '../../utils/dates';
+import { getDayNumber } from '../../utils/dates';
 import { formatNumber } from '../../utils/numberFormatting';
 
 const KILOGRAMS_PER_UNIT = { kg: 1, lb: 0.45359237 };
@@ -18,10 +18,9 @@ export function computeBodyWeightMultiple({ type, date, value }, weighings = [])
   if (!type.isLift || weighings.length === 0) {
     return null;
   }
-  const countDaysAway = weighing => Math.abs(countDaysBetween(weighing.date, date));
-  const nearestWeighing = weighings.reduce((nearest, weighing) =>
-    countDaysAway(weighing) < countDaysAway(nearest) ? weighing : nearest,
-  );
+  const dayNumber = getDayNumber(date);
+  const distances = weighings.map(weighing => Math.abs(getDayNumber(weighing.date) - dayNumber));
+  const nearestWeighing = weighings[distances.indexOf(Math.min(...distances))];
   return (value * KILOGRAMS_PER_UNIT[type.unit]) / nearestWeighing.kilograms;
 }
 

@@ -1,24 +1,27 @@
-import { groupBy } from '../../utils/collections';
 import { selectPlayers } from '../players/playersRepository';
 import { selectTypeDefinitions } from './assessmentTypesRepository';
+import { ATTEMPTS_SQL, decodeAttempts } from './attemptEncoding';
 import { computeBodyWeightMultiple, listWeighings } from './bodyWeight';
 import { computeDayReport } from './dayReport';
 import { addDayValues } from './personalBests';
 
 /** Returns the days (see addDayValues) of `type` for each of `playerIds`, in the same order. */
 async function selectDayLists({ database }, type, playerIds) {
-  // SQLite returns one JSON cell per player much faster than one row per result.
+  // SQLite returns one JSON cell per player much faster than one row per result. The index yields
+  // a day's attempts in the order saved.
   const rows = await database.selectRows(
-    `SELECT (SELECT json_group_array(json_array(date, value)) FROM (
-        SELECT date, value FROM AssessmentResult
-        WHERE typeId = ? AND playerId = member.value ORDER BY date, id)) AS results
+    `SELECT (SELECT json_group_object(date, json(attempts)) FROM (
+        SELECT date, ${ATTEMPTS_SQL} AS attempts
+        FROM AssessmentResult INDEXED BY AssessmentResultByTypeAndPlayer
+        WHERE typeId = ? AND playerId = member.value GROUP BY date ORDER BY date)) AS days
     FROM json_each(?) AS member ORDER BY member.key`,
     [type.id, JSON.stringify(playerIds)],
   );
   return rows.map(row => {
-    const days = [...groupBy(JSON.parse(row.results), ([date]) => date)].map(([date, results]) => ({
+    const attemptsByDate = JSON.parse(row.days);
+    const days = Object.keys(attemptsByDate).map(date => ({
       date,
-      attempts: results.map(([, value]) => value),
+      attempts: decodeAttempts(attemptsByDate[date]),
     }));
     return addDayValues(days, type);
   });

@@ -1,3 +1,4 @@
+import { ATTEMPTS_SQL, decodeAttempts } from './attemptEncoding';
 import { findDayValue } from './personalBests';
 
 // Later than every date.
@@ -7,7 +8,7 @@ const MAX_DATE = '9999';
 // costs one seek on AssessmentResultByTypeAndPlayer.
 const MEMBER_RESULTS_SQL = 'FROM AssessmentResult WHERE typeId = ?1 AND playerId = member.value';
 const LATEST_DATE_SQL = `(SELECT max(date) ${MEMBER_RESULTS_SQL} AND date < ?3)`;
-const LATEST_ATTEMPTS_SQL = `(SELECT json_group_array(value) ${MEMBER_RESULTS_SQL}
+const LATEST_ATTEMPTS_SQL = `(SELECT ${ATTEMPTS_SQL} ${MEMBER_RESULTS_SQL}
   AND date = ${LATEST_DATE_SQL})`;
 
 /** Returns the latest day's value of `type` for each of `playerIds` who has one. */
@@ -20,7 +21,7 @@ export async function selectLatestValues({ database }, { type, playerIds }) {
   );
   return JSON.parse(attemptLists)
     .filter(attempts => attempts.length > 0)
-    .map(attempts => findDayValue(attempts, type));
+    .map(attempts => findDayValue(decodeAttempts(attempts), type));
 }
 
 /** Returns `{playerId, value, date}` of the latest day of each of `playerIds` who has one. */
@@ -38,7 +39,7 @@ export async function selectLatestResults(
     .map(({ playerId, date, attempts }) => ({
       playerId,
       date,
-      value: findDayValue(JSON.parse(attempts), type),
+      value: findDayValue(decodeAttempts(JSON.parse(attempts)), type),
     }));
 }
 

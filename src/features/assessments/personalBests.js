@@ -23,14 +23,15 @@ export function findDayValue(attempts, type) {
 export function addDayValues(days, type) {
   let bestValue = null;
   let previousDay = null;
-  return days.map(day => {
-    const value = findDayValue(day.attempts, type);
+  return days.map(({ date, attempts }) => {
+    const value = findDayValue(attempts, type);
     const isNewBest = bestValue !== null && isBetter(value, bestValue, type);
     if (bestValue === null || isNewBest) {
       bestValue = value;
     }
     previousDay = {
-      ...day,
+      date,
+      attempts,
       value,
       previousValue: previousDay?.value ?? null,
       previousDate: previousDay?.date ?? null,
@@ -46,14 +47,15 @@ export function addDayValues(days, type) {
  * the latest day set the best. Each of `days` (see addDayValues) also has its `results`.
  */
 export function summarizeResults(results, type) {
-  const days = addDayValues(
-    [...groupBy(results, result => result.date)].map(([date, dayResults]) => ({
-      date,
-      results: dayResults,
-      attempts: dayResults.map(result => result.value),
-    })),
-    type,
-  );
+  const resultsByDate = groupBy(results, result => result.date);
+  const attemptDays = [...resultsByDate].map(([date, dayResults]) => ({
+    date,
+    attempts: dayResults.map(result => result.value),
+  }));
+  const days = addDayValues(attemptDays, type).map(day => ({
+    ...day,
+    results: resultsByDate.get(day.date),
+  }));
   const bestDay = days.findLast(day => day.isNewBest) ?? days[0];
   const { value, date } = type.isNeutral ? days.at(-1) : bestDay;
   return { typeId: type.id, type, value, date, isNewBest: days.at(-1).isNewBest, days, results };

@@ -19,7 +19,7 @@ const LABEL_WIDTH_FRACTION = 0.22;
 function FontScaleProbe({ onMeasure }) {
   return (
     <AppText
-      aria-hidden
+      accessible={false}
       variant="caption"
       maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
       onLayout={({ nativeEvent: { layout } }) =>
@@ -27,7 +27,7 @@ function FontScaleProbe({ onMeasure }) {
       }
       style={styles.probe}
     >
-      0
+      {'\u00a0'}
     </AppText>
   );
 }
@@ -75,5 +75,5 @@ export function RadarChart({ axes, onAxisPress }) {
 
 const styles = StyleSheet.create({
   chart: { alignSelf: 'stretch', overflow: 'hidden' },
-  probe: { opacity: 0, position: 'absolute' },
+  probe: { position: 'absolute' },
 });
