@@ -55,6 +55,12 @@ const LONG_NAMES = { dataset: 'longNames' };
 
 export const scenes = [
   { name: 'analysis-impact', open: createOpener(soccer, 'Impact') },
+  { name: 'analysis-impact-short-window', height: 568, open: createOpener(soccer, 'Impact') },
+  {
+    name: 'analysis-impact-short-window-warnings',
+    height: 568,
+    open: createOpener(basketball, 'Impact'),
+  },
   { name: 'analysis-impact-warnings', height: 1500, open: createOpener(basketball, 'Impact') },
   { name: 'analysis-impact-sort', open: createOpener(soccer, 'Impact', /^Sort by/) },
   { name: 'analysis-impact-long-names', ...LONG_NAMES, open: createOpener(1, 'Impact') },

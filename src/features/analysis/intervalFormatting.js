@@ -22,7 +22,11 @@ export function formatPoints(difference) {
   return `${difference > 0 ? '+' : '−'}${points}`;
 }
 
-/** Formats the bounds of a difference: "95% CI −2 to +62". */
-export function formatDifferenceInterval({ lower, upper }) {
-  return `95% CI ${formatPoints(lower)} to ${formatPoints(upper)}`;
+/** Formats the bounds of a difference: "−2 to +62". */
+export function formatDifferenceBounds({ lower, upper }) {
+  return `${formatPoints(lower)} to ${formatPoints(upper)}`;
+}
+
+export function formatDifferenceInterval(difference) {
+  return `95% CI ${formatDifferenceBounds(difference)}`;
 }

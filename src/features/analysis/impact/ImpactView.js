@@ -7,9 +7,9 @@ import { ScreenScrollView } from '../../../components/ScreenContent';
 import { RouteName } from '../../../navigation/routeNames';
 import { spacing } from '../../../theme';
 import { NoAttendanceState } from '../components/emptyStates';
-import { GapType } from '../dataQuality/findDataGaps';
 import { GapBanners } from '../dataQuality/GapBanners';
 import { AdjustedList } from './AdjustedList';
+import { getAttendanceGap } from './describeImpact';
 import { useAdjustedRows } from './useAdjustedRows';
 import { WithAndWithoutList } from './WithAndWithoutList';
 
@@ -27,7 +27,7 @@ function ViewChips({ isAdjusted, onChange }) {
   );
 }
 
-export function ImpactView({ league, impact, games, gaps }) {
+export function ImpactView({ league, impact, games }) {
   const navigation = useNavigation();
   const [isAdjusted, setIsAdjusted] = useState(false);
   const { rows, adjustment, query } = useAdjustedRows(league.id, impact);
@@ -37,12 +37,12 @@ export function ImpactView({ league, impact, games, gaps }) {
   }
 
   const viewChips = <ViewChips isAdjusted={isAdjusted} onChange={setIsAdjusted} />;
+  // It comes with the adjustment, so that no claim is shown without it.
+  const attendanceGap = adjustment && getAttendanceGap(adjustment);
   const listProps = {
     rows,
     adjustment,
-    gapBanners: (
-      <GapBanners gaps={gaps.filter(gap => gap.type === GapType.NO_ATTENDANCE)} games={games} />
-    ),
+    gapBanners: attendanceGap && <GapBanners gaps={[attendanceGap]} games={games} />,
     onOpenPlayer: playerId =>
       navigation.navigate(RouteName.LEAGUE_PLAYER, { leagueId: league.id, playerId }),
   };

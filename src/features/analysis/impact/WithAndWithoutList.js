@@ -6,8 +6,10 @@ import { OptionSheet } from '../../../components/overlay/OptionSheet';
 import { ScreenList } from '../../../components/ScreenContent';
 import { spacing } from '../../../theme';
 import { sortByName } from '../../../utils/text';
+import { useIsShortWindow } from '../useIsShortWindow';
 import { summarizeImpact } from './describeImpact';
 import { ImpactCard } from './ImpactCard';
+import { ImpactTableHeader, ImpactTableRow } from './ImpactTable';
 
 const SORT_OPTIONS = [
   { value: 'difference', label: 'Difference', detail: 'Highest first', sortRows: rows => rows },
@@ -26,6 +28,8 @@ export function WithAndWithoutList({ rows, adjustment, viewChips, gapBanners, on
   const [sortName, setSortName] = useState('difference');
   const [isSortSheetVisible, setIsSortSheetVisible] = useState(false);
   const sortOption = SORT_OPTIONS.find(option => option.value === sortName);
+  const isCompact = useIsShortWindow();
+  const Row = isCompact ? ImpactTableRow : ImpactCard;
   const playedGameCount = rows[0].gameCountWith + rows[0].gameCountWithout;
 
   const header = (
@@ -38,10 +42,11 @@ export function WithAndWithoutList({ rows, adjustment, viewChips, gapBanners, on
           onPress={() => setIsSortSheetVisible(true)}
         />
       </View>
-      <AppText variant="detail" color="textSecondary">
+      <AppText variant={isCompact ? 'caption' : 'detail'} color="textSecondary">
         {summarizeImpact(rows, playedGameCount)}
       </AppText>
       {gapBanners}
+      {isCompact && <ImpactTableHeader />}
     </View>
   );
 
@@ -50,15 +55,11 @@ export function WithAndWithoutList({ rows, adjustment, viewChips, gapBanners, on
       <ScreenList
         data={sortOption.sortRows(rows)}
         keyExtractor={row => String(row.playerId)}
-        initialNumToRender={3}
+        initialNumToRender={isCompact ? 6 : 3}
         ListHeaderComponent={header}
-        contentContainerStyle={styles.list}
+        contentContainerStyle={[styles.list, isCompact && styles.table]}
         renderItem={({ item }) => (
-          <ImpactCard
-            row={item}
-            adjustment={adjustment}
-            onPress={() => onOpenPlayer(item.playerId)}
-          />
+          <Row row={item} adjustment={adjustment} onPress={() => onOpenPlayer(item.playerId)} />
         )}
       />
       <OptionSheet
@@ -75,6 +76,7 @@ export function WithAndWithoutList({ rows, adjustment, viewChips, gapBanners, on
 
 const styles = StyleSheet.create({
   list: { paddingTop: 0 },
+  table: { gap: 0 },
   header: { gap: spacing.xs },
   controls: { alignItems: 'center', flexDirection: 'row', justifyContent: 'space-between' },
 });

@@ -1,8 +1,8 @@
 import { formatCount } from '../../../utils/text';
 import { describeGap } from '../dataQuality/describeGap';
 import { GapType } from '../dataQuality/findDataGaps';
-import { formatEstimate, formatPoints } from '../intervalFormatting';
-import { MIN_MEANINGFUL_GAME_COUNT } from '../warnings';
+import { formatDifferenceInterval, formatEstimate, formatPoints } from '../intervalFormatting';
+import { MIN_MEANINGFUL_GAME_COUNT, WARNING_TEXTS } from '../warnings';
 import { formatAdjustedImpact } from './adjustedFormatting';
 
 // A `row` comes from applyAdjustment, and an `adjustment` from selectAdjustedImpact.
@@ -36,12 +36,18 @@ export function getImpactVerdict(row) {
   return null;
 }
 
-/** Returns the note on games without attendance, which qualifies every row, or null. */
-export function describeUnattendedGames({ unattendedGameIds: gameIds }) {
-  if (gameIds.length === 0) {
+/** Returns the data gap of the games without attendance, which qualifies every row, or null. */
+export function getAttendanceGap({ unattendedGameIds: gameIds }) {
+  const type = GapType.NO_ATTENDANCE;
+  return gameIds.length > 0 ? { key: type, type, gameIds } : null;
+}
+
+export function describeUnattendedGames(adjustment) {
+  const gap = getAttendanceGap(adjustment);
+  if (gap === null) {
     return null;
   }
-  const { title, message } = describeGap({ type: GapType.NO_ATTENDANCE, gameIds });
+  const { title, message } = describeGap(gap);
   return `${title}. ${message}`;
 }
 
@@ -83,6 +89,22 @@ export function describeImpact(row, adjustment) {
     ? `; allowing for opponents and teammates, the difference is ${formatAdjustedImpact(row.adjustedImpact, adjustment.scoreUnit)}`
     : '';
   return `${describeRates(row)}${adjustedClause}. ${describeEvidence(row)}`.trim();
+}
+
+/** Returns a row's text for a screen reader. */
+export function buildImpactLabel(row, adjustment) {
+  const { name, status, difference, warnings } = row;
+  const differenceText =
+    difference &&
+    `Difference ${formatPoints(difference.estimate)} percentage points, ${formatDifferenceInterval(difference)}.`;
+  return [
+    status ? `${name}, ${status}.` : `${name}.`,
+    describeImpact(row, adjustment),
+    differenceText,
+    ...warnings.map(warning => `${WARNING_TEXTS[warning]}.`),
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 /** Says what, if anything, the rows of a league support. */

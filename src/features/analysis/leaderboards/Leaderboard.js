@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ScreenList } from '../../../components/ScreenContent';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { spacing } from '../../../theme';
+import { useIsShortWindow } from '../useIsShortWindow';
 import { BlankRowsLine } from './BlankRowsLine';
 import { getDefaultColumn } from './boardColumns';
 import { groupBlankRows } from './groupBlankRows';
@@ -12,9 +13,6 @@ import { createBestFirstSort, sortRows } from './rankBoard';
 import { TableHeader } from './TableHeader';
 import { useTableLayout } from './tableLayout';
 import { TableRow } from './TableRow';
-
-// A shorter window has no podium and closer rows, so that the table starts in view.
-const MIN_FULL_LAYOUT_HEIGHT = 720;
 
 const HEADER_ITEM = { key: 'header' };
 const BLANK_ROWS_ITEM = { key: 'blankRows' };
@@ -28,7 +26,7 @@ function createRowItems(rows) {
 /** A podium and a sortable table, with `caption` above them and `footer` below. */
 export function Leaderboard({ board, selectedSort, caption, footer, onSort, onOpenPlayer }) {
   const [isExpanded, setIsExpanded] = useState(false);
-  const isCompact = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
+  const isCompact = useIsShortWindow();
   const defaultColumn = getDefaultColumn(board);
   const sort = selectedSort ?? createBestFirstSort(defaultColumn);
   const { columns, isStacked } = useTableLayout(board, sort.columnKey);
