@@ -28,3 +28,23 @@ testPreview(
     assert.deepEqual(results, [{ value: 390 }, { value: 425.5 }]);
   },
 );
+
+testPreview('a reopened day takes a round of second attempts', {}, async preview => {
+  await preview.press('Players', 'tab');
+  await preview.press('Past testing days');
+  await preview.press(/20 m sprint, Vertical jump/);
+  await preview.press('Edit testing day');
+  await preview.press(/^Amir Haddad, Squat/);
+  await preview.press('Add an attempt');
+  await preview.page.keyboard.type('101.5');
+  await preview.press('Next player');
+  await preview.page.keyboard.type('102.5');
+  await preview.press('Save results');
+  await preview.waitForText('Testing day saved');
+
+  const attempts = await preview.selectRows(
+    `SELECT count(*) AS count FROM AssessmentResult
+    GROUP BY playerId, typeId, date HAVING sum(value IN (101.5, 102.5)) > 0`,
+  );
+  assert.deepEqual(attempts, [{ count: 2 }, { count: 2 }]);
+});
