@@ -102,13 +102,18 @@ function computeMedians(entries) {
  */
 export function findSecondLooks(entries, { isGame = false } = {}) {
   const medianByKey = computeMedians(entries);
-  return entries.flatMap(entry => {
-    const comparison = { ...entry, medianValue: medianByKey.get(getMedianKey(entry)) ?? null };
-    const reason = findReason(entry.value, comparison, isGame);
-    return reason === null
-      ? []
-      : { ...comparison, reason, suggestedValue: findSuggestedValue(comparison, isGame) };
-  });
+  const looks = [];
+  // An import passes every value of a file, so an ordinary entry is not copied.
+  for (const entry of entries) {
+    const { value, definition, previousValue } = entry;
+    const medianValue = medianByKey.get(getMedianKey(entry)) ?? null;
+    const reason = findReason(value, { definition, previousValue, medianValue }, isGame);
+    if (reason !== null) {
+      const look = { ...entry, medianValue, reason };
+      looks.push({ ...look, suggestedValue: findSuggestedValue(look, isGame) });
+    }
+  }
+  return looks;
 }
 
 /** Formats a value as a second look offers it: "6:30", "3.4 s". */

@@ -1,5 +1,6 @@
 import { buildInsertCommand } from '../../database/buildInsertCommand';
 import { indexById } from '../../utils/collections';
+import { buildLines } from './gameLines';
 import { completeOutcome } from './gameOutcome';
 import { createSnapshot, SNAPSHOT_FIELDS } from './gameSnapshot';
 
@@ -56,19 +57,19 @@ export function buildGameCommands({ games, players, stats, savedAt }) {
       attendanceRows,
       'ON CONFLICT DO NOTHING',
     ),
-    buildInsertCommand(
-      'StatEntry',
-      ['leagueId', 'statId', 'playerId', 'gameId', 'value'],
-      rows.flatMap(({ id: gameId, leagueId, statValues }) =>
-        statValues.map(({ statId, playerId, value }) => ({
-          leagueId,
-          statId,
-          playerId,
-          gameId,
-          value,
-        })),
-      ),
-    ),
+    // Nested objects take SQLite a third less time to read than one array for each value.
+    {
+      sql: `INSERT INTO StatEntry (leagueId, gameId, playerId, statId, value)
+        SELECT ?, ?, line.key, entry.key, entry.value
+        FROM json_each(?) AS line, json_each(line.value) AS entry`,
+      paramRows: rows
+        .filter(game => game.statValues.length > 0)
+        .map(game => [
+          game.leagueId,
+          game.id,
+          JSON.stringify(Object.fromEntries(buildLines(game))),
+        ]),
+    },
     buildInsertCommand(
       'GameRevision',
       ['gameId', 'revision', 'snapshot', 'savedAt', 'restoredRevision'],

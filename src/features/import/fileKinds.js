@@ -76,7 +76,7 @@ const HEADER_SYNONYMS = {
 /** Returns a key that ignores letter case, spacing and separators: "Game_ID" equals "game id". */
 export function normalizeHeader(header) {
   return header
-    .normalize('NFC')
+    .normalize('NFKC')
     .toLowerCase()
     .replace(/[\s_\-./:*?]/g, '');
 }

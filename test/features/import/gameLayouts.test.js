@@ -28,6 +28,22 @@ test('a forfeit in the notes is a forfeit, which nobody played', async () => {
   expect([game.isForfeit, game.lines]).toEqual([true, {}]);
 });
 
+test.each([
+  [',Won by forfeit', { result: 'W', isForfeit: true }],
+  ['W,Our default formation', { isForfeit: false }],
+  ['D,Nearly had to forfeit', { isForfeit: false }],
+])('the result and notes %j are %j', async (cells, game) => {
+  expect(await importIntoSport('soccer', [`${GAME},Notes`, `2027-01-03,A,${cells}`])).toMatchObject(
+    [game],
+  );
+});
+
+test('a forfeit without a winner is a bad row', async () => {
+  await expect(importIntoSport('soccer', [GAME, '2027-01-03,A,Forfeit'])).rejects.toThrow(
+    'who won the forfeit',
+  );
+});
+
 test.each(['Otters Runs,Opp Runs', 'Runs For,Runs Against', 'RF,RA'])(
   '%j are our score and theirs',
   async header => {
@@ -87,6 +103,7 @@ test.each([
   ['Players', 'Maya & Theo', ['Maya', 'Theo']],
   ['Maya,Theo,Sam,Home', 'x,,✓,Y', ['Maya', 'Sam']],
   ['Floodlit', 'Y', []],
+  ['Red cards,Own goals', '1,0', []],
 ])('the columns %j with %j give the attendees %j', async (header, cells, names) => {
   const [{ lines }] = await importIntoSport('soccer', [
     `${GAME},${header}`,

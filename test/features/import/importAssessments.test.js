@@ -187,6 +187,7 @@ test.each([
   ['40 yard dash', '5.1', { dash40yd: [5.1] }],
   ['Push ups', '31', { pushUps: [31] }],
   ['Squat', '82.5 kg', { squatKg: [82.5] }],
+  ['Squat （kg）', '82.5', { squatKg: [82.5] }],
   ['Squat lbs', '185', { squatLb: [185] }],
   ['Broad jump', "7'6", { broadJumpIn: [90] }],
   ['Broad jump', '7 ft 6 in', { broadJumpIn: [90] }],
@@ -281,4 +282,16 @@ test('a file with over 150,000 results is refused', async () => {
   await expect(
     importLines(services, [`Name,Date,${header}`, ...rows], { kind: 'assessments' }),
   ).rejects.toThrow('over 150,000 results');
+});
+
+test.each([
+  [['9.1', '8.4'], [{ value: 73, suggestedValue: 82 }]],
+  [['9.1', '9.10'], []],
+  [['5.1', '6.4'], []],
+])('the beep tests %j, which a spreadsheet may have shortened, raise %j', async (texts, looks) => {
+  const rows = texts.map((text, index) => `Player ${index},2027-01-03,${text}`);
+
+  expect((await planLines(services, ['Name,Date,Beep test', ...rows])).secondLooks).toMatchObject(
+    looks,
+  );
 });

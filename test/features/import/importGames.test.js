@@ -260,7 +260,7 @@ describe('a game with the same opponent and score a day apart', () => {
   beforeEach(() => importGames([HEADER, '2027-01-03,A,1,0,']));
 
   test('is a question', async () => {
-    await expect(importGames(LINES)).rejects.toThrow('the game that you have on 3 Jan 2027');
+    await expect(importGames(LINES)).rejects.toThrow('your game vs A on 3 Jan 2027');
   });
 
   test.each([
@@ -344,4 +344,20 @@ test.each([
   ],
 ])('a file with %s is refused', async (_description, lines, message) => {
   await expect(importGames(lines)).rejects.toThrow(message);
+});
+
+test('a misspelled opponent of a stored game is a question', async () => {
+  await importGames([HEADER, '2027-01-03,Atlético,1,0,']);
+
+  await expect(importGames([HEADER, '2027-01-03,Atletico,2,0,'])).rejects.toThrow(
+    'your game vs Atlético',
+  );
+});
+
+test('a misspelled opponent on one line does not split its game', async () => {
+  const lines = ['Ajax,W,Maya', 'Ajax,W,Theo', 'Ajax.,W,Sam'].map(cells => `2027-01-03,${cells}`);
+
+  await expect(importGames(['Date,Opponent,Result,Player', ...lines])).rejects.toThrow(
+    /Row 4, Opponent.*Use one spelling/,
+  );
 });

@@ -164,3 +164,12 @@ test('another spelling of the opponent is reported with the stored one', async (
     importStats(['Date,Opponent,Player', '2027-01-03,Red Lion FC,Maya']),
   ).rejects.toThrow('Row 2, Opponent: “Red Lion FC”: That day’s game is against Red Lion.');
 });
+
+test.each([
+  'Date,Player,Goals,Result\n2027-01-03,Maya,2,W',
+  'Date,Opponent,Player,Goals,Us\n2027-01-03,Red Lion,Maya,2,3',
+])('the incomplete outcome in %j is left out', async text => {
+  await importStats(text);
+
+  expect(await listValues()).toEqual([2]);
+});

@@ -55,7 +55,7 @@ describe('a file with several seasons', () => {
 });
 
 test('names with numbers and positions are a roster', async () => {
-  await importLines(services, ['#,Name,Pos', '00,Maya Okafor,GK', '7,Theo Lind,'], { leagueId });
+  await importLines(services, ['#,Name,Pos', '00,Maya Okafor,GK', ',7 Theo Lind,'], { leagueId });
 
   expect(await selectRoster(services, leagueId)).toMatchObject([
     { name: 'Maya Okafor', shirtNumber: '00', positions: ['GK'] },

@@ -1,5 +1,6 @@
 import { groupBy } from '../../../utils/collections';
 import { formatCount, normalizeName } from '../../../utils/text';
+import { readResult } from '../../games/gameSchema';
 import { parseMarkCell } from '../reading/listCells';
 import {
   BY_RESULT,
@@ -88,6 +89,14 @@ export function createOutcomeReader(rows, input) {
     });
   }
 
+  /** A note on a player's line, or in an export, describes a game that was played. */
+  function readForfeitNote(row) {
+    const notes = reader.getText(row, 'notes');
+    return !table.isExport && reader.getText(row, 'player') === '' && mentionsForfeit(notes)
+      ? notes
+      : '';
+  }
+
   return function readOutcome(row, homeOrder, normalizeNumber) {
     const [scoreCell, resultCell] = ['score', 'result'].map(field => readOutcomeCell(row, field));
     const isMarkedForfeit = reader.readField(row, 'forfeit', parseMarkCell);
@@ -122,22 +131,25 @@ export function createOutcomeReader(rows, input) {
       );
       return undefined;
     }
-    // A note on a game with players' lines, or in an export, describes a game that was played.
-    const isNotedForfeit =
-      !table.isExport &&
-      reader.getText(row, 'player') === '' &&
-      mentionsForfeit(reader.getText(row, 'notes'));
     const [ourScore, theirScore, ourShootoutScore, theirShootoutScore] = [
       ...scores,
       ...shootoutScores,
     ].map(String);
-    return {
-      result,
+    const forfeitNote = readForfeitNote(row);
+    const outcome = {
+      result: result || (parseOutcomeCell(forfeitNote)?.result ?? ''),
       ourScore,
       theirScore,
       ourShootoutScore,
       theirShootoutScore,
-      isForfeit: Boolean(isForfeit || isMarkedForfeit || isNotedForfeit),
     };
+    // Nobody forfeits a draw, whatever its note mentions.
+    outcome.isForfeit =
+      isForfeit || Boolean(isMarkedForfeit) || (forfeitNote !== '' && readResult(outcome) !== 'D');
+    if (outcome.isForfeit && outcome.result === '' && ourScore === '') {
+      reader.reportField(row, 'result', 'Add W or L, to show who won the forfeit');
+      return undefined;
+    }
+    return outcome;
   };
 }

@@ -1,5 +1,6 @@
 import { normalizeName } from '../../../utils/text';
 import { playerNameSchema, positionSchema, shirtNumberSchema } from '../../players/playerSchema';
+import { parsePlayerText } from '../../players/teamSheet/parsePlayerText';
 import { createSchemaParser, memoizeByText } from '../reading/createRowReader';
 import { parseListCell, parseMarkCell } from '../reading/listCells';
 import { isBlankNumber } from '../reading/numberCells';
@@ -48,11 +49,11 @@ export function createPlayerReader(reader) {
   );
 
   /** Returns the reference of the row's player, or undefined for an invalid name. */
-  function readPlayer(row) {
+  function readPlayer(row, name = reader.getText(row, 'player')) {
     const parseReference = getReferenceParser(reader.getText(row, 'playerId'));
     const lastName = reader.getText(row, 'lastName');
-    const reference = reader.readField(row, 'player', text =>
-      parseReference(appendLastName(text, lastName)),
+    const reference = reader.readField(row, 'player', () =>
+      parseReference(appendLastName(name, lastName)),
     );
     if (reference) {
       reader
@@ -65,6 +66,16 @@ export function createPlayerReader(reader) {
     return reference;
   }
 
+  /** As readPlayer, for a name that is written as on a team sheet: "7 Maya Okafor (GK)". */
+  function readSheetPlayer(row) {
+    const { name, shirtNumber, position } = parsePlayerText(reader.getText(row, 'player'));
+    const reference = readPlayer(row, name);
+    if (reference) {
+      reference.shirtNumber ||= shirtNumber;
+      parseListCell(position).forEach(text => reference.positions.add(text));
+    }
+  }
+
   /** Returns `{value}` with the references of `names`, or `{error}`. */
   function parseAttendees(names) {
     return collectValues(
@@ -75,5 +86,5 @@ export function createPlayerReader(reader) {
     );
   }
 
-  return { references, readPlayer, parseAttendees };
+  return { references, readPlayer, readSheetPlayer, parseAttendees };
 }

@@ -9,6 +9,7 @@ import {
   isMeasuredColumn,
   listSamples,
 } from '../reading/columnSamples';
+import { OUTCOME_CELL_FIELDS } from '../reading/prepareRows';
 import { ATTENDANCE, CREATE, IGNORE, isExclusiveTarget, RESULTS } from './choices';
 import { isTrialHeader } from './matchTypes';
 import {
@@ -21,6 +22,7 @@ import {
 const SCORE_FIELDS = ['ourScore', 'theirScore', 'score', 'homeScore', 'awayScore'];
 const GAME_FLAG_PATTERN =
   /^(|home|away|ha|ot|overtime|playoffs?|cup|friendly|paid|[wldt]|wins?|won|loss(es)?|lost|draws?|ties?|cleansheet|points|pts)$/;
+const MIN_NUMERIC_MARK_COLUMN_COUNT = 5;
 const TRIAL_SUMMARY_PATTERN = /\b(avg|average|best)\b/i;
 
 // Each maps two fields to patterns of normalized headers, which name them only together.
@@ -161,11 +163,24 @@ function proposeTarget(column, columns, { kind, league }) {
     [undefined, ATTENDANCE].includes(other.target) &&
     !GAME_FLAG_PATTERN.test(other.key) &&
     hasOnlyMarks(other);
-  // One column of ticks is more often a fact about the game than a team of one.
+  // One column of ticks, or a few of 0 and 1, are more often facts about the game than a team.
+  const playerColumns = columns.filter(isPlayerColumn);
+  const minCount = playerColumns.every(hasOnlyNumbers) ? MIN_NUMERIC_MARK_COLUMN_COUNT : 2;
   return {
-    target:
-      isPlayerColumn(column) && columns.filter(isPlayerColumn).length > 1 ? ATTENDANCE : IGNORE,
+    target: isPlayerColumn(column) && playerColumns.length >= minCount ? ATTENDANCE : IGNORE,
   };
+}
+
+/** Beside a Player column, a result without an opponent, or one score alone, describes no game. */
+function isIncompleteOutcome({ target }, columns) {
+  const hasField = field => columns.some(column => column.target === field);
+  const isLoneScore =
+    ['ourScore', 'theirScore'].includes(target) &&
+    !(hasField('ourScore') && hasField('theirScore'));
+  return (
+    isLoneScore ||
+    (OUTCOME_CELL_FIELDS.includes(target) && !hasField('opponent') && !hasField('homeTeam'))
+  );
 }
 
 /** In the app's player stats file these are stats, whatever their names: "Position", "Result". */
@@ -220,7 +235,11 @@ export function matchColumns(table, context, chosenTargets) {
   for (const column of columns.filter(({ target }) => !target)) {
     Object.assign(column, proposeTarget(column, columns, context));
   }
-  return columns;
+  return columns.map(column =>
+    hasPlayers && !chosenTargets[column.index] && isIncompleteOutcome(column, columns)
+      ? { ...column, target: IGNORE }
+      : column,
+  );
 }
 
 export function isStatColumn({ target }) {

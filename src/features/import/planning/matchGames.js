@@ -1,30 +1,17 @@
 import { groupBy } from '../../../utils/collections';
-import { addCalendarDays, formatDate } from '../../../utils/dates';
-import { isSameName, normalizeName } from '../../../utils/text';
-import { formatGameId } from '../../export/exportedIds';
+import { formatDate } from '../../../utils/dates';
+import { normalizeName } from '../../../utils/text';
 import { formatOutcome } from '../../games/gameOutcome';
-
-const EXPORTED_GAME_ID_PATTERN = /^g\d+-[0-9a-z]{8,}$/;
-
-/** Returns a key that survives a spreadsheet, which rewrites "007" as "7" or "7.0". */
-export function normalizeGameId(gameIdText) {
-  return gameIdText.toLowerCase().replace(/^0*([1-9]\d*|0)(?:[.,]0+)?$/, '$1');
-}
+import {
+  createGameIndex,
+  fitsFixture,
+  hasSameScore,
+  isMisspelling,
+  normalizeGameId,
+} from './createGameIndex';
 
 export function describeGame({ date, opponent }) {
   return `${opponent} on ${formatDate(date)}`;
-}
-
-function hasSameScore(left, right) {
-  return ['ourScore', 'theirScore', 'result'].every(field => left[field] === right[field]);
-}
-
-/** A blank date or opponent in `fields` fits any. */
-function fitsFixture(version, { date, opponent }) {
-  return (
-    (date === '' || version.date === date) &&
-    (opponent === '' || isSameName(version.opponent, opponent))
-  );
 }
 
 /** Joins the games that share an ID, a date and an opponent, unless their scores differ. */
@@ -56,55 +43,20 @@ function joinRepeatedGames(games, reader) {
   });
 }
 
-function createGameIndex(storedGames, league) {
-  const indexGames = listKeys => {
-    const entries = storedGames.flatMap(game =>
-      [...new Set(listKeys(game))].map(key => ({ key, game })),
+/** A typo on one line would split a game in two, so it is reported on the line that has it. */
+function reportMisspelledOpponents(games, reader) {
+  for (const dayGames of groupBy(
+    games,
+    ({ fields }) => `${fields.date} ${formatOutcome(fields)}`,
+  ).values()) {
+    const [mainGame, ...otherGames] = dayGames.sort(
+      (left, right) => right.rows.length - left.rows.length,
     );
-    const entriesByKey = groupBy(entries, entry => entry.key);
-    return key => (entriesByKey.get(key) ?? []).map(entry => entry.game);
-  };
-  // A row id is never a key: a file's "12" has nothing to do with the game whose id is 12.
-  const listById = indexGames(game =>
-    [game, { id: game.id }].map(ids => normalizeGameId(formatGameId(ids, league))),
-  );
-  const listByDate = indexGames(game => game.versions.map(version => version.date));
-
-  /** Prefers the games that fit now to those that fitted before a correction. */
-  function listByFixture(fields) {
-    const games = listByDate(fields.date).filter(game =>
-      game.versions.some(version => fitsFixture(version, fields)),
-    );
-    const currentGames = games.filter(game => fitsFixture(game.versions[0], fields));
-    return currentGames.length > 0 ? currentGames : games;
+    for (const game of otherGames.filter(({ fields }) => isMisspelling(mainGame.fields, fields))) {
+      const message = `Row ${mainGame.number} has this day and result against ${mainGame.fields.opponent}. Use one spelling, or give each a Game ID`;
+      reader.reportField(game, 'opponent', message);
+    }
   }
-
-  /** A team's numbers restart, so only the app's own ID identifies a game on another date. */
-  function listIdentified({ gameId, fields }) {
-    const idKey = normalizeGameId(gameId);
-    const fixtureGames = listByFixture(fields);
-    return listById(idKey).filter(game => {
-      const fits = changes =>
-        game.versions.some(version => fitsFixture(version, { ...fields, ...changes }));
-      const isCorrected =
-        (fields.date !== '' && fits({ opponent: '' })) ||
-        (EXPORTED_GAME_ID_PATTERN.test(idKey) && fits({ date: '' }));
-      return fits({}) || (fixtureGames.length === 0 && isCorrected);
-    });
-  }
-
-  /** Returns the games with the same opponent and score, a day apart or under the same ID. */
-  function listNearMatches({ gameId, fields }) {
-    const nearbyGames = [0, -1, 1].flatMap(dayCount =>
-      listByDate(addCalendarDays(fields.date, dayCount)),
-    );
-    return [...nearbyGames, ...listById(normalizeGameId(gameId))].filter(
-      ({ versions: [current] }) =>
-        isSameName(current.opponent, fields.opponent) && hasSameScore(current, fields),
-    );
-  }
-
-  return { listByDate, listByFixture, listIdentified, listNearMatches };
 }
 
 function explainMissingGame({ gameId, fields }, index) {
@@ -127,9 +79,9 @@ function askAboutNearMatch(game, storedGame, ask) {
   const [current] = storedGame.versions;
   const answer = ask({
     key: `nearMatch ${game.number}`,
-    text: `Is row ${game.number}, vs ${describeGame(game.fields)}, the game that you have on ${formatDate(current.date)} (${formatOutcome(current)})?`,
+    text: `Is row ${game.number}, vs ${describeGame(game.fields)}, your game vs ${describeGame(current)} (${formatOutcome(current)})?`,
     options: [
-      { value: 'same', title: 'The same game', detail: 'It takes the date in this row' },
+      { value: 'same', title: 'The same game', detail: 'It takes this row’s date and spelling' },
       { value: 'different', title: 'Another game' },
     ],
   });
@@ -144,6 +96,10 @@ export async function matchGames(fileGames, storedGames, { context, reader, ask,
   const index = createGameIndex(storedGames, context.league);
   const games = joinRepeatedGames(fileGames, reader).sort(
     (left, right) => left.number - right.number,
+  );
+  reportMisspelledOpponents(
+    games.filter(game => game.gameId === '' && game.fields.result !== ''),
+    reader,
   );
   const gameByStoredGame = new Map();
   const isTaken = storedGame => gameByStoredGame.has(storedGame);

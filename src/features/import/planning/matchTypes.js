@@ -10,7 +10,7 @@ import { CREATE } from './choices';
 /** The scope of the ImportAlias rows whose name is an assessment's name and unit, on two lines. */
 export const TYPE_SCOPE = 'types';
 
-const BRACKETED_UNIT_PATTERN = /^([^([]+)[([]([^)\]]+)[)\]](.*)$/;
+const BRACKETED_UNIT_PATTERN = /^([^([（]+)[([（]([^)\]）]+)[)\]）](.*)$/;
 const TRIAL_PATTERN = /(?:^|[\s,-]+)(?:(?:trial|attempt|try|run|t|#) ?)?[1-9]$/i;
 const NAMED_TRIAL_PATTERN = /(trial|attempt|try|#) ?[1-9]\b/i;
 

@@ -1,5 +1,6 @@
 import { formatDate } from '../../../utils/dates';
 import { formatValue } from '../../../utils/numberFormatting';
+import { parseValue } from '../../../utils/numberParsing';
 import { describeSecondLook, findSecondLooks } from '../../../utils/secondLooks';
 import { DURATION_UNIT } from '../../assessments/assessmentTypeSchema';
 import { getTypeIdentity } from '../../assessments/assessmentTypesRepository';
@@ -87,6 +88,21 @@ function compareWithStored(entries, storedResults) {
   }
 }
 
+/** A spreadsheet shortens 9.10 to 9.1, which is doubtful unless another cell has kept its zero. */
+function questionShortenedLevels(entries) {
+  if (entries.some(({ valueText }) => /[.,]10$/.test(valueText))) {
+    return;
+  }
+  for (const entry of entries.filter(({ valueText }) => /^\d+[.,]1$/.test(valueText))) {
+    const { value, definition, valueText } = entry;
+    const { value: suggestedValue } = parseValue(`${valueText}0`, definition);
+    if (suggestedValue) {
+      const message = `Is this shuttle 1 or 10? A spreadsheet shortens ${valueText}0 to ${valueText}.`;
+      entry.look = { value, definition, suggestedValue, message };
+    }
+  }
+}
+
 function askAboutRival({ name, definition, date, value, rival }, ask) {
   const answer = ask({
     key: 'rivalResults',
@@ -114,13 +130,7 @@ function addResult(plan, entry, { context, choices, reader, ask }) {
   const key = `${row.number} ${column.index}`;
   const value = look ? resolveSecondLook({ ...look, key }, choices) : entry.value;
   if (look) {
-    plan.secondLooks.push({
-      ...look,
-      key,
-      name,
-      detail: formatDate(date),
-      message: describeSecondLook(look),
-    });
+    plan.secondLooks.push({ ...look, key, name, detail: formatDate(date) });
   }
   if (value === null || value === rival?.value) {
     return;
@@ -173,7 +183,15 @@ export async function planAssessments(rows, input) {
       parseValueCell(file.normalizeNumber(valueText), notation, { unit, isExport: table.isExport }),
     );
     if (typeof value === 'number') {
-      entries.push({ row, column, player: players.getPlayer(reference), definition, date, value });
+      entries.push({
+        row,
+        column,
+        player: players.getPlayer(reference),
+        definition,
+        date,
+        value,
+        valueText,
+      });
       appendToGroup(entriesByPlayer, entries.at(-1).player, entries.at(-1));
       appendToGroup(entriesByDay, `${definition.id} ${date}`, entries.at(-1));
     }
@@ -191,8 +209,15 @@ export async function planAssessments(rows, input) {
       definition: entry.definition,
       previousValue: entry.previousValue,
     }));
-    findSecondLooks(comparisons).forEach(({ entry, ...look }) => Object.assign(entry, { look }));
+    for (const { entry, ...look } of findSecondLooks(comparisons)) {
+      entry.look = { ...look, message: describeSecondLook(look) };
+    }
   });
+  if (!table.isExport) {
+    questionShortenedLevels(
+      entries.filter(({ definition }) => definition.notation === 'levelShuttle'),
+    );
+  }
   const plan = {
     newResults: [],
     corrections: [],

@@ -1,22 +1,16 @@
 import { indexById } from '../../../utils/collections';
-import { describeSecondLook, findSecondLooks } from '../../../utils/secondLooks';
+import { getDayNumber } from '../../../utils/dates';
 import { formatGameId } from '../../export/exportedIds';
-import { findGameErrors } from '../../games/findGameErrors';
-import { findBlankWholes, findDerivedMismatches } from '../../sports/lineChecks';
-import { askAboutOlderFile, resolveSecondLook } from './choices';
+import { checkGame, resolveUnusualValues } from './checkGame';
+import { askAboutOlderFile } from './choices';
+import { normalizeGameId } from './createGameIndex';
 import { createLineReader } from './createLineReader';
 import { createPlayerReader } from './createPlayerReader';
 import { defineStats } from './defineStats';
-import { describeGame, matchGames, normalizeGameId } from './matchGames';
+import { describeGame, matchGames } from './matchGames';
 import { matchPlayers } from './matchPlayers';
 import { readGames } from './readGames';
-import {
-  applyChanges,
-  expandLines,
-  listChanges,
-  listReplacements,
-  summarizeChanges,
-} from './reviseGame';
+import { applyChanges, listChanges, listReplacements, summarizeChanges } from './reviseGame';
 
 // Checking a game costs about as much as reading this many rows, besides its own.
 const ROWS_PER_CHECK = 10;
@@ -52,39 +46,6 @@ function indexLines({ fileLines, storedGame }, players, { table, reader }) {
   return { lines, rowByPlayerId };
 }
 
-/** Returns `{playerId, definition, value, suggestedValue, message}` for the doubtful new values. */
-function findUnusualValues(lines, storedLines, { league, statById, statColumns }) {
-  const entries = expandLines({ lines }).statValues.map(({ playerId, statId, value }) => ({
-    playerId,
-    value,
-    definition: statById.get(statId),
-  }));
-  const looks = findSecondLooks(entries, { isGame: true })
-    .filter(
-      ({ playerId, definition, value }) => storedLines?.get(playerId)?.[definition.id] !== value,
-    )
-    .map(look => ({ ...look, message: describeSecondLook(look) }));
-  for (const [playerId, values] of lines) {
-    const storedLine = storedLines?.get(playerId) ?? {};
-    if (Object.keys(values).some(statId => values[statId] !== storedLine[statId])) {
-      const line = { ...storedLine, ...values };
-      const findings = [...findBlankWholes(league, line), ...findDerivedMismatches(league, line)];
-      for (const { statId, value, message } of findings.filter(finding =>
-        statColumns.some(({ stat }) => stat.id === finding.statId),
-      )) {
-        looks.push({
-          playerId,
-          definition: statById.get(statId),
-          value: line[statId] ?? null,
-          suggestedValue: value,
-          message,
-        });
-      }
-    }
-  }
-  return looks;
-}
-
 /** A file is older if it is an earlier export, or says just what an earlier revision said. */
 function isOlderThanStored(game, { league, reader }) {
   const { versions, updatedAt } = game.storedGame;
@@ -104,76 +65,25 @@ function needsSourceId({ gameId, fields, storedGame }, league) {
   );
 }
 
-/** An export can hold a game from before the app checked a rule, which must still be able to move. */
-function askAboutBrokenRules(message, ask) {
-  const answer = ask({
-    key: 'brokenRules',
-    text: `Some figures in this export don’t add up. ${message}. What should happen to them?`,
-    options: [
-      {
-        value: 'keep',
-        title: 'Import them as they are',
-        detail: 'Analysis lists them for you to fix',
-      },
-      { value: 'report', title: 'List them as bad rows' },
-    ],
-  });
-  return answer === 'report';
-}
-
-/** Reports what the game editor would refuse in `version`, which `game` would become. */
-function checkGame(game, version, { table, league, statColumns, reader, ask }) {
-  const current = game.storedGame && expandLines(game.storedGame.versions[0]);
-  for (const { field, playerId, statId, message } of findGameErrors(
-    expandLines(version),
-    league,
-    current,
-  )) {
-    if (field === 'attendeeIds') {
-      reader.reportField(game, 'result', message);
-    } else if (table.isExport && !askAboutBrokenRules(message, ask)) {
-      continue;
-    } else if (field === 'statValues') {
-      const column = statColumns.find(({ stat }) => stat.id === statId);
-      reader.reportCell(game.rowByPlayerId.get(playerId) ?? game, column, message);
-    } else {
-      reader.reportField(game, field, message);
-    }
-  }
-}
-
 /** Adds `game`, with its `lines`, to `plan` as a new, a revised or an unchanged one. */
 function addGame(plan, game, input) {
-  const { league, reader, playerById, choices } = input;
-  const { storedGame, lines, rowByPlayerId } = game;
+  const { league, reader, ask } = input;
+  const { storedGame, lines } = game;
   const current = storedGame?.versions[0];
   if (
     current &&
     listChanges(current, game, league).length > 0 &&
     isOlderThanStored(game, input) &&
-    !input.usesOlderFile()
+    !askAboutOlderFile(ask)
   ) {
     reader.skipRows(game.rows, 'Older than the game on this phone');
     return;
   }
 
   const title = `vs ${describeGame(current ?? game.fields)}`;
-  const looks = findUnusualValues(lines, current?.lines, input);
-  for (const look of new Map(
-    looks.map(other => [`${other.playerId} ${other.definition.id}`, other]),
-  ).values()) {
-    const { playerId, definition } = look;
-    const key = `${rowByPlayerId.get(playerId).number} ${definition.name}`;
-    plan.secondLooks.push({
-      ...look,
-      key,
-      name: `${playerById.get(playerId).name}, ${definition.name}`,
-      detail: title,
-    });
-    const value = resolveSecondLook({ ...look, key }, choices);
-    delete lines.get(playerId)[definition.id];
-    Object.assign(lines.get(playerId), value === null ? {} : { [definition.id]: value });
-  }
+  plan.secondLooks.push(
+    ...resolveUnusualValues(game, input).map(look => ({ ...look, detail: title })),
+  );
 
   const changes = current && listChanges(current, game, league);
   if (storedGame && needsSourceId(game, league)) {
@@ -246,7 +156,6 @@ export async function planGames(rows, input) {
     statById: indexById(league.stats),
     playerById: indexById([...context.players, ...players.newPlayers]),
     writtenStatIds: new Set(),
-    usesOlderFile: () => askAboutOlderFile(input.ask),
   };
   await forEachRow(
     games,
@@ -258,7 +167,10 @@ export async function planGames(rows, input) {
     ...plan,
     // Ids put the games of one day in order.
     newGames: plan.newGames
-      .sort((left, right) => left.dayOrder - right.dayOrder)
+      .sort(
+        (left, right) =>
+          getDayNumber(left.date) - getDayNumber(right.date) || left.dayOrder - right.dayOrder,
+      )
       .map((game, index) => ({ ...game, id: context.nextIds.Game + index })),
     players,
     warnings,

@@ -41,7 +41,7 @@ const EMPTY_PLAN = {
 
 async function planRoster(rows, input) {
   const playerReader = createPlayerReader(input.reader);
-  await input.forEachRow(rows, playerReader.readPlayer);
+  await input.forEachRow(rows, playerReader.readSheetPlayer);
   return { players: await matchPlayers(playerReader.references, input) };
 }
 

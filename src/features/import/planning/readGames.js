@@ -8,7 +8,7 @@ import { getCellText, validateInput } from '../reading/createRowReader';
 import { parseMarkCell } from '../reading/listCells';
 import { isBlankNumber } from '../reading/numberCells';
 import { GAME_KEY_FIELDS, OUTCOME_CELL_FIELDS } from '../reading/prepareRows';
-import { isUnplayedText, OURS_FIRST, THEIRS_FIRST } from '../reading/scoreCells';
+import { isUnplayedText, mentionsForfeit, OURS_FIRST, THEIRS_FIRST } from '../reading/scoreCells';
 import { createDateParsers, createNumberNormalizer } from './askFormats';
 import { ATTENDANCE } from './choices';
 import { askTeam, createOutcomeReader } from './createOutcomeReader';
@@ -61,7 +61,10 @@ function findSkipReason(game, { columns, reader, clock }, parseAnyDate) {
   if (outcomeTexts.length > 0) {
     return outcomeTexts.every(isUnplayedText) ? 'Not played' : null;
   }
-  if (game.rows.some(row => reader.getText(row, 'player') !== '')) {
+  if (
+    mentionsForfeit(getText('notes')) ||
+    game.rows.some(row => reader.getText(row, 'player') !== '')
+  ) {
     return null;
   }
   if (

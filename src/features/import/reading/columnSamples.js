@@ -4,20 +4,21 @@ import { isBlankNumber } from './numberCells';
 import { parseOutcomeCell } from './scoreCells';
 
 const MAX_SAMPLE_COUNT = 30;
+const SAMPLED_ROW_COUNT = 2000;
 const NUMBER_LIKE_PATTERN = /^[#\d.,-]/;
 const ROW_LABEL_PATTERN =
   /^(#|no\.?|num(ber)?|row|id|age|dob|phone|week|round number|(batting )?order)$/i;
 
-/** Returns the first distinct texts of the column at `index`. */
+/** Returns the first distinct texts of the column at `index`, however far down they start. */
 export function listSamples(rows, index) {
-  const texts = new Set();
-  for (let rowIndex = 0; rowIndex < rows.length && texts.size < MAX_SAMPLE_COUNT; rowIndex += 1) {
-    const text = rows[rowIndex].cells[index];
-    if (text) {
-      texts.add(text);
-    }
-  }
-  return [...texts];
+  const firstIndex = Math.max(
+    0,
+    rows.findIndex(({ cells }) => cells[index]),
+  );
+  const texts = rows
+    .slice(firstIndex, firstIndex + SAMPLED_ROW_COUNT)
+    .map(({ cells }) => cells[index]);
+  return [...new Set(texts.filter(Boolean))].slice(0, MAX_SAMPLE_COUNT);
 }
 
 export function hasNumbers({ samples }) {

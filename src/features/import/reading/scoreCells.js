@@ -16,6 +16,8 @@ const INCOMPLETE_PAIR_PATTERN = /[\d?]+ ?[-–—:] ?\?+|\?+ ?[-–—:] ?\d+/;
 const SHOOTOUT_PATTERN = /(?<=\d ?[-–—:] ?\d+\)?)[ ,]*[(,[ ][^\d]*\d+ ?[-–—:] ?\d+.*$/;
 const SHOOTOUT_WORD_PATTERN = /pen|pk|shoot|\bp?so\b|\bp\b|^[^a-z]*$/i;
 const FORFEIT_PATTERN = /(\b(by|on|via) )?\b(forfeit(ed|ure)?|walk ?-?over|w\/o|default(ed)?)\b/i;
+// In a sentence, "default" and "w/o" usually mean something else.
+const FORFEIT_NOTE_PATTERN = /\b(forfeit|walk ?-?over|by default|defaulted)|^(default|w\/o)$/i;
 const FORFEIT_CODE_PATTERN = /\b(f|ff|fft|wo)\b/i;
 // Brackets and commas, the marks for overtime and extra time, and a margin: "by 5 wickets".
 const DECORATION_PATTERN = /[(),[\]-]|\b\d?(ot|aet)\b|\bby \d+ \w+/gi;
@@ -26,8 +28,9 @@ export function isUnplayedText(text) {
   return UNPLAYED_PATTERN.test(text);
 }
 
-export function mentionsForfeit(text) {
-  return FORFEIT_PATTERN.test(text);
+/** Tells whether a game's `notes` say that it was forfeited. */
+export function mentionsForfeit(notes) {
+  return FORFEIT_NOTE_PATTERN.test(notes);
 }
 
 function findPair(text) {
