@@ -30,6 +30,12 @@ describe('a file with several seasons', () => {
     expect(await listImportedGames(services, leagueId)).toMatchObject([{ opponent: 'C' }]);
   });
 
+  test('does not drop the second year of the league’s season unasked', async () => {
+    const lines = [LINES[0], '2026,2026-09-06,C,W,Sam,3', '2027,2027-01-03,D,W,Sam,1'];
+
+    await expect(importLines(services, lines, { leagueId })).rejects.toThrow('cover 2 seasons');
+  });
+
   test('warns when the chosen season is not the league’s', async () => {
     const { warnings } = await planLines(services, LINES, {
       leagueId,

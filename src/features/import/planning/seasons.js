@@ -18,8 +18,10 @@ function formatLabel({ name, season }) {
 function fitsLeague({ name, season }, league) {
   const fitsText = (text, ...leagueTexts) =>
     text === '' || leagueTexts.some(other => isSameName(text, other));
-  const seasonStart = league.season.split(/[/–-]/)[0];
-  return fitsText(name, league.name) && fitsText(season, league.season, seasonStart, league.name);
+  // Either year of "2026/27" is that season.
+  const startYear = /^(\d{4})[/–-]\d/.exec(league.season)?.[1];
+  const years = startYear ? [startYear, String(Number(startYear) + 1)] : [];
+  return fitsText(name, league.name) && fitsText(season, league.season, league.name, ...years);
 }
 
 /**
