@@ -1,10 +1,12 @@
 import { seedSampleData } from './sample/seedSampleData';
+import { seedEverySport } from './seedEverySport';
 import { seedLongNames } from './seedLongNames';
 import { DATASET_SIZES, seedSizedData } from './seedSizedData';
 
 /** Each function fills a freshly prepared database. The preview selects one with `?data=`. */
 export const DATASET_SEEDERS = {
   empty: async () => {},
+  everySport: seedEverySport,
   sample: seedSampleData,
   longNames: seedLongNames,
   usual: services => seedSizedData(services, DATASET_SIZES.usual),

@@ -50,6 +50,7 @@ export const WRITE_CASES = [
   ['deleteResult', () => id],
   ['deleteTestingDay', async services => (await selectTestingDates(services))[0]],
   ['dismissBackupReminder', () => undefined],
+  ['enableTrackedStats', () => id],
   createImportCase(['Date,Opponent,Result,Attendees', '2027-01-03,Oakfield,W,Noah']),
   createImportCase(['Date,Opponent,Player,Goals', '2027-01-11,Rovers,Noah,2']),
   createImportCase(['Player,Date,Assessment,Unit,Value', 'Noah,2027-01-03,Squat,kg,80']),

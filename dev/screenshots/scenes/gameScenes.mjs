@@ -12,31 +12,19 @@ async function openLastGame(preview, leagueId) {
 async function editLastGame(preview, leagueId) {
   await openLastGame(preview, leagueId);
   await preview.press('Edit game');
-  await preview.waitForText('Count live');
+  await preview.waitForText('Score live');
 }
 
 async function startGame(preview, leagueId) {
   await preview.navigate('LeagueDetail', { leagueId });
   await preview.press('Record a game');
-  await preview.waitForText('Count live');
+  await preview.waitForText('Score live');
 }
 
 async function startLineup(preview, leagueId) {
   await startGame(preview, leagueId);
   await preview.page.getByRole('radio').first().click();
   await preview.press('Same as last game');
-}
-
-async function countTaps(preview, leagueId) {
-  await startLineup(preview, leagueId);
-  await preview.press('Count live', 'tab');
-  await preview.press('Add one to our score');
-  for (const index of [0, 1, 1]) {
-    await preview.page
-      .getByRole('button', { name: /, now / })
-      .nth(index)
-      .click();
-  }
 }
 
 async function leaveDraft(preview) {
@@ -127,7 +115,6 @@ const longNameScenes = [
     height: 1100,
     open: defineSteps(startGame, LONG_NAME_LEAGUE_IDS.empty, 'Save game'),
   },
-  { name: 'games-live-long', open: defineSteps(countTaps, LONG_NAME_LEAGUE_IDS.basketball) },
 ].map(scene => ({ ...scene, dataset: 'longNames' }));
 
 export const scenes = [
@@ -225,15 +212,6 @@ export const scenes = [
       await editLastGame(preview, soccer);
       await preview.injectFailure('database', 'executeTransaction');
       await preview.press('Save game');
-    },
-  },
-  { name: 'games-live', open: defineSteps(countTaps, soccer) },
-  { name: 'games-live-many-stats', open: defineSteps(countTaps, basketball) },
-  {
-    name: 'games-live-no-players',
-    async open(preview) {
-      await startGame(preview, soccer);
-      await preview.press('Count live', 'tab');
     },
   },
 ];

@@ -12,6 +12,14 @@ function listCells({ leagueId, content }) {
     });
 }
 
+/** Returns `{leagueId, playerId}` for each play of a game draft, and for each of its follow-ups. */
+function listPlayParts({ leagueId, content }) {
+  return (content.playLog?.events ?? [])
+    .flatMap(event => event.parts ?? [])
+    .filter(part => part.playerId !== null)
+    .map(({ playerId }) => ({ leagueId, playerId }));
+}
+
 /**
  * Returns `{leagueId, playerId, statId}` for each value typed in a game draft, and
  * `{playerId, typeId}` for each in the testing-day draft.
@@ -21,7 +29,7 @@ export async function selectDraftCells(services) {
 }
 
 /**
- * Returns the `valueCount` of the draft cells that match `filter`, one of `{leagueId}`,
+ * Returns the `valueCount` and `playCount` of the drafts that match `filter`, one of `{leagueId}`,
  * `{playerId}`, `{statId}` and `{typeId}`, and for a league its `draftCount`.
  */
 export async function selectDraftUsage(services, filter) {
@@ -30,5 +38,6 @@ export async function selectDraftUsage(services, filter) {
   return {
     draftCount: drafts.filter(draft => draft.leagueId === filter.leagueId).length,
     valueCount: drafts.flatMap(listCells).filter(cell => cell[name] === id).length,
+    playCount: drafts.flatMap(listPlayParts).filter(part => part[name] === id).length,
   };
 }

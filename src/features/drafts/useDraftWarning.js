@@ -1,8 +1,9 @@
 import { formatCount } from '../../utils/text';
 import { useLazyGetDraftUsageQuery } from './draftsApi';
 
-function describeLoss({ draftCount, valueCount }) {
-  const values = formatCount(valueCount, 'value');
+function describeLoss({ draftCount, valueCount, playCount }) {
+  const plays = playCount > 0 ? ` and ${formatCount(playCount, 'play')}` : '';
+  const values = `${formatCount(valueCount, 'value')}${plays}`;
   if (draftCount > 0) {
     const drafts = formatCount(draftCount, 'unsaved game draft');
     return valueCount > 0 ? `You will lose ${drafts} with ${values}.` : `You will lose ${drafts}.`;

@@ -4,6 +4,7 @@ import { selectEditorData } from './editor/editorRepository';
 import { deleteGame, restoreDeletedGame } from './gameDeletion';
 import { selectGameDetail } from './gameDetailRepository';
 import { orderGames, saveGame, selectGame, selectGames } from './gamesRepository';
+import { enableTrackedStats } from './live/trackingRepository';
 import { restoreRevision, selectRevision } from './revisionsRepository';
 
 const { DRAFTS, GAMES, LEAGUES, PLAYERS, SPORTS } = CacheTag;
@@ -17,6 +18,7 @@ export const gamesApi = baseApi.injectEndpoints({
     getGameEditorData: defineQuery(builder, selectEditorData, [GAMES, LEAGUES, PLAYERS, SPORTS]),
     getRevision: defineQuery(builder, selectRevision, [GAMES, LEAGUES, PLAYERS, SPORTS]),
     saveGame: defineMutation(builder, saveGame, [DRAFTS, GAMES, PLAYERS]),
+    enableTrackedStats: defineMutation(builder, enableTrackedStats, [LEAGUES]),
     orderGames: defineMutation(builder, orderGames, [GAMES]),
     restoreRevision: defineMutation(builder, restoreRevision, [GAMES, PLAYERS]),
     deleteGame: defineMutation(builder, deleteGame, [DRAFTS, GAMES]),
@@ -26,6 +28,7 @@ export const gamesApi = baseApi.injectEndpoints({
 
 export const {
   useDeleteGameMutation,
+  useEnableTrackedStatsMutation,
   useGetGameDetailQuery,
   useGetGameEditorDataQuery,
   useGetGamesQuery,

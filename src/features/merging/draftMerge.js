@@ -1,4 +1,5 @@
 import { indexById } from '../../utils/collections';
+import { listLogPlayerIds, mapLogPlayerIds } from '../games/live/log/logPlayers';
 import { isConflict, pickValue } from './mergeValues';
 
 // A game draft has a league. Each cell key is a player's id, "_", and the rest of its address.
@@ -29,7 +30,11 @@ function listRemovedCells(draft, { keptId, removedId }) {
 }
 
 export function hasRemovedPlayer(draft, merge) {
-  const playerIds = draft.content[getFieldNames(draft).idsField] ?? [];
+  const { playLog } = draft.content;
+  const playerIds = [
+    ...(draft.content[getFieldNames(draft).idsField] ?? []),
+    ...(playLog ? listLogPlayerIds(playLog) : []),
+  ];
   return playerIds.includes(merge.removedId) || listRemovedCells(draft, merge).length > 0;
 }
 
@@ -70,10 +75,9 @@ function mergeStoredDay({ date, results }, { keptId, removedId }) {
 
 function mergeDraftContent(draft, merge) {
   const { idsField, textsField } = getFieldNames(draft);
-  const playerIds = (draft.content[idsField] ?? []).map(id =>
-    id === merge.removedId ? merge.keptId : id,
-  );
-  const { storedDay } = draft.content;
+  const mapId = id => (id === merge.removedId ? merge.keptId : id);
+  const playerIds = (draft.content[idsField] ?? []).map(mapId);
+  const { playLog, storedDay } = draft.content;
   const texts = { ...draft.content[textsField] };
   for (const { key, keptKey, removedKey, keptText, removedText } of listRemovedCells(
     draft,
@@ -86,6 +90,7 @@ function mergeDraftContent(draft, merge) {
     ...draft.content,
     [idsField]: [...new Set(playerIds)],
     [textsField]: texts,
+    ...(playLog && { playLog: mapLogPlayerIds(playLog, mapId) }),
     ...(storedDay && { storedDay: mergeStoredDay(storedDay, merge) }),
   };
 }

@@ -1,5 +1,6 @@
 import { sumTerms } from './lineValues';
-import { getSportTemplate } from './sportTemplates';
+import { getSportTemplate, getStatTemplate } from './sportTemplates';
+import { findStatByText } from './statSchema';
 
 const OTHER_GROUP = 'More';
 
@@ -78,10 +79,14 @@ function resolvePlays(league, templatePlays) {
     .filter(play => play.effects.length > 0);
 }
 
-/** Returns a +1 play for each enabled count that is not in `coveredStatIds` or a sum of others. */
+/**
+ * Returns a +1 play for each enabled count that is not in `coveredStatIds`, a sum of others, or an
+ * amount such as yards, which is typed in the grid.
+ */
 function listPlainPlays(league, coveredStatIds, group) {
   return league.enabledStats
     .filter(stat => stat.valueType === 'count' && !coveredStatIds.includes(stat.id))
+    .filter(stat => !getStatTemplate(stat.key)?.isAmount)
     .filter(stat => !league.derivedStats.some(({ statId }) => statId === stat.id))
     .map(stat =>
       createPlay(league, withWholes(league, { [stat.id]: 1 }), {
@@ -110,26 +115,44 @@ export function listScoreSteps(league) {
     .map(points => ({ key: `+${points}`, label: `+${points}`, points, keeperEffects: [] }));
 }
 
+function getKeeper(league, label) {
+  const concededStatIds = listScoreSteps(league).flatMap(step =>
+    step.keeperEffects.map(effect => effect.statId),
+  );
+  const role = league.roles.find(({ statIds }) => statIds.includes(concededStatIds[0]));
+  return role ? { label, concededStatIds, roleStatIds: role.statIds } : null;
+}
+
+/** A league can have its own "Minutes" from before the template had one. */
+function findTrackedStat(league, statKey) {
+  const stat = findStatByKey(league, statKey);
+  return stat.isEnabled ? stat : (findStatByText(league.enabledStats, 'name', stat.name) ?? stat);
+}
+
 /**
- * Returns `{periods, keeperLabel, substitutions}`. `periods` is `{name, count, minutes}` or null,
- * with null minutes when there is no clock. `substitutions` is null or has `playersOn` and the
- * stats that tracking them fills, enabled or not: `timeStat`, `scoredStat` and `concededStat`.
+ * Returns `{periods, keeper, substitutions}`, each null where the league has none.
+ * - `periods` is `{name, count, minutes}`, with null minutes when there is no clock.
+ * - `keeper` has a `label`, the `concededStatIds` that the opponent's score adds to, and the
+ *   `roleStatIds` that only a keeper has.
+ * - `substitutions` has `playersOn` and the stats that tracking them fills, enabled or not:
+ *   `timeStat`, `scoredStat` and `concededStat`.
  */
 export function getGameFormat(league) {
   const { periods, keeperLabel, substitutions } = getSportTemplate(league.sport.key).liveScoring;
   return {
     periods,
-    keeperLabel,
+    keeper: getKeeper(league, keeperLabel),
     substitutions: substitutions && {
       playersOn: substitutions.playersOn,
-      timeStat: findStatByKey(league, substitutions.timeKey),
-      scoredStat: findStatByKey(league, substitutions.scoredKey),
-      concededStat: findStatByKey(league, substitutions.concededKey),
+      timeStat: findTrackedStat(league, substitutions.timeKey),
+      scoredStat: findTrackedStat(league, substitutions.scoredKey),
+      concededStat: findTrackedStat(league, substitutions.concededKey),
     },
   };
 }
 
-function listTrackedStatIds(league) {
+/** Returns the ids of the stats that tracking substitutions fills. */
+export function listTrackedStatIds(league) {
   const { substitutions } = getGameFormat(league);
   return substitutions
     ? [substitutions.timeStat, substitutions.scoredStat, substitutions.concededStat].map(

@@ -96,6 +96,12 @@ test('the stats that substitutions fill have no play', () => {
   ).toEqual([]);
 });
 
+test('an amount such as yards has no +1 play', () => {
+  const league = buildLeagueModel('americanFootball', ['rushingYards']);
+
+  expect(listPlays(league)).toEqual([]);
+});
+
 test('a sport with only measurements has no play', () => {
   expect(listPlays(buildLeagueModel('triathlon'))).toEqual([]);
 });

@@ -32,13 +32,14 @@ function StatsSection({ grid }) {
 }
 
 /** Every field of the game. `attendance` is the AttendanceField. */
-export function DetailsView({ form, league, suggestedGames, grid, attendance }) {
+export function DetailsView({ form, league, suggestedGames, grid, attendance, isGridFirst }) {
   const { control } = form;
   const isForfeit = useWatch({ control, name: 'isForfeit' });
 
   // Focus events bubble: an input outside the grid takes the keyboard, and so hides the grid's bar.
   return (
     <>
+      {!isForfeit && isGridFirst && <StatsSection grid={grid} />}
       <View onFocus={grid.clearFocus} style={styles.fields}>
         <SuggestedTextField form={form} name="opponent" label="Opponent" games={suggestedGames} />
         <DateField control={control} name="date" />
@@ -63,7 +64,7 @@ export function DetailsView({ form, league, suggestedGames, grid, attendance }) 
       {!isForfeit && (
         <>
           {attendance}
-          <StatsSection grid={grid} />
+          {!isGridFirst && <StatsSection grid={grid} />}
         </>
       )}
       <View onFocus={grid.clearFocus}>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Banner } from '../../../components/Banner';
 import { FormScreen } from '../../../components/form/FormScreen';
@@ -6,9 +6,10 @@ import { NumberGridBar } from '../../../components/numberGrid/NumberGridBar';
 import { joinDetails } from '../../../utils/text';
 import { DraftFailureBanner } from '../../drafts/components/DraftFailureBanner';
 import { DraftLeaveGuard } from '../../drafts/components/DraftLeaveGuard';
-import { LiveCountView } from '../liveCount/LiveCountView';
-import { RecentTaps } from '../liveCount/RecentTaps';
-import { useLiveCount } from '../liveCount/useLiveCount';
+import { LiveScreen } from '../live/LiveScreen';
+import { isClockRunning, stopClock } from '../live/log/gameClock';
+import { isLogStarted } from '../live/log/playLog';
+import { hasLiveScoring } from '../live/useLiveGame';
 import { AttendanceField } from './AttendanceField';
 import { ConflictScreen } from './ConflictScreen';
 import { DeleteGameButton } from './DeleteGameButton';
@@ -21,27 +22,42 @@ import { ViewSwitch } from './ViewSwitch';
 export function GameEditor({ data }) {
   const { league, game, suggestedGames, previousAttendeeIds } = data;
   const gameForm = useGameForm(data);
-  const { form, formSave, grid, players, attendees, autosave, rebase, resumedDraft } = gameForm;
-  const [view, setView] = useState('details');
+  const { form, formSave, grid, players, autosave, rebase, resumedDraft, changeLog } = gameForm;
+  const [view, setView] = useState(() =>
+    isLogStarted(form.getValues('playLog')) ? 'live' : 'details',
+  );
   const isForfeit = useWatch({ control: form.control, name: 'isForfeit' });
-  const liveCount = useLiveCount(form, grid);
+  const canScoreLive = useMemo(() => hasLiveScoring(league), [league]) && !isForfeit;
   const isLive = view === 'live';
-  // A second look can send the user to a cell, and a forfeit has nothing to count.
-  if (isLive && (grid.focusedCell || isForfeit)) {
+  // A second look can send the user to a cell.
+  if (isLive && (grid.focusedCell || !canScoreLive)) {
     setView('details');
   }
 
   function changeView(nextView) {
     grid.clearFocus();
-    liveCount.clearTaps();
+    form.clearErrors(['ourScore', 'theirScore', 'result']);
     setView(nextView);
   }
 
+  /** A running clock's latest minutes reach the cells only with a change of the log. */
+  function updateMinutes(transform) {
+    if (isClockRunning(form.getValues('playLog').clock)) {
+      changeLog(transform);
+    }
+  }
+
+  function openBoxScore() {
+    updateMinutes(log => log);
+    changeView('boxScore');
+  }
+
   async function submitForm() {
+    updateMinutes(stopClock);
     if (!(await rebase.checkForRevision())) {
       return;
     }
-    // Only the details view shows every field that can be invalid.
+    // The live screen shows none of the fields that can be invalid.
     if (isLive && !gameForm.isValid()) {
       changeView('details');
     }
@@ -67,53 +83,55 @@ export function GameEditor({ data }) {
     />
   );
 
-  // The key resets the scroll offset when the view changes.
+  if (isLive) {
+    return (
+      <>
+        <DraftLeaveGuard form={form} autosave={autosave} />
+        <LiveScreen
+          league={league}
+          gameForm={gameForm}
+          attendance={attendance}
+          onSave={submitForm}
+          onOpenBoxScore={openBoxScore}
+        />
+      </>
+    );
+  }
+
   return (
     <FormScreen
-      key={view}
       title={game ? 'Edit game' : 'Record a game'}
       subtitle={joinDetails(league.name, autosave.isDraftStored && 'draft kept')}
       actions={game && <DeleteGameButton game={game} autosave={autosave} />}
       formSave={{ ...formSave, submitForm }}
       saveLabel="Save game"
-      toolbar={!isForfeit && <ViewSwitch view={view} onChange={changeView} />}
+      toolbar={canScoreLive && <ViewSwitch onChange={changeView} />}
       accessory={
         <>
           {!formSave.errorMessage && <DraftFailureBanner autosave={autosave} />}
-          {isLive ? <RecentTaps liveCount={liveCount} /> : <NumberGridBar grid={grid} />}
+          <NumberGridBar grid={grid} />
         </>
       }
     >
       <DraftLeaveGuard form={form} autosave={autosave} />
-      {isLive ? (
-        <LiveCountView
-          form={form}
-          league={league}
-          attendees={attendees}
-          liveCount={liveCount}
-          attendance={attendance}
-        />
-      ) : (
-        <>
-          {resumedDraft && (
-            <ResumedDraftNotice draft={resumedDraft} onDiscard={gameForm.discardResumedDraft} />
-          )}
-          {rebase.isMerged && (
-            <Banner
-              icon="source-merge"
-              title="This game changed after you started editing it."
-              message="Those changes are included here, with yours."
-            />
-          )}
-          <DetailsView
-            form={form}
-            league={league}
-            suggestedGames={suggestedGames}
-            grid={grid}
-            attendance={attendance}
-          />
-        </>
+      {resumedDraft && (
+        <ResumedDraftNotice draft={resumedDraft} onDiscard={gameForm.discardResumedDraft} />
       )}
+      {rebase.isMerged && (
+        <Banner
+          icon="source-merge"
+          title="This game changed after you started editing it."
+          message="Those changes are included here, with yours."
+        />
+      )}
+      <DetailsView
+        form={form}
+        league={league}
+        suggestedGames={suggestedGames}
+        grid={grid}
+        attendance={attendance}
+        isGridFirst={view === 'boxScore'}
+      />
     </FormScreen>
   );
 }

@@ -5,15 +5,15 @@ import { SCREEN_GUTTER, spacing } from '../../../theme';
 
 const VIEW_OPTIONS = [
   { value: 'details', label: 'Details' },
-  { value: 'live', label: 'Count live' },
+  { value: 'live', label: 'Score live' },
 ];
 
 /** Hidden while the keyboard is open, when a small phone needs its height for the grid. */
-export function ViewSwitch({ view, onChange }) {
+export function ViewSwitch({ onChange }) {
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   return isKeyboardVisible ? null : (
     <View style={styles.toolbar}>
-      <SegmentedControl options={VIEW_OPTIONS} value={view} onChange={onChange} />
+      <SegmentedControl options={VIEW_OPTIONS} value="details" onChange={onChange} />
     </View>
   );
 }

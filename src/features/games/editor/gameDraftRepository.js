@@ -4,6 +4,7 @@ import { resumeCellTexts } from '../../drafts/resumeCellTexts';
 import { convertSnapshotToGame } from '../gameSnapshot';
 import { selectPlayerNames } from '../gamesRepository';
 import { getGameDraftKey } from '../getGameDraftKey';
+import { mapLogPlayerIds } from '../live/log/logPlayers';
 import { selectRevisionRange } from '../revisionsRepository';
 import { BLANK_GAME_VALUES, getCellPlayerId, listPlayerIds } from './gameFormValues';
 
@@ -30,6 +31,7 @@ async function omitDeletedPlayers(services, values) {
     ...values,
     attendeeIds: values.attendeeIds.filter(id => playersById.has(id)),
     cells: Object.fromEntries(cellEntries),
+    playLog: mapLogPlayerIds(values.playLog, id => (playersById.has(id) ? id : null)),
   };
 }
 

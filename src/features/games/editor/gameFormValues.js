@@ -4,10 +4,13 @@ import { getCellKey, parseCells } from '../../../utils/gridTexts';
 import { formatValueInput } from '../../../utils/numberFormatting';
 import { COUNT_DEFINITION } from '../../../utils/numberParsing';
 import { parseGameFields } from '../gameSchema';
+import { listLogPlayerIds } from '../live/log/logPlayers';
+import { EMPTY_LOG } from '../live/log/playLog';
 
 // The form, and so a game draft, holds the fields of gameSchema and:
 // - `attendeeIds`, which a forfeit keeps but does not save.
 // - `cells` (see gridTexts.js), with the texts of unticked players and disabled stats too.
+// - `playLog` (see playLog.js), whose totals are already in the cells and scores. It is not saved.
 // - `baseRevisions`, the revision that an edit was made on. It is empty for a new game, and lists
 //   every possible one for a format 1 draft, which did not record it.
 
@@ -24,6 +27,7 @@ export const BLANK_GAME_VALUES = {
   notes: '',
   attendeeIds: [],
   cells: {},
+  playLog: EMPTY_LOG,
   baseRevisions: [],
 };
 
@@ -62,6 +66,7 @@ export function convertGameToValues(game, league) {
     notes: game.notes,
     attendeeIds: game.attendeeIds,
     cells: Object.fromEntries(cellEntries),
+    playLog: EMPTY_LOG,
     baseRevisions: [game.revision],
   };
 }
@@ -70,9 +75,10 @@ export function getCellPlayerId(cellKey) {
   return Number.parseInt(cellKey, 10);
 }
 
-/** Returns the ids of the players whom form values tick or have a cell for. */
-export function listPlayerIds({ attendeeIds, cells }) {
-  return [...new Set([...attendeeIds, ...Object.keys(cells).map(getCellPlayerId)])];
+/** Returns the ids of the players whom form values tick, have a cell for or name in a play. */
+export function listPlayerIds({ attendeeIds, cells, playLog }) {
+  const cellPlayerIds = Object.keys(cells).map(getCellPlayerId);
+  return [...new Set([...attendeeIds, ...cellPlayerIds, ...listLogPlayerIds(playLog)])];
 }
 
 /** Returns the rows of gridTexts.js for the players whom the form would save. */

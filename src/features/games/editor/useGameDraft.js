@@ -6,6 +6,7 @@ import { createDiscardDraftDialog } from '../../drafts/components/DraftBanner';
 import { useDraftAutosave } from '../../drafts/useDraftAutosave';
 import { getGameDraftKey } from '../getGameDraftKey';
 import { getGameDraftTitle } from '../getGameDraftTitle';
+import { isLogStarted } from '../live/log/playLog';
 import { BLANK_GAME_VALUES, convertGameToValues, createNewGameValues } from './gameFormValues';
 import { listDifferingParts } from './gameParts';
 
@@ -50,6 +51,9 @@ export function useGameDraft(form, data, getStoredGame) {
 
   // A date alone is no entry of a new game.
   function hasEntry(values) {
+    if (isLogStarted(values.playLog)) {
+      return true;
+    }
     const pristineValues = game
       ? convertGameToValues(getStoredGame(), league)
       : { ...BLANK_GAME_VALUES, date: values.date };

@@ -8,6 +8,7 @@ import { useFormSave } from '../../../hooks/useFormSave';
 import { useServices } from '../../../services/ServicesContext';
 import { computeDerivedValues } from '../../sports/lineValues';
 import { useSaveGameMutation } from '../gamesApi';
+import { useChangeLog } from '../live/useChangeLog';
 import { createGameFormSchema, findConstraintErrors } from './gameFormSchema';
 import { convertGameToValues, convertValuesToGame, createNewGameValues } from './gameFormValues';
 import { useGameDraft } from './useGameDraft';
@@ -55,6 +56,7 @@ export function useGameForm(data) {
   const { getStoredGame } = rebase;
   const { autosave, resumedDraft, startOver } = useGameDraft(form, data, getStoredGame);
   const { players, attendees, resetPlayers } = useOfferedPlayers(form, data);
+  const changeLog = useChangeLog(form, league, players);
   useScoreRevalidation(form);
 
   // The form's own save also produces a new revision, which needs no merge.
@@ -110,6 +112,7 @@ export function useGameForm(data) {
     attendees,
     autosave,
     rebase,
+    changeLog,
     resumedDraft,
     discardResumedDraft,
     isValid: () => createSchema().isValidSync(form.getValues()),

@@ -16,6 +16,7 @@ export const pubSports = [
         key: 'pointsScored',
         code: 'PTS',
         name: 'Points scored',
+        isAmount: true,
         recommended: true,
         isWorkload: true,
       },

@@ -58,7 +58,7 @@ export const racingSports = [
     scoringLabel: 'Meets with points',
     shootOut: { name: 'Tie-break', phrase: 'in a tie-break' },
     stats: [
-      { ...POINTS, isScoring: true },
+      { ...POINTS, isScoring: true, isAmount: true },
       { key: 'eventWins', code: 'WIN', name: 'Event wins', recommended: true },
       { key: 'personalBests', code: 'PB', name: 'Personal bests', recommended: true },
       {
@@ -157,7 +157,14 @@ export const racingSports = [
         notation: 'hours',
         range: [120, 54000],
       },
-      { key: 'distance', code: 'KM', name: 'Distance (km)', isWorkload: true, range: [0, 400] },
+      {
+        key: 'distance',
+        code: 'KM',
+        name: 'Distance (km)',
+        isAmount: true,
+        isWorkload: true,
+        range: [0, 400],
+      },
       {
         key: 'averageSpeed',
         code: 'KPH',
@@ -177,6 +184,7 @@ export const racingSports = [
         key: 'seriesPoints',
         code: 'PTS',
         name: 'Series points',
+        isAmount: true,
         recommended: true,
         isScoring: true,
       },

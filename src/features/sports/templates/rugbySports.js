@@ -143,7 +143,7 @@ export const rugbySports = [
       },
       { ...POINTS, sumOf: { tries: 4, goals: 2, fieldGoals: 1 } },
       { key: 'tryAssists', code: 'TA', name: 'Try assists', recommended: true },
-      { key: 'runMetres', code: 'RM', name: 'Run metres', range: [0, 400] },
+      { key: 'runMetres', code: 'RM', name: 'Run metres', isAmount: true, range: [0, 400] },
       { key: 'lineBreaks', code: 'LB', name: 'Line breaks', recommended: true },
       { key: 'offloads', code: 'OFF', name: 'Offloads' },
       { key: 'tackles', code: 'TKL', name: 'Tackles', recommended: true, range: [0, 75] },

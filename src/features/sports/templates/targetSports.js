@@ -62,7 +62,14 @@ export const targetSports = [
     positions: ['Lead-off', 'Middle', 'Anchor'],
     shootOut: { name: 'Roll-off', phrase: 'in a roll-off' },
     stats: [
-      { key: 'totalPins', code: 'PIN', name: 'Total pins', recommended: true, range: [0, 1800] },
+      {
+        key: 'totalPins',
+        code: 'PIN',
+        name: 'Total pins',
+        isAmount: true,
+        recommended: true,
+        range: [0, 1800],
+      },
       {
         key: 'gamesBowled',
         code: 'GM',

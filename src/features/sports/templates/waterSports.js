@@ -62,7 +62,7 @@ export const waterSports = [
     scoringLabel: 'Meets with points',
     shootOut: { name: 'Swim-off', phrase: 'in a swim-off' },
     stats: [
-      { ...POINTS, isScoring: true },
+      { ...POINTS, isScoring: true, isAmount: true },
       {
         key: 'eventsSwum',
         code: 'EV',

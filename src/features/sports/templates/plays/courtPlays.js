@@ -16,7 +16,7 @@ import {
 
 const FREE_THROWS = [
   { label: 'Made FT', stats: ['freeThrowsMade', 'freeThrowsAttempted'] },
-  { label: 'Missed FT', stats: ['freeThrowsAttempted'] },
+  { label: 'Missed FT', stats: ['freeThrowsAttempted'], isMiss: true },
 ];
 
 export const BASKETBALL_SCORING = {
@@ -29,7 +29,7 @@ export const BASKETBALL_SCORING = {
   ],
   plays: [
     { label: 'Made 2', stats: ['fieldGoalsMade', 'fieldGoalsAttempted'], followUps: [ASSIST] },
-    { label: 'Missed 2', stats: ['fieldGoalsAttempted'] },
+    { label: 'Missed 2', stats: ['fieldGoalsAttempted'], isMiss: true },
     {
       label: 'Made 3',
       stats: [
@@ -40,7 +40,7 @@ export const BASKETBALL_SCORING = {
       ],
       followUps: [ASSIST],
     },
-    { label: 'Missed 3', stats: ['threePointersAttempted', 'fieldGoalsAttempted'] },
+    { label: 'Missed 3', stats: ['threePointersAttempted', 'fieldGoalsAttempted'], isMiss: true },
     ...FREE_THROWS,
     { label: 'Rebound', stats: ['defensiveRebounds'] },
     { label: 'Off. rebound', stats: ['offensiveRebounds'], onlyWith: 'offensiveRebounds' },
@@ -66,13 +66,13 @@ export const BASKETBALL_3X3_SCORING = {
       stats: ['onePointersMade', 'onePointersAttempted'],
       followUps: [KEY_ASSIST],
     },
-    { label: 'Missed 1', stats: ['onePointersAttempted'] },
+    { label: 'Missed 1', stats: ['onePointersAttempted'], isMiss: true },
     {
       label: 'Made 2',
       stats: ['twoPointersMade', 'twoPointersAttempted'],
       followUps: [KEY_ASSIST],
     },
-    { label: 'Missed 2', stats: ['twoPointersAttempted'] },
+    { label: 'Missed 2', stats: ['twoPointersAttempted'], isMiss: true },
     ...FREE_THROWS,
     REBOUND,
     { label: 'Drive', stats: ['drives'] },

@@ -37,7 +37,7 @@ export const CRICKET_SCORING = {
       {
         ...WICKET,
         label: 'Caught',
-        followUps: [{ label: 'Caught by', stats: ['catches'] }],
+        followUps: [{ label: 'Caught by', stats: ['catches'], allowsSamePlayer: true }],
         onlyWith: 'catches',
       },
       {

@@ -1,0 +1,51 @@
+import { useConfirm } from '../../../components/overlay/OverlayProvider';
+import { hasScoreUnit } from '../editor/gameFormValues';
+import { formatPeriod } from './log/describeStep';
+import { isClockRunning } from './log/gameClock';
+
+/** Returns what shows that the game is still going on, or null. */
+function describeOpenPeriod({ log, replay: { state }, format: { periods } }) {
+  if (isClockRunning(log.clock)) {
+    return 'The clock is still running.';
+  }
+  const isUsed = log.clock.time > 0 || state.period > 1;
+  return isUsed && state.period < periods.count
+    ? `This is the ${formatPeriod(state.period, periods)}.`
+    : null;
+}
+
+/**
+ * Returns `finishGame()`, which calls `saveGame`. Saving ends the play log, so it asks first while
+ * the game is going on. It also asks before a score that nobody touched is saved as 0–0.
+ */
+export function useFinishGame(form, game, { saveGame, openBoxScore }) {
+  const confirm = useConfirm();
+
+  return async function finishGame() {
+    const { ourScore, theirScore, result } = game.values;
+    const openPeriodText = describeOpenPeriod(game);
+    const dialog = {
+      title: 'Finish the game?',
+      message: `${openPeriodText} Finishing saves the box score and closes the list of plays.`,
+      confirmLabel: 'Finish and save',
+      cancelLabel: 'Keep scoring',
+    };
+    if (openPeriodText && !(await confirm(dialog))) {
+      return;
+    }
+    if (hasScoreUnit(game.league) && [ourScore, theirScore, result].every(text => text === '')) {
+      const isScoreless = await confirm({
+        title: 'Did it finish 0–0?',
+        message: 'No score has been entered for either side.',
+        confirmLabel: 'Save as 0–0',
+        cancelLabel: 'Enter the score',
+      });
+      if (!isScoreless) {
+        openBoxScore();
+        return;
+      }
+      form.setValues({ ourScore: '0', theirScore: '0' }, { shouldDirty: true });
+    }
+    await saveGame();
+  };
+}
