@@ -10,6 +10,7 @@ const FEATURE_ORDER = [
   'analysis',
   'comparison',
   'export',
+  'share',
   'import',
   'backup',
   'merging',

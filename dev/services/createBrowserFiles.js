@@ -60,6 +60,9 @@ export function createBrowserFiles() {
       }
       return true;
     },
+    async shareText(text) {
+      await share.shareFiles({ uris: [addFile(new File([text], 'message.txt'))] });
+    },
   };
 
   return { fileSystem, share };

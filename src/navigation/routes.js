@@ -13,7 +13,6 @@ import { GroupEditorScreen } from '../features/comparison/screens/GroupEditorScr
 import { GroupsScreen } from '../features/comparison/screens/GroupsScreen';
 import { MetricRankingScreen } from '../features/comparison/screens/MetricRankingScreen';
 import { RadarSettingsScreen } from '../features/comparison/screens/RadarSettingsScreen';
-import { DashboardScreen } from '../features/export/screens/DashboardScreen';
 import { ExportScreen } from '../features/export/screens/ExportScreen';
 import { GameDetailScreen } from '../features/games/screens/GameDetailScreen';
 import { GameEditorScreen } from '../features/games/screens/GameEditorScreen';
@@ -28,6 +27,12 @@ import { PlayerEditorScreen } from '../features/playerProfile/screens/PlayerEdit
 import { PlayerProfileScreen } from '../features/playerProfile/screens/PlayerProfileScreen';
 import { AboutScreen } from '../features/settings/screens/AboutScreen';
 import { LicenceScreen } from '../features/settings/screens/LicenceScreen';
+import { DashboardScreen } from '../features/share/screens/DashboardScreen';
+import { ShareAthleteScreen } from '../features/share/screens/ShareAthleteScreen';
+import { ShareLeaderboardScreen } from '../features/share/screens/ShareLeaderboardScreen';
+import { ShareResultScreen } from '../features/share/screens/ShareResultScreen';
+import { ShareSeasonScreen } from '../features/share/screens/ShareSeasonScreen';
+import { ShareTestingDayScreen } from '../features/share/screens/ShareTestingDayScreen';
 import { SportEditorScreen } from '../features/sports/screens/SportEditorScreen';
 import { RouteName } from './routeNames';
 
@@ -44,7 +49,7 @@ export const ROUTES = [
   { name: RouteName.COMPARE, component: CompareScreen, showsTabBar: true },
   { name: RouteName.DASHBOARD, component: DashboardScreen },
   { name: RouteName.EXPORT, component: ExportScreen, showsTabBar: true },
-  { name: RouteName.GAME_DETAIL, component: GameDetailScreen, showsTabBar: true },
+  { name: RouteName.GAME_DETAIL, component: GameDetailScreen },
   { name: RouteName.GAME_EDITOR, component: GameEditorScreen },
   { name: RouteName.GAME_REVISION, component: GameRevisionScreen },
   { name: RouteName.GROUP_EDITOR, component: GroupEditorScreen },
@@ -63,6 +68,11 @@ export const ROUTES = [
   { name: RouteName.RADAR_SETTINGS, component: RadarSettingsScreen },
   { name: RouteName.RENAME, component: RenameScreen },
   { name: RouteName.RESTORE, component: RestoreScreen },
+  { name: RouteName.SHARE_ATHLETE, component: ShareAthleteScreen },
+  { name: RouteName.SHARE_LEADERBOARD, component: ShareLeaderboardScreen },
+  { name: RouteName.SHARE_RESULT, component: ShareResultScreen },
+  { name: RouteName.SHARE_SEASON, component: ShareSeasonScreen },
+  { name: RouteName.SHARE_TESTING_DAY, component: ShareTestingDayScreen },
   { name: RouteName.SPORT_EDITOR, component: SportEditorScreen },
   { name: RouteName.STATISTICS_GUIDE, component: StatisticsGuideScreen, showsTabBar: true },
   { name: RouteName.TESTING_DAY, component: TestingDayScreen },

@@ -11,6 +11,7 @@ function createTextStyle(fontSize, lineHeight, weight) {
 }
 
 export const typography = {
+  score: createTextStyle(56, 62, 'bold'),
   display: createTextStyle(40, 48, 'bold'),
   hero: createTextStyle(28, 34, 'bold'),
   title: createTextStyle(24, 30, 'bold'),

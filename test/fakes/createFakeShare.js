@@ -2,7 +2,7 @@ export function createFakeShare() {
   const requests = [];
   let isCancelling = false;
   return {
-    /** The `{uris, mimeType}` of each share sheet that was opened. */
+    /** The `{uris, mimeType}` or `{text}` of each share sheet that was opened. */
     requests,
     cancelShares() {
       isCancelling = true;
@@ -11,6 +11,9 @@ export function createFakeShare() {
     async shareFiles(request) {
       requests.push(request);
       return !isCancelling;
+    },
+    async shareText(text) {
+      requests.push({ text });
     },
   };
 }

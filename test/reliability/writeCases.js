@@ -115,6 +115,7 @@ export const WRITE_CASES = [
   ['setPlayerActive', () => ({ playerId: id, active: false })],
   ['setRosterActive', () => ({ ...rosterEntry, active: false })],
   ['setShirtNumber', () => ({ ...rosterEntry, shirtNumber: '00' })],
+  ['setTeamColor', () => ({ leagueId: id, teamColor: 'teal' })],
   [
     'undoImport',
     services =>

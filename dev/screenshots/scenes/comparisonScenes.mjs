@@ -73,8 +73,20 @@ function createScene(name, open, { buttonNames = [], ...options } = {}) {
   };
 }
 
+/** Opens the profile of a player whose only result is for push-ups. */
+async function openPartlyAssessedProfile(preview) {
+  const params = [
+    await preview.findId('Player', 'Maya Okafor'),
+    await preview.findId('AssessmentType', 'Push-ups'),
+  ];
+  await preview.page.evaluate(
+    command => window.preview.services.database.executeTransaction([command]),
+    { sql: 'DELETE FROM AssessmentResult WHERE playerId = ? AND typeId <> ?', params },
+  );
+  await openForPlayer(preview, 'PlayerProfile');
+}
+
 const openProfile = preview => openForPlayer(preview, 'PlayerProfile');
-const openUnassessedProfile = preview => openForPlayer(preview, 'PlayerProfile', 'Noah Kim');
 const openSettings = preview => openForPlayer(preview, 'RadarSettings');
 const LONG_NAMES = { dataset: 'longNames' };
 const PICKER = /^Compare against:/;
@@ -90,11 +102,11 @@ export const scenes = [
     ),
   ),
   createScene('radar-long-labels', openLongLabelsRadar, { ...LONG_NAMES, height: 844 }),
-  createScene('radar-no-data', openUnassessedProfile),
+  createScene('radar-no-data', openPartlyAssessedProfile),
   createScene('radar-few-results', openSmallPopulation, LONG_NAMES),
   createScene('radar-empty-population', openEmptyPopulation),
   createScene('radar-axis', openProfile, { buttonNames: [SPRINT_AXIS] }),
-  createScene('radar-axis-no-data', openUnassessedProfile, { buttonNames: [SPRINT_AXIS] }),
+  createScene('radar-axis-no-data', openPartlyAssessedProfile, { buttonNames: [SPRINT_AXIS] }),
   createScene('radar-axis-few-results', openSmallPopulation, {
     ...LONG_NAMES,
     buttonNames: [SPRINT_AXIS],

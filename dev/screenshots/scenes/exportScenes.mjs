@@ -49,7 +49,6 @@ function pressAfter(openFirst, ...controlNames) {
 }
 
 const openExport = openScreen('Export', { leagueId: ROVERS_ID });
-const openDashboard = openScreen('Dashboard', { leagueId: ROVERS_ID });
 
 export const scenes = [
   { name: 'settings', height: 940, open: openSettings },
@@ -71,26 +70,6 @@ export const scenes = [
       await openExport(preview);
       await preview.press(/^League CSV/);
     },
-  },
-
-  { name: 'dashboard', height: 980, open: openDashboard },
-  { name: 'dashboard-player-picker', open: pressAfter(openDashboard, 'Change the radar’s player') },
-  { name: 'dashboard-golf', open: openScreen('Dashboard', { leagueId: 1 }) },
-  {
-    name: 'dashboard-long-names',
-    dataset: 'longNames',
-    height: 1200,
-    open: openScreen('Dashboard', { leagueId: 1 }),
-  },
-  {
-    name: 'dashboard-one-game',
-    dataset: 'longNames',
-    open: openScreen('Dashboard', { leagueId: 2 }),
-  },
-  {
-    name: 'dashboard-no-games',
-    dataset: 'longNames',
-    open: openScreen('Dashboard', { leagueId: 3 }),
   },
 
   { name: 'backup-fresh-install', dataset: 'empty', open: openScreen('Backup') },

@@ -68,6 +68,15 @@ export const scenes = [
     height: 1900,
     open: preview => preview.navigate('PlayerProfile', { playerId: 1 }),
   },
+  {
+    name: 'player-profile-unassessed',
+    open: preview => openPlayerRoute(preview, 'PlayerProfile', 'Noah Kim'),
+  },
+  {
+    name: 'player-profile-swimmer',
+    dataset: 'outcomes',
+    open: preview => preview.navigate('PlayerProfile', { playerId: 1 }),
+  },
   { name: 'player-profile-new', dataset: 'empty', height: 1000, open: addPlayerWithoutLeague },
   {
     name: 'player-delete-dialog',

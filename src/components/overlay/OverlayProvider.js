@@ -50,7 +50,10 @@ export function OverlayProvider({ children }) {
       showToast(toast) {
         lastToastIdRef.current += 1;
         const newToast = { ...toast, id: lastToastIdRef.current };
-        setToasts(current => [...current.filter(other => other.action), newToast]);
+        setToasts(current => [
+          ...current.filter(other => other.action && !other.isReplaceable),
+          newToast,
+        ]);
       },
       hideToast: toastId => setToasts(current => current.filter(toast => toast.id !== toastId)),
       blockTaps: () => setIsBlockingTaps(true),
@@ -80,8 +83,9 @@ export function useConfirm() {
 }
 
 /**
- * Returns `showToast({message, isError, action: {label, onPress}})`. A later toast replaces one
- * without an action and joins one that has it. An error with an action stays until it is dismissed.
+ * Returns `showToast({message, isError, action: {label, onPress}, isReplaceable})`. A later toast
+ * replaces one that has no action or `isReplaceable`, and joins any other.
+ * An error with an action stays until it is dismissed.
  */
 export function useToast() {
   return useContext(OverlayActionsContext).showToast;

@@ -34,3 +34,17 @@ export function describeRowChange({ change, verdict }, type, decimalCount) {
     ? 'Within normal variation'
     : formatVerdict(verdict, type);
 }
+
+export function formatRowsTitle({ type, rows }) {
+  const attemptCount = Math.max(...rows.map(row => row.attempts.length));
+  return attemptCount > 1 && !type.isNeutral ? `Best of ${attemptCount}` : 'Results';
+}
+
+/** Returns "Normal variation ±0.12 s", or null for a report without a threshold. */
+export function describeNoiseThreshold(report) {
+  const { type, noiseThreshold } = report;
+  const { estimates } = countReportDecimals(report);
+  return noiseThreshold === null
+    ? null
+    : `Normal variation ±${formatChangeSize(noiseThreshold, type, estimates)}`;
+}

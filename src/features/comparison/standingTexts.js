@@ -8,6 +8,8 @@ export const STATUS_LABELS = {
   [ScoreStatus.NO_DATA]: 'No data',
 };
 
+export const RADAR_SCALE_TEXT = '10 is the best in this group, and the dashed ring is the middle.';
+
 /** Returns "7.5", or a dash without a score. */
 export function formatRadarScore({ score }) {
   return formatNumber(score, 1);

@@ -1,13 +1,12 @@
 import { baseApi, defineMutation, defineQuery } from '../../store/baseApi';
 import { CacheTag } from '../../store/cacheTags';
-import { selectDashboard } from './dashboardRepository';
 import {
   buildAssessmentCsvFiles,
   buildLeagueCsvFiles,
   selectExportOptions,
 } from './exportRepository';
 
-const { ASSESSMENTS, COMPARISON, GAMES, LEAGUES, PLAYERS, SPORTS } = CacheTag;
+const { ASSESSMENTS, GAMES, LEAGUES, SPORTS } = CacheTag;
 
 export const exportApi = baseApi.injectEndpoints({
   endpoints: builder => ({
@@ -15,14 +14,6 @@ export const exportApi = baseApi.injectEndpoints({
       ASSESSMENTS,
       GAMES,
       LEAGUES,
-      SPORTS,
-    ]),
-    getDashboard: defineQuery(builder, selectDashboard, [
-      ASSESSMENTS,
-      COMPARISON,
-      GAMES,
-      LEAGUES,
-      PLAYERS,
       SPORTS,
     ]),
     // These change nothing. As mutations they are not cached, and no write runs between their reads.
@@ -34,6 +25,5 @@ export const exportApi = baseApi.injectEndpoints({
 export const {
   useBuildAssessmentCsvFilesMutation,
   useBuildLeagueCsvFilesMutation,
-  useGetDashboardQuery,
   useGetExportOptionsQuery,
 } = exportApi;

@@ -7,10 +7,10 @@ import { selectDayGames, selectGame } from './gamesRepository';
 import { labelAttendees, selectRevisions } from './revisionsRepository';
 
 /**
- * Returns `{league, snapshot, boxScore, dayGames, revisions}`, or null. Unlike a stored snapshot,
+ * Returns `{game, league, roster, snapshot, boxScore}`, or null. Unlike a stored snapshot,
  * this one has the current names of players and stats, and omits disabled stats.
  */
-export async function selectGameDetail(services, gameId) {
+export async function selectGameSummary(services, gameId) {
   const game = await selectGame(services, gameId);
   if (!game) {
     return null;
@@ -21,10 +21,20 @@ export async function selectGameDetail(services, gameId) {
   const statValues = game.statValues.filter(entry => enabledStatsById.has(entry.statId));
   const names = { playersById: indexById(game.attendees), stats: league.enabledStats };
   const snapshot = labelAttendees(createSnapshot({ ...game, statValues }, names), roster);
+  return { game, league, roster, snapshot, boxScore: buildBoxScore(snapshot, league) };
+}
+
+/** Returns the `league`, `snapshot` and `boxScore` of selectGameSummary, `dayGames` and `revisions`. */
+export async function selectGameDetail(services, gameId) {
+  const summary = await selectGameSummary(services, gameId);
+  if (summary === null) {
+    return null;
+  }
+  const { game, league, roster, snapshot, boxScore } = summary;
   return {
     league,
     snapshot,
-    boxScore: buildBoxScore(snapshot, league),
+    boxScore,
     dayGames: await selectDayGames(services, game),
     revisions: await selectRevisions(services, gameId, { league, roster }),
   };

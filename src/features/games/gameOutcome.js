@@ -14,7 +14,7 @@ export const OUTCOME_FIELDS = [
   'theirShootoutScore',
 ];
 
-const RESULT_VERBS = { W: 'won', L: 'lost' };
+export const RESULT_VERBS = { W: 'Won', L: 'Lost', D: 'Drew' };
 
 /** Returns "W", "L" or "D", or null unless both scores are present. */
 export function deriveResult(ourScore, theirScore) {
@@ -52,9 +52,9 @@ export function formatScore({ ourScore, theirScore }) {
 export function formatDecider(game, shootOut) {
   const { result, isForfeit, ourShootoutScore, theirShootoutScore } = game;
   if (isForfeit) {
-    return `${RESULT_VERBS[result]} by forfeit`;
+    return `${RESULT_VERBS[result].toLowerCase()} by forfeit`;
   }
-  const verb = RESULT_VERBS[deriveResult(ourShootoutScore, theirShootoutScore)];
+  const verb = RESULT_VERBS[deriveResult(ourShootoutScore, theirShootoutScore)]?.toLowerCase();
   const phrase = shootOut?.phrase ?? 'on penalties';
   return verb ? `${verb} ${ourShootoutScore}–${theirShootoutScore} ${phrase}` : null;
 }
@@ -67,4 +67,12 @@ export function formatOutcome(game, shootOut) {
     return capitalizeText(decider);
   }
   return [score ?? RESULT_LABELS[game.result], decider].filter(Boolean).join(', ');
+}
+
+/** An outcome that starts with its result: "Won 3–1" or "Drew 2–2, won 4–3 on penalties". */
+export function describeOutcome(game, shootOut) {
+  const resultText = [RESULT_VERBS[game.result], formatScore(game)].filter(Boolean).join(' ');
+  return game.isForfeit
+    ? `${resultText} by forfeit`
+    : [resultText, formatDecider(game, shootOut)].filter(Boolean).join(', ');
 }

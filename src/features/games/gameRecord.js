@@ -1,6 +1,9 @@
 // A record is `{winCount, lossCount, drawCount, gameCount, winRate}`. A forfeit counts as its
 // result, and a game that a shoot-out decided counts as a draw.
 
+/** The number of latest games that make up a team's form. */
+export const FORM_GAME_COUNT = 5;
+
 const COUNT_NAMES_BY_RESULT = { W: 'winCount', L: 'lossCount', D: 'drawCount' };
 
 /** The SQL aggregates over Game rows that give the three counts of createRecord. */

@@ -6,6 +6,7 @@ import {
   selectEditableLeague,
   selectLeague,
   selectLeagues,
+  setTeamColor,
 } from './leaguesRepository';
 import {
   addToRoster,
@@ -24,6 +25,7 @@ export const leaguesApi = baseApi.injectEndpoints({
     getLeague: defineQuery(builder, selectLeague, [LEAGUES, SPORTS]),
     getEditableLeague: defineQuery(builder, selectEditableLeague, [GAMES, LEAGUES, SPORTS]),
     saveLeague: defineMutation(builder, saveLeague, [DRAFTS, LEAGUES, PLAYERS, SPORTS]),
+    setTeamColor: defineMutation(builder, setTeamColor, [LEAGUES]),
     deleteLeague: defineMutation(builder, deleteLeague, [
       COMPARISON,
       DRAFTS,
@@ -53,4 +55,5 @@ export const {
   useSaveLeagueMutation,
   useSetRosterActiveMutation,
   useSetShirtNumberMutation,
+  useSetTeamColorMutation,
 } = leaguesApi;

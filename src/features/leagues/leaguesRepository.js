@@ -170,6 +170,12 @@ export async function saveLeague(
   return leagueId;
 }
 
+export async function setTeamColor({ database }, { leagueId, teamColor }) {
+  await database.executeTransaction([
+    { sql: 'UPDATE League SET teamColor = ? WHERE id = ?', params: [teamColor, leagueId] },
+  ]);
+}
+
 /** Deletes a league with its games, roster entries and own stats. Its players are kept. */
 export async function deleteLeague({ database }, leagueId) {
   await database.executeTransaction([

@@ -1,4 +1,5 @@
 import { indexById } from '../../utils/collections';
+import { selectMainNumbers } from '../analysis/player/mainNumbersRepository';
 import { selectLeagues } from '../leagues/leaguesRepository';
 
 /** Returns the leagues whose roster has the player, with the entry's fields and `gameCount`. */
@@ -24,4 +25,18 @@ export async function selectPlayerLeagues(services, playerId) {
         gameCount,
       };
     });
+}
+
+/** Returns the same leagues, each with the player's `mainNumbers` in it. */
+export async function selectProfileLeagues(services, playerId) {
+  const leagues = await selectPlayerLeagues(services, playerId);
+  return Promise.all(
+    leagues.map(async league => {
+      const { id: leagueId, gameCount } = league;
+      const player = { id: playerId, gameCount };
+      const mainNumbers =
+        gameCount > 0 ? await selectMainNumbers(services, { leagueId, player }) : [];
+      return { ...league, mainNumbers };
+    }),
+  );
 }

@@ -12,4 +12,9 @@ export const share = {
     const { success } = await Share.open({ ...fileOptions, type: mimeType, failOnCancel: false });
     return success;
   },
+
+  /** Opens the system share sheet for `text`. A cancellation also resolves. */
+  async shareText(text) {
+    await Share.open({ message: text, failOnCancel: false });
+  },
 };

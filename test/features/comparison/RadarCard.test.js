@@ -115,6 +115,7 @@ describe('an axis', () => {
   });
 
   test('reads "No data" when the player has no result', async () => {
+    await recordValues(services, 'pushUps', [players[4]], [20]);
     await openProfile(players[4]);
 
     expect(await findButton(SPRINT_AXIS)).toHaveTextContent('20 m sprintNo data');

@@ -236,7 +236,7 @@ describe('a swim time', () => {
 
     await renderApp(services, 'GameDetail', { gameId });
 
-    await screen.findByText('28.45');
+    await screen.findByLabelText(/, 50 freestyle: 28.45$/);
     expect(screen.queryByText('Team')).toBeNull();
   });
 });

@@ -68,12 +68,19 @@ describe('a player with a game', () => {
   });
 
   test('the league is listed with the number of games', async () => {
-    expect(await screen.findByText('Soccer · 2026/27 · 1 game')).toBeOnTheScreen();
+    expect(
+      await screen.findByLabelText('Northside Rovers, Soccer · 2026/27, Game 1'),
+    ).toBeOnTheScreen();
   });
 
   test("the league opens the player's page in it", async () => {
-    await pressControl('Soccer · 2026/27 · 1 game');
+    await pressControl(/^Northside Rovers, Soccer/);
     expect(await screen.findByRole('heading', { name: /with and without/i })).toBeOnTheScreen();
+  });
+
+  test('an invitation replaces the radar', async () => {
+    await screen.findByText('No radar yet');
+    expect(screen.queryByLabelText('Radar chart')).toBeNull();
   });
 
   test('"Mark inactive" replaces deletion', async () => {
@@ -95,4 +102,13 @@ test('a player who is only in an edit history is told why they can’t be delete
   await openProfile();
 
   expect(await screen.findByText(/is in the edit history of 1 game/)).toBeOnTheScreen();
+});
+
+test('a player with only a body weight gets the invitation', async () => {
+  const { id: typeId } = await findAssessmentType(services, 'bodyWeightKg');
+  await recordResult(services, { playerId, typeId, value: 70 });
+
+  await openProfile();
+
+  expect(await screen.findByText('No radar yet')).toBeOnTheScreen();
 });

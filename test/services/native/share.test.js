@@ -38,6 +38,18 @@ test('resolves to false when the user cancels', async () => {
   await expect(request).resolves.toBe(false);
 });
 
+test('shares text as a message', async () => {
+  await share.shareText('Won 3–1');
+
+  expect(open).toHaveBeenCalledWith({ message: 'Won 3–1', failOnCancel: false });
+});
+
+test('a cancelled share of text resolves', async () => {
+  open.mockResolvedValue({ success: false, message: 'CANCELED' });
+
+  await expect(share.shareText('Won 3–1')).resolves.toBeUndefined();
+});
+
 test('rejects when the sheet cannot open', async () => {
   open.mockRejectedValue(new Error('not_available'));
 

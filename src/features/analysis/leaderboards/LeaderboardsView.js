@@ -39,6 +39,7 @@ function NoStatsState({ league }) {
 
 /** `boards` and `players` cover all games, whatever the filters. */
 function LeaderboardBrowser({ league, leaderboards: { boards, players }, games, gaps }) {
+  const navigation = useNavigation();
   const [{ boardKey: selectedKey, sort, filters }, updateSelection] = useBoardSelection();
   const [isFilterSheetVisible, setIsFilterSheetVisible] = useState(false);
   const rangeQuery = useGetLeaderboardsQuery({
@@ -56,6 +57,18 @@ function LeaderboardBrowser({ league, leaderboards: { boards, players }, games, 
     filters,
     onClearFilters: () => updateSelection({ filters: DEFAULT_FILTERS }),
   };
+
+  const isBoardShown = boards.some(({ key }) => key === boardKey);
+  const selectedSort = boardKey === selectedKey ? sort : null;
+
+  function openSharePreview() {
+    const boardParams = { boardKey, columnKey: selectedSort?.columnKey, filters };
+    if (isBoardShown) {
+      navigation.navigate(RouteName.SHARE_LEADERBOARD, { leagueId: league.id, ...boardParams });
+    } else {
+      navigation.navigate(RouteName.SHARE_SEASON, { leagueId: league.id });
+    }
+  }
 
   if (boards.length === 0) {
     return <NoStatsState league={league} />;
@@ -75,6 +88,11 @@ function LeaderboardBrowser({ league, leaderboards: { boards, players }, games, 
           variant={hasFilters(filters) ? 'primary' : 'muted'}
           onPress={() => setIsFilterSheetVisible(true)}
         />
+        <IconButton
+          icon="share-variant-outline"
+          label={isBoardShown ? 'Share leaderboard' : 'Share season review'}
+          onPress={openSharePreview}
+        />
       </View>
       <QueryState queries={[keepCurrentData(rangeQuery)]}>
         {rangeLeaderboards => {
@@ -85,7 +103,7 @@ function LeaderboardBrowser({ league, leaderboards: { boards, players }, games, 
             <LeaderboardContent
               boards={filtered.boards}
               boardKey={boardKey}
-              selectedSort={boardKey === selectedKey ? sort : null}
+              selectedSort={selectedSort}
               gaps={gaps}
               onSelectBoard={selectBoard}
               onSort={nextSort => updateSelection({ boardKey, sort: nextSort })}
@@ -115,6 +133,6 @@ export function LeaderboardsView({ leaderboardsQuery, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', gap: 6, paddingRight: SCREEN_GUTTER - 2 },
+  toolbar: { flexDirection: 'row', gap: 2, paddingRight: SCREEN_GUTTER - 2 },
   chips: { flex: 1, paddingHorizontal: SCREEN_GUTTER },
 });

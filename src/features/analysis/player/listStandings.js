@@ -11,7 +11,7 @@ import { BoardKind } from '../leaderboards/boardKinds';
 import { hasValues, rankRows } from '../leaderboards/rankBoard';
 
 /** "2.00 per game", "Total: 6" or "Overs: 7.3" */
-function describeCell(column, row) {
+export function describeCell(column, row) {
   return column.key === 'average'
     ? `${column.formatValue(row)} ${column.label.toLowerCase()}`
     : `${column.label}: ${column.formatValue(row)}`;

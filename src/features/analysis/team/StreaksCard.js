@@ -4,8 +4,7 @@ import { Card, Divider } from '../../../components/Card';
 import { StatStrip } from '../../../components/StatStrip';
 import { spacing } from '../../../theme';
 import { FormGuide } from '../../games/components/FormGuide';
-
-const RESULT_VERBS = { W: 'Won', L: 'Lost', D: 'Drew' };
+import { RESULT_VERBS } from '../../games/gameOutcome';
 
 function describeStreak({ result, length }) {
   return `${RESULT_VERBS[result]} the last ${length === 1 ? 'game' : length}`;

@@ -9,8 +9,7 @@ import { SectionHeading } from '../../../components/SectionHeading';
 import { Touchable } from '../../../components/Touchable';
 import { RouteName } from '../../../navigation/routeNames';
 import { spacing } from '../../../theme';
-import { formatChangeSize } from '../formatResult';
-import { countReportDecimals } from '../reportTexts';
+import { countReportDecimals, describeNoiseThreshold, formatRowsTitle } from '../reportTexts';
 import { ReportRow } from './ReportRow';
 import { SquadChangeCard } from './SquadChangeCard';
 
@@ -44,11 +43,6 @@ function ExplanationSheet({ onClose }) {
   );
 }
 
-function formatRowsTitle({ type, rows }) {
-  const attemptCount = Math.max(...rows.map(row => row.attempts.length));
-  return attemptCount > 1 && !type.isNeutral ? `Best of ${attemptCount}` : 'Results';
-}
-
 /** `report` is the result of selectDayReport. `footer` follows its rows. */
 export function DayReport({ report, footer }) {
   const navigation = useNavigation();
@@ -56,10 +50,7 @@ export function DayReport({ report, footer }) {
   const { type, noiseThreshold, rows } = report;
   const decimals = countReportDecimals(report);
   const maxChange = Math.max(noiseThreshold ?? 0, ...rows.map(row => Math.abs(row.change ?? 0)));
-  const noteText =
-    noiseThreshold === null
-      ? 'How to read this'
-      : `Normal variation ±${formatChangeSize(noiseThreshold, type, decimals.estimates)}`;
+  const noteText = describeNoiseThreshold(report) ?? 'How to read this';
 
   const header = (
     <>

@@ -73,11 +73,20 @@ function TestingDay({ day }) {
       title={TITLE}
       subtitle={joinDetails(formatDate(date), formatCount(players.length, 'player'))}
       actions={
-        <IconButton
-          icon="pencil-outline"
-          label="Edit testing day"
-          onPress={() => navigation.navigate(RouteName.BATCH_ENTRY, { storedDate: date })}
-        />
+        <>
+          <IconButton
+            icon="export-variant"
+            label="Share report"
+            onPress={() =>
+              navigation.navigate(RouteName.SHARE_TESTING_DAY, { date, typeId: type.id })
+            }
+          />
+          <IconButton
+            icon="pencil-outline"
+            label="Edit testing day"
+            onPress={() => navigation.navigate(RouteName.BATCH_ENTRY, { storedDate: date })}
+          />
+        </>
       }
     >
       <View style={styles.toolbar}>

@@ -4,6 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { RouteName } from '../../../navigation/routeNames';
 import { spacing } from '../../../theme';
+import { RADAR_SCALE_TEXT } from '../standingTexts';
 import { PopulationPicker } from './PopulationPicker';
 import { RadarChart } from './RadarChart';
 import { listSeries } from './series';
@@ -18,7 +19,7 @@ function getCaption({ axes, otherPlayer }) {
   }
   const hasDash = otherPlayer !== null && standings.some(standing => standing.score === null);
   const hint = hasDash ? 'A dash means no data.' : 'Tap a metric for details.';
-  return `10 is the best in this group, and the dashed ring is the middle. ${hint}`;
+  return `${RADAR_SCALE_TEXT} ${hint}`;
 }
 
 /** The content of a radar card: the population picker, the settings button and the chart. */

@@ -44,6 +44,12 @@ export function LeagueExports({ leagues, initialLeagueId }) {
           detail="A summary for the team chat"
           onPress={() => navigation.navigate(RouteName.DASHBOARD, { leagueId: league.id })}
         />
+        <ListRow
+          leading={<Avatar icon="trophy-outline" />}
+          title="Season review"
+          detail="Your record, leaders and best games"
+          onPress={() => navigation.navigate(RouteName.SHARE_SEASON, { leagueId: league.id })}
+        />
         <CsvExportRow
           icon="table-large"
           title="League CSV"

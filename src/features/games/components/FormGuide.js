@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme';
 import { RESULT_LABELS } from '../gameOutcome';
+import { FORM_GAME_COUNT } from '../gameRecord';
 import { ResultBadge } from './ResultBadge';
-
-const FORM_GAME_COUNT = 5;
 
 /** Shows the last five of `results`, a list of "W", "L" and "D" with the oldest first. */
 export function FormGuide({ results, size = 24 }) {

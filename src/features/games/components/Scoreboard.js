@@ -1,87 +1,91 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { Avatar } from '../../../components/Avatar';
 import { Card, Divider } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
-import { spacing } from '../../../theme';
+import { spacing, useAppTheme } from '../../../theme';
 import { formatFullDate } from '../../../utils/dates';
-import { capitalizeText } from '../../../utils/text';
-import { getTeamLabel } from '../../leagues/teamName';
-import { formatDecider, formatOutcome } from '../gameOutcome';
+import { capitalizeText, joinDetails } from '../../../utils/text';
+import { TeamCrest } from '../../leagues/components/TeamCrest';
+import { getTeamName } from '../../leagues/teamName';
+import { formatDecider, formatScore, RESULT_VERBS } from '../gameOutcome';
+import { ContributionRows } from './ContributionRows';
 import { ResultBadge } from './ResultBadge';
 
-function TeamScore({ teamName, score, isWinner }) {
+const CREST_SIZE = 52;
+const MAX_LARGE_SCORE_LENGTH = 5;
+
+function Team({ name, crest, color }) {
   return (
-    <View accessible style={styles.team}>
-      <AppText
-        variant="display"
-        color={isWinner ? 'accentText' : 'text'}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
-        {score}
-      </AppText>
-      <AppText variant="labelMedium" color="textSecondary" align="center">
-        {teamName}
+    <View style={styles.team}>
+      {crest}
+      <AppText variant="labelStrong" color={color} align="center" style={styles.teamName}>
+        {name}
       </AppText>
     </View>
   );
 }
 
-function Fact({ icon, text }) {
+function Outcome({ game }) {
+  const score = formatScore(game);
   return (
-    <View style={styles.fact}>
-      <Icon name={icon} size={18} color="accentText" />
-      <AppText variant="label" style={styles.factText}>
-        {text}
-      </AppText>
-    </View>
-  );
-}
-
-/** The score or the manual result of `game`, with its date and venue. */
-export function Scoreboard({ league, game }) {
-  const { opponent, ourScore, theirScore, result } = game;
-  const decider = formatDecider(game, league.sport.shootOut);
-  return (
-    <Card style={styles.card}>
-      {ourScore === null ? (
-        <View style={styles.manualResult}>
-          <ResultBadge result={result} size={48} />
-          <View style={styles.manualResultTexts}>
-            <AppText variant="title">{formatOutcome(game, league.sport.shootOut)}</AppText>
-            <AppText variant="labelMedium" color="textSecondary">
-              vs {opponent}
-            </AppText>
-          </View>
-        </View>
-      ) : (
-        <View style={styles.scores}>
-          <TeamScore teamName={getTeamLabel(league)} score={ourScore} isWinner={result === 'W'} />
-          <ResultBadge result={result} size={48} />
-          <TeamScore teamName={opponent} score={theirScore} />
-        </View>
-      )}
-      {decider && ourScore !== null && (
-        <AppText variant="bodyStrong" align="center">
-          {capitalizeText(decider)}
+    <View style={styles.outcome}>
+      {score && (
+        <AppText
+          variant={score.length > MAX_LARGE_SCORE_LENGTH ? 'title' : 'display'}
+          maxFontSizeMultiplier={1}
+        >
+          {score}
         </AppText>
       )}
-      <Divider />
-      <View style={styles.facts}>
-        <Fact icon="calendar-blank-outline" text={formatFullDate(game.date)} />
-        {game.venue !== '' && <Fact icon="map-marker-outline" text={game.venue} />}
+      <View style={score ? styles.inlineResult : styles.outcome}>
+        <ResultBadge result={game.result} size={score ? 22 : CREST_SIZE} />
+        <AppText variant={score ? 'labelStrong' : 'heading'}>{RESULT_VERBS[game.result]}</AppText>
       </View>
+    </View>
+  );
+}
+
+/** Both sides and the outcome of `game`, followed by the result of listContributions. */
+export function Scoreboard({ league, game, contributions }) {
+  const { colors } = useAppTheme();
+  const decider = formatDecider(game, league.sport.shootOut);
+  const opponentColors = { fill: colors.muted, text: colors.textSecondary };
+  return (
+    <Card style={styles.card}>
+      <View style={styles.summary}>
+        <View style={styles.sides}>
+          <Team
+            name={getTeamName(league)}
+            crest={<TeamCrest league={league} size={CREST_SIZE} />}
+          />
+          <Outcome game={game} />
+          <Team
+            name={game.opponent}
+            color="textSecondary"
+            crest={<Avatar name={game.opponent} size={CREST_SIZE} solidColors={opponentColors} />}
+          />
+        </View>
+        {decider && (
+          <AppText variant="bodyStrong" align="center">
+            {capitalizeText(decider)}
+          </AppText>
+        )}
+        <AppText variant="detail" color="textSecondary" align="center">
+          {joinDetails(formatFullDate(game.date), game.venue)}
+        </AppText>
+      </View>
+      {contributions.length > 0 && <Divider />}
+      <ContributionRows contributions={contributions} sport={league.sport} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md, paddingTop: spacing.lg },
-  scores: { flexDirection: 'row', gap: spacing.sm },
-  team: { alignItems: 'center', flex: 1 },
-  manualResult: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
-  manualResultTexts: { flex: 1 },
-  facts: { columnGap: spacing.xl, flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
-  fact: { alignItems: 'center', flexDirection: 'row', gap: 6, maxWidth: '100%' },
-  factText: { flexShrink: 1 },
+  card: { paddingVertical: 0 },
+  summary: { gap: spacing.sm, paddingBottom: spacing.md, paddingTop: spacing.lg },
+  sides: { alignItems: 'flex-start', flexDirection: 'row', gap: spacing.xs },
+  team: { alignItems: 'center', flex: 1, gap: 6 },
+  teamName: { alignSelf: 'stretch' },
+  outcome: { alignItems: 'center', gap: spacing.xs },
+  inlineResult: { alignItems: 'center', flexDirection: 'row', gap: 6 },
 });

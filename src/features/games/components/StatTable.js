@@ -5,12 +5,10 @@ import { Card } from '../../../components/Card';
 import { createStyleHook, spacing } from '../../../theme';
 import { formatValue } from '../../../utils/numberFormatting';
 import { joinDetails } from '../../../utils/text';
+import { MAX_VISIBLE_COLUMN_COUNT } from '../splitBoxScore';
 
 // Rows have a fixed height, so that the fixed names line up with the scrolling values.
 const MAX_CELL_FONT_SCALE = 1.2;
-
-// The columns that fit without scrolling. The others mount in a background render.
-const INITIAL_COLUMN_COUNT = 5;
 
 function formatCell(value, column) {
   if (!column.isSigned || !value) {
@@ -93,10 +91,11 @@ function StatColumn({ column, rows, hasTotals }) {
   );
 }
 
-/** A result of buildBoxScore, with names fixed at the left and a totals row. */
-export function StatTable({ boxScore: { rows, columns } }) {
+/** One of the tables of splitBoxScore, with names fixed at the left and a totals row. */
+export function StatTable({ table: { rows, columns } }) {
   const styles = useStyles();
-  const mountedColumnCount = useDeferredValue(columns.length, INITIAL_COLUMN_COUNT);
+  // The columns that are scrolled out of view mount in a background render.
+  const mountedColumnCount = useDeferredValue(columns.length, MAX_VISIBLE_COLUMN_COUNT);
   const hasShirtNumbers = rows.some(row => row.shirtNumber);
   const hasTotals = columns.some(column => column.total !== null);
   const hasDerivedValues = columns.some(({ cells }) =>
@@ -135,12 +134,12 @@ const useStyles = createStyleHook(colors => ({
   names: { width: '42%' },
   wideNames: { width: '55%' },
   scroller: { flex: 1 },
-  columns: { flexGrow: 1 },
-  column: { flexGrow: 1, minWidth: 46 },
-  cell: { borderTopColor: colors.divider, borderTopWidth: 1, height: 48, justifyContent: 'center' },
+  columns: { flexGrow: 1, paddingRight: spacing.xs },
+  column: { flexGrow: 1, minWidth: 38 },
+  cell: { borderTopColor: colors.divider, borderTopWidth: 1, height: 44, justifyContent: 'center' },
   nameCell: { alignItems: 'center', flexDirection: 'row', gap: 6 },
   shirtNumber: { minWidth: 16 },
   name: { flex: 1 },
   headerCell: { borderTopWidth: 0, height: 38 },
-  valueCell: { paddingHorizontal: spacing.sm },
+  valueCell: { paddingHorizontal: spacing.xs },
 }));

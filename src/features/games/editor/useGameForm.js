@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useNumberGrid } from '../../../components/numberGrid/useNumberGrid';
 import { useToast } from '../../../components/overlay/OverlayProvider';
 import { useFormSave } from '../../../hooks/useFormSave';
+import { RouteName } from '../../../navigation/routeNames';
 import { useServices } from '../../../services/ServicesContext';
 import { computeDerivedValues } from '../../sports/lineValues';
 import { useSaveGameMutation } from '../gamesApi';
@@ -85,16 +86,22 @@ export function useGameForm(data) {
     form,
     confirmSave: useGameReview({ form, grid, data, getStoredGame }),
     async save(values) {
-      const { error } = await autosave.finishDraft(() =>
+      const { data: gameId, error } = await autosave.finishDraft(() =>
         saveGame({ ...convertValuesToGame(values, league), id: game?.id }),
       );
       if (error) {
         throw error;
       }
+      return gameId;
     },
-    onSaved() {
+    onSaved(gameId) {
       navigation.goBack();
-      showToast({ message: 'Game saved' });
+      const action = {
+        label: 'Share result',
+        onPress: () => navigation.navigate(RouteName.SHARE_RESULT, { gameId }),
+      };
+      // An edit returns to the game's detail, which has its own button.
+      showToast({ message: 'Game saved', action: game ? undefined : action, isReplaceable: true });
     },
   });
 

@@ -1,6 +1,8 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { BottomBar } from '../../../components/BottomBar';
+import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
@@ -28,7 +30,6 @@ function GameDetail({ gameId, league, snapshot, boxScore, dayGames, revisions })
       <IconButton
         icon="pencil-outline"
         label="Edit game"
-        variant="primary"
         onPress={() => navigation.navigate(RouteName.GAME_EDITOR, { leagueId: league.id, gameId })}
       />
     </>
@@ -63,6 +64,13 @@ function GameDetail({ gameId, league, snapshot, boxScore, dayGames, revisions })
           />
         )}
       />
+      <BottomBar>
+        <Button
+          title="Share result"
+          icon="export-variant"
+          onPress={() => navigation.navigate(RouteName.SHARE_RESULT, { gameId })}
+        />
+      </BottomBar>
     </Screen>
   );
 }

@@ -1,12 +1,22 @@
 import { View } from 'react-native';
 import { Touchable } from '../../../components/Touchable';
+import { useLayoutWidth } from '../../../hooks/useLayoutWidth';
 import { createStyleHook, MIN_TOUCH_SIZE, radii, TEAM_COLORS } from '../../../theme';
+
+// With less width than this, the swatches form two even rows.
+const ROW_WIDTH = Object.keys(TEAM_COLORS).length * MIN_TOUCH_SIZE;
 
 /** A swatch for each team colour. `value` is a key of TEAM_COLORS, or null for none. */
 export function TeamColorPicker({ value, onChange }) {
   const styles = useStyles();
+  const [width, handleLayout] = useLayoutWidth(ROW_WIDTH);
   return (
-    <View role="radiogroup" aria-label="Team colour" style={styles.swatches}>
+    <View
+      role="radiogroup"
+      aria-label="Team colour"
+      onLayout={handleLayout}
+      style={styles.swatches}
+    >
       {Object.entries(TEAM_COLORS).map(([key, { label, fill }]) => (
         <Touchable
           key={key}
@@ -14,7 +24,7 @@ export function TeamColorPicker({ value, onChange }) {
           label={label}
           aria-checked={key === value}
           onPress={() => onChange(key === value ? null : key)}
-          style={styles.target}
+          style={[styles.target, width < ROW_WIDTH && styles.twoRowTarget]}
         >
           <View style={[styles.ring, key === value && styles.selectedRing]}>
             <View style={[styles.swatch, { backgroundColor: fill }]} />
@@ -27,8 +37,8 @@ export function TeamColorPicker({ value, onChange }) {
 
 const useStyles = createStyleHook(colors => ({
   swatches: { flexDirection: 'row', flexWrap: 'wrap' },
-  // Eight targets need 352 points, so the swatches form two even rows.
-  target: { alignItems: 'center', justifyContent: 'center', width: '25%' },
+  target: { alignItems: 'center', justifyContent: 'center', width: '12.5%' },
+  twoRowTarget: { width: '25%' },
   ring: {
     borderColor: colors.transparent,
     borderRadius: radii.pill,

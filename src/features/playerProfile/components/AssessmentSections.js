@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
 import { RowCard } from '../../../components/Card';
-import { ListRow } from '../../../components/ListRow';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { RouteName } from '../../../navigation/routeNames';
 import { DayResultsCard } from '../../assessments/components/DayResultsCard';
@@ -10,7 +8,7 @@ import { PersonalBestRow } from '../../assessments/components/PersonalBestRow';
 import { groupResultsByDate } from '../../assessments/resultHistory';
 import { useResultEditor } from '../../assessments/useResultEditor';
 
-/** The player's personal bests and latest testing day, with links to the full history. */
+/** One or more `personalBests` and the latest testing day, with links to the full history. */
 export function AssessmentSections({ playerId, personalBests }) {
   const navigation = useNavigation();
   const { editResult, resultEditor } = useResultEditor();
@@ -21,13 +19,6 @@ export function AssessmentSections({ playerId, personalBests }) {
     <>
       <SectionHeading title="Personal bests" />
       <RowCard>
-        {personalBests.length === 0 && (
-          <ListRow
-            title="No results yet"
-            detail="Record an assessment, and bests and progress appear here."
-            leading={<Avatar icon="timer-outline" />}
-          />
-        )}
         {personalBests.map(personalBest => (
           <PersonalBestRow
             key={personalBest.typeId}
@@ -36,19 +27,10 @@ export function AssessmentSections({ playerId, personalBests }) {
           />
         ))}
       </RowCard>
-      {latestDay && (
-        <>
-          <SectionHeading title="Latest results">
-            <Button
-              variant="text"
-              icon="history"
-              title="Full history"
-              onPress={() => openHistory()}
-            />
-          </SectionHeading>
-          <DayResultsCard day={latestDay} onEditResult={editResult} />
-        </>
-      )}
+      <SectionHeading title="Latest results">
+        <Button variant="text" icon="history" title="Full history" onPress={() => openHistory()} />
+      </SectionHeading>
+      <DayResultsCard day={latestDay} onEditResult={editResult} />
       {resultEditor}
     </>
   );

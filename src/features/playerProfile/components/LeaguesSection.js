@@ -4,10 +4,8 @@ import { RowCard } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { RouteName } from '../../../navigation/routeNames';
-import { formatCount, joinDetails } from '../../../utils/text';
 import { useGetLeaguesQuery } from '../../leagues/leaguesApi';
-import { formatShirtNumber } from '../../players/displayNames';
-import { formatPlayerStatus } from '../../players/playerStatus';
+import { LeagueRow } from './LeagueRow';
 
 function NoLeagueRow({ playerId }) {
   const navigation = useNavigation();
@@ -32,26 +30,20 @@ export function LeaguesSection({ playerId, leagues }) {
   return (
     <>
       <SectionHeading title="Leagues" />
-      <RowCard>
-        {leagues.length === 0 && <NoLeagueRow playerId={playerId} />}
-        {leagues.map(league => (
-          <ListRow
-            key={league.id}
-            title={league.name}
-            detail={joinDetails(
-              league.sport.name,
-              league.season,
-              formatCount(league.gameCount, 'game'),
-              formatShirtNumber(league),
-              formatPlayerStatus({ active: league.isRosterActive, isGuest: league.isGuest }),
-            )}
-            leading={<Avatar icon={league.sport.icon} />}
-            onPress={() =>
-              navigation.navigate(RouteName.LEAGUE_PLAYER, { leagueId: league.id, playerId })
-            }
-          />
-        ))}
-      </RowCard>
+      {leagues.length === 0 && (
+        <RowCard>
+          <NoLeagueRow playerId={playerId} />
+        </RowCard>
+      )}
+      {leagues.map(league => (
+        <LeagueRow
+          key={league.id}
+          league={league}
+          onPress={() =>
+            navigation.navigate(RouteName.LEAGUE_PLAYER, { leagueId: league.id, playerId })
+          }
+        />
+      ))}
     </>
   );
 }

@@ -1,9 +1,11 @@
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { Avatar } from '../../../components/Avatar';
 import { BottomBar } from '../../../components/BottomBar';
 import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
+import { Card, RowCard } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
+import { ListRow } from '../../../components/ListRow';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { ScreenScrollView } from '../../../components/ScreenContent';
@@ -18,27 +20,51 @@ import { AssessmentSections } from '../components/AssessmentSections';
 import { LeaguesSection } from '../components/LeaguesSection';
 import { PlayerStatusActions } from '../components/PlayerStatusActions';
 import { ProfileHeader } from '../components/ProfileHeader';
-import { useGetPlayerLeaguesQuery } from '../playerProfileApi';
+import { useGetProfileLeaguesQuery } from '../playerProfileApi';
 
-/** The sections below the radar. They are mostly off screen, so they render after the first paint. */
-function ProfileDetails({ player, leagues, personalBests }) {
-  const isFirstRender = useIsFirstRender();
-  if (isFirstRender) {
-    return null;
-  }
+function AssessmentInvitation() {
   return (
     <>
-      <AssessmentSections playerId={player.id} personalBests={personalBests} />
-      <LeaguesSection playerId={player.id} leagues={leagues} />
-      {player.notes !== '' && (
-        <>
-          <SectionHeading title="Notes" />
-          <Card>
-            <AppText>{player.notes}</AppText>
-          </Card>
-        </>
-      )}
-      <PlayerStatusActions player={player} />
+      <SectionHeading title="Assessments" />
+      <RowCard>
+        <ListRow
+          title="No radar yet"
+          detail="Record a sprint, a jump or a lift to see strengths and personal bests."
+          leading={<Avatar icon="spider-web" />}
+        />
+      </RowCard>
+    </>
+  );
+}
+
+/** The sections that are mostly off screen. They render after the first paint. */
+function DeferredSections({ children }) {
+  return useIsFirstRender() ? null : children;
+}
+
+/** The radar leads for a player with a result to plot, and the leagues for any other. */
+function ProfileSections({ player, leagues, personalBests }) {
+  const leaguesSection = <LeaguesSection playerId={player.id} leagues={leagues} />;
+  const hasRadar = personalBests.some(({ type }) => !type.isNeutral);
+  return (
+    <>
+      {hasRadar ? <RadarCard playerId={player.id} /> : leaguesSection}
+      {!hasRadar && <AssessmentInvitation />}
+      <DeferredSections>
+        {hasRadar && leaguesSection}
+        {personalBests.length > 0 && (
+          <AssessmentSections playerId={player.id} personalBests={personalBests} />
+        )}
+        {player.notes !== '' && (
+          <>
+            <SectionHeading title="Notes" />
+            <Card>
+              <AppText>{player.notes}</AppText>
+            </Card>
+          </>
+        )}
+        <PlayerStatusActions player={player} />
+      </DeferredSections>
     </>
   );
 }
@@ -47,7 +73,7 @@ export function PlayerProfileScreen({ navigation, route }) {
   const { playerId } = route.params;
   const queries = [
     useGetPlayerQuery(playerId),
-    useGetPlayerLeaguesQuery(playerId),
+    useGetProfileLeaguesQuery(playerId),
     useGetPersonalBestsQuery(playerId),
     // RadarCard reads this from the cache, so it has its full height in the first render.
     useGetRadarQuery({ playerId }),
@@ -55,6 +81,11 @@ export function PlayerProfileScreen({ navigation, route }) {
 
   const actions = (
     <>
+      <IconButton
+        icon="export-variant"
+        label="Share athlete card"
+        onPress={() => navigation.navigate(RouteName.SHARE_ATHLETE, { playerId })}
+      />
       <IconButton
         icon="compare-horizontal"
         label="Compare"
@@ -74,8 +105,7 @@ export function PlayerProfileScreen({ navigation, route }) {
         <Screen actions={actions}>
           <ScreenScrollView contentContainerStyle={styles.content}>
             <ProfileHeader player={player} leagues={leagues} />
-            <RadarCard playerId={playerId} />
-            <ProfileDetails player={player} leagues={leagues} personalBests={personalBests} />
+            <ProfileSections player={player} leagues={leagues} personalBests={personalBests} />
           </ScreenScrollView>
           <BottomBar>
             <Button

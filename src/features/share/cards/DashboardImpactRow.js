@@ -1,13 +1,20 @@
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { createStyleHook, spacing } from '../../../theme';
+import { formatCount } from '../../../utils/text';
 import { ImpactDifference, ImpactVerdict } from '../../analysis/impact/ImpactComparison';
 import { formatEstimate } from '../../analysis/intervalFormatting';
 import { WARNING_TEXTS } from '../../analysis/warnings';
 
-function describeRates({ winRateWith, winRateWithout }) {
-  const withoutText = winRateWithout ? `${formatEstimate(winRateWithout)} without` : 'never absent';
-  return `${formatEstimate(winRateWith)} with, ${withoutText}`;
+function describeRate(winRate, gameCount, preposition) {
+  return `${formatEstimate(winRate)} in ${formatCount(gameCount, 'game')} ${preposition}`;
+}
+
+function describeRates({ winRateWith, gameCountWith, winRateWithout, gameCountWithout }) {
+  return [
+    describeRate(winRateWith, gameCountWith, 'with'),
+    winRateWithout ? describeRate(winRateWithout, gameCountWithout, 'without') : 'Never absent',
+  ].join('\n');
 }
 
 export function DashboardImpactRow({ row }) {
@@ -16,7 +23,7 @@ export function DashboardImpactRow({ row }) {
     <View style={styles.row}>
       <View style={styles.figures}>
         <View style={styles.identity}>
-          <AppText variant="labelStrong" numberOfLines={1}>
+          <AppText variant="labelStrong" align="left">
             {row.name}
           </AppText>
           <AppText variant="caption" color="textSecondary">
@@ -39,6 +46,7 @@ const useStyles = createStyleHook(colors => ({
   row: {
     borderTopColor: colors.divider,
     borderTopWidth: 1,
+    gap: 2,
     paddingBottom: spacing.sm,
     paddingTop: spacing.xs,
   },

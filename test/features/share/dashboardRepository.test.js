@@ -1,4 +1,4 @@
-import { selectDashboard } from '../../../src/features/export/dashboardRepository';
+import { selectDashboard } from '../../../src/features/share/dashboardRepository';
 import { recordValues } from '../../builders/comparisonBuilders';
 import { recordGame } from '../../builders/gameBuilders';
 import { createLeague } from '../../builders/leagueBuilders';
@@ -44,4 +44,15 @@ test('there is no radar when only players outside the league have results', asyn
 
 test('a missing league has no dashboard', async () => {
   expect(await selectDashboard(services, { leagueId: leagueId + 1 })).toBeNull();
+});
+
+test('without a significant row, no row makes a claim', async () => {
+  const { impactRows } = await selectDashboard(services, { leagueId });
+  expect(impactRows.filter(row => row.isStandout || row.isConfounded)).toEqual([]);
+});
+
+test('a game without attendance is noted, unless it is a forfeit', async () => {
+  const gameId = await recordGame(services, { leagueId });
+  await recordGame(services, { leagueId, isForfeit: true });
+  expect((await selectDashboard(services, { leagueId })).unattendedGameIds).toEqual([gameId]);
 });

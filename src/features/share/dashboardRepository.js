@@ -2,7 +2,6 @@ import { selectAdjustedImpact } from '../analysis/impact/adjustedImpactRepositor
 import { applyAdjustment } from '../analysis/impact/applyAdjustment';
 import { selectImpact } from '../analysis/impact/impactRepository';
 import { selectRadar } from '../comparison/radarRepository';
-import { computeRecord } from '../games/gameRecord';
 import { selectGames } from '../games/gamesRepository';
 import { selectLeague } from '../leagues/leaguesRepository';
 import { selectRoster } from '../leagues/rosterRepository';
@@ -22,6 +21,22 @@ async function selectAssessedPlayers(services, leagueId) {
     .map(({ id, displayName }) => ({ id, name: displayName }));
 }
 
+async function selectUnattendedGameIds({ database }, leagueId) {
+  const rows = await database.selectRows(
+    `SELECT id FROM Game WHERE leagueId = ? AND NOT isForfeit
+      AND NOT EXISTS (SELECT 1 FROM Attendance WHERE gameId = Game.id)`,
+    [leagueId],
+  );
+  return rows.map(row => row.id);
+}
+
+/** Only a significant row can stand out, so the regression is fitted only when there is one. */
+async function adjustRows(services, leagueId, rows) {
+  const hasSignificantRow = rows.some(row => row.isSignificant);
+  const adjustment = hasSignificantRow ? await selectAdjustedImpact(services, leagueId) : undefined;
+  return applyAdjustment(rows, adjustment);
+}
+
 /** Prefers `playerId`, then the highest impact row, among the players who have a result. */
 function chooseRadarPlayerId(playerId, impact, assessedPlayers) {
   const assessedIds = assessedPlayers.map(player => player.id);
@@ -31,8 +46,8 @@ function chooseRadarPlayerId(playerId, impact, assessedPlayers) {
 }
 
 /**
- * Returns the dashboard card's `{league, record, results, latestGameDate, impactRows,
- * adjustment, assessedPlayers, radar}`, or null for a missing league. `results` has the oldest game first.
+ * Returns the dashboard card's `{league, games, impactRows, unattendedGameIds, assessedPlayers,
+ * radar}`, or null for a missing league. `games` has the newest first.
  * `radar` is null when nobody on the roster has an assessment result.
  */
 export async function selectDashboard(services, { leagueId, playerId }) {
@@ -40,19 +55,15 @@ export async function selectDashboard(services, { leagueId, playerId }) {
   if (league === null) {
     return null;
   }
-  const games = await selectGames(services, leagueId);
   const impact = await selectImpact(services, leagueId);
-  const adjustment = await selectAdjustedImpact(services, leagueId);
   const assessedPlayers = await selectAssessedPlayers(services, leagueId);
   const radarPlayerId = chooseRadarPlayerId(playerId, impact, assessedPlayers);
   const population = { kind: 'roster', leagueId };
   return {
     league,
-    record: computeRecord(games),
-    results: games.map(game => game.result).reverse(),
-    latestGameDate: games[0]?.date ?? null,
-    impactRows: applyAdjustment(impact.slice(0, IMPACT_ROW_COUNT), adjustment),
-    adjustment,
+    games: await selectGames(services, leagueId),
+    impactRows: await adjustRows(services, leagueId, impact.slice(0, IMPACT_ROW_COUNT)),
+    unattendedGameIds: await selectUnattendedGameIds(services, leagueId),
     assessedPlayers,
     radar: radarPlayerId
       ? await selectRadar(services, { playerId: radarPlayerId, population })
