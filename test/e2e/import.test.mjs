@@ -7,6 +7,7 @@ const STATS_TEXT = 'Date\tOpponent\tPlayer\tNutmegs\n2 Mar 2025\tAjax\tDev Anand
 
 testPreview('a dropped games file and pasted stats are imported', {}, async preview => {
   await preview.dropFile('games.csv', GAMES_TEXT);
+  await preview.waitForText('Which league are they for?');
   await preview.press(/^Northside Rovers/);
   await preview.press('Import');
   await preview.press('Import more');
@@ -35,4 +36,24 @@ testPreview('imported assessments lead to the Players tab', { dataset: 'empty' }
   await preview.waitForText('Dev Anand');
 
   assert.equal(await preview.getControl('Players', 'tab').getAttribute('aria-selected'), 'true');
+});
+
+testPreview('a box score creates its games, and the import can be undone', {}, async preview => {
+  const countGames = async () =>
+    (await preview.selectRows("SELECT id FROM Game WHERE opponent = 'Ajax'")).length;
+  await preview.dropFile(
+    'box-score.csv',
+    'Date,Opponent,Score,Player,Goals\n2 Mar 2025,Ajax,W 3-1,Dev Anand,2\n,,,Theo Lind,DNP',
+  );
+  await preview.waitForText('Which league are they for?');
+  await preview.press(/^Northside Rovers/);
+  await preview.press('Import');
+  await preview.waitForText('Games imported');
+  assert.equal(await countGames(), 1);
+
+  await preview.press('Undo import');
+  await preview.press('Undo');
+  await preview.waitForText('Import undone');
+
+  assert.equal(await countGames(), 0);
 });

@@ -52,7 +52,7 @@ export const WRITE_CASES = [
   ['dismissBackupReminder', () => undefined],
   ['enableTrackedStats', () => id],
   createImportCase(['Date,Opponent,Result,Attendees', '2027-01-03,Oakfield,W,Noah']),
-  createImportCase(['Date,Opponent,Player,Goals', '2027-01-11,Rovers,Noah,2']),
+  createImportCase(['Date,Opponent,Player,Saves', '2027-01-11,Rovers,Noah,2']),
   createImportCase(['Player,Date,Assessment,Unit,Value', 'Noah,2027-01-03,Squat,kg,80']),
   [
     'mergePlayers',

@@ -35,6 +35,17 @@ test('assessments are shared as one file, even without a league', async () => {
   });
 });
 
+test('the choice of semicolons is remembered, and used for the file', async () => {
+  await recordValues(services, 'sprint20m', [await createPlayer(services)], [3.41]);
+  await renderApp(services, 'Export');
+
+  await pressControl(/^Semicolons and decimal commas/, 'switch');
+  await pressControl(/^Assessments CSV/);
+
+  const { uris } = await waitForShareRequest(services);
+  expect(services.fileSystem.files.get(uris[0]).content).toContain(';3,41;');
+});
+
 describe('opened for one of two leagues', () => {
   beforeEach(async () => {
     const rovers = await createLeague(services, { name: 'Rovers', season: '' });
