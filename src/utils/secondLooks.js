@@ -6,6 +6,8 @@ import { describeValue, formatValue } from './numberFormatting';
 const MAX_RATIO_TO_PREVIOUS = 2;
 // Wide enough for a mixed squad, and narrow enough to detect a missing decimal point.
 const MAX_WIDE_RATIO = 5;
+// How far a value outside the plausible range may be from a previous one that was outside it too.
+const MAX_REPEAT_RATIO = 1.5;
 const MIN_MEDIAN_VALUE_COUNT = 5;
 // Whole numbers this close, such as 1 and 4 pull-ups, are ordinary whatever their ratio.
 const MAX_ORDINARY_DIFFERENCE = 10;
@@ -39,14 +41,27 @@ function isFarFrom(value, referenceValue, maxRatio, definition) {
   return !isOrdinaryDifference && computeRatio(value, referenceValue) > maxRatio;
 }
 
+function isOutsideRange(value, { plausibleRange }) {
+  return value < (plausibleRange?.min ?? 0) || value > (plausibleRange?.max ?? Infinity);
+}
+
+/** True for a measurement like the implausible one that the user kept last game: a 9-hole round. */
+function repeatsKeptValue(value, { definition, previousValue }) {
+  return (
+    definition.valueType === 'measurement' &&
+    isOutsideRange(previousValue, definition) &&
+    computeRatio(value, previousValue) <= MAX_REPEAT_RATIO
+  );
+}
+
 /** Returns why `value` needs a second look, or null. */
-function findReason(value, { definition, previousValue, medianValue }, isGame) {
-  const { min, max } = definition.plausibleRange ?? {};
+function findReason(value, entry, isGame) {
+  const { definition, previousValue, medianValue } = entry;
   const isTimeOrRound = definition.valueType === 'duration' || isLowerBetterMeasure(definition);
-  if (value === 0 && isTimeOrRound && min !== 0) {
+  if (value === 0 && isTimeOrRound && definition.plausibleRange?.min !== 0) {
     return 'zero';
   }
-  if (value < (min ?? 0) || value > (max ?? Infinity)) {
+  if (isOutsideRange(value, definition) && !(isGame && repeatsKeptValue(value, entry))) {
     return 'range';
   }
   const maxRatio = getMaxRatio(definition, isGame);

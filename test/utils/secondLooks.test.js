@@ -104,3 +104,13 @@ test('the description has the value in words, the reason and the fix', () => {
     'This reads as 10 hours 30 minutes. It’s rarely over 25 minutes. Did you mean 6:30?',
   );
 });
+
+describe('after a 9-hole round of 46 was kept', () => {
+  test('a similar round needs no second look', () => {
+    expect(findLook('strokes', 51, 46, { isGame: true })).toBeUndefined();
+  });
+
+  test('a round of 5 still gets one', () => {
+    expect(findLook('strokes', 5, 46, { isGame: true }).reason).toBe('range');
+  });
+});

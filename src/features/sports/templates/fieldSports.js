@@ -197,7 +197,8 @@ export const fieldSports = [
         denominatorLabel: 'throws',
       },
     ],
-    differences: [PLUS_MINUS],
+    // In ultimate, plain "plus-minus" is goals, assists and blocks minus turnovers.
+    differences: [{ ...PLUS_MINUS, name: 'On-field plus-minus' }],
     liveScoring: ULTIMATE_SCORING,
   },
 ];

@@ -1,3 +1,14 @@
+/** The role of those whose holes were counted. A round's total alone does not mean no bogeys. */
+function createHoleScoresRole(stats) {
+  return {
+    key: 'holeScores',
+    name: 'Hole scores',
+    stats,
+    gameLabel: 'round',
+    absenceLabel: 'had no hole scores',
+  };
+}
+
 export const golfSports = [
   {
     key: 'golf',
@@ -71,10 +82,6 @@ export const golfSports = [
           'netScore',
           'stablefordPoints',
           'putts',
-          'eagles',
-          'birdies',
-          'pars',
-          'bogeysOrWorse',
           'fairwaysHit',
           'fairwaysPlayed',
           'greensInRegulation',
@@ -84,6 +91,7 @@ export const golfSports = [
         gameLabel: 'round',
         absenceLabel: 'had no round',
       },
+      createHoleScoresRole(['eagles', 'birdies', 'pars', 'bogeysOrWorse']),
     ],
     constraints: [{ parts: ['putts', 'penaltyStrokes'], whole: 'strokes', isWholeOptional: true }],
     rates: [
@@ -147,19 +155,11 @@ export const golfSports = [
       {
         key: 'round',
         name: 'Round',
-        stats: [
-          'throws',
-          'birdies',
-          'pars',
-          'bogeysOrWorse',
-          'aces',
-          'circle1PuttsMade',
-          'circle1PuttsAttempted',
-          'outOfBounds',
-        ],
+        stats: ['throws', 'circle1PuttsMade', 'circle1PuttsAttempted', 'outOfBounds'],
         gameLabel: 'round',
         absenceLabel: 'had no round',
       },
+      createHoleScoresRole(['birdies', 'pars', 'bogeysOrWorse', 'aces']),
     ],
     rates: [
       {

@@ -1,4 +1,10 @@
-import { createPlayingRole, GAME_WIN_RATE, MATCH_RESULTS, MATCH_WIN_RATE } from './sharedParts';
+import {
+  createChartedRole,
+  createPlayingRole,
+  GAME_WIN_RATE,
+  MATCH_RESULTS,
+  MATCH_WIN_RATE,
+} from './sharedParts';
 
 export const paddleSports = [
   {
@@ -26,13 +32,10 @@ export const paddleSports = [
         'matchesLost',
         'setsWon',
         'gamesWon',
-        'winners',
-        'smashWinners',
-        'smashes',
         'goldenPointsWon',
         'goldenPointsPlayed',
-        'unforcedErrors',
       ]),
+      createChartedRole(['winners', 'smashWinners', 'smashes', 'unforcedErrors']),
     ],
     rates: [
       MATCH_WIN_RATE,
@@ -100,12 +103,11 @@ export const paddleSports = [
         'gamesLost',
         'pointsFor',
         'pointsAgainst',
-        'winners',
         'thirdShotDropsMade',
         'thirdShotDropsAttempted',
         'kitchenFaults',
-        'unforcedErrors',
       ]),
+      createChartedRole(['winners', 'unforcedErrors']),
     ],
     rates: [
       {

@@ -1,4 +1,10 @@
-import { createPlayingRole, GAME_WIN_RATE, MATCH_RESULTS, MATCH_WIN_RATE } from './sharedParts';
+import {
+  createChartedRole,
+  createPlayingRole,
+  GAME_WIN_RATE,
+  MATCH_RESULTS,
+  MATCH_WIN_RATE,
+} from './sharedParts';
 
 export const racketSports = [
   {
@@ -48,9 +54,8 @@ export const racketSports = [
         'servicePoints',
         'breakPointsWon',
         'breakPointChances',
-        'winners',
-        'unforcedErrors',
       ]),
+      createChartedRole(['winners', 'unforcedErrors']),
     ],
     rates: [
       MATCH_WIN_RATE,
@@ -100,11 +105,9 @@ export const racketSports = [
         'gamesWon',
         'pointsWon',
         'pointsLost',
-        'smashWinners',
-        'netWinners',
         'serviceFaults',
-        'unforcedErrors',
       ]),
+      createChartedRole(['smashWinners', 'netWinners', 'unforcedErrors']),
     ],
     constraints: [
       { parts: ['smashWinners', 'netWinners'], whole: 'pointsWon', isWholeOptional: true },
@@ -150,10 +153,9 @@ export const racketSports = [
         'gamesWon',
         'gamesLost',
         'pointsWon',
-        'winners',
-        'tins',
         'strokesConceded',
       ]),
+      createChartedRole(['winners', 'tins']),
     ],
     constraints: [{ parts: ['winners'], whole: 'pointsWon', isWholeOptional: true }],
     rates: [MATCH_WIN_RATE, GAME_WIN_RATE],

@@ -161,3 +161,14 @@ export function createRacingRole(stats) {
     absenceLabel: 'didn’t race',
   };
 }
+
+/** The role of those whose rallies were charted. A result alone does not mean no errors. */
+export function createChartedRole(stats) {
+  return {
+    key: 'charted',
+    name: 'Rallies charted',
+    stats,
+    gameLabel: 'fixture charted',
+    absenceLabel: 'had no fixture charted',
+  };
+}

@@ -189,6 +189,7 @@ export const waterSports = [
         code: 'SPM',
         name: 'Stroke rate',
         valueType: 'measurement',
+        isWorkload: true,
         range: [14, 55],
       },
       { key: 'racesWon', code: 'WIN', name: 'Races won' },
