@@ -21,7 +21,16 @@ export const scenes = [
     name: 'entry-read-back',
     async open(preview) {
       await startLineup(preview, cricket);
-      await typeFirstCell(preview, 'Balls bowled', '7.3');
+      await typeFirstCell(preview, 'Overs bowled', '7.3');
+    },
+  },
+  {
+    name: 'entry-times',
+    dataset: 'outcomes',
+    async open(preview) {
+      await startLineup(preview, 2);
+      await preview.typeCell('Ben Cole', '50 freestyle', '28.45');
+      await preview.typeCell('Ana Ruiz', '100 freestyle', '65.32');
     },
   },
   {

@@ -1,6 +1,7 @@
 import { groupBy, indexById } from '../../utils/collections';
 import { normalizeName } from '../../utils/text';
 import { getCategory } from '../assessments/categories';
+import { getStoredName } from '../sports/statRows';
 import {
   ASSESSMENT_HEADERS,
   formatList,
@@ -61,7 +62,7 @@ export function buildGameRow(league, game) {
 export function listPlayerStatHeaders(stats) {
   return [
     ...Object.values(PLAYER_STAT_HEADERS),
-    ...stats.map(stat => stat.name),
+    ...stats.map(getStoredName),
     ...Object.values(ROSTER_HEADERS),
   ];
 }

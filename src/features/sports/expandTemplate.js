@@ -49,7 +49,14 @@ function expandStat(sport, roles, { key, sumOf, range, ...stat }) {
 }
 
 function expandRatio(sport, { stats, roles }, rate) {
-  const { numerators, denominators, requiresDenominator, format = 'percent', ...options } = rate;
+  const {
+    numerators,
+    denominators,
+    requiresNumerator,
+    requiresDenominator,
+    format = 'percent',
+    ...options
+  } = rate;
   const findStat = term => stats.find(stat => stat.key === term.statKey);
   const numeratorTerms = expandTerms(sport, numerators);
   const denominatorTerms = expandTerms(sport, denominators);
@@ -76,7 +83,7 @@ function expandRatio(sport, { stats, roles }, rate) {
     // A blank count adds nothing, whereas a blank measurement is unknown.
     requiredKeys: numeratorTerms
       .map(findStat)
-      .filter(stat => stat.valueType !== 'count')
+      .filter(stat => requiresNumerator || stat.valueType !== 'count')
       .map(stat => stat.key),
     addends: [],
   };

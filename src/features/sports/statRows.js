@@ -28,7 +28,8 @@ export function parseStatRow(row) {
     id: row.id,
     key: row.key,
     code: row.code,
-    name: row.name,
+    name: template?.shownName ?? row.name,
+    storedName: template?.shownName ? row.name : null,
     valueType: row.valueType,
     notation: row.notation,
     higherIsBetter: Boolean(row.higherIsBetter),
@@ -42,6 +43,11 @@ export function parseStatRow(row) {
     roleKey: template?.roleKey ?? null,
     plausibleRange: template?.plausibleRange ?? null,
   };
+}
+
+/** Returns the name that says a stat's stored unit, and so heads its CSV column: "Balls bowled". */
+export function getStoredName(stat) {
+  return stat.storedName ?? stat.name;
 }
 
 /**

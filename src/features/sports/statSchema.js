@@ -1,7 +1,8 @@
 import { boolean, number, object, string } from 'yup';
 import { createNameSchema, createNumberTextSchema } from '../../utils/fieldSchemas';
 import { parseScore } from '../../utils/numberParsing';
-import { normalizeName } from '../../utils/text';
+import { isSameName, normalizeName } from '../../utils/text';
+import { getStoredName } from './statRows';
 
 export const MAX_STAT_CODE_LENGTH = 5;
 
@@ -38,26 +39,32 @@ const statNameSchema = createNameSchema()
 
 const statCodeSchema = createNameSchema(MAX_STAT_CODE_LENGTH).required('Enter a short code');
 
-/** Returns the stat of `stats` whose `field` equals `text`, ignoring case and spacing. */
+/** Returns the stat of `stats` whose `field`, "name" or "code", is `text`. A stored name counts too. */
 export function findStatByText(stats, field, text) {
-  return stats.find(stat => normalizeName(stat[field]) === normalizeName(text));
+  const listTexts = stat => (field === 'code' ? [stat.code] : [stat.name, getStoredName(stat)]);
+  return stats.find(stat => listTexts(stat).some(statText => isSameName(statText, text)));
 }
 
 export function canAddToScore({ valueType, isScoring }) {
   return valueType === 'count' && isScoring;
 }
 
-/** A custom stat whose name and code differ from those of `otherStats`. */
-export function createStatSchema(otherStats = []) {
+/**
+ * A custom stat whose name and code differ from those of `otherStats`. The optional `editedStat` can
+ * keep its own, which an app update may have made equal to another's.
+ */
+export function createStatSchema(otherStats = [], editedStat) {
+  const findDuplicate = (field, text) =>
+    editedStat?.[field] === text ? undefined : findStatByText(otherStats, field, text);
   return object({
     id: number(),
     name: statNameSchema.test(
       'unique',
       'There is already a stat with this name',
-      name => !findStatByText(otherStats, 'name', name),
+      name => !findDuplicate('name', name),
     ),
     code: statCodeSchema.test('unique', (code, context) => {
-      const otherStat = findStatByText(otherStats, 'code', code);
+      const otherStat = findDuplicate('code', code);
       // A message function keeps yup from interpolating "${...}" in the user's text.
       return (
         !otherStat ||

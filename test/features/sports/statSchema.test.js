@@ -7,3 +7,17 @@ test.each(Object.values(PLAYER_STAT_HEADERS))(
     expect(createStatSchema().isValidSync({ name: header, code: 'X' })).toBe(false);
   },
 );
+
+test('an edited stat can keep a name and code that another stat also has', () => {
+  const stat = { name: 'Points', code: 'PTS' };
+
+  expect(createStatSchema([{ ...stat }], stat).isValidSync(stat)).toBe(true);
+});
+
+test('a new stat cannot take the CSV column name of another', () => {
+  const otherStat = { name: 'Overs bowled', storedName: 'Balls bowled', code: 'O' };
+
+  expect(createStatSchema([otherStat]).isValidSync({ name: 'Balls bowled', code: 'B' })).toBe(
+    false,
+  );
+});

@@ -1,5 +1,6 @@
 import { isSameName } from '../../../utils/text';
 import { PLAYER_STAT_HEADERS, ROSTER_HEADERS } from '../../export/csvLayouts';
+import { getStoredName } from '../../sports/statRows';
 import { FILE_KINDS, listNamedFields, normalizeHeader } from '../fileKinds';
 import {
   hasNumbers,
@@ -108,7 +109,7 @@ function listMatchRules(context, columns, { hasPlayers, isExport }) {
     stats.filter(stat => isMatch(stat, column)).map(stat => stat.id);
 
   const matchUsualHeader = matchFields((field, { key }) => normalizeHeader(headers[field]) === key);
-  const matchStatName = matchStats((stat, { header }) => isSameName(stat.name, header));
+  const matchStatName = matchStats((stat, { header }) => isSameName(getStoredName(stat), header));
   const matchFormerStatName = matchStats(
     (stat, column) => listAliasTargets(column, `stat ${stat.id}`).length > 0,
   );

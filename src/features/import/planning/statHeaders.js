@@ -1,13 +1,14 @@
 import { isSameName } from '../../../utils/text';
 import { getSportTemplate } from '../../sports/sportTemplates';
+import { getStoredName } from '../../sports/statRows';
 import { normalizeHeader } from '../fileKinds';
 import { IGNORE } from './choices';
 
 // These tables name stats and roles by their key within a sport template.
 
 const STAT_SYNONYMS = {
-  ballsBowled: ['Overs', 'Overs bowled', 'Balls'],
-  outsPitched: ['Innings pitched', 'Outs'],
+  ballsBowled: ['Overs', 'Balls'],
+  outsPitched: ['Outs'],
   wickets: ['Wkts'],
   minutes: ['Mins', 'MP', 'Minutes played'],
   threePointersMade: ['3PT', '3PTM', '3FG', '3FGM'],
@@ -60,7 +61,7 @@ export function listAbbreviatedStats(header, league) {
   const madeKey = normalizeHeader(header.split(/[-/]/)[0]).replace(/m?$/, 'm');
   const headerKey = normalizeHeader(header);
   return [
-    stat => normalizeHeader(stat.name) === headerKey,
+    stat => [stat.name, getStoredName(stat)].some(name => normalizeHeader(name) === headerKey),
     stat => isSameName(stat.code, header),
     stat => STAT_SYNONYMS[getLocalKey(stat.key)]?.some(text => normalizeHeader(text) === headerKey),
     stat => findAttemptStatId(league, stat.id) && normalizeHeader(stat.code) === madeKey,

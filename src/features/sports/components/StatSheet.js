@@ -42,7 +42,7 @@ function useSuggestedCode(form, otherStats, isNew) {
 export function StatSheet({ stat, otherStats, hasValues, onSubmit, onDelete, onClose }) {
   const form = useForm({
     defaultValues: createStatValues(stat),
-    resolver: yupResolver(createStatSchema(otherStats)),
+    resolver: yupResolver(createStatSchema(otherStats, stat)),
   });
   const { control } = form;
   const formSave = useFormSave({
