@@ -71,3 +71,11 @@ export async function createCustomSport(services, overrides) {
   });
   return selectCustomSport(services, sportId);
 }
+
+/** Ticks more stats of `league`, as its editor does, and returns the league. */
+export async function enableStats(services, league, statKeys) {
+  const stats = [...league.enabledStats, ...statKeys.map(statKey => findStat(league, statKey))];
+  const enabledStatIds = stats.map(stat => stat.id);
+  await saveLeague(services, { ...league, sportId: league.sport.id, enabledStatIds });
+  return selectLeague(services, league.id);
+}

@@ -19,12 +19,12 @@ function createBoardOpener(leagueId, boardName, ...controls) {
   return createOpener(leagueId, 'Leaderboards', [boardName, 'radio'], ...controls);
 }
 
-/** Returns an `open` that first runs `sql`, to reach a state that no dataset has. */
+/** Returns an `open` that first runs `sql`, one statement or several, to reach a state that no dataset has. */
 function withChange(sql, open) {
   return async function openAfterChange(preview) {
     await preview.page.evaluate(
-      statement => window.preview.services.database.executeTransaction([{ sql: statement }]),
-      sql,
+      commands => window.preview.services.database.executeTransaction(commands),
+      [sql].flat().map(statement => ({ sql: statement })),
     );
     await open(preview);
   };
@@ -48,6 +48,23 @@ const REMOVE_ONE_GOLFERS_STROKES = `DELETE FROM StatEntry
 
 const REMOVE_EARLY_ATTENDANCE = `DELETE FROM Attendance
   WHERE gameId IN (SELECT id FROM Game WHERE leagueId = ${soccer} ORDER BY date LIMIT 2)`;
+
+const ADD_PLUS_MINUS = [
+  `INSERT INTO EnabledStat (leagueId, statId)
+    SELECT ${basketball}, id FROM StatDef WHERE key LIKE 'basketball.%WhileOn'`,
+  `INSERT INTO StatEntry (statId, leagueId, playerId, gameId, value)
+    SELECT StatDef.id, Attendance.leagueId, playerId, gameId, 24 + (playerId * gameId * StatDef.id) % 13
+    FROM StatDef, Attendance
+    WHERE key LIKE 'basketball.%WhileOn' AND Attendance.leagueId = ${basketball} AND playerId % 5 > 0`,
+];
+
+const ENABLE_RUNS_CONCEDED_LATE = [
+  `UPDATE EnabledStat
+    SET untrackedUntil = (SELECT date FROM Game WHERE leagueId = ${cricket} ORDER BY date LIMIT 1 OFFSET 5)
+    WHERE statId = (SELECT id FROM StatDef WHERE key = 'cricket.runsConceded')`,
+  `DELETE FROM StatEntry WHERE statId = (SELECT id FROM StatDef WHERE key = 'cricket.runsConceded')
+    AND gameId IN (SELECT id FROM Game WHERE leagueId = ${cricket} ORDER BY date LIMIT 6)`,
+];
 
 const ADJUSTED_CHIP = ['Adjusted', 'radio'];
 
@@ -124,6 +141,17 @@ export const scenes = [
     name: 'analysis-board-missing-rounds',
     height: 1000,
     open: withChange(REMOVE_ONE_GOLFERS_STROKES, createBoardOpener(golf, 'Strokes')),
+  },
+  { name: 'analysis-board-best', dataset: 'outcomes', open: createBoardOpener(2, '50 freestyle') },
+  {
+    name: 'analysis-board-plus-minus',
+    height: 1200,
+    open: withChange(ADD_PLUS_MINUS, createBoardOpener(basketball, 'Plus-minus')),
+  },
+  {
+    name: 'analysis-board-late-stat',
+    height: 1100,
+    open: withChange(ENABLE_RUNS_CONCEDED_LATE, createBoardOpener(cricket, 'Economy')),
   },
   { name: 'analysis-records', height: 1400, open: createBoardOpener(cricket, 'Records') },
   { name: 'analysis-records-tie', open: createBoardOpener(cricket, 'Records', /^Catches: /) },

@@ -19,6 +19,10 @@ export function limitScopeToPlayers(scope, playerIds) {
   return { ...scope, condition: `${scope.condition} AND playerId IN (${playerIds})` };
 }
 
+export function excludeGames(scope, gameIds) {
+  return { ...scope, condition: `${scope.condition} AND gameId NOT IN (${gameIds})` };
+}
+
 /** Returns those of `games`, given newest first, that buildGameScope covers. */
 export function listScopeGames(games, recentGameCount) {
   return games.filter(game => !game.isForfeit).slice(0, recentGameCount);

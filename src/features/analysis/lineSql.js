@@ -65,10 +65,10 @@ export function buildStoredLinesSql(scope, statIds, blankStatIds = []) {
 }
 
 /**
- * The same for the lines in which one of the league's `partialSums` is unknown: it is blank beside a
- * positive input, and cannot be derived because another input is disabled.
+ * The same for the lines in which `statId` is blank beside a positive one of its parts, `terms`. For
+ * one of the league's `partialSums`, which cannot be derived, these are where it is unknown.
  */
-export function buildUnknownSumLinesSql(scope, { statId, terms }) {
+export function buildBlankWholeLinesSql(scope, { statId, terms }) {
   const linesSql = buildStoredLinesSql(
     scope,
     terms.map(term => term.statId),

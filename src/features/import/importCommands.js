@@ -57,6 +57,7 @@ function getLeagueWrite({ context: { league }, players, ...plan }) {
     leagueId: league.id,
     newStats: plan.newStats,
     enabledStats: plan.statsToEnable,
+    firstDate: plan.firstDate,
     rosterEntries: players.rosterEntries,
     games: [...plan.newGames, ...plan.revisedGames],
     getStatId: statId => statId,
@@ -131,6 +132,7 @@ async function buildLeagueCommands(
     buildEnabledStatInsertCommand(
       leagueId,
       write.enabledStats.map(stat => getStatId(stat.id)),
+      write.firstDate,
     ),
     ...gameCommands.flat(),
   ];

@@ -49,12 +49,18 @@ export async function selectLeague({ database }, leagueId) {
     return null;
   }
   const statRows = await database.selectRows(
-    `SELECT ${STAT_COLUMNS}, id IN (SELECT statId FROM EnabledStat WHERE leagueId = ?) AS isEnabled
-    FROM StatDef WHERE sportId = ? OR leagueId = ?
+    `SELECT ${STAT_COLUMNS}, statId IS NOT NULL AS isEnabled, untrackedUntil
+    FROM StatDef LEFT JOIN (SELECT statId, untrackedUntil FROM EnabledStat WHERE leagueId = ?)
+      ON statId = id
+    WHERE sportId = ? OR leagueId = ?
     ORDER BY leagueId IS NOT NULL, sortOrder, id`,
     [leagueId, leagueRow.sportId, leagueId],
   );
-  const stats = statRows.map(row => ({ ...parseStatRow(row), isEnabled: Boolean(row.isEnabled) }));
+  const stats = statRows.map(row => ({
+    ...parseStatRow(row),
+    isEnabled: Boolean(row.isEnabled),
+    untrackedUntil: row.untrackedUntil,
+  }));
   const enabledStats = stats.filter(stat => stat.isEnabled);
   const model = resolveSportModel(leagueRow.sportKey, stats);
   return { ...parseLeagueRow(leagueRow), stats, enabledStats, ...model };
@@ -72,10 +78,21 @@ export function buildLeagueUpsertCommand(league) {
   );
 }
 
-/** Enables `statIds` in the league, ignoring those that are already enabled. */
-export function buildEnabledStatInsertCommand(leagueId, statIds) {
-  const rows = statIds.map(statId => ({ leagueId, statId }));
-  return buildInsertCommand('EnabledStat', ['leagueId', 'statId'], rows, 'ON CONFLICT DO NOTHING');
+/**
+ * Enables `statIds` in the league, ignoring those that are already enabled. A stat with no value yet
+ * gets an `untrackedUntil`: the date of the last game with stats, before `trackedFromDate` if given.
+ */
+export function buildEnabledStatInsertCommand(leagueId, statIds, trackedFromDate = null) {
+  return {
+    sql: `INSERT INTO EnabledStat (leagueId, statId, untrackedUntil)
+      SELECT League.id, stat.value, (
+        SELECT MAX(date) FROM Game
+        WHERE leagueId = League.id AND IFNULL(date < ?, true)
+          AND EXISTS (SELECT 1 FROM StatEntry WHERE gameId = Game.id)
+          AND NOT EXISTS (SELECT 1 FROM StatEntry WHERE statId = stat.value AND leagueId = League.id))
+      FROM League, json_each(?) AS stat WHERE League.id = ? ON CONFLICT DO NOTHING`,
+    params: [trackedFromDate, JSON.stringify(statIds), leagueId],
+  };
 }
 
 /** Returns the league with what restricts its editing: `gameCount` and `recordedStatIds`. */
@@ -137,7 +154,11 @@ export async function saveLeague(
   const sportStats = await selectSportStats(database, sportId);
   // An update can give the sport a stat with the name of one of the league's own. It stays disabled.
   const enabledSportStats = sportStats.filter(stat => enabledStatIds.includes(stat.id));
-  assertStatsAreDistinct([...editedStats, ...newStats], enabledSportStats, 'This sport');
+  const storedStats = id ? (await selectLeague(services, id)).stats : [];
+  assertStatsAreDistinct([...editedStats, ...newStats], enabledSportStats, {
+    otherOwnerLabel: 'This sport',
+    storedStats: storedStats.filter(stat => stat.isEnabled || stat.leagueId !== null),
+  });
 
   const generateLeagueId = await createIdGenerator(database, 'League');
   const generateStatId = await createIdGenerator(database, 'StatDef');
@@ -163,7 +184,10 @@ export async function saveLeague(
     }),
     buildStatDeleteCommand(deletedStats),
     buildStatInsertCommand([...editedStats, ...addedStats].map(stat => ({ ...stat, leagueId }))),
-    { sql: 'DELETE FROM EnabledStat WHERE leagueId = ?', params: [leagueId] },
+    {
+      sql: 'DELETE FROM EnabledStat WHERE leagueId = ? AND statId NOT IN (SELECT value FROM json_each(?))',
+      params: [leagueId, JSON.stringify(enabledStatIds)],
+    },
     buildEnabledStatInsertCommand(leagueId, [...enabledStatIds, ...enabledAddedIds]),
     buildRosterCopyCommand(previousLeagueId, leagueId),
   ]);

@@ -30,18 +30,6 @@ export function withDerivedValues(league, line) {
   return { ...line, ...computeDerivedValues(league, line) };
 }
 
-export function hasRole(role, line) {
-  return role.statIds.some(statId => hasValue(line, statId));
-}
-
-/** Returns whether the game of `line`, which includes its derived values, counts toward `rate`. */
-export function isCountedInRate({ countedStatIds, requiredStatIds }, line) {
-  return (
-    countedStatIds.some(statId => hasValue(line, statId)) &&
-    requiredStatIds.every(statId => hasValue(line, statId))
-  );
-}
-
 /** Returns `line` with the `effects` of a play added. A derived stat that is blank stays blank. */
 export function applyEffects({ derivedStats }, line, effects) {
   const isComputed = statId =>

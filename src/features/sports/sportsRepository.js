@@ -108,10 +108,14 @@ async function checkSportEdit(services, { id, scoreUnit, stats }) {
     throw new UserFacingError('Games in this sport have scores, so it has to keep a score.');
   }
   const leagueStats = await database.selectRows(
-    'SELECT StatDef.name, code FROM League JOIN StatDef ON leagueId = League.id WHERE League.sportId = ?',
+    `SELECT StatDef.id, StatDef.name, code FROM League JOIN StatDef ON leagueId = League.id
+    WHERE League.sportId = ?`,
     [id],
   );
-  assertStatsAreDistinct(stats, leagueStats, 'A league in this sport');
+  assertStatsAreDistinct(stats, leagueStats, {
+    otherOwnerLabel: 'A league in this sport',
+    storedStats: [...storedSport.stats, ...leagueStats],
+  });
 
   const keptIds = stats.map(stat => stat.id);
   const deletedStats = storedSport.stats.filter(stat => !keptIds.includes(stat.id));

@@ -55,12 +55,20 @@ export async function assertStatsAreDeletable(database, stats) {
   }
 }
 
-/** Refuses a stat of `stats` that shares its name or code with one of `otherStats`. */
-export function assertStatsAreDistinct(stats, otherStats, otherOwnerLabel) {
+/**
+ * Refuses a stat of `stats` that shares its name or code with one of `otherStats`, unless both are
+ * already in use with those texts as `storedStats`, which an app update can cause.
+ */
+export function assertStatsAreDistinct(stats, otherStats, { otherOwnerLabel, storedStats }) {
+  const storedStatsById = indexById(storedStats);
+  const isStored = (stat, field) => storedStatsById.get(stat.id)?.[field] === stat[field];
   for (const stat of stats) {
-    const duplicatedField = ['name', 'code'].find(field =>
-      findStatByText(otherStats, field, stat[field]),
-    );
+    const duplicatedField = ['name', 'code'].find(field => {
+      const comparedStats = otherStats.filter(
+        other => !isStored(stat, field) || !isStored(other, field),
+      );
+      return findStatByText(comparedStats, field, stat[field]);
+    });
     if (duplicatedField) {
       throw new UserFacingError(
         `${otherOwnerLabel} already has a stat with the ${duplicatedField} “${stat[duplicatedField]}”. Change yours to save.`,

@@ -100,6 +100,15 @@ test('a blank sum whose inputs are not all enabled says what to switch on', asyn
   ]);
 });
 
+test('home runs beside blank hits are reported', async () => {
+  const lineups = [{ Pat: { atBats: 4, homeRuns: 2 } }, { Pat: { atBats: 4, homeRuns: 0 } }];
+  const enabledStatKeys = ['softball.atBats', 'softball.hits', 'softball.homeRuns'];
+
+  const { gaps } = await findGaps(lineups, { sportKey: 'softball', enabledStatKeys });
+
+  expect(gaps.map(gap => describeGap(gap).title)).toEqual(['Hits: left blank in 1 game']);
+});
+
 describe('a missing measurement', () => {
   test('a golfer with no score in any round is named', async () => {
     const lineups = Array(2).fill({ Ana: { putts: 30 }, Maya: { strokes: 90 } });

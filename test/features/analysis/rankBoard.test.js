@@ -29,6 +29,7 @@ function buildBoard(stat, entries) {
   const league = { enabledStats: [stat], roles: [], differences: [], rates: [] };
   const aggregates = {
     totalsByStatId: new Map([[stat.id, new Map(totals)]]),
+    aggregatesByRoleCountKey: new Map(),
     gameCountsByRoleKey: new Map(),
     scoringGameCounts: null,
   };

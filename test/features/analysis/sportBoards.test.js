@@ -77,6 +77,19 @@ describe('role boards', () => {
     expect(await selectTable('golf.bogeysOrWorse', lineups)).toEqual(['1 Bea 7.00', '- Al –']);
   });
 
+  test.each([
+    ['golf.bogeysOrWorse', { strokes: 104 }],
+    ['discGolf.bogeysOrWorse', { throws: 80 }],
+    ['bowling.openFrames', { totalPins: 310 }],
+    ['tennis.unforcedErrors', { matchesLost: 1 }],
+    ['padel.unforcedErrors', { matchesLost: 1 }],
+    ['squash.tins', { matchesLost: 1 }],
+  ])('a player with only a result does not lead %s', async (boardKey, result) => {
+    const lineup = { Al: result, Bea: { ...result, [boardKey.split('.')[1]]: 7 } };
+
+    expect(await selectTable(boardKey, repeatLineup(lineup))).toEqual(['1 Bea 7.00', '- Al –']);
+  });
+
   test('the average covers the games in the role, with a blank count as none', async () => {
     const lineups = [
       { Gil: { saves: 25, goalsAgainst: 2 } },
@@ -195,6 +208,26 @@ describe('derived stats', () => {
     expect(await selectTable('softball.totalBases', lineups)).toEqual(['1 Pat 9']);
   });
 
+  test.each(['softball.SLG', 'softball.OPS'])(
+    '%s says which blank it cannot do without',
+    async boardKey => {
+      const enabledStatKeys = [
+        'atBats',
+        'hits',
+        'totalBases',
+        'walks',
+        'hitByPitch',
+        'sacrificeFlies',
+      ].map(key => `softball.${key}`);
+
+      const board = await selectBoard(boardKey, [{ Pat: { atBats: 4, hits: 2 } }], {
+        enabledStatKeys,
+      });
+
+      expect(formatRowDetail(board, board.rows[0])).toBe('Total bases left blank, so no rate');
+    },
+  );
+
   test('derived points count toward scoring likelihood', async () => {
     const lineups = [{ Al: { fieldGoalsMade: 2 } }, { Al: { rebounds: 3 } }];
 
@@ -233,6 +266,25 @@ describe('rates', () => {
     expect(
       listColumns(board).map(column => `${column.label} ${column.formatValue(board.rows[0])}`),
     ).toEqual(['Overs 7.3', 'ECON 3.07']);
+  });
+
+  test('wickets with the overs blank do not lower a bowling strike rate', async () => {
+    const lineups = [{ Al: { ballsBowled: 24, wickets: 2 } }, { Al: { wickets: 4 } }];
+
+    expect(await selectTable('cricket.BSR', lineups)).toEqual(['1 Al 12.00']);
+  });
+
+  test('runs with the balls faced blank do not raise a batting strike rate', async () => {
+    const lineups = [{ Al: { runs: 30, ballsFaced: 40 } }, { Al: { runs: 50 } }];
+
+    expect(await selectTable('cricket.SR', lineups)).toEqual(['1 Al 75.00']);
+  });
+
+  test.each([
+    ['cricket.ballsBowled', 'Overs bowled'],
+    ['softball.outsPitched', 'Innings pitched'],
+  ])('the board of %s is named %s, after the unit that is typed', async (boardKey, name) => {
+    expect((await selectBoard(boardKey, [{ Al: {} }])).name).toBe(name);
   });
 
   test('OPS adds the on-base and slugging percentages', async () => {

@@ -1,6 +1,7 @@
 import { saveDraft } from '../../../src/features/drafts/draftsRepository';
 import { saveLeague, selectLeague } from '../../../src/features/leagues/leaguesRepository';
 import { saveCustomSport, selectCustomSport } from '../../../src/features/sports/sportsRepository';
+import { buildStatInsertCommand } from '../../../src/features/sports/statRows';
 import { getCellKey } from '../../../src/utils/gridTexts';
 import { recordGame } from '../../builders/gameBuilders';
 import { buildStatFields } from '../../builders/leagueBuilders';
@@ -119,4 +120,35 @@ test.each([
   await enterScore(league.id);
 
   await expect(saveCustomSport(services, sport)).rejects.toThrow('has to keep a score');
+});
+
+describe('with stored stats whose names differ only by a hyphen', () => {
+  let sportStat;
+
+  beforeEach(async () => {
+    sportStat = {
+      ...league.stats[0],
+      name: 'Run-up',
+      sportId: league.sport.id,
+    };
+    stat = { ...league.stats[1], name: 'Run–up' };
+    await services.database.executeTransaction([buildStatInsertCommand([sportStat, stat])]);
+    await editLeague({ enabledStatIds: [sportStat.id] });
+  });
+
+  test('the league can be saved', async () => {
+    const changes = { enabledStatIds: [sportStat.id], editedStats: [stat] };
+
+    await expect(editLeague(changes)).resolves.toBe(league.id);
+  });
+
+  test('the sport can be saved', async () => {
+    await expect(editSport([sportStat])).resolves.toBe(league.sport.id);
+  });
+
+  test('neither can take the code of the other', async () => {
+    const changes = { enabledStatIds: [sportStat.id], editedStats: [{ ...stat, code: 'RT' }] };
+
+    await expect(editLeague(changes)).rejects.toThrow('already has a stat with the code “RT”');
+  });
 });

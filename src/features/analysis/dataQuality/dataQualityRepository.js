@@ -2,8 +2,9 @@ import { OLDEST_FIRST_SQL } from '../../games/gameOrder';
 import { selectLeague } from '../../leagues/leaguesRepository';
 import { selectRoster } from '../../leagues/rosterRepository';
 import { buildGameScope } from '../gameScope';
-import { addInputStatIds, buildBlankLinesSql, buildUnknownSumLinesSql } from '../lineSql';
-import { findGameGaps, findUnmeasuredGap, GapType, listRequiredStats } from './findDataGaps';
+import { addInputStatIds, buildBlankLinesSql } from '../lineSql';
+import { selectBlankWholeGaps } from './blankWholesRepository';
+import { findGameGaps, findUnmeasuredGap, listRequiredStats } from './findDataGaps';
 import { selectViolationGaps } from './violationsRepository';
 
 /** Returns the games that were played, oldest first, with the enabled stats that have a value. */
@@ -42,28 +43,6 @@ async function selectUnmeasuredGaps(services, { league, scope }, games) {
   return [findUnmeasuredGap({ stats, blankLines, roster, games })];
 }
 
-/** Returns a gap for each enabled sum, with the games in which it is blank and cannot be derived. */
-function selectUnknownSumGaps({ database, league, scope }) {
-  const findStat = statId => league.stats.find(stat => stat.id === statId);
-  const gaps = league.partialSums
-    .filter(sum => findStat(sum.statId).isEnabled)
-    .map(async sum => {
-      const rows = await database.selectRows(
-        `SELECT DISTINCT gameId FROM (${buildUnknownSumLinesSql(scope, sum)})`,
-      );
-      const inputs = sum.terms.map(term => findStat(term.statId));
-      return {
-        key: `${GapType.UNKNOWN_SUM}.${sum.statId}`,
-        type: GapType.UNKNOWN_SUM,
-        statIds: [sum.statId],
-        statName: findStat(sum.statId).name,
-        disabledNames: inputs.filter(stat => !stat.isEnabled).map(stat => stat.name),
-        gameIds: rows.map(row => row.gameId),
-      };
-    });
-  return Promise.all(gaps);
-}
-
 /** Returns the league's gaps, as described in findDataGaps.js. A forfeit has none. */
 export async function selectDataGaps(services, leagueId) {
   const league = await selectLeague(services, leagueId);
@@ -75,7 +54,7 @@ export async function selectDataGaps(services, leagueId) {
   return [
     ...findGameGaps(games, league),
     ...(await selectUnmeasuredGaps(services, context, games)),
-    ...(await selectUnknownSumGaps(context)),
+    ...(await selectBlankWholeGaps(context)),
     ...(await selectViolationGaps(context)),
   ].filter(gap => gap.gameIds.length > 0);
 }

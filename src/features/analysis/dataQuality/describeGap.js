@@ -1,5 +1,6 @@
 import { formatDate } from '../../../utils/dates';
 import { capitalizeText, formatCount } from '../../../utils/text';
+import { joinNames } from '../joinNames';
 import { GapType } from './findDataGaps';
 
 const MAX_NAMED_PLAYER_COUNT = 3;
@@ -10,11 +11,6 @@ function formatGameCount({ gameIds }) {
 
 function formatSubject({ gameIds }) {
   return gameIds.length === 1 ? 'It counts' : 'They count';
-}
-
-/** "a", "a and b" or "a, b and c" */
-function joinNames(names) {
-  return [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
 }
 
 function formatPlayers({ playerNames }) {
@@ -49,6 +45,10 @@ const DESCRIBERS_BY_TYPE = {
   [GapType.UNKNOWN_SUM]: gap => ({
     title: `${gap.statName}: left blank in ${formatGameCount(gap)}`,
     message: `Fill it in, or switch on ${joinNames(gap.disabledNames).toLowerCase()} to have it worked out.`,
+  }),
+  [GapType.BLANK_WHOLE]: gap => ({
+    title: `${gap.statName}: left blank in ${formatGameCount(gap)}`,
+    message: `A player there has ${joinNames(gap.partNames, 'or').toLowerCase()}, so the blank can’t mean none.`,
   }),
   [GapType.BROKEN_CONSTRAINT]: gap => ({
     title: `${formatGameCount(gap)} with stats that don’t add up`,

@@ -10,6 +10,7 @@ export const GapType = {
   STOPPED_STAT: 'stoppedStat',
   UNMEASURED: 'unmeasured',
   UNKNOWN_SUM: 'unknownSum',
+  BLANK_WHOLE: 'blankWhole',
   BROKEN_CONSTRAINT: 'brokenConstraint',
 };
 
@@ -118,7 +119,8 @@ export function findUnmeasuredGap({ stats, blankLines, roster, games }) {
 /** Returns those of `gaps` that affect `board` over `games`. */
 export function listBoardGaps(gaps, board, games) {
   const statIds = listBoardStatIds(board);
-  const gameIds = new Set(listIds(games));
+  const untrackedGameIds = board.untrackedGames?.gameIds ?? [];
+  const gameIds = new Set(listIds(games).filter(id => !untrackedGameIds.includes(id)));
   const concernsBoard = gap =>
     gap.type === GapType.NO_STATS
       ? board.kind === BoardKind.COUNT

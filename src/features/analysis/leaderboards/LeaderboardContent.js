@@ -5,6 +5,7 @@ import { GapBanners } from '../dataQuality/GapBanners';
 import { listScopeGames } from '../gameScope';
 import { listBoardStatIds } from './boardKinds';
 import { BoardNotes } from './BoardNotes';
+import { describeUntrackedGames } from './describeBoard';
 import { describeFilters, hasFilters } from './filters';
 import { Leaderboard } from './Leaderboard';
 import { listLeaderSummaries } from './leaders';
@@ -39,7 +40,8 @@ export function LeaderboardContent({
     );
   }
   if (!hasValues(board)) {
-    const message = `“${board.name}” needs stats from at least one game.`;
+    const message =
+      describeUntrackedGames(board) ?? `“${board.name}” needs stats from at least one game.`;
     return <NoValuesState message={message} {...emptyStateProps} />;
   }
 

@@ -81,6 +81,9 @@ function findAbsenceLabel({ kind, role }, rows) {
 
 /** Says why a row with values has no rate: "Runs: 74, not out". */
 function describeUndefinedRate({ rate, numeratorStat }, row) {
+  if (row.unknownStatName) {
+    return `${row.unknownStatName} left blank, so no rate`;
+  }
   if (row.denominator > 0) {
     return `More than the ${rate.denominatorLabel}, so no rate`;
   }

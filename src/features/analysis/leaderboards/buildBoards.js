@@ -9,10 +9,9 @@ export const MAX_WORKLOAD_RATIO = 5;
 
 const NO_TOTALS = { total: null, recordedCount: 0 };
 
-/** Returns the league's rates that divide one sum by another, the addends of OPS included. */
-export function listRatioRates(league) {
-  const rates = league.rates.flatMap(rate => (rate.addends.length > 0 ? rate.addends : rate));
-  return [...new Map(rates.map(rate => [rate.key, rate])).values()];
+/** Returns the ratios whose sum is `rate`: the addends of OPS, and otherwise the rate itself. */
+export function listRatios(rate) {
+  return rate.addends.length > 0 ? rate.addends : [rate];
 }
 
 /** Returns the role with `roleKey`, or null, and for each player the games and workload in it. */
@@ -29,24 +28,27 @@ function summarizeRole({ league, players, aggregates }, roleKey) {
   };
 }
 
-function getSampleSize(kind, { player, roleGameCount, recordedCount }) {
+function getSampleSize(kind, { player, roleCountAggregate, recordedCount }) {
   if (kind === BoardKind.COUNT) {
     return player.gameCount;
   }
-  return kind === BoardKind.ROLE_COUNT ? roleGameCount : recordedCount;
+  return kind === BoardKind.ROLE_COUNT
+    ? roleCountAggregate.gameCounts.get(player.id)
+    : recordedCount;
 }
 
 /**
  * A row's `sampleSize` is the number of games that its average covers. `isBlank` is true when it has
  * nothing to show; a blank count is still ranked.
  */
-function buildStatBoard(stat, players, totalsByPlayerId, roleSummary) {
+function buildStatBoard(stat, { players, aggregates }, totalsByPlayerId, roleSummary) {
   const kind = getStatBoardKind(stat);
+  const roleCountAggregate = aggregates.aggregatesByRoleCountKey.get(stat.key);
   const rows = players.map(player => {
     const totals = totalsByPlayerId.get(player.id) ?? NO_TOTALS;
     const { recordedCount } = totals;
     const roleGameCount = roleSummary.getGameCount(player);
-    const sampleSize = getSampleSize(kind, { player, roleGameCount, recordedCount });
+    const sampleSize = getSampleSize(kind, { player, roleCountAggregate, recordedCount });
     const total = recordedCount === 0 ? null : roundValue(totals.total);
     const hasSmallWorkload = kind === BoardKind.ROLE_COUNT && roleSummary.hasSmallWorkload(player);
     return {
@@ -63,36 +65,45 @@ function buildStatBoard(stat, players, totalsByPlayerId, roleSummary) {
     };
   });
   const { key, name, higherIsBetter } = stat;
-  return { key, name, kind, higherIsBetter, stat, rate: null, role: roleSummary.role, rows };
+  return {
+    key,
+    name,
+    kind,
+    higherIsBetter,
+    stat,
+    rate: null,
+    role: roleSummary.role,
+    untrackedGames: roleCountAggregate?.untrackedGames ?? null,
+    rows,
+  };
 }
 
 function computeRatio(rate, totals) {
   const numerator = roundValue(totals.numerator);
   const denominator = roundValue(totals.denominator);
   // Games saved before their constraints existed can have more successes than attempts.
-  const hasValue = denominator > 0 && !(rate.isProportion && numerator > denominator);
+  const isImpossible = rate.isProportion && numerator > denominator;
+  const hasValue = denominator > 0 && !isImpossible && totals.unknownStatName === null;
   return {
+    ...totals,
     numerator,
     denominator,
-    recordedCount: totals.recordedCount,
     value: hasValue ? (rate.multiplier * numerator) / denominator : null,
   };
 }
 
-/** A rate with addends is the sum of their values, and has the other fields of the first. */
-function computeRate(rate, getTotals) {
-  if (rate.addends.length === 0) {
-    return computeRatio(rate, getTotals(rate));
-  }
-  const ratios = rate.addends.map(addend => computeRatio(addend, getTotals(addend)));
-  const hasValue = ratios.every(ratio => ratio.value !== null);
-  return {
-    ...ratios[0],
-    value: hasValue ? ratios.reduce((sum, ratio) => sum + ratio.value, 0) : null,
-  };
+/** Returns the first of `ratios` that has no value, or else the first with the sum of all values. */
+function sumRatios(ratios) {
+  return (
+    ratios.find(ratio => ratio.value === null) ?? {
+      ...ratios[0],
+      value: ratios.reduce((sum, ratio) => sum + ratio.value, 0),
+    }
+  );
 }
 
-function buildRateRow(rate, player, { numerator, denominator, recordedCount, value }, roleSummary) {
+function buildRateRow(rate, player, ratio, roleSummary) {
+  const { numerator, denominator, recordedCount, unknownStatName, value } = ratio;
   const hasOnlyZeros = numerator === 0 && denominator === 0;
   const hasSmallVolume = rate.isProportion
     ? denominator < MIN_ATTEMPT_COUNT
@@ -102,6 +113,7 @@ function buildRateRow(rate, player, { numerator, denominator, recordedCount, val
     numerator: recordedCount === 0 ? null : numerator,
     denominator: recordedCount === 0 ? null : denominator,
     value,
+    unknownStatName,
     interval:
       rate.isProportion && value !== null
         ? computeWilsonInterval({ successCount: numerator, trialCount: denominator })
@@ -121,9 +133,12 @@ function findOnlyStat(league, terms) {
 
 /** `numeratorStat` and `denominatorStat` are null for a sum of several stats. */
 function buildRateBoard(rate, { league, players, aggregates }, roleSummary) {
+  const { untrackedGames, ratioTotals } = aggregates.aggregatesByRateKey.get(rate.key);
   const rows = players.map(player => {
-    const getTotals = ({ key }) => aggregates.totalsByRateKey.get(key).get(player.id);
-    return buildRateRow(rate, player, computeRate(rate, getTotals), roleSummary);
+    const ratios = listRatios(rate).map((ratio, index) =>
+      computeRatio(ratio, ratioTotals[index].get(player.id)),
+    );
+    return buildRateRow(rate, player, sumRatios(ratios), roleSummary);
   });
   const { key, name, higherIsBetter } = rate;
   return {
@@ -136,6 +151,7 @@ function buildRateBoard(rate, { league, players, aggregates }, roleSummary) {
     numeratorStat: findOnlyStat(league, rate.numeratorTerms),
     denominatorStat: findOnlyStat(league, rate.denominatorTerms),
     role: roleSummary.role,
+    untrackedGames,
     rows,
   };
 }
@@ -154,7 +170,8 @@ function addScoringLikelihood(player, scoringGameCounts) {
 /**
  * Returns `{players, boards}` as plain data. Each enabled stat, difference and rate has a board with
  * one unranked row per player, in name order. A player's `scoringLikelihood`, and a board's
- * `scoringLabel`, are null in a league with no scoring stat.
+ * `scoringLabel`, are null in a league with no scoring stat. A board's `untrackedGames` are those
+ * that it leaves out, as selectUntrackedGames returns them.
  */
 export function buildLeaderboards(league, scopePlayers, aggregates) {
   const { totalsByStatId, totalsByDifferenceKey, scoringGameCounts } = aggregates;
@@ -162,7 +179,7 @@ export function buildLeaderboards(league, scopePlayers, aggregates) {
   const context = { league, players, aggregates };
   const scoringLabel = scoringGameCounts && league.scoringLabel;
   const buildBoard = (stat, totals) => ({
-    ...buildStatBoard(stat, players, totals, summarizeRole(context, stat.roleKey)),
+    ...buildStatBoard(stat, context, totals, summarizeRole(context, stat.roleKey)),
     scoringLabel,
   });
   const boards = [

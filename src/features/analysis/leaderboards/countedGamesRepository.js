@@ -1,7 +1,7 @@
 import {
   addInputStatIds,
   buildStoredLinesSql,
-  buildUnknownSumLinesSql,
+  buildBlankWholeLinesSql,
   buildValueSql,
   buildValuesSql,
 } from '../lineSql';
@@ -9,23 +9,33 @@ import { hasNoBlanks } from './statTotalsRepository';
 
 // A role, a rate and scoring likelihood each count only some of a player's games. These functions
 // return Maps keyed by player id. Their `context` is `{database, league, scope, players,
-// totalsByStatId, lineCountsBySql}`; the last lets a role and its rates share one query.
+// totalsByStatId, rowsBySql}`; the last lets a role and its rates share one query.
 
-async function selectRowsByPlayerId(database, sql) {
-  return new Map((await database.selectRows(sql)).map(row => [row.playerId, row]));
+function selectRowsByPlayerId({ database, rowsBySql }, sql) {
+  if (!rowsBySql.has(sql)) {
+    const indexRows = rows => new Map(rows.map(row => [row.playerId, row]));
+    rowsBySql.set(sql, database.selectRows(sql).then(indexRows));
+  }
+  return rowsBySql.get(sql);
 }
 
 function mapPlayers(players, getValue) {
   return new Map(players.map(player => [player.id, getValue(player)]));
 }
 
-async function selectLineCounts({ database, players, lineCountsBySql }, linesSql) {
-  if (!lineCountsBySql.has(linesSql)) {
-    const sql = `SELECT playerId, COUNT(*) AS lineCount FROM (${linesSql}) GROUP BY playerId`;
-    lineCountsBySql.set(linesSql, selectRowsByPlayerId(database, sql));
-  }
-  const rows = await lineCountsBySql.get(linesSql);
-  return mapPlayers(players, player => rows.get(player.id)?.lineCount ?? 0);
+async function selectLineCounts(context, linesSql) {
+  const rows = await selectRowsByPlayerId(
+    context,
+    `SELECT playerId, COUNT(*) AS lineCount FROM (${linesSql}) GROUP BY playerId`,
+  );
+  return mapPlayers(context.players, player => rows.get(player.id)?.lineCount ?? 0);
+}
+
+export function selectAttendedGameCounts(context) {
+  return selectLineCounts(
+    context,
+    `SELECT playerId FROM Attendance WHERE ${context.scope.condition}`,
+  );
 }
 
 /** Returns the number of games in which each player has a value in every one of `statIdGroups`. */
@@ -51,33 +61,38 @@ export function selectGameCounts(context, statIdGroups) {
  * Returns each player's totals of `statIds`, under those ids, over the lines that have no value in
  * one of `statIdGroups`.
  */
-function selectUncountedTotals({ database, league, scope }, statIds, statIdGroups) {
+function selectUncountedTotals(context, statIds, statIdGroups) {
+  const { league, scope } = context;
   const lineQueries = statIdGroups.map(group =>
     buildStoredLinesSql(scope, addInputStatIds(league, statIds), addInputStatIds(league, group)),
   );
   const totalColumns = statIds.map(id => `TOTAL(${buildValueSql(league, id)}) AS "${id}"`);
   return selectRowsByPlayerId(
-    database,
+    context,
     `SELECT playerId, ${totalColumns} FROM (${lineQueries.join(' UNION ')}) AS Line GROUP BY playerId`,
   );
 }
 
-/** Finds the players for whom a sum in `statIds` is unknown in some game. */
-function selectPlayersWithUnknownSums({ database, league, scope }, statIds) {
+/** Finds the players for whom a sum in `statIds` is unknown in some game, with its `statId`. */
+function selectPlayersWithUnknownSums(context, statIds) {
+  const { league, scope } = context;
   const lineQueries = league.partialSums
     .filter(({ statId }) => statIds.includes(statId))
-    .map(sum => `SELECT DISTINCT playerId FROM (${buildUnknownSumLinesSql(scope, sum)})`);
+    .map(
+      sum =>
+        `SELECT DISTINCT playerId, ${sum.statId} AS statId FROM (${buildBlankWholeLinesSql(scope, sum)})`,
+    );
   return lineQueries.length === 0
     ? new Map()
-    : selectRowsByPlayerId(database, lineQueries.join(' UNION '));
+    : selectRowsByPlayerId(context, lineQueries.join(' UNION '));
 }
 
 /**
  * Returns each player's `{numerator, denominator, recordedCount}` over the games that `rate` counts.
- * No game counts for a player with an unknown input, since the rest would give a biased rate.
+ * `unknownStatName` names an input that is unknown in some game; the rest would give a biased rate.
  */
 export async function selectRateTotals(context, rate) {
-  const { players, totalsByStatId } = context;
+  const { league, players, totalsByStatId } = context;
   const { numeratorTerms, denominatorTerms, countedStatIds, requiredStatIds } = rate;
   const statIdGroups = [countedStatIds, ...requiredStatIds.map(statId => [statId])];
   const gameCounts = await selectGameCounts(context, statIdGroups);
@@ -98,15 +113,15 @@ export async function selectRateTotals(context, rate) {
     }, 0);
   }
 
-  return mapPlayers(players, player =>
-    unknownPlayers.has(player.id)
-      ? { numerator: 0, denominator: 0, recordedCount: 0 }
-      : {
-          numerator: sumTerms(numeratorTerms, player.id),
-          denominator: sumTerms(denominatorTerms, player.id),
-          recordedCount: gameCounts.get(player.id),
-        },
-  );
+  return mapPlayers(players, player => {
+    const unknownStatId = unknownPlayers.get(player.id)?.statId;
+    return {
+      numerator: sumTerms(numeratorTerms, player.id),
+      denominator: sumTerms(denominatorTerms, player.id),
+      recordedCount: gameCounts.get(player.id),
+      unknownStatName: league.stats.find(stat => stat.id === unknownStatId)?.name ?? null,
+    };
+  });
 }
 
 /** Returns the number of games in which each player has at least 1 in any of `scoringStatIds`. */

@@ -1,3 +1,7 @@
+import { formatCount } from '../../../utils/text';
+import { getStoredName } from '../../sports/statRows';
+import { joinNames } from '../joinNames';
+
 export const NO_SCORING_STAT_TEXT =
   'No scoring likelihood: none of this league’s stats counts as scoring.';
 
@@ -7,7 +11,7 @@ function formatTerms(terms, stats) {
     .map(({ statId, weight }, index) => {
       const operator = weight < 0 ? '− ' : '+ ';
       const factor = Math.abs(weight) === 1 ? '' : `${Math.abs(weight)} × `;
-      const name = stats.find(stat => stat.id === statId).name.toLowerCase();
+      const name = getStoredName(stats.find(stat => stat.id === statId)).toLowerCase();
       return `${index === 0 && weight > 0 ? '' : operator}${factor}${name}`;
     })
     .join(' ');
@@ -37,4 +41,14 @@ export function describeFormula({ stat, rate }, { stats, derivedStats }) {
   }
   const derived = derivedStats.find(({ statId }) => statId === stat.id);
   return derived ? `Where blank, ${stat.code} = ${formatTerms(derived.terms, stats)}` : null;
+}
+
+/** Says which games `board` leaves out because a stat was not tracked yet, or returns null. */
+export function describeUntrackedGames({ untrackedGames }) {
+  if (untrackedGames === null) {
+    return null;
+  }
+  const namesText = joinNames(untrackedGames.statNames).toLowerCase();
+  const gamesText = formatCount(untrackedGames.gameIds.length, 'game');
+  return `Leaves out ${gamesText} from before you tracked ${namesText}. To cover the whole season, fill in the blanks from the first game on, with 0 for none.`;
 }

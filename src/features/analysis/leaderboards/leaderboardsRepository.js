@@ -1,9 +1,11 @@
 import { selectLeague } from '../../leagues/leaguesRepository';
-import { buildGameScope, limitScopeToPlayers } from '../gameScope';
+import { buildGameScope, excludeGames, limitScopeToPlayers } from '../gameScope';
 import { selectScopePlayers } from '../participantsRepository';
-import { listBoardStatIds, listDifferenceStats } from './boardKinds';
-import { buildLeaderboards, listRatioRates } from './buildBoards';
+import { selectUntrackedGames } from '../untrackedGamesRepository';
+import { BoardKind, getStatBoardKind, listBoardStatIds, listDifferenceStats } from './boardKinds';
+import { buildLeaderboards, listRatios } from './buildBoards';
 import {
+  selectAttendedGameCounts,
   selectGameCounts,
   selectRateTotals,
   selectScoringGameCounts,
@@ -16,25 +18,60 @@ async function selectEach(items, keyName, selectValue) {
   return new Map(items.map((item, index) => [item[keyName], values[index]]));
 }
 
+/** Returns the `context` of countedGamesRepository, with the totals of `stats`. */
+async function selectTotalsContext(queryContext, stats) {
+  return { ...queryContext, ...(await selectStatTotals(queryContext, stats)) };
+}
+
 async function selectAggregates(queryContext) {
   const { league } = queryContext;
   // A rate can need a derived stat that is not enabled.
   const rateStatIds = league.rates.flatMap(rate => listBoardStatIds({ rate }));
   const stats = league.stats.filter(stat => stat.isEnabled || rateStatIds.includes(stat.id));
-  const context = {
-    ...queryContext,
-    ...(await selectStatTotals(queryContext, stats)),
-    lineCountsBySql: new Map(),
-  };
+  const context = await selectTotalsContext(queryContext, stats);
   const scoringStatIds = league.enabledStats.filter(stat => stat.isScoring).map(stat => stat.id);
+  const roleCountStats = league.enabledStats.filter(
+    stat => getStatBoardKind(stat) === BoardKind.ROLE_COUNT,
+  );
+
+  /** Returns the board's `untrackedGames`, and the `context` of the other games. */
+  async function selectTracking(statIds) {
+    const untrackedGames = await selectUntrackedGames(queryContext, statIds);
+    if (untrackedGames === null) {
+      return { untrackedGames, context };
+    }
+    const scope = excludeGames(queryContext.scope, untrackedGames.gameIds);
+    const gameCounts = await selectAttendedGameCounts({ ...context, scope });
+    const players = context.players.map(({ id }) => ({ id, gameCount: gameCounts.get(id) }));
+    const boardStats = stats.filter(stat => statIds.includes(stat.id));
+    return {
+      untrackedGames,
+      context: await selectTotalsContext({ ...queryContext, scope, players }, boardStats),
+    };
+  }
+
+  async function selectRateAggregate(rate) {
+    const tracking = await selectTracking(listBoardStatIds({ rate }));
+    const ratioTotals = listRatios(rate).map(ratio => selectRateTotals(tracking.context, ratio));
+    return { untrackedGames: tracking.untrackedGames, ratioTotals: await Promise.all(ratioTotals) };
+  }
+
+  async function selectRoleCountAggregate(stat) {
+    const tracking = await selectTracking([stat.id]);
+    const role = league.roles.find(({ key }) => key === stat.roleKey);
+    return {
+      untrackedGames: tracking.untrackedGames,
+      gameCounts: await selectGameCounts(tracking.context, [role.statIds]),
+    };
+  }
+
   return {
     totalsByStatId: context.totalsByStatId,
     totalsByDifferenceKey: await selectEach(listDifferenceStats(league), 'key', stat =>
       selectDifferenceTotals(context, stat),
     ),
-    totalsByRateKey: await selectEach(listRatioRates(league), 'key', rate =>
-      selectRateTotals(context, rate),
-    ),
+    aggregatesByRateKey: await selectEach(league.rates, 'key', selectRateAggregate),
+    aggregatesByRoleCountKey: await selectEach(roleCountStats, 'key', selectRoleCountAggregate),
     gameCountsByRoleKey: await selectEach(league.roles, 'key', role =>
       selectGameCounts(context, [role.statIds]),
     ),
@@ -62,6 +99,7 @@ export async function selectLeaderboards(services, { leagueId, recentGameCount }
     league,
     scope,
     players,
+    rowsBySql: new Map(),
   });
   return buildLeaderboards(league, players, aggregates);
 }

@@ -1,6 +1,6 @@
 import { OLDEST_FIRST_SQL } from '../../games/gameOrder';
 import { selectLeague } from '../../leagues/leaguesRepository';
-import { buildGameScope, limitScopeToPlayers } from '../gameScope';
+import { buildGameScope, excludeGames, limitScopeToPlayers } from '../gameScope';
 import {
   BoardKind,
   getStatBoardKind,
@@ -14,6 +14,7 @@ import {
   buildValueSql,
   buildValuesSql,
 } from '../lineSql';
+import { selectUntrackedGames } from '../untrackedGamesRepository';
 
 // A keeper's clean sheet is a record. A zero that much of the squad has had is not.
 const MAX_ZERO_RECORD_PLAYER_COUNT = 3;
@@ -59,7 +60,13 @@ function selectBestValues({ database, scope }, valuesSql, stat) {
  * zero, decides between those still tied.
  */
 async function selectRecord(context, { key, name, separator = '' }, stats) {
-  const { league, scope } = context;
+  const { league } = context;
+  // Where fewer is better, a blank from before the stat was tracked would win as a zero.
+  const lowerBetterIds = stats.filter(stat => !stat.higherIsBetter).map(stat => stat.id);
+  const untrackedGames = await selectUntrackedGames(context, lowerBetterIds);
+  const scope = untrackedGames
+    ? excludeGames(context.scope, untrackedGames.gameIds)
+    : context.scope;
   const [firstStat, ...laterStats] = stats;
   let rows = await selectBestValues(
     context,

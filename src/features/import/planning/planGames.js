@@ -176,6 +176,7 @@ export async function planGames(rows, input) {
     warnings,
     isSplit,
     newStats,
+    firstDate: games.map(game => (game.storedGame?.versions[0] ?? game.fields).date).sort()[0],
     // A hidden stat is shown again only if it receives a value, so a repeated import changes nothing.
     statsToEnable: league.stats.filter(
       stat => newStats.includes(stat) || (!stat.isEnabled && gameInput.writtenStatIds.has(stat.id)),

@@ -1,0 +1,38 @@
+import { groupBy } from '../../utils/collections';
+import { addInputStatIds } from './lineSql';
+
+// A blank count usually means none. In the games from before a stat was enabled, it means unknown.
+
+/** The games up to `untrackedUntil` that precede the first value of any of `statIds`. */
+async function selectEarlierGameIds({ database, league }, untrackedUntil, statIds) {
+  const rows = await database.selectRows(
+    `SELECT id FROM Game WHERE leagueId = ? AND date <= ? AND NOT isForfeit AND date < (
+       SELECT IFNULL(MIN(date), '9999') FROM StatEntry JOIN Game ON Game.id = gameId
+       WHERE statId IN (${statIds}) AND StatEntry.leagueId = ?)`,
+    [league.id, untrackedUntil, league.id],
+  );
+  return rows.map(row => row.id);
+}
+
+/**
+ * Returns `{gameIds, statNames}` for the games from before one of `statIds`, or an input of one, was
+ * tracked; null if there are none. Values that were filled in later move that start back, for all of
+ * the stats that were enabled together, since a rare one can stay blank. So does a typed sum.
+ */
+export async function selectUntrackedGames(context, statIds) {
+  const { league } = context;
+  const inputIds = addInputStatIds(league, statIds);
+  const sumIds = league.derivedStats.map(sum => sum.statId).filter(id => statIds.includes(id));
+  const lateStats = league.stats.filter(
+    stat => stat.untrackedUntil && inputIds.includes(stat.id) && !sumIds.includes(stat.id),
+  );
+  const gameIds = new Set();
+  const statNames = [];
+  for (const [date, stats] of groupBy(lateStats, stat => stat.untrackedUntil)) {
+    const startStatIds = [...stats.map(stat => stat.id), ...sumIds];
+    const earlierIds = await selectEarlierGameIds(context, date, startStatIds);
+    earlierIds.forEach(id => gameIds.add(id));
+    statNames.push(...(earlierIds.length > 0 ? stats.map(stat => stat.name) : []));
+  }
+  return gameIds.size > 0 ? { gameIds: [...gameIds], statNames } : null;
+}
