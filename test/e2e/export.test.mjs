@@ -30,6 +30,17 @@ testPreview(
   },
 );
 
+testPreview('a result is shared from its game as an image and as text', {}, async preview => {
+  await preview.press(/^Northside Rovers/);
+  await preview.page.getByRole('button', { name: /^vs / }).first().click();
+  await preview.press('Share result');
+  const [image] = await downloadFiles(preview, 'Share image');
+  const [message] = await downloadFiles(preview, 'Share as text');
+
+  assert.equal(image.bytes.readUInt32BE(PNG_WIDTH_OFFSET), 1200);
+  assert.match(message.bytes.toString(), /^Northside Rovers vs Harbour Athletic\n/);
+});
+
 testPreview('the league CSV files have a row per game and per attendee', {}, async preview => {
   await openExport(preview);
   const files = await downloadFiles(preview, /^League CSV/, 2);

@@ -75,7 +75,10 @@ export const scenes = [
   {
     name: 'player-profile-swimmer',
     dataset: 'outcomes',
-    open: preview => preview.navigate('PlayerProfile', { playerId: 1 }),
+    async open(preview) {
+      await preview.navigate('PlayerProfile', { playerId: 1 });
+      await preview.waitForText('No radar yet');
+    },
   },
   { name: 'player-profile-new', dataset: 'empty', height: 1000, open: addPlayerWithoutLeague },
   {

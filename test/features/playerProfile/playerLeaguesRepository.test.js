@@ -33,8 +33,8 @@ test.each([
     [{ runs: 30, fours: 2, ballsBowled: 12, wickets: 2, catches: 1 }],
     ['Runs 30', 'Wickets 2', 'Catches 1'],
   ],
-  ['golf', [{ strokes: 80 }, { strokes: 82 }, {}], ['Strokes · average 81.00']],
-  ['swimming', [{ freestyle50: 28.45 }, { freestyle50: 27.94 }], ['50 freestyle · best 27.94']],
+  ['golf', [{ strokes: 80 }, { strokes: 82 }, {}], ['Average strokes 81.00']],
+  ['swimming', [{ freestyle50: 28.45 }, { freestyle50: 27.94 }], ['Best 50 freestyle 27.94']],
   ['basketball', [{ fieldGoalsMade: 4 }, { points: 10 }], ['Points 18', 'Field goals made 4']],
 ])('the main numbers in %s', async (sportKey, lines, expectedTexts) => {
   expect(await selectNumberTexts(await createMayaSeason(lines, { sportKey }))).toEqual([

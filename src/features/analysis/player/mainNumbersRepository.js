@@ -1,4 +1,3 @@
-import { joinDetails } from '../../../utils/text';
 import { selectLeague } from '../../leagues/leaguesRepository';
 import { listCreditStats, pickKeyStats } from '../../sports/keyStats';
 import { buildGameScope, limitScopeToPlayers } from '../gameScope';
@@ -8,12 +7,13 @@ import { selectStatTotals } from '../leaderboards/statTotalsRepository';
 
 const MAIN_NUMBER_COUNT = 3;
 
-const QUALIFIERS_BY_COLUMN_KEY = { average: 'average', best: 'best' };
+const QUALIFIERS_BY_COLUMN_KEY = { average: 'Average', best: 'Best' };
 
 function describeBoard(board) {
   const column = getDefaultColumn(board);
+  const qualifier = QUALIFIERS_BY_COLUMN_KEY[column.key];
   return {
-    label: joinDetails(board.name, QUALIFIERS_BY_COLUMN_KEY[column.key]),
+    label: qualifier ? `${qualifier} ${board.name.toLowerCase()}` : board.name,
     value: column.formatValue(board.rows[0]),
   };
 }

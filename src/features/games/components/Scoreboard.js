@@ -14,14 +14,14 @@ import { ResultBadge } from './ResultBadge';
 const CREST_SIZE = 52;
 const MAX_LARGE_SCORE_LENGTH = 5;
 
-function Team({ name, crest, color }) {
+// A longer name needs half of the card's width, and not just the room beside the score.
+const MAX_SHORT_NAME_LENGTH = 20;
+
+function TeamName({ name, color, style }) {
   return (
-    <View style={styles.team}>
-      {crest}
-      <AppText variant="labelStrong" color={color} align="center" style={styles.teamName}>
-        {name}
-      </AppText>
-    </View>
+    <AppText variant="labelStrong" color={color} align="center" style={style}>
+      {name}
+    </AppText>
   );
 }
 
@@ -45,26 +45,44 @@ function Outcome({ game }) {
   );
 }
 
+function Sides({ league, game }) {
+  const { colors } = useAppTheme();
+  const ourSide = { name: getTeamName(league) };
+  const theirSide = { name: game.opponent, color: 'textSecondary' };
+  const hasShortNames = [ourSide, theirSide].every(
+    ({ name }) => name.length <= MAX_SHORT_NAME_LENGTH,
+  );
+  const opponentColors = { fill: colors.muted, text: colors.textSecondary };
+  return (
+    <>
+      <View style={styles.sides}>
+        <View style={styles.team}>
+          <TeamCrest league={league} size={CREST_SIZE} />
+          {hasShortNames && <TeamName {...ourSide} style={styles.shortName} />}
+        </View>
+        <Outcome game={game} />
+        <View style={styles.team}>
+          <Avatar name={game.opponent} size={CREST_SIZE} solidColors={opponentColors} />
+          {hasShortNames && <TeamName {...theirSide} style={styles.shortName} />}
+        </View>
+      </View>
+      {!hasShortNames && (
+        <View style={styles.longNames}>
+          <TeamName {...ourSide} style={styles.longName} />
+          <TeamName {...theirSide} style={styles.longName} />
+        </View>
+      )}
+    </>
+  );
+}
+
 /** Both sides and the outcome of `game`, followed by the result of listContributions. */
 export function Scoreboard({ league, game, contributions }) {
-  const { colors } = useAppTheme();
   const decider = formatDecider(game, league.sport.shootOut);
-  const opponentColors = { fill: colors.muted, text: colors.textSecondary };
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
-        <View style={styles.sides}>
-          <Team
-            name={getTeamName(league)}
-            crest={<TeamCrest league={league} size={CREST_SIZE} />}
-          />
-          <Outcome game={game} />
-          <Team
-            name={game.opponent}
-            color="textSecondary"
-            crest={<Avatar name={game.opponent} size={CREST_SIZE} solidColors={opponentColors} />}
-          />
-        </View>
+        <Sides league={league} game={game} />
         {decider && (
           <AppText variant="bodyStrong" align="center">
             {capitalizeText(decider)}
@@ -85,7 +103,9 @@ const styles = StyleSheet.create({
   summary: { gap: spacing.sm, paddingBottom: spacing.md, paddingTop: spacing.lg },
   sides: { alignItems: 'flex-start', flexDirection: 'row', gap: spacing.xs },
   team: { alignItems: 'center', flex: 1, gap: 6 },
-  teamName: { alignSelf: 'stretch' },
+  shortName: { alignSelf: 'stretch' },
+  longNames: { flexDirection: 'row', gap: spacing.lg },
+  longName: { flex: 1 },
   outcome: { alignItems: 'center', gap: spacing.xs },
   inlineResult: { alignItems: 'center', flexDirection: 'row', gap: 6 },
 });

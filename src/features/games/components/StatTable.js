@@ -136,7 +136,7 @@ const useStyles = createStyleHook(colors => ({
   scroller: { flex: 1 },
   columns: { flexGrow: 1, paddingRight: spacing.xs },
   column: { flexGrow: 1, minWidth: 38 },
-  cell: { borderTopColor: colors.divider, borderTopWidth: 1, height: 44, justifyContent: 'center' },
+  cell: { borderTopColor: colors.divider, borderTopWidth: 1, height: 48, justifyContent: 'center' },
   nameCell: { alignItems: 'center', flexDirection: 'row', gap: 6 },
   shirtNumber: { minWidth: 16 },
   name: { flex: 1 },

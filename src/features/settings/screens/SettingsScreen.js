@@ -40,7 +40,7 @@ export function SettingsScreen() {
           <LinkRow
             icon="export-variant"
             title="Export"
-            detail="Spreadsheets and a dashboard image"
+            detail="Spreadsheets and images"
             routeName={RouteName.EXPORT}
           />
           <LinkRow
