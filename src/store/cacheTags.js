@@ -8,7 +8,7 @@ export const CacheTag = {
   /** CustomGroup, GroupMember, RadarConfig */
   COMPARISON: 'Comparison',
   DRAFTS: 'Drafts',
-  /** Game, Attendance, StatEntry, GameRevision, RevisionAttendee */
+  /** Game, Attendance, StatEntry, GameRevision, RevisionAttendee, PlayerMerge */
   GAMES: 'Games',
   /** League, EnabledStat */
   LEAGUES: 'Leagues',

@@ -4,8 +4,9 @@ import { selectRoster } from '../leagues/rosterRepository';
 import { buildBoxScore } from './buildBoxScore';
 import { describeChanges } from './describeChanges';
 import { describeRestore } from './describeRestore';
-import { convertSnapshotToGame, parseSnapshot } from './gameSnapshot';
+import { convertSnapshotToGame } from './gameSnapshot';
 import { buildRevisionCommands, resolveGame, selectGameToRevise } from './gamesRepository';
+import { createSnapshotReader } from './snapshotReader';
 
 const ALL_REVISIONS = [1, Number.MAX_SAFE_INTEGER];
 
@@ -15,12 +16,13 @@ export async function selectRevisionRange(
   gameId,
   [firstRevision, lastRevision] = ALL_REVISIONS,
 ) {
+  const readSnapshot = await createSnapshotReader(database);
   const rows = await database.selectRows(
     `SELECT revision, savedAt, restoredRevision, snapshot FROM GameRevision
       WHERE gameId = ? AND revision BETWEEN ? AND ? ORDER BY revision DESC`,
     [gameId, firstRevision, lastRevision],
   );
-  return rows.map(row => ({ ...row, snapshot: parseSnapshot(row.snapshot) }));
+  return rows.map(row => ({ ...row, snapshot: readSnapshot({ gameId, snapshot: row.snapshot }) }));
 }
 
 /** Adds to each attendee the shirt number and, unless since renamed, the display name in `roster`. */

@@ -5,12 +5,8 @@ import { sortByName } from '../../utils/text';
 import { UserFacingError } from '../../utils/UserFacingError';
 import { selectTypeDefinitions } from '../assessments/assessmentTypesRepository';
 import { buildLines } from '../games/gameLines';
-import {
-  listSnapshotValues,
-  parseSnapshot,
-  pickGameFields,
-  SNAPSHOT_FIELDS,
-} from '../games/gameSnapshot';
+import { listSnapshotValues, pickGameFields, SNAPSHOT_FIELDS } from '../games/gameSnapshot';
+import { createSnapshotReader } from '../games/snapshotReader';
 import { selectLeague } from '../leagues/leaguesRepository';
 import { addDisplayNames } from '../players/displayNames';
 import { parsePlayerRow } from '../players/playersRepository';
@@ -67,10 +63,11 @@ async function selectGameVersions({ database, clock }, leagueId) {
     `SELECT id, sourceId, revision, updatedAt, ${SNAPSHOT_FIELDS.join()} FROM Game WHERE leagueId = ?`,
     [leagueId],
   );
+  const readSnapshot = await createSnapshotReader(database);
   const aliasByKey = new Map();
 
-  function parseVersion(snapshotJson) {
-    const snapshot = parseSnapshot(snapshotJson);
+  function parseVersion(revisionRow) {
+    const snapshot = readSnapshot(revisionRow);
     for (const { id, name } of snapshot.attendees) {
       aliasByKey.set(`${id} ${name}`, { sourceId: '', nameKey: name, playerId: id });
     }
@@ -93,7 +90,7 @@ async function selectGameVersions({ database, clock }, leagueId) {
       return rows.map(({ id, sourceId, revision, updatedAt, ...fields }) => {
         const [current, ...earlierVersions] = revisions
           .filter(({ gameId }) => gameId === id)
-          .map(({ snapshot }) => parseVersion(snapshot));
+          .map(parseVersion);
         const versions = [
           { ...fields, isForfeit: fields.isForfeit === 1, lines: current.lines },
           ...earlierVersions,

@@ -1,6 +1,6 @@
 import { indexById } from '../../utils/collections';
 import { listLogPlayerIds, mapLogPlayerIds } from '../games/live/log/logPlayers';
-import { isConflict, pickValue } from './mergeValues';
+import { isConflict, pickValue } from '../players/mergeValues';
 
 // A game draft has a league. Each cell key is a player's id, "_", and the rest of its address.
 function getFieldNames({ leagueId }) {

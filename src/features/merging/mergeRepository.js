@@ -8,9 +8,8 @@ import { listDistinctPositions } from '../players/positions';
 import { buildDraftMergeCommand, hasRemovedPlayer, selectDraftConflicts } from './draftMerge';
 import {
   buildAttendanceMergeCommands,
-  buildRevisionMergeCommands,
-  listGameConflicts,
-  selectSharedRevisions,
+  buildMergeRecordCommand,
+  selectGameConflicts,
 } from './gameMerge';
 import { buildRosterMergeCommand, listNumberConflicts, selectMovedEntries } from './rosterMerge';
 
@@ -19,6 +18,7 @@ const REASSIGNED_TABLES = [
   'AssessmentResult',
   'GroupMember',
   'PlayerAlias',
+  'PlayerMerge',
   'RadarConfig',
   'RevisionAttendee',
 ];
@@ -37,15 +37,14 @@ async function selectMergeInputs(services, merge) {
     return null;
   }
   const entries = await selectMovedEntries(database, merge);
-  const revisions = await selectSharedRevisions(database, merge);
   const drafts = (await selectDrafts(services)).filter(draft => hasRemovedPlayer(draft, merge));
-  const gameConflicts = listGameConflicts(revisions, merge);
+  const gameConflicts = await selectGameConflicts(database, merge);
   const conflicts = [
     ...listNumberConflicts(entries),
     ...gameConflicts,
     ...(await selectDraftConflicts(database, drafts, merge)),
   ];
-  return { kept, removed, entries, revisions, drafts, gameConflicts, conflicts };
+  return { kept, removed, entries, drafts, gameConflicts, conflicts };
 }
 
 /**
@@ -104,7 +103,7 @@ export async function mergePlayers(services, { keptId, removedId, choices = {} }
   if (!inputs) {
     throw new UserFacingError('One of these players has been deleted.');
   }
-  const { kept, removed, entries, revisions, drafts, gameConflicts, conflicts } = inputs;
+  const { kept, removed, entries, drafts, gameConflicts, conflicts } = inputs;
   if (conflicts.some(({ key }) => choices[key] === undefined)) {
     throw new UserFacingError('Choose which value to keep wherever both players have one.');
   }
@@ -113,7 +112,7 @@ export async function mergePlayers(services, { keptId, removedId, choices = {} }
     buildPlayerUpdateCommand(combineProfiles(kept, removed)),
     buildRosterMergeCommand(entries, merge),
     ...buildAttendanceMergeCommands(gameConflicts, merge),
-    ...buildRevisionMergeCommands(revisions, merge, kept.name),
+    buildMergeRecordCommand(merge),
     buildDraftMergeCommand(drafts, merge),
     ...REASSIGNED_TABLES.flatMap(tableName => [
       {

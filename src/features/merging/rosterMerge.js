@@ -1,7 +1,7 @@
 import { buildInsertCommand } from '../../database/buildInsertCommand';
 import { joinDetails } from '../../utils/text';
 import { formatShirtNumber } from '../players/displayNames';
-import { isConflict, pickValue } from './mergeValues';
+import { isConflict, pickValue } from '../players/mergeValues';
 
 /**
  * Returns the removed player's roster entries as `{key, leagueId, leagueName, shirtNumber,

@@ -21,6 +21,7 @@ import { findAssessmentType, recordResult } from '../../builders/assessmentBuild
 import { createGroup } from '../../builders/comparisonBuilders';
 import { importLines } from '../../builders/importBuilders';
 import { createLeague } from '../../builders/leagueBuilders';
+import { createPlayer } from '../../builders/playerBuilders';
 import { createDuplicateFixture } from './createDuplicateFixture';
 
 let services, league, john, jon, goals, assists, saveLines;
@@ -127,6 +128,37 @@ describe('in a game that both attended', () => {
     expect(snapshot.attendees).toMatchObject([{ id: john.id, name: 'John Price', values: [2, 3] }]);
   });
 
+  test('the value that was not chosen stays in the edit history', async () => {
+    await mergeJon(jon);
+
+    const { snapshot } = await selectRevision(services, { gameId, revision: 1 });
+    expect(snapshot.mergedValues).toMatchObject([
+      {
+        stat: { name: 'Goals' },
+        entries: [
+          { name: 'John Price', value: 1 },
+          { name: 'Jon Price', value: 2 },
+        ],
+      },
+    ]);
+  });
+
+  test('a conflict that only an old revision has says so', async () => {
+    await saveLines([[john, 5]], { id: gameId });
+
+    expect((await selectPreview()).conflicts[0].detail).toMatch(/earlier revision$/);
+  });
+
+  test('the choice holds after the kept player is merged too', async () => {
+    const johnny = await createPlayer(services, { name: 'Johnny Price' });
+    await mergeJon(jon);
+    await mergePlayers(services, { keptId: johnny.id, removedId: john.id });
+
+    await restoreRevision(services, { gameId, revision: 1 });
+
+    expect(await selectLines(gameId)).toEqual([['Johnny Price', 2, 3]]);
+  });
+
   test('a choice for an old revision applies when it is restored', async () => {
     await saveLines([[john, 5]], { id: gameId });
     await mergeJon(jon);
@@ -153,6 +185,17 @@ test('an old revision restores under the kept player', async () => {
   await restoreRevision(services, { gameId, revision: 1 });
 
   expect(await selectLines(gameId)).toEqual([['John Price', 2, null]]);
+});
+
+test('an old revision keeps its shoot-out through a merge', async () => {
+  const shootout = { ourScore: 2, theirScore: 2, ourShootoutScore: 4, theirShootoutScore: 3 };
+  const gameId = await saveLines([[jon, 2]], shootout);
+  await saveLines([], { id: gameId, isForfeit: true });
+  await mergeJon();
+
+  await restoreRevision(services, { gameId, revision: 1 });
+
+  expect(await selectGame(services, gameId)).toMatchObject({ ...shootout, isForfeit: false });
 });
 
 describe('an export made before the merge', () => {

@@ -11,4 +11,14 @@ export const leagueChanges = [
   // A guest's entry is never active, so a guest is not offered for another game.
   `ALTER TABLE RosterEntry ADD COLUMN isGuest INTEGER NOT NULL DEFAULT 0
     CHECK (isGuest = 0 OR (isGuest = 1 AND active = 0))`,
+
+  // Snapshots keep the ids of merged players; see snapshotReader.js. playerId is the player who
+  // remains today, which differs from keptId once that player has been merged too.
+  `CREATE TABLE PlayerMerge (
+    mergeOrder INTEGER PRIMARY KEY,
+    playerId INTEGER NOT NULL REFERENCES Player ON DELETE CASCADE,
+    keptId INTEGER NOT NULL,
+    removedId INTEGER NOT NULL,
+    choices TEXT NOT NULL CHECK (json_type(choices) = 'object')
+  ) STRICT`,
 ];

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { Banner } from '../../../components/Banner';
 import { BottomBar } from '../../../components/BottomBar';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -9,10 +10,21 @@ import { ScreenScrollView } from '../../../components/ScreenContent';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { useWriteAction } from '../../../hooks/useWriteAction';
 import { formatTimestamp } from '../../../utils/dates';
+import { formatValue } from '../../../utils/numberFormatting';
 import { joinDetails } from '../../../utils/text';
 import { ChangeList } from '../components/ChangeList';
 import { GameSummary } from '../components/GameSummary';
 import { useGetRevisionQuery, useRestoreRevisionMutation } from '../gamesApi';
+
+function MergedValuesBanner({ mergedValues }) {
+  const lines = mergedValues.map(({ stat, entries }) => {
+    const texts = entries.map(({ name, value }) => `${name} ${formatValue(value, stat)}`);
+    return `${stat.name}: ${texts.join(', ')}.`;
+  });
+  return (
+    <Banner icon="source-merge" title="Before two players were merged:" message={lines.join(' ')} />
+  );
+}
 
 function RestoreBar({ gameId, revision, notes }) {
   const navigation = useNavigation();
@@ -73,6 +85,9 @@ export function GameRevisionScreen({ route }) {
               </>
             )}
             <GameSummary league={data.league} snapshot={data.snapshot} boxScore={data.boxScore} />
+            {data.snapshot.mergedValues.length > 0 && (
+              <MergedValuesBanner mergedValues={data.snapshot.mergedValues} />
+            )}
           </ScreenScrollView>
           {!data.isCurrent && (
             <RestoreBar gameId={gameId} revision={revision} notes={data.restoreNotes} />
