@@ -7,6 +7,9 @@ import { UserFacingError } from '../../utils/UserFacingError';
 
 const STORE_STEP_SQL = 'INSERT INTO ImportUndo (sql, json)';
 
+// Drafts are outside the change log, yet a later one can hold an imported game, player or stat.
+const DRAFT_CONTENTS_SQL = 'SELECT json_group_array(content) FROM Draft';
+
 function buildKeyCondition(keyColumn) {
   return `${keyColumn} IN (SELECT value FROM json_each(?))`;
 }
@@ -59,7 +62,8 @@ export async function makeUndoable({ database }, commands, { nextIds, scopes, ch
     ...commands,
     {
       sql: `${STORE_STEP_SQL}
-        VALUES (NULL, json_object('changeNumber', ${CHANGE_NUMBER_SQL}, 'changes', json(?)))`,
+        VALUES (NULL, json_object('changeNumber', ${CHANGE_NUMBER_SQL}, 'changes', json(?),
+          'drafts', json((${DRAFT_CONTENTS_SQL}))))`,
       params: [JSON.stringify(changes)],
     },
   ];
@@ -73,10 +77,24 @@ export async function selectUndoableImport({ database }) {
   return row ? JSON.parse(row.json).changes : null;
 }
 
+async function assertNoLaterDraft({ database }) {
+  const [laterDraft] = await database.selectRows(
+    `SELECT leagueId FROM Draft WHERE content NOT IN (
+      SELECT value FROM ImportUndo, json_each(ImportUndo.json, '$.drafts') WHERE sql IS NULL)`,
+  );
+  if (laterDraft) {
+    const subject = laterDraft.leagueId === null ? 'testing day' : 'game';
+    throw new UserFacingError(
+      `You have worked on an unsaved ${subject} since the import. Discard that draft to undo it.`,
+    );
+  }
+}
+
 export async function undoImport(services) {
   if (!(await selectUndoableImport(services))) {
     throw new UserFacingError('Your data has changed since the import, so it can’t be undone.');
   }
+  await assertNoLaterDraft(services);
   const steps = await services.database.selectRows(
     'SELECT sql, json FROM ImportUndo WHERE sql IS NOT NULL ORDER BY id',
   );

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { restoreBackup } from '../../../src/features/backup/restoreRepository';
+import { saveDraft } from '../../../src/features/drafts/draftsRepository';
 import { saveImport } from '../../../src/features/import/importRepository';
 import { selectUndoableImport, undoImport } from '../../../src/features/import/importUndo';
 import { UserFacingError } from '../../../src/utils/UserFacingError';
@@ -135,6 +136,32 @@ describe('undo', () => {
     await createPlayer(services);
 
     await expect(undoImport(services)).rejects.toThrow('can’t be undone');
+  });
+
+  test('is refused while a later draft exists', async () => {
+    const { services, options } = await prepareImport('playerStats');
+    await saveDraft(services, {
+      key: 'game',
+      leagueId: options.leagueId,
+      content: { notes: 'Wet' },
+    });
+
+    await expect(undoImport(services)).rejects.toThrow('unsaved game');
+  });
+
+  test('is possible with a draft from before the import', async () => {
+    const { services, options } = await prepareImport('games');
+    await saveDraft(services, {
+      key: 'game',
+      leagueId: options.leagueId,
+      content: { notes: 'Wet' },
+    });
+    const rowsBefore = await dumpRows(services);
+    await importLines(services, FILES.games, options);
+
+    await undoImport(services);
+
+    expect(await dumpRows(services)).toEqual(rowsBefore);
   });
 
   test('is not offered after a restore', async () => {
