@@ -13,17 +13,19 @@ export function useDeleteGame() {
   const [deleteGame] = useDeleteGameMutation();
   const [restoreDeletedGame] = useRestoreDeletedGameMutation();
 
-  async function undoDeletion(game, deletedRows) {
-    const { error } = await restoreDeletedGame(deletedRows);
-    showToast(
-      error
-        ? {
-            message: `Couldn’t bring back the game vs ${game.opponent}`,
-            isError: true,
-            action: { label: 'Undo', onPress: () => undoDeletion(game, deletedRows) },
-          }
-        : { message: 'Game restored' },
-    );
+  async function undoDeletion(game, deletion) {
+    const { error } = await restoreDeletedGame(deletion);
+    if (!error) {
+      showToast({ message: 'Game restored' });
+    } else if (error.userMessage) {
+      showToast({ message: error.userMessage, isError: true });
+    } else {
+      showToast({
+        message: `Couldn’t bring back the game vs ${game.opponent}`,
+        isError: true,
+        action: { label: 'Undo', onPress: () => undoDeletion(game, deletion) },
+      });
+    }
   }
 
   return async function requestDeletion(game, wrapWrite = write => write()) {

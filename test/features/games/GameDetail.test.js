@@ -175,6 +175,18 @@ describe('deletion', () => {
     expect(await screen.findByRole('button', { name: /^vs Harbour Athletic/ })).toBeOnTheScreen();
   });
 
+  test('is undone from another screen', async () => {
+    await pressControl('Delete game');
+    await pressControl('Delete');
+    await pressControl('Record a game');
+    await screen.findByLabelText('Opponent');
+
+    await pressControl('Undo');
+
+    await screen.findByText('Game restored');
+    expect(await selectGame(services, gameId)).not.toBeNull();
+  });
+
   test('is undone once by a double tap', async () => {
     await pressControl('Delete game');
     await pressControl('Delete');

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import {
   addToRoster,
+  selectRoster,
   setRosterActive,
   setShirtNumber,
 } from '../../../src/features/leagues/rosterRepository';
@@ -132,6 +133,22 @@ test('a late arrival who is inactive gets a row in the grid', async () => {
   await pressControl('Not now');
 
   expect(await screen.findByLabelText(/^Theo Lind, Goals/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['Make active', true],
+  ['Not now', false],
+])('answering %p for an inactive late arrival leaves them active: %p', async (answer, active) => {
+  await setRosterActive(services, { leagueId: league.id, playerId: theo.id, active: false });
+  await openEditor();
+  await pressControl('Add player');
+  await typeText('Names', 'Theo Lind');
+  await pressControl('Add 1 player');
+
+  await pressControl(answer);
+
+  await screen.findByRole('checkbox', { name: /^Theo Lind/, checked: true });
+  expect(await selectRoster(services, league.id)).toMatchObject([{}, { id: theo.id, active }]);
 });
 
 describe('a guest', () => {

@@ -1,8 +1,11 @@
+import { restoreBackup } from '../../../src/features/backup/restoreRepository';
 import { saveDraft, selectDraft } from '../../../src/features/drafts/draftsRepository';
 import { deleteGame, restoreDeletedGame } from '../../../src/features/games/gameDeletion';
 import { selectGame, selectGames } from '../../../src/features/games/gamesRepository';
 import { getGameDraftKey } from '../../../src/features/games/getGameDraftKey';
 import { selectRoster } from '../../../src/features/leagues/rosterRepository';
+import { mergePlayers } from '../../../src/features/merging/mergeRepository';
+import { createBackupText } from '../../builders/backupBuilders';
 import { recordGame } from '../../builders/gameBuilders';
 import { createLeague } from '../../builders/leagueBuilders';
 import { createPlayer } from '../../builders/playerBuilders';
@@ -151,6 +154,24 @@ describe('deleteGame', () => {
     await deleteGame(services, id);
 
     expect(await dumpTables(services)).toEqual(expectedTables);
+  });
+
+  test('is not undone after one of its players is merged away', async () => {
+    const deletion = await deleteGame(services, await saveLeagueGame());
+    await mergePlayers(services, { keptId: maya.id, removedId: theo.id });
+
+    await expect(restoreDeletedGame(services, deletion)).rejects.toThrow('can’t be brought back');
+  });
+
+  test('is not undone into another phone’s data that has the same ids', async () => {
+    const otherPhone = await createSoccerFixture();
+    await otherPhone.services.database.executeTransaction([
+      { sql: "UPDATE League SET createdAt = '2020-01-01T00:00:00.000Z'" },
+    ]);
+    const deletion = await deleteGame(services, await saveLeagueGame());
+    await restoreBackup(services, await createBackupText(otherPhone.services));
+
+    await expect(restoreDeletedGame(services, deletion)).rejects.toThrow('can’t be brought back');
   });
 
   test('is undone by restoreDeletedGame, stats and revisions included', async () => {
