@@ -43,7 +43,7 @@ export function buildRosterInsertCommand(entries) {
       shirtNumber,
       isGuest,
     })),
-    'ON CONFLICT DO UPDATE SET shirtNumber = ifnull(excluded.shirtNumber, shirtNumber)',
+    'ON CONFLICT DO UPDATE SET shirtNumber = excluded.shirtNumber WHERE excluded.shirtNumber NOT NULL',
   );
 }
 
