@@ -18,6 +18,17 @@ test.each([
   ['from one spreadsheet row', 'Maya Okafor\tTheo Lind'],
   ['with the surname first', 'Okafor, Maya\nLind, Theo'],
   ['with the surname first and semicolons', 'Okafor, Maya; Lind, Theo'],
+  ['with emoji', '✅ Maya Okafor 👍🏽\nTheo Lind 🧑‍🦰⚽️'],
+  ['in bold and as mentions', '*Maya Okafor*\n@~Theo Lind'],
+  ['numbered with keycaps', '1️⃣ Maya Okafor\n2️⃣Theo Lind'],
+  ['numbered on one line', '1. Maya Okafor 2. Theo Lind'],
+  ['in a sentence', 'Maya Okafor and Theo Lind.'],
+  ['with remarks', '1. Maya Okafor (maybe)\n2. Theo Lind +1'],
+  ['with contact details', 'Maya Okafor 07700 900123\nTheo Lind, theo@example.com'],
+  [
+    'from copied messages',
+    '[10/01/2027, 18:02] Dan: Maya Okafor\n10/01/2027, 18:03 - Al: Theo Lind',
+  ],
   ['with a captain', 'Maya Okafor (c)\nTheo Lind'],
 ])('reads names %s', (_description, text) => {
   expect(parseTeamSheet(text)).toMatchObject([
@@ -35,6 +46,7 @@ test.each([
   '7. Maya Okafor (GK)',
   '#7 - Maya Okafor - GK',
   'GK: 7 Maya Okafor',
+  'GK - 7 Maya Okafor',
   '7\nMaya Okafor GK',
   'Maya Okafor #7 GK',
   'Maya Okafor (7): GK',
@@ -61,9 +73,26 @@ test.each([
   ['Ken Griffey, Jr.', ['Ken Griffey Jr.']],
   ['Bench: 12 Eve, 14 Al', ['Eve', 'Al']],
   ['No\tName\tPos\n7\tLi Wei\tCB', ['Li Wei']],
+  ['*Sunday vs Oakfield* ⚽\nKO 10:30, meet 9:45\nCoach: Dan\n1. Ada', ['Ada']],
+  ['Subs (2)\nAda\nSunday Oliseh', ['Ada', 'Sunday Oliseh']],
+  ['1. Ada - paid\n2. Bea - there by 7:30', ['Ada', 'Bea']],
+  ['Def: Ada, Bea & Cy\nC - Dot', ['Ada', 'Bea', 'Cy', 'Dot']],
+  ['23 Jo Ann, C\nEve - C', ['Jo Ann', 'Eve']],
+  ['Ada Roy\t12/03/2010\tGK', ['Ada Roy']],
+  ['Ada, Cam, Sam C', ['Ada', 'Cam', 'Sam C']],
   ['Player 2\nSam (tall)\nAnne-Marie Roy', ['Player 2', 'Sam (tall)', 'Anne-Marie Roy']],
 ])('%p names %p', (text, expectedNames) => {
   expect(listNames(text)).toEqual(expectedNames);
+});
+
+test.each([
+  'Ada\n❌ Bea\nCy',
+  'Ada\n~Bea~\nCy',
+  'Ada\nBea (injured)\nCy',
+  'In: Ada\nOut: Bea\nCy',
+  'Ada\nOut\nBea\n\nCy',
+])('%p lists only Bea as absent', text => {
+  expect(parseTeamSheet(text).filter(line => line.isAbsent)).toMatchObject([{ name: 'Bea' }]);
 });
 
 test('a last column after a full name is a position', () => {

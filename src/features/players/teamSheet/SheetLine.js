@@ -18,10 +18,17 @@ function describeMatch({ player, shirtNumber, isLikelyMatch }) {
   );
 }
 
+function describeOmission({ isHeading, isAbsent }) {
+  if (isHeading) {
+    return 'Not a name, left out';
+  }
+  return isAbsent ? 'Not playing, left out' : 'Left out';
+}
+
 /** Returns the `text` that says what saving does with `line`, and its `color`. */
 function describeStatus(line) {
   if (line.isDropped) {
-    return { text: line.isHeading ? 'Not a name, left out' : 'Left out', color: 'textSecondary' };
+    return { text: describeOmission(line), color: 'textSecondary' };
   }
   if (line.choice === undefined) {
     return {
@@ -67,9 +74,10 @@ export function SheetLine({ line, numberWarning, isEditing, onToggleEditing, onC
     !isDropped &&
     line.candidates.length > 0 &&
     (isEditing || line.isLikelyMatch || line.candidates.length > 1 || !line.player);
+  const isSplitShown = Boolean(line.parts) && !isDropped && !line.player;
 
   return (
-    <View>
+    <View style={(isChoiceShown || isSplitShown) && styles.withChips}>
       <View style={styles.row}>
         <View
           accessible
@@ -126,7 +134,7 @@ export function SheetLine({ line, numberWarning, isEditing, onToggleEditing, onC
       </View>
       {isEditorShown && <SheetLineEditor line={line} onCorrect={onCorrect} />}
       {isChoiceShown && <CandidateChips line={line} onCorrect={onCorrect} />}
-      {line.parts && !isDropped && !line.player && (
+      {isSplitShown && (
         <ChipGroup>
           <Chip
             icon="call-split"
@@ -142,6 +150,7 @@ export function SheetLine({ line, numberWarning, isEditing, onToggleEditing, onC
 const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row' },
   summary: { flex: 1, gap: spacing.md, paddingVertical: spacing.sm },
+  withChips: { paddingBottom: spacing.sm },
   texts: { flex: 1 },
   droppedAvatar: { opacity: 0.5 },
 });

@@ -5,6 +5,8 @@ const CAPTAIN_MARK_PATTERN = /\s*\((c|vc|capt\.?|captain)\)/i;
 const LEADING_NUMBER_PATTERN = /^(?:#|no\.? ?)?(\d{1,3})(?:\s*[.):–—-]\s*|\s+)(?=\S)/i;
 // A bare number follows two words, so that "Player 2" keeps its number.
 const TRAILING_NUMBER_PATTERN = /\s*(?:\(#?(\d{1,3})\)|#(\d{1,3})|(?<=\S \S+ )(\d{1,3}))$/;
+// A full stop that ends a sentence, and not an initial or "Jnr.".
+const FINAL_STOP_PATTERN = /(?<=\p{L}{3})(?<![JS]nr)\.$/u;
 const PARENTHESES_PATTERN = /\s*\(([^()]+)\)$/;
 
 /** Returns `[text without the match, captured text]`; the second is blank without a match. */
@@ -31,5 +33,5 @@ export function parsePlayerText(text) {
   extractField('position', PARENTHESES_PATTERN, isPosition);
   extractField('position', / (\S+)$/, isPositionCode);
   extractField('shirtNumber', TRAILING_NUMBER_PATTERN);
-  return { ...fields, name: fields.name.trim() };
+  return { ...fields, name: fields.name.trim().replace(FINAL_STOP_PATTERN, '') };
 }

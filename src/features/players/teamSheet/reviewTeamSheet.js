@@ -25,7 +25,7 @@ function listCorrectedLines({ namesText, corrections }) {
     const correction = corrections[key];
     return correction?.isSplit
       ? line.parts.flatMap(correctLine)
-      : { ...line, key, isDropped: Boolean(line.isHeading), ...correction };
+      : { ...line, key, isDropped: Boolean(line.isHeading || line.isAbsent), ...correction };
   }
 
   return parseTeamSheet(namesText).flatMap(correctLine);
@@ -54,7 +54,7 @@ function getIdentity({ player, name, shirtNumber }) {
 
 function findLineError(line, earlierIdentities) {
   if (line.choice === undefined) {
-    return line.candidates.length > 1 ? 'Choose who this is' : 'Choose if it’s the same person';
+    return line.candidates.length > 1 ? 'Choose who this is' : 'Same person?';
   }
   return earlierIdentities.has(getIdentity(line))
     ? 'Listed twice. Drop one, or add a number or an initial'
