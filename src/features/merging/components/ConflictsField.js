@@ -68,6 +68,6 @@ export function ConflictsField({ control, conflicts, players: { kept, removed } 
 const styles = StyleSheet.create({
   shortcuts: { columnGap: spacing.xl, flexDirection: 'row', flexWrap: 'wrap' },
   shortcut: { maxWidth: '100%' },
-  conflict: { paddingBottom: spacing.sm },
+  conflict: { gap: spacing.xs, paddingBottom: spacing.md },
   heading: { minHeight: 0, paddingBottom: 0 },
 });
