@@ -9,6 +9,7 @@ import { ListRow } from '../../../components/ListRow';
 import { useConfirm } from '../../../components/overlay/OverlayProvider';
 import { useFormSave } from '../../../hooks/useFormSave';
 import { useFormLeaveGuard } from '../../../hooks/useLeaveGuard';
+import { useStoredValues } from '../../../hooks/useStoredValues';
 import { RouteName } from '../../../navigation/routeNames';
 import { useDraftWarning } from '../../drafts/useDraftWarning';
 import { buildLeagueChanges } from '../leagueFormValues';
@@ -74,6 +75,7 @@ export function LeagueForm({
     onSaved: leagueId =>
       returnsToCaller ? navigation.goBack() : openLeagueDetail(navigation, leagueId),
   });
+  useStoredValues(form, defaultValues, formSave);
   const { disableGuard } = useFormLeaveGuard(form, { formSave });
 
   function closeDeletedLeague() {

@@ -9,6 +9,7 @@ import { ToggleField } from '../../../components/form/ToggleField';
 import { useToast } from '../../../components/overlay/OverlayProvider';
 import { useFormSave } from '../../../hooks/useFormSave';
 import { useFormLeaveGuard } from '../../../hooks/useLeaveGuard';
+import { useStoredValues } from '../../../hooks/useStoredValues';
 import { RouteName } from '../../../navigation/routeNames';
 import { useSavePlayerMutation } from '../../players/playersApi';
 import { addTypedPositions } from '../../players/positions';
@@ -24,8 +25,9 @@ export function PlayerForm({ leagues, player = NEW_PLAYER, playerLeagues = [] })
   const showToast = useToast();
   const [savePlayer] = useSavePlayerMutation();
   const { id, name, positions, active, notes, leagueIds } = player;
+  const storedValues = { name, positions, active, notes, leagueIds, positionText: '' };
   const form = useForm({
-    defaultValues: { name, positions, active, notes, leagueIds, positionText: '' },
+    defaultValues: storedValues,
     resolver: yupResolver(playerFormSchema),
   });
   const { control } = form;
@@ -42,6 +44,7 @@ export function PlayerForm({ leagues, player = NEW_PLAYER, playerLeagues = [] })
       navigation.goBack();
     },
   });
+  useStoredValues(form, storedValues, formSave);
   const { disableGuard } = useFormLeaveGuard(form, { formSave });
   const { dirtyFields } = useFormState({ control });
 
