@@ -36,3 +36,8 @@ export function computeRecord(games) {
 export function formatRecord({ winCount, lossCount, drawCount }) {
   return `${winCount}–${lossCount}–${drawCount}`;
 }
+
+/** "12 won, 5 lost, 3 drawn" */
+export function describeRecord({ winCount, lossCount, drawCount }) {
+  return `${winCount} won, ${lossCount} lost, ${drawCount} drawn`;
+}

@@ -1,15 +1,14 @@
 import { formatFullDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import { describeOutcome } from '../games/gameOutcome';
-import { FORM_GAME_COUNT } from '../games/gameRecord';
+import { describeRecord, FORM_GAME_COUNT } from '../games/gameRecord';
 import { getTeamName } from '../leagues/teamName';
 
 // A `result` comes from selectResult.
 
 /** "2026/27 · 15 won, 7 lost, 4 drawn" */
 export function describeSeasonRecord({ league, record, isLatest }) {
-  const { winCount, lossCount, drawCount } = record;
-  const counts = `${winCount} won, ${lossCount} lost, ${drawCount} drawn`;
+  const counts = describeRecord(record);
   return joinDetails(league.season, isLatest ? counts : `${counts} at the time`);
 }
 

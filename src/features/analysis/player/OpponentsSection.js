@@ -4,7 +4,7 @@ import { SectionHeading } from '../../../components/SectionHeading';
 import { spacing } from '../../../theme';
 import { BLANK_TEXT } from '../../../utils/numberFormatting';
 import { formatCount } from '../../../utils/text';
-import { formatRecord } from '../../games/gameRecord';
+import { describeRecord, formatRecord } from '../../games/gameRecord';
 import { PagedRowCard } from '../components/PagedRowCard';
 
 const TITLE = 'Opponents met and missed';
@@ -13,8 +13,8 @@ function formatCell(record) {
   return record.gameCount === 0 ? BLANK_TEXT : formatRecord(record);
 }
 
-function describeRecord({ gameCount, winCount, lossCount, drawCount }) {
-  return gameCount === 0 ? 'none' : `${winCount} won, ${lossCount} lost, ${drawCount} drawn`;
+function describeCell(record) {
+  return record.gameCount === 0 ? 'none' : describeRecord(record);
 }
 
 function TableRow({ texts: [title, ...cellTexts], label, ...textProps }) {
@@ -57,7 +57,7 @@ export function OpponentsSection({ opponents }) {
           <TableRow
             key={key}
             texts={[name, formatCell(recordWith), formatCell(recordWithout)]}
-            label={`${name}. Played: ${describeRecord(recordWith)}. Missed: ${describeRecord(recordWithout)}.`}
+            label={`${name}. Played: ${describeCell(recordWith)}. Missed: ${describeCell(recordWithout)}.`}
             variant="labelStrong"
           />
         )}

@@ -11,7 +11,7 @@ import { spacing } from '../../../theme';
 import { groupBy } from '../../../utils/collections';
 import { formatMonth } from '../../../utils/dates';
 import { filterByName, formatCount } from '../../../utils/text';
-import { computeRecord } from '../gameRecord';
+import { computeRecord, describeRecord } from '../gameRecord';
 import { GameDraftBanners } from './GameDraftBanners';
 import { GameRow } from './GameRow';
 import { RecordCard } from './RecordCard';
@@ -30,12 +30,11 @@ function createItems(games) {
 }
 
 function MatchSummary({ games }) {
-  const { gameCount, winCount, lossCount, drawCount } = computeRecord(games);
-  return gameCount === 0 ? (
+  return games.length === 0 ? (
     <EmptyState icon="magnify" title="No opponent matches" message="Try fewer letters." />
   ) : (
     <AppText variant="labelMedium" color="textSecondary">
-      {formatCount(gameCount, 'game')}: {winCount} won, {lossCount} lost, {drawCount} drawn
+      {formatCount(games.length, 'game')}: {describeRecord(computeRecord(games))}
     </AppText>
   );
 }

@@ -7,13 +7,13 @@ import { spacing } from '../../../theme';
 import { formatCount, joinDetails } from '../../../utils/text';
 import { FormGuide } from '../../games/components/FormGuide';
 import { RecordBar } from '../../games/components/RecordBar';
-import { formatRecord } from '../../games/gameRecord';
+import { describeRecord, formatRecord } from '../../games/gameRecord';
 import { TeamCrest } from '../../leagues/components/TeamCrest';
 
-function describeRecord({ gameCount, winCount, lossCount, drawCount }) {
-  return gameCount === 0
+function describeGames(record) {
+  return record.gameCount === 0
     ? 'no games yet'
-    : `${formatCount(gameCount, 'game')}, ${winCount} won, ${lossCount} lost, ${drawCount} drawn`;
+    : `${formatCount(record.gameCount, 'game')}, ${describeRecord(record)}`;
 }
 
 /** `league` is an item of selectLeagueSummaries. */
@@ -24,7 +24,7 @@ export function LeagueCard({ league, onPress }) {
   const hasCrest = league.teamName !== '' || league.teamColor !== null;
   return (
     <Card
-      label={`${name}, ${detail}, ${describeRecord(record)}`}
+      label={`${name}, ${detail}, ${describeGames(record)}`}
       onPress={onPress}
       style={styles.card}
     >
