@@ -54,7 +54,7 @@ function getIdentity({ player, name, shirtNumber }) {
 
 function findLineError(line, earlierIdentities) {
   if (line.choice === undefined) {
-    return line.candidates.length > 1 ? 'Choose who this is' : 'Same person?';
+    return line.candidates.length > 1 ? 'Choose who this is' : 'The same person?';
   }
   return earlierIdentities.has(getIdentity(line))
     ? 'Listed twice. Drop one, or add a number or an initial'
