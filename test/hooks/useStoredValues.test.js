@@ -25,6 +25,7 @@ test('an open league form keeps a stat that an import enabled', async () => {
   const app = await renderApp(services, 'LeagueEditor', { leagueId });
   await typeText('Season', 'Spring');
   await importOpenedFile(app, 'Date,Opponent,Result,Player,Assists\n2027-01-03,Red Lion,W,Maya,2');
+  await screen.findByText(/^Stats · 2 of/);
 
   await pressControl('Save league');
 
@@ -40,6 +41,7 @@ test('an open player form keeps a position and a league that an import added', a
   const app = await renderApp(services, 'PlayerEditor', { playerId });
   await typeText('Notes', 'Left foot');
   await importOpenedFile(app, 'Player,Shirt,Position\nMaya,7,Winger');
+  await screen.findByRole('button', { name: 'Leagues: Northside Rovers' });
 
   await pressControl('Save player');
 
