@@ -46,6 +46,22 @@ function buildCrossProducts({ observations, indicatorCount, indicatorPenalty, gr
   return new Matrix(matrixRows);
 }
 
+/** Returns the diagonal element `index` of (LLᵀ)⁻¹: the squared length of that column of L⁻¹. */
+function computeInverseDiagonal(lowerRows, index) {
+  const column = new Float64Array(lowerRows.length);
+  let squaredLength = 0;
+  for (let rowIndex = index; rowIndex < lowerRows.length; rowIndex += 1) {
+    const lowerRow = lowerRows[rowIndex];
+    let remainder = rowIndex === index ? 1 : 0;
+    for (let other = index; other < rowIndex; other += 1) {
+      remainder -= lowerRow[other] * column[other];
+    }
+    column[rowIndex] = remainder / lowerRow[rowIndex];
+    squaredLength += column[rowIndex] ** 2;
+  }
+  return squaredLength;
+}
+
 /**
  * Fits a ridge regression of a response on 0/1 indicators and on one effect for each group.
  * Returns each indicator's `{estimate, lower, upper}`, with a 95% interval.
@@ -61,8 +77,9 @@ export function fitRidgeRegression(model) {
   const normalMatrix = crossProducts.subMatrix(0, interceptIndex, 0, interceptIndex);
   const responseProducts = crossProducts.subMatrix(0, interceptIndex, responseIndex, responseIndex);
 
-  const inverse = new CholeskyDecomposition(normalMatrix).solve(Matrix.eye(normalMatrix.rows));
-  const coefficients = inverse.mmul(responseProducts);
+  const decomposition = new CholeskyDecomposition(normalMatrix);
+  const lowerRows = decomposition.lowerTriangularMatrix.to2DArray();
+  const coefficients = decomposition.solve(responseProducts);
   const degreesOfFreedom = observations.length - 1;
   const residualSum =
     crossProducts.get(responseIndex, responseIndex) - coefficients.dot(responseProducts);
@@ -72,7 +89,7 @@ export function fitRidgeRegression(model) {
 
   return Array.from({ length: indicatorCount }, (_, index) => {
     const estimate = coefficients.get(index, 0);
-    const margin = quantile * Math.sqrt(variance * inverse.get(index, index));
+    const margin = quantile * Math.sqrt(variance * computeInverseDiagonal(lowerRows, index));
     return { estimate, lower: estimate - margin, upper: estimate + margin };
   });
 }
