@@ -1,4 +1,5 @@
 import { saveCustomType } from '../../../src/features/assessments/assessmentTypesRepository';
+import { selectPersonalBests } from '../../../src/features/assessments/resultsRepository';
 import {
   buildAssessmentCsvFiles,
   buildLeagueCsvFiles,
@@ -149,6 +150,33 @@ describe('the exports of format 1', () => {
     expect(await listImportedGames(target, leagueId)).toEqual(
       await listImportedGames(source, sourceLeagueId),
     );
+  });
+
+  describe('with beep tests that are no level and shuttle', () => {
+    const lines = [
+      'Player ID,Player,Positions,Date,Assessment,Category,Unit,Better,Value,Batch ID',
+      ...['9.75', '0', '9.5'].map(
+        value => `P1-a,Maya,,2026-09-05,Beep test,Endurance,level,Higher,${value},2026-09-05-1`,
+      ),
+    ];
+
+    test('keep those values as typed', async () => {
+      const services = await createTestServices();
+
+      await importLines(services, lines);
+
+      expect(await selectPersonalBests(services, 1)).toMatchObject([
+        { type: { name: 'Beep test' }, days: [{ attempts: [77] }] },
+        { type: { name: 'Beep test, as typed', notation: null }, days: [{ attempts: [9.75, 0] }] },
+      ]);
+    });
+
+    test('add nothing to a phone that has them', async () => {
+      const services = await createTestServices();
+      await importLines(services, lines);
+
+      expect(await importLines(services, lines)).toEqual([]);
+    });
   });
 
   test('give another phone the same results', async () => {

@@ -4,6 +4,7 @@ import { CATEGORY_KEYS } from '../../assessments/categories';
 import { assertWithinLimit } from '../limits';
 import { getCellText, memoizeByText, validateInput } from '../reading/createRowReader';
 import { findDateText, parseDateCell } from '../reading/dateCells';
+import { resolveExportedType } from '../reading/format1BeepTest';
 import { isAbsenceText } from '../reading/listCells';
 import { isBlankNumber } from '../reading/numberCells';
 import { splitUnit } from '../reading/valueCells';
@@ -80,7 +81,7 @@ function askDate(input) {
  * A spelling is one way in which the file describes an assessment, with the `rows` that use it.
  */
 export async function readResults(rows, playerReader, input) {
-  const { columns, reader, forEachRow } = input;
+  const { table, columns, reader, forEachRow } = input;
   const valueColumns = describeValueColumns(
     columns.filter(({ target }) => target === 'value' || target === RESULTS),
   );
@@ -115,13 +116,13 @@ export async function readResults(rows, playerReader, input) {
     const [name, unit, ...otherTexts] = TYPE_FIELDS.map(field => reader.getText(row, field));
     for (const column of valueColumns.filter(other => hasValue(row, other))) {
       const cell = splitUnit(getCellText(row, column));
+      const statedType = [column.name || name, cell.unit || column.unit || unit];
+      const typeTexts = table.isExport ? resolveExportedType(statedType, cell.text) : statedType;
       const {
         value: spelling,
         error,
         field,
-      } = getSpelling(
-        JSON.stringify([column.name || name, cell.unit || column.unit || unit, ...otherTexts]),
-      );
+      } = getSpelling(JSON.stringify([...typeTexts, ...otherTexts]));
       if (error) {
         reader.reportCell(row, columns.find(({ target }) => target === field) ?? column, error);
       } else if (reference && date) {
