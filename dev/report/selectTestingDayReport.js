@@ -11,10 +11,10 @@ function formatTypeKey({ name, unit }) {
   return unit ? `${name} (${unit})` : name;
 }
 
-/** Returns the report of the latest testing day. */
+/** Returns the report of everyone tested on the latest date. */
 export async function selectTestingDayReport(services) {
   const [date] = await selectTestingDates(services);
-  const { types } = date ? await selectTestingDay(services, date) : { types: [] };
+  const { types } = date ? await selectTestingDay(services, { date }) : { types: [] };
   const entries = [];
   for (const type of types) {
     const report = await selectDayReport(services, { date, typeId: type.id });

@@ -48,7 +48,7 @@ export const WRITE_CASES = [
   ['deletePlayer', async services => (await createPlayer(services)).id],
   ['deleteRestorePoint', createRestorePoint],
   ['deleteResult', () => id],
-  ['deleteTestingDay', async services => (await selectTestingDates(services))[0]],
+  ['deleteTestingDay', async services => ({ date: (await selectTestingDates(services))[0] })],
   ['dismissBackupReminder', () => undefined],
   ['enableTrackedStats', () => id],
   createImportCase(['Date,Opponent,Result,Attendees', '2027-01-03,Oakfield,W,Noah']),

@@ -19,6 +19,7 @@ import {
   selectDayResults,
   selectTestingDates,
   selectTestingDay,
+  selectTestingDays,
 } from './testingDaysRepository';
 
 const { ASSESSMENTS, COMPARISON, DRAFTS, LEAGUES, PLAYERS } = CacheTag;
@@ -35,6 +36,7 @@ export const assessmentsApi = baseApi.injectEndpoints({
     getBatchSources: defineQuery(builder, selectBatchSources, [ASSESSMENTS, DRAFTS]),
     getTestingDates: defineQuery(builder, selectTestingDates, [ASSESSMENTS]),
     getTestingDay: defineQuery(builder, selectTestingDay, [ASSESSMENTS, PLAYERS]),
+    getTestingDays: defineQuery(builder, selectTestingDays, [ASSESSMENTS, PLAYERS]),
     getDayResults: defineQuery(builder, selectDayResults, [ASSESSMENTS]),
     getDayReport: defineQuery(builder, selectDayReport, [ASSESSMENTS, PLAYERS]),
     getPersonalBests: defineQuery(builder, selectPersonalBests, [ASSESSMENTS]),
@@ -62,6 +64,7 @@ export const {
   useGetPersonalBestsQuery,
   useGetTestingDatesQuery,
   useGetTestingDayQuery,
+  useGetTestingDaysQuery,
   useReviewResultsMutation,
   useSaveBatchMutation,
   useSaveCustomTypeMutation,

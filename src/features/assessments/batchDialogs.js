@@ -67,10 +67,10 @@ export function createOpenDayDialog(date, players) {
   };
 }
 
-export function createCombineDialog(date, resultCount) {
+export function createCombineDialog(date, players) {
   return {
     title: `Combine with ${formatDate(date)}?`,
-    message: `That date already has ${formatCount(resultCount, 'result')}. The two days become one, and results of the same player and assessment become attempts.`,
+    message: `Someone here is already in the testing day of ${formatPlayerNames(players)} on that date. The two become one report, and results of the same player and assessment become attempts.`,
     confirmLabel: 'Combine them',
     cancelLabel: 'Keep editing',
   };

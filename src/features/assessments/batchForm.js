@@ -99,6 +99,20 @@ export function hasBatchEntry(values, options) {
   return isDayMoved || Boolean(stopwatch) || countChanges(values, options) > 0;
 }
 
+/** Returns the `{date, playerIds}` that `values` reopened, or null; see testingDaysRepository.js. */
+export function getReopenedDay({ storedDay }) {
+  if (!storedDay) {
+    return null;
+  }
+  const playerIds = Object.keys(storedDay.results).map(key => parseAttemptKey(key).playerId);
+  return { date: storedDay.date, playerIds: [...new Set(playerIds)] };
+}
+
+/** Returns the ids of the selected players who have a result. */
+export function listTestedPlayerIds(values, options) {
+  return [...new Set(listSelectedCells(values, options).map(cell => cell.player.id))];
+}
+
 /** Returns the argument of saveBatch for valid `values`. It holds only what the user changed. */
 export function buildBatch(values, options) {
   const { date, storedDay } = values;
@@ -113,7 +127,7 @@ export function buildBatch(values, options) {
   return {
     date,
     results,
-    storedDate: storedDay?.date,
+    reopenedDay: getReopenedDay(values),
     deletedResultIds: listRemovedResults(values, options).map(result => result.id),
     draftKey: BATCH_DRAFT_KEY,
   };

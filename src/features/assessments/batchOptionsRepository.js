@@ -3,8 +3,8 @@ import { selectDraft } from '../drafts/draftsRepository';
 import { selectPlayers } from '../players/playersRepository';
 import { IS_ACTIVE_MEMBER } from '../players/playerStatus';
 import { selectTypeDefinitions } from './assessmentTypesRepository';
-import { BATCH_DRAFT_KEY } from './batchForm';
-import { selectDayResults, selectTestingDates, selectTestingDay } from './testingDaysRepository';
+import { BATCH_DRAFT_KEY, getReopenedDay } from './batchForm';
+import { selectDayResults, selectTestingDates, selectTestingDays } from './testingDaysRepository';
 
 function parsePlayerSets(rows) {
   return rows
@@ -39,7 +39,8 @@ async function selectGroupMembers(database) {
 
 async function selectLatestTypeIds(services) {
   const [latestDate] = await selectTestingDates(services);
-  return latestDate ? (await selectTestingDay(services, latestDate)).types.map(({ id }) => id) : [];
+  const days = latestDate ? await selectTestingDays(services, latestDate) : [];
+  return days[0]?.types.map(({ id }) => id) ?? [];
 }
 
 /** Returns what a batch can be built from. Empty rosters and groups are omitted. */
@@ -56,13 +57,13 @@ export async function selectBatchOptions(services) {
 
 /**
  * Returns what a form can start from: the `draft` or null, the `draftDayResults` of the day that it
- * reopened, and the `dayResults` of `storedDate`.
+ * reopened, and the `dayResults` of `day`, which may be null.
  */
-export async function selectBatchSources(services, storedDate) {
+export async function selectBatchSources(services, day) {
   const draft = await selectDraft(services, BATCH_DRAFT_KEY);
   return {
     draft,
-    draftDayResults: await selectDayResults(services, draft?.content.storedDay?.date ?? null),
-    dayResults: await selectDayResults(services, storedDate),
+    draftDayResults: await selectDayResults(services, draft && getReopenedDay(draft.content)),
+    dayResults: await selectDayResults(services, day),
   };
 }

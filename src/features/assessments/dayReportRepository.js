@@ -4,6 +4,7 @@ import { ATTEMPTS_SQL, decodeAttempts } from './attemptEncoding';
 import { computeBodyWeightMultiple, listWeighings } from './bodyWeight';
 import { computeDayReport } from './dayReport';
 import { addDayValues } from './personalBests';
+import { selectDayPlayerIds } from './testingDaysRepository';
 
 /** Returns the days (see addDayValues) of `type` for each of `playerIds`, in the same order. */
 async function selectDayLists({ database }, type, playerIds) {
@@ -37,21 +38,23 @@ async function selectWeighingLists(services, types, playerIds) {
   );
 }
 
-async function selectTestedPlayers(services, { date, typeId }) {
+async function selectTestedPlayers(services, day, typeId) {
+  const dayPlayerIds = new Set(await selectDayPlayerIds(services, day));
   const rows = await services.database.selectRows(
     'SELECT DISTINCT playerId FROM AssessmentResult WHERE date = ? AND typeId = ?',
-    [date, typeId],
+    [day.date, typeId],
   );
-  const testedIds = new Set(rows.map(row => row.playerId));
+  const testedIds = new Set(rows.map(row => row.playerId).filter(id => dayPlayerIds.has(id)));
   return (await selectPlayers(services)).filter(player => testedIds.has(player.id));
 }
 
 /**
- * Returns the `type` of `typeId` with its report for `date` (see computeDayReport), or null when it
- * has no result on that date. Each row also has `playerId`, `name` and `bodyWeightMultiple`.
+ * Returns the `type` of `typeId` with its report for a testing day (see computeDayReport), or null
+ * when the day has no such result. Each row also has `playerId`, `name` and
+ * `bodyWeightMultiple`.
  */
-export async function selectDayReport(services, { date, typeId }) {
-  const players = await selectTestedPlayers(services, { date, typeId });
+export async function selectDayReport(services, { typeId, ...testingDay }) {
+  const players = await selectTestedPlayers(services, testingDay, typeId);
   if (players.length === 0) {
     return null;
   }
@@ -61,7 +64,7 @@ export async function selectDayReport(services, { date, typeId }) {
   const dayLists = await selectDayLists(services, type, playerIds);
   const weighingLists = type.isLift ? await selectWeighingLists(services, types, playerIds) : [];
   const reportedPlayers = players.map((player, index) => {
-    const days = dayLists[index].filter(day => day.date <= date);
+    const days = dayLists[index].filter(day => day.date <= testingDay.date);
     return {
       playerId: player.id,
       name: player.displayName,

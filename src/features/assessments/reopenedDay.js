@@ -1,5 +1,5 @@
 // The `storedDay` of a testing-day form is `{date, results}`. `results` maps the key of each cell
-// that was loaded to its `{id, value}`, so that a save changes only what the user changed.
+// that was loaded to its `{id, value, text}`, so that a save changes only what the user changed.
 // `dayResults` is the result of selectDayResults.
 import { groupBy, indexById } from '../../utils/collections';
 import { formatValueInput } from '../../utils/numberFormatting';
@@ -21,7 +21,7 @@ function mergeDayResults(values, dayResults, options) {
 
   function loadResult(key, { id, typeId, value }) {
     texts[key] = formatValueInput(value, typeById.get(typeId));
-    results[key] = { id, value };
+    results[key] = { id, value, text: texts[key] };
     usedKeys[key] = true;
   }
 

@@ -24,6 +24,14 @@ export function buildCorrectionCommands(corrections, correctedAt) {
   ];
 }
 
+export function buildBatchAssignmentCommand(resultIds, batchId) {
+  return {
+    sql: `UPDATE AssessmentResult SET batchId = ?1
+      WHERE id IN (SELECT value FROM json_each(?2)) AND batchId <> ?1`,
+    params: [batchId, JSON.stringify(resultIds)],
+  };
+}
+
 export function buildResultDeleteCommand(resultIds) {
   return {
     sql: 'DELETE FROM AssessmentResult WHERE id = ?',

@@ -6,6 +6,7 @@ import { computeBodyWeightMultiple, listWeighings } from './bodyWeight';
 import { selectLatestResults } from './latestResultsRepository';
 import { summarizeResults } from './personalBests';
 import {
+  buildBatchAssignmentCommand,
   buildCorrectionCommands,
   buildResultDeleteCommand,
   buildResultInsertCommand,
@@ -13,21 +14,25 @@ import {
 import { selectDayResults } from './testingDaysRepository';
 
 /**
- * Returns what a form is checked against before it is saved: the `dateResults` of `date`, the
- * `storedResults` of the reopened day `storedDate`, and the `previousResults` of `playerIds` and
- * `typeIds`, `{playerId, typeId, value}`, from the latest day before both dates.
+ * Returns what a form is checked against before it is saved: the `storedResults` of
+ * `reopenedDay`, the `otherResults` of the days that `playerIds` already have on `date`, and the
+ * `previousResults` of `playerIds` and `typeIds`, `{playerId, typeId, value}`, from the latest day
+ * before both dates.
  */
-export async function selectReviewContext(services, { date, storedDate, playerIds, typeIds }) {
+export async function selectReviewContext(services, { date, reopenedDay, playerIds, typeIds }) {
   const types = (await selectTypeDefinitions(services)).filter(({ id }) => typeIds.includes(id));
-  const beforeDate = storedDate && storedDate < date ? storedDate : date;
+  const beforeDate = reopenedDay && reopenedDay.date < date ? reopenedDay.date : date;
   const previousResults = [];
   for (const type of types) {
     const results = await selectLatestResults(services, { type, playerIds, beforeDate });
     previousResults.push(...results.map(result => ({ ...result, typeId: type.id })));
   }
+  const storedResults = await selectDayResults(services, reopenedDay);
+  const storedIds = new Set(storedResults.map(result => result.id));
+  const dateResults = await selectDayResults(services, { date, playerIds });
   return {
-    dateResults: await selectDayResults(services, date),
-    storedResults: storedDate ? await selectDayResults(services, storedDate) : [],
+    storedResults,
+    otherResults: dateResults.filter(result => !storedIds.has(result.id)),
     previousResults,
   };
 }
@@ -36,20 +41,20 @@ export async function selectReviewContext(services, { date, storedDate, playerId
  * Saves a testing day and deletes the draft `draftKey` in one transaction.
  *
  * @param results `{playerId, typeId, value}` to add. One whose `resultId` is a result of
- *   `storedDate` corrects that result instead.
- * @param storedDate The date of a reopened day. Its results move to `date`, except for
- *   `deletedResultIds`, and otherwise keep their stored values.
+ *   `reopenedDay` corrects that result instead.
+ * @param reopenedDay `{date, playerIds}`. Its results move to `date`, except for `deletedResultIds`,
+ *   and otherwise keep their stored values. They become one batch, so the squad stays together.
  */
 export async function saveBatch(
   services,
-  { date, results, storedDate = null, deletedResultIds = [], draftKey },
+  { date, results, reopenedDay = null, deletedResultIds = [], draftKey },
 ) {
   const { database, clock } = services;
-  const storedResults = storedDate ? await selectDayResults(services, storedDate) : [];
+  const storedResults = await selectDayResults(services, reopenedDay);
   const storedIds = new Set(storedResults.map(result => result.id));
   const correctedValueById = new Map(results.map(result => [result.resultId, result.value]));
   const corrections = storedResults
-    .filter(({ id }) => date !== storedDate || correctedValueById.has(id))
+    .filter(({ id }) => date !== reopenedDay.date || correctedValueById.has(id))
     .map(({ id, value }) => ({ resultId: id, date, value: correctedValueById.get(id) ?? value }));
 
   const generateId = await createIdGenerator(database, 'AssessmentResult');
@@ -61,6 +66,7 @@ export async function saveBatch(
   await database.executeTransaction([
     buildResultDeleteCommand(deletedResultIds.filter(id => storedIds.has(id))),
     ...buildCorrectionCommands(corrections, clock.getCurrentTime().toISOString()),
+    buildBatchAssignmentCommand([...storedIds], batchId),
     buildResultInsertCommand(newResults.map(result => ({ ...result, batchId }))),
     ...(draftKey ? [buildDraftDeleteCommand(draftKey)] : []),
   ]);

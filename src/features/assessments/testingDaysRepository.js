@@ -1,8 +1,13 @@
-// A testing day is a date with all of its results.
+// A testing day is the results of one squad on one date; see groupSquads. A `day` argument is
+// `{date, playerIds}`, and means the squads that include any of `playerIds`. Without `playerIds` it
+// means every squad of `date`.
 import { indexById } from '../../utils/collections';
 import { selectTypeDefinitions } from './assessmentTypesRepository';
+import { groupSquads } from './squads';
 
-/** Returns the date of every testing day, newest first. */
+const IS_DAY_RESULT = 'date = ? AND playerId IN (SELECT value FROM json_each(?))';
+
+/** Returns every date with a result, newest first. */
 export async function selectTestingDates({ database }) {
   const rows = await database.selectRows(
     'SELECT DISTINCT date FROM AssessmentResult ORDER BY date DESC',
@@ -10,44 +15,81 @@ export async function selectTestingDates({ database }) {
   return rows.map(row => row.date);
 }
 
-/**
- * Returns `{date, resultCount, players, types}`, or null when `date` has no result. `players` are
- * `{id, name, active}`, and `types` are in the order in which they were entered.
- */
-export async function selectTestingDay(services, date) {
-  const { database } = services;
-  const typeRows = await database.selectRows(
-    `SELECT typeId, count(*) AS resultCount FROM AssessmentResult WHERE date = ?
-    GROUP BY typeId ORDER BY min(id)`,
+async function selectSquads({ database }, date) {
+  const rows = await database.selectRows(
+    `SELECT json_group_array(DISTINCT playerId) AS playerIds FROM AssessmentResult WHERE date = ?
+    GROUP BY batchId ORDER BY min(id)`,
     [date],
   );
-  if (typeRows.length === 0) {
-    return null;
-  }
+  return groupSquads(rows.map(row => JSON.parse(row.playerIds)));
+}
+
+/** Returns the id of everyone tested on `day`. */
+export async function selectDayPlayerIds(services, { date, playerIds }) {
+  const squads = await selectSquads(services, date);
+  return squads.filter(squad => !playerIds || squad.some(id => playerIds.includes(id))).flat();
+}
+
+async function selectDayParams(services, day) {
+  return [day.date, JSON.stringify(await selectDayPlayerIds(services, day))];
+}
+
+async function selectSquadSummary(services, date, playerIds) {
+  const { database } = services;
+  const typeRows = await database.selectRows(
+    `SELECT typeId, count(*) AS resultCount FROM AssessmentResult WHERE ${IS_DAY_RESULT}
+    GROUP BY typeId ORDER BY min(id)`,
+    [date, JSON.stringify(playerIds)],
+  );
   const players = await database.selectRows(
-    `SELECT id, name, active FROM Player
-    WHERE id IN (SELECT playerId FROM AssessmentResult WHERE date = ?) ORDER BY id`,
-    [date],
+    'SELECT id, name, active FROM Player WHERE id IN (SELECT value FROM json_each(?)) ORDER BY id',
+    [JSON.stringify(playerIds)],
   );
   const typeById = indexById(await selectTypeDefinitions(services));
   return {
     date,
+    playerIds,
     resultCount: typeRows.reduce((sum, row) => sum + row.resultCount, 0),
     players: players.map(player => ({ ...player, active: player.active === 1 })),
     types: typeRows.map(row => typeById.get(row.typeId)),
   };
 }
 
-/** Returns `{id, playerId, typeId, value, batchId}` for each result of `date`, in the order saved. */
-export function selectDayResults({ database }, date) {
-  return database.selectRows(
-    'SELECT id, playerId, typeId, value, batchId FROM AssessmentResult WHERE date = ? ORDER BY id',
-    [date],
+/**
+ * Returns `{date, playerIds, resultCount, players, types}`, or null when `day` has no result.
+ * `players` are `{id, name, active}`, and `types` are in the order in which they were entered.
+ */
+export async function selectTestingDay(services, day) {
+  const playerIds = await selectDayPlayerIds(services, day);
+  return playerIds.length > 0 ? selectSquadSummary(services, day.date, playerIds) : null;
+}
+
+/** Returns the result of selectTestingDay for each squad of `date`. */
+export async function selectTestingDays(services, date) {
+  const squads = await selectSquads(services, date);
+  return Promise.all(squads.map(playerIds => selectSquadSummary(services, date, playerIds)));
+}
+
+/**
+ * Returns `{id, playerId, typeId, value, batchId}` for each result of `day`, in the order saved. A
+ * null `day` has none.
+ */
+export async function selectDayResults(services, day) {
+  if (!day) {
+    return [];
+  }
+  return services.database.selectRows(
+    `SELECT id, playerId, typeId, value, batchId FROM AssessmentResult WHERE ${IS_DAY_RESULT}
+    ORDER BY id`,
+    await selectDayParams(services, day),
   );
 }
 
-export async function deleteTestingDay({ database }, date) {
-  await database.executeTransaction([
-    { sql: 'DELETE FROM AssessmentResult WHERE date = ?', params: [date] },
+export async function deleteTestingDay(services, day) {
+  await services.database.executeTransaction([
+    {
+      sql: `DELETE FROM AssessmentResult WHERE ${IS_DAY_RESULT}`,
+      params: await selectDayParams(services, day),
+    },
   ]);
 }

@@ -16,7 +16,15 @@ import {
   createRemovedDialog,
   RUNNING_STOPWATCH_DIALOG,
 } from './batchDialogs';
-import { isCellChanged, listCells, listRemovedResults, listSelectedCells } from './batchForm';
+import {
+  getReopenedDay,
+  isCellChanged,
+  listCells,
+  listBatchPlayers,
+  listRemovedResults,
+  listSelectedCells,
+  listTestedPlayerIds,
+} from './batchForm';
 import { listConflicts } from './reopenedDay';
 
 const getResultKey = ({ playerId, typeId }) => getCellKey(playerId, typeId);
@@ -59,22 +67,34 @@ export function useBatchReview({ form, options, grid, openDay }) {
     return Boolean(answer);
   }
 
-  async function confirmOccupiedDate({ dateResults }) {
+  async function confirmOccupiedDate({ otherResults }) {
     const values = form.getValues();
     const { date, storedDay } = values;
     if (storedDay) {
-      const isCombined = date !== storedDay.date && dateResults.length > 0;
-      return !isCombined || confirm(createCombineDialog(date, dateResults.length));
+      return true;
     }
-    const storedKeys = new Set(dateResults.map(getResultKey));
+    const storedKeys = new Set(otherResults.map(getResultKey));
     const repeatedCells = listSelectedCells(values, options).filter(cell =>
       storedKeys.has(getFirstAttemptKey(cell)),
     );
     const players = [...new Set(repeatedCells.map(cell => cell.player))];
     if (players.length > 0 && (await confirm(createOpenDayDialog(date, players)))) {
-      openDay(dateResults);
+      openDay(otherResults);
     }
     return players.length === 0;
+  }
+
+  // More assessments of the same players extend their day without a question.
+  function confirmCombinedDays({ otherResults }) {
+    const values = form.getValues();
+    const otherIds = new Set(otherResults.map(result => result.playerId));
+    const isExtension =
+      !values.storedDay && listTestedPlayerIds(values, options).every(id => otherIds.has(id));
+    return (
+      otherIds.size === 0 ||
+      isExtension ||
+      confirm(createCombineDialog(values.date, listBatchPlayers(otherIds, options)))
+    );
   }
 
   function confirmConflicts({ storedResults }) {
@@ -130,12 +150,12 @@ export function useBatchReview({ form, options, grid, openDay }) {
     if (!(await confirmRunningStopwatch()) || !(await confirmDraftDate())) {
       return false;
     }
-    const { date, storedDay, playerIds, typeIds } = form.getValues();
+    const values = form.getValues();
     const { data: context } = await reviewResults({
-      date,
-      storedDate: storedDay?.date,
-      playerIds,
-      typeIds,
+      date: values.date,
+      reopenedDay: getReopenedDay(values),
+      playerIds: listTestedPlayerIds(values, options),
+      typeIds: values.typeIds,
     });
     if (!context) {
       showToast({ message: 'Couldn’t check these results; your entry is kept', isError: true });
@@ -143,6 +163,7 @@ export function useBatchReview({ form, options, grid, openDay }) {
     }
     return (
       (await confirmOccupiedDate(context)) &&
+      (await confirmCombinedDays(context)) &&
       (await confirmConflicts(context)) &&
       (await confirmOmittedCells()) &&
       (await confirmRemovedResults(context)) &&

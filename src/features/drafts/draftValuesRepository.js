@@ -1,11 +1,12 @@
 import { selectDrafts } from './draftsRepository';
 
 // A game draft has a league and keeps its grid in `cells`; the testing day's is in `texts`.
-// A cell key starts with the player's id and the id of the stat or assessment type.
+// A cell key starts with the player's id and the id of the stat or assessment type. A
+// text that a reopened testing day loaded is stored, so it is not the draft's.
 function listCells({ leagueId, content }) {
   const isGame = leagueId !== null;
   return Object.entries((isGame ? content.cells : content.texts) ?? {})
-    .filter(([, text]) => text.trim() !== '')
+    .filter(([key, text]) => text.trim() !== '' && text !== content.storedDay?.results[key]?.text)
     .map(([cellKey]) => {
       const [playerId, columnId] = cellKey.split('_').map(Number);
       return { leagueId, playerId, [isGame ? 'statId' : 'typeId']: columnId };

@@ -94,7 +94,7 @@ describe('after a retest', () => {
   test('deleting the day removes only its results', async () => {
     await openRetest();
     await pressControl('Delete testing day');
-    await screen.findByText(/^This deletes 15 results of 5 players on 5 Jan 2027/);
+    await screen.findByText(/^This deletes 15 results of Ana and 4 others on 5 Jan 2027/);
     await pressControl('Delete');
     await screen.findByText('Testing day deleted');
     expect(new Set(await selectStoredDates(services))).toEqual(new Set([FIRST_DATE]));

@@ -6,6 +6,7 @@ import {
   saveBatch,
 } from '../../../src/features/assessments/resultsRepository';
 import { selectDraft } from '../../../src/features/drafts/draftsRepository';
+import { selectDraftUsage } from '../../../src/features/drafts/draftValuesRepository';
 import { findAssessmentType, recordResult } from '../../builders/assessmentBuilders';
 import { createPlayers } from '../../builders/playerBuilders';
 import { createTestServices } from '../../support/createTestServices';
@@ -47,8 +48,8 @@ describe('a reopened day', () => {
     expect(await selectStoredDates(services)).toEqual(['2027-01-04', '2027-01-04']);
   });
 
-  test('asks before it is combined with another day', async () => {
-    await recordResult(services, { playerId: playerIds[2], typeId, value: 40, date: '2027-01-04' });
+  test('asks before it is combined with another day of one of its players', async () => {
+    await recordResult(services, { playerId: playerIds[1], typeId, value: 40, date: '2027-01-04' });
     await chooseDate('2027-01-04');
     await pressControl('Save results');
     expect(await screen.findByText('Combine with 4 Jan 2027?')).toBeOnTheScreen();
@@ -92,6 +93,12 @@ describe('a day that changes while Amir is edited to 49', () => {
   beforeEach(async () => {
     await reopenDay();
     await typeCell('Amir', JUMP, '49');
+  });
+
+  test('its draft counts only the edited value as unsaved', async () => {
+    await pressControl('Close');
+    await screen.findByText('Kept as a draft');
+    expect(await selectDraftUsage(services, { typeId })).toMatchObject({ valueCount: 1 });
   });
 
   test('keeps the other changes', async () => {

@@ -17,6 +17,7 @@ import {
   isOverPlayerLimit,
   listBatchPlayers,
   listBatchTypes,
+  listTestedPlayerIds,
 } from '../batchForm';
 import { openStoredDay } from '../reopenedDay';
 import { useAttemptGrid } from '../useAttemptGrid';
@@ -26,7 +27,10 @@ import { BatchSetup } from './BatchSetup';
 import { BatchToolbar } from './BatchToolbar';
 import { OccupiedDateBanner } from './OccupiedDateBanner';
 
-/** `onSaved` receives the saved result of buildBatch. Memoized, because each autosave renders the parent. */
+/**
+ * `onSaved` receives the saved result of buildBatch, with the `playerIds` who have a result.
+ * Memoized, because each autosave renders the parent.
+ */
 export const BatchForm = memo(function BatchFormView({ options, initialValues, onSaved }) {
   const { clock } = useServices();
   const [saveBatch] = useSaveBatchMutation();
@@ -61,7 +65,7 @@ export const BatchForm = memo(function BatchFormView({ options, initialValues, o
     if (error) {
       throw error;
     }
-    return batch;
+    return { ...batch, playerIds: listTestedPlayerIds(values, options) };
   }
 
   const confirmSave = useBatchReview({ form, options, grid, openDay });

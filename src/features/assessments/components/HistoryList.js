@@ -22,14 +22,14 @@ export function DayResultsList({ personalBests, onEditResult }) {
   );
 }
 
-export function MetricResultList({ personalBest, onEditResult }) {
+export function MetricResultList({ playerId, personalBest, onEditResult }) {
   const entries = useMemo(() => listHistoryEntries(personalBest), [personalBest]);
   return (
     <ScreenList
       data={entries}
       ListHeaderComponent={
         <>
-          <ProgressCard personalBest={personalBest} />
+          <ProgressCard playerId={playerId} personalBest={personalBest} />
           <SectionHeading title={formatCount(entries.length, 'day')} />
         </>
       }

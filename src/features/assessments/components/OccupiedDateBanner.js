@@ -1,21 +1,39 @@
 import { useWatch } from 'react-hook-form';
 import { Banner } from '../../../components/Banner';
 import { formatDate } from '../../../utils/dates';
-import { useGetDayResultsQuery } from '../assessmentsApi';
+import { useGetDayResultsQuery, useGetTestingDaysQuery } from '../assessmentsApi';
 import { formatPlayerNames } from '../batchDialogs';
 
-/** Offers to open the stored day when a new day's date already has results of `players`. */
+function OpenDayBanner({ day: { date, playerIds }, onOpenDay, ...texts }) {
+  const { currentData: dayResults } = useGetDayResultsQuery({ date, playerIds });
+  return dayResults ? (
+    <Banner icon="calendar-check-outline" onPress={() => onOpenDay(dayResults)} {...texts} />
+  ) : null;
+}
+
+/** Offers the stored days on a new day's date: that of `players`, or else those of other squads. */
 export function OccupiedDateBanner({ control, players, onOpenDay }) {
   const date = useWatch({ control, name: 'date' });
-  const { currentData: dayResults = [] } = useGetDayResultsQuery(date);
-  const testedIds = new Set(dayResults.map(result => result.playerId));
+  const { currentData: days = [] } = useGetTestingDaysQuery(date);
+  const testedIds = new Set(days.flatMap(day => day.playerIds));
   const testedPlayers = players.filter(player => testedIds.has(player.id));
-  return testedPlayers.length > 0 ? (
-    <Banner
-      icon="calendar-check-outline"
-      title="Open that day."
-      message={`${formatDate(date)} already has results for ${formatPlayerNames(testedPlayers)}.`}
-      onPress={() => onOpenDay(dayResults)}
+  if (testedPlayers.length > 0) {
+    return (
+      <OpenDayBanner
+        day={{ date, playerIds: testedPlayers.map(player => player.id) }}
+        title="Open that day."
+        message={`${formatDate(date)} already has results for ${formatPlayerNames(testedPlayers)}.`}
+        onOpenDay={onOpenDay}
+      />
+    );
+  }
+  return (players.length > 0 ? days : []).map(day => (
+    <OpenDayBanner
+      key={day.playerIds[0]}
+      day={day}
+      title="Same squad?"
+      message={`Add these to the results of ${formatPlayerNames(day.players)} on ${formatDate(date)}.`}
+      onOpenDay={onOpenDay}
     />
-  ) : null;
+  ));
 }

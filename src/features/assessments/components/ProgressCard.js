@@ -28,9 +28,13 @@ function describeProgress({ type, days }, decimalCount) {
 }
 
 /** The best, latest and first values of one metric, and its line chart. */
-export function ProgressCard({ personalBest }) {
+export function ProgressCard({ playerId, personalBest }) {
   const { type, days, value: bestValue } = personalBest;
-  const { data: report } = useGetDayReportQuery({ date: days.at(-1).date, typeId: type.id });
+  const { data: report } = useGetDayReportQuery({
+    date: days.at(-1).date,
+    playerIds: [playerId],
+    typeId: type.id,
+  });
   const decimalCount = countResultDecimals(personalBest);
   const firstText = formatResult(days[0].value, type, decimalCount);
   const latestText = formatResult(days.at(-1).value, type, decimalCount);

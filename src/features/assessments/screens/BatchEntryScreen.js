@@ -28,8 +28,8 @@ function Prompt(props) {
   );
 }
 
-function formatSavedMessage({ results, storedDate }) {
-  return storedDate ? 'Testing day saved' : `${formatCount(results.length, 'result')} saved`;
+function formatSavedMessage({ results, reopenedDay }) {
+  return reopenedDay ? 'Testing day saved' : `${formatCount(results.length, 'result')} saved`;
 }
 
 function BatchEntry({ options, draft, draftDayResults, dayResults, params }) {
@@ -42,7 +42,7 @@ function BatchEntry({ options, draft, draftDayResults, dayResults, params }) {
   // There is one draft, so another day waits until the draft is continued or discarded.
   function findInitialValues() {
     if (draft && hasBatchEntry(draft.content, options)) {
-      const isSameDay = storedDate && storedDate === draft.content.storedDay?.date;
+      const isSameDay = dayResults.length > 0 && dayResults[0].id === draftDayResults[0]?.id;
       return continuesDraft || isSameDay ? resumeDraft() : null;
     }
     const values = createBatchValues({ today: getToday(clock), options, ...preselection });
@@ -60,7 +60,7 @@ function BatchEntry({ options, draft, draftDayResults, dayResults, params }) {
   const showReport = useCallback(
     batch => {
       showToast({ message: formatSavedMessage(batch) });
-      navigation.popTo(RouteName.TESTING_DAY, { date: batch.date });
+      navigation.popTo(RouteName.TESTING_DAY, { date: batch.date, playerIds: batch.playerIds });
     },
     [navigation, showToast],
   );
@@ -96,10 +96,11 @@ function BatchEntry({ options, draft, draftDayResults, dayResults, params }) {
 
 /**
  * Params, all optional: `playerIds` or a `leagueId`, and `typeIds`, to preselect; the `storedDate`
- * of a day to reopen; or `continuesDraft`.
+ * and `playerIds` of a day to reopen; or `continuesDraft`.
  */
 export function BatchEntryScreen({ route: { params = {} } }) {
-  const sourcesQuery = useGetBatchSourcesQuery(params.storedDate ?? null);
+  const { storedDate: date, playerIds } = params;
+  const sourcesQuery = useGetBatchSourcesQuery(date ? { date, playerIds } : null);
   return (
     <QueryState queries={[useGetBatchOptionsQuery(), sourcesQuery]} screenTitle={SCREEN_TITLE}>
       {(options, sources) => <BatchEntry options={options} params={params} {...sources} />}

@@ -13,7 +13,7 @@ import { MetricResultList, DayResultsList } from '../components/HistoryList';
 import { formatTypeLabel } from '../formatResult';
 import { useResultEditor } from '../useResultEditor';
 
-function ResultHistory({ personalBests, initialTypeId }) {
+function ResultHistory({ playerId, personalBests, initialTypeId }) {
   const [typeId, setTypeId] = useState(initialTypeId);
   const { editResult, resultEditor } = useResultEditor();
   const selectedBest = personalBests.find(personalBest => personalBest.typeId === typeId);
@@ -44,7 +44,12 @@ function ResultHistory({ personalBests, initialTypeId }) {
         </ChipRow>
       </View>
       {selectedBest ? (
-        <MetricResultList key={typeId} personalBest={selectedBest} onEditResult={editResult} />
+        <MetricResultList
+          key={typeId}
+          playerId={playerId}
+          personalBest={selectedBest}
+          onEditResult={editResult}
+        />
       ) : (
         <DayResultsList personalBests={personalBests} onEditResult={editResult} />
       )}
@@ -62,7 +67,11 @@ export function MetricHistoryScreen({ navigation, route }) {
       {(player, personalBests) => (
         <Screen title="History" subtitle={player.name}>
           {personalBests.length > 0 ? (
-            <ResultHistory personalBests={personalBests} initialTypeId={typeId} />
+            <ResultHistory
+              playerId={playerId}
+              personalBests={personalBests}
+              initialTypeId={typeId}
+            />
           ) : (
             <EmptyState
               icon="chart-line"

@@ -18,12 +18,13 @@ import {
   useGetDayReportQuery,
   useGetTestingDayQuery,
 } from '../assessmentsApi';
+import { formatPlayerNames } from '../batchDialogs';
 import { DayReport } from '../components/DayReport';
 import { formatDistinctName } from '../formatResult';
 
 const TITLE = 'Testing day';
 
-function DeleteDayButton({ day: { date, resultCount, players } }) {
+function DeleteDayButton({ day: { date, playerIds, resultCount, players } }) {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const showToast = useToast();
@@ -33,11 +34,11 @@ function DeleteDayButton({ day: { date, resultCount, players } }) {
   async function confirmDeletion() {
     const isConfirmed = await confirm({
       title: 'Delete this testing day?',
-      message: `This deletes ${formatCount(resultCount, 'result')} of ${formatCount(players.length, 'player')} on ${formatDate(date)}. It can’t be undone.`,
+      message: `This deletes ${formatCount(resultCount, 'result')} of ${formatPlayerNames(players)} on ${formatDate(date)}. It can’t be undone.`,
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (isConfirmed && (await runWrite(deleteTestingDay(date)))) {
+    if (isConfirmed && (await runWrite(deleteTestingDay({ date, playerIds })))) {
       showToast({ message: 'Testing day deleted' });
       navigation.goBack();
     }
@@ -56,10 +57,10 @@ function DeleteDayButton({ day: { date, resultCount, players } }) {
 
 function TestingDay({ day }) {
   const navigation = useNavigation();
-  const { date, players, types } = day;
+  const { date, playerIds, players, types } = day;
   const [selectedTypeId, setSelectedTypeId] = useState(null);
   const type = types.find(({ id }) => id === selectedTypeId) ?? types[0];
-  const reportQuery = useGetDayReportQuery({ date, typeId: type.id });
+  const reportQuery = useGetDayReportQuery({ date, playerIds, typeId: type.id });
 
   function startRetest() {
     navigation.navigate(RouteName.BATCH_ENTRY, {
@@ -78,13 +79,15 @@ function TestingDay({ day }) {
             icon="export-variant"
             label="Share report"
             onPress={() =>
-              navigation.navigate(RouteName.SHARE_TESTING_DAY, { date, typeId: type.id })
+              navigation.navigate(RouteName.SHARE_TESTING_DAY, { date, playerIds, typeId: type.id })
             }
           />
           <IconButton
             icon="pencil-outline"
             label="Edit testing day"
-            onPress={() => navigation.navigate(RouteName.BATCH_ENTRY, { storedDate: date })}
+            onPress={() =>
+              navigation.navigate(RouteName.BATCH_ENTRY, { storedDate: date, playerIds })
+            }
           />
         </>
       }
@@ -120,10 +123,10 @@ function TestingDay({ day }) {
   );
 }
 
-/** The report of the testing day on `route.params.date`. */
+/** The report of the testing day `route.params`, which is `{date, playerIds}`. */
 export function TestingDayScreen({ route }) {
   return (
-    <QueryState queries={[useGetTestingDayQuery(route.params.date)]} screenTitle={TITLE}>
+    <QueryState queries={[useGetTestingDayQuery(route.params)]} screenTitle={TITLE}>
       {day => <TestingDay day={day} />}
     </QueryState>
   );

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
+import { RowCard } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { FloatingButton } from '../../../components/FloatingButton';
 import { ListRow } from '../../../components/ListRow';
@@ -9,9 +9,8 @@ import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { ScreenList, ScreenScrollView } from '../../../components/ScreenContent';
 import { RouteName } from '../../../navigation/routeNames';
-import { spacing } from '../../../theme';
 import { formatFullDate } from '../../../utils/dates';
-import { useGetTestingDatesQuery, useGetTestingDayQuery } from '../assessmentsApi';
+import { useGetTestingDatesQuery, useGetTestingDaysQuery } from '../assessmentsApi';
 import { formatPlayerNames } from '../batchDialogs';
 import { getDisplayCategory } from '../categories';
 import { BatchDraftBanner } from '../components/BatchDraftBanner';
@@ -27,19 +26,24 @@ function describeDay({ players, types }) {
   ].join('\n');
 }
 
-/** Loads its own day, so that the list reads only the days that it shows. */
-function TestingDayRow({ date, onPress }) {
-  const { data: day } = useGetTestingDayQuery(date);
+/** One row for each squad of `date`. It loads its own, so the list reads only the dates it shows. */
+function DateCard({ date, onOpenDay }) {
+  const { data: days = [{ date }] } = useGetTestingDaysQuery(date);
   return (
-    <Card style={styles.card}>
-      <ListRow
-        title={formatFullDate(date)}
-        detail={day && describeDay(day)}
-        leading={<Avatar icon={day ? getDisplayCategory(day.types[0]).icon : 'timer-outline'} />}
-        onPress={onPress}
-        style={styles.row}
-      />
-    </Card>
+    <RowCard>
+      {days.map((day, index) => (
+        <ListRow
+          key={index}
+          title={formatFullDate(date)}
+          detail={day.types && describeDay(day)}
+          leading={
+            <Avatar icon={day.types ? getDisplayCategory(day.types[0]).icon : 'timer-outline'} />
+          }
+          onPress={() => onOpenDay({ date, playerIds: day.playerIds })}
+          style={styles.row}
+        />
+      ))}
+    </RowCard>
   );
 }
 
@@ -71,9 +75,9 @@ export function TestingDaysScreen({ navigation }) {
           keyExtractor={date => date}
           ListHeaderComponent={draftBanner}
           renderItem={({ item: date }) => (
-            <TestingDayRow
+            <DateCard
               date={date}
-              onPress={() => navigation.navigate(RouteName.TESTING_DAY, { date })}
+              onOpenDay={day => navigation.navigate(RouteName.TESTING_DAY, day)}
             />
           )}
         />
@@ -89,4 +93,4 @@ export function TestingDaysScreen({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingVertical: spacing.xs }, row: { minHeight: 74 } });
+const styles = StyleSheet.create({ row: { minHeight: 74 } });

@@ -8,9 +8,9 @@ import { SharePreview } from '../components/SharePreview';
 const TITLE = 'Share testing day';
 
 export function ShareTestingDayScreen({ route }) {
-  const { date, typeId } = route.params;
+  const { date, playerIds, typeId } = route.params;
   return (
-    <QueryState queries={[useGetDayReportQuery({ date, typeId })]} screenTitle={TITLE}>
+    <QueryState queries={[useGetDayReportQuery({ date, playerIds, typeId })]} screenTitle={TITLE}>
       {report => (
         <SharePreview
           title={TITLE}
