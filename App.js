@@ -14,13 +14,13 @@ import { ServicesContext } from './src/services/ServicesContext';
 import { createStore } from './src/store/createStore';
 import { ThemeProvider } from './src/theme';
 
-function AppContent({ navigationRef }) {
+function AppContent({ navigationProps }) {
   return (
     <StoredThemeProvider>
       <ErrorBoundary>
         <OverlayProvider>
           <OverlayHost>
-            <AppNavigator navigationRef={navigationRef}>
+            <AppNavigator {...navigationProps}>
               <OpenedFileHandler />
             </AppNavigator>
           </OverlayHost>
@@ -30,8 +30,8 @@ function AppContent({ navigationRef }) {
   );
 }
 
-/** `services` are the platform's implementations; `navigationRef` is optional. */
-export function App({ services, navigationRef }) {
+/** `services` are the platform's implementations; `navigationProps` go to the NavigationContainer. */
+export function App({ services, navigationProps }) {
   const [store] = useState(() => createStore(services));
   return (
     <GestureHandlerRootView>
@@ -41,7 +41,7 @@ export function App({ services, navigationRef }) {
             <StoreProvider store={store}>
               <ThemeProvider>
                 <StartupGate>
-                  <AppContent navigationRef={navigationRef} />
+                  <AppContent navigationProps={navigationProps} />
                 </StartupGate>
               </ThemeProvider>
             </StoreProvider>

@@ -1,12 +1,14 @@
 import './preview.css';
 import { createNavigationContainerRef } from '@react-navigation/native';
+import { flushSync } from 'react-dom';
 import { createRoot } from 'react-dom/client';
 import { App } from '../App';
 import { systemClock } from '../src/services/systemClock';
 import { browserCapture } from './services/browserCapture';
 import { BrowserDatePicker } from './services/BrowserDatePicker';
-import { createBrowserDatabase } from './services/createBrowserDatabase';
+import { connectBrowserDatabase } from './services/connectBrowserDatabase';
 import { createBrowserFiles } from './services/createBrowserFiles';
+import { waitUntilIdle } from './waitUntilIdle';
 
 /** Returns the `data` query parameter and removes it, so that a reload keeps later changes. */
 function consumeDatasetName() {
@@ -24,22 +26,41 @@ function keepNumberInputFocused({ key, target }) {
   }
 }
 
-async function startPreview() {
+/** Themes the browser's own controls, such as the date input. */
+function setColorScheme(scheme) {
+  document.documentElement.style.colorScheme = scheme === 'system' ? 'light dark' : scheme;
+}
+
+const root = createRoot(document.getElementById('root'));
+let connection = null;
+
+/** Starts the app afresh. A `datasetName` replaces the saved data; null keeps it. */
+async function startApp(datasetName) {
+  connection?.terminate();
+  flushSync(() => root.render(null));
+  connection = await connectBrowserDatabase(datasetName);
+
+  // The objects are copies, so that an injected fault ends with this start.
   const services = {
     ...createBrowserFiles(),
-    capture: browserCapture,
-    clock: systemClock,
-    database: await createBrowserDatabase(consumeDatasetName()),
+    appearance: { setColorScheme },
+    capture: { ...browserCapture },
+    clock: { ...systemClock },
+    database: connection.database,
     DatePicker: BrowserDatePicker,
     logError: console.error,
   };
   const navigationRef = createNavigationContainerRef();
-  // The browser tests and the screenshot scenes open screens and inject faults through this.
-  window.preview = { navigationRef, services };
-  createRoot(document.getElementById('root')).render(
-    <App services={services} navigationRef={navigationRef} />,
-  );
+  // The browser tests and the scenes open screens and inject faults through this.
+  window.preview = {
+    navigationRef,
+    services,
+    startApp,
+    waitUntilIdle: () => waitUntilIdle(connection),
+  };
+  const navigationProps = { ref: navigationRef, documentTitle: { enabled: false } };
+  root.render(<App services={services} navigationProps={navigationProps} />);
 }
 
 document.addEventListener('keydown', keepNumberInputFocused, { capture: true });
-startPreview();
+startApp(consumeDatasetName());

@@ -20,7 +20,7 @@ const IMAGES = [
   ...[2, 3].map(scale => ({
     file: `${IOS_ASSETS}/LaunchMark.imageset/LaunchMark@${scale}x.png`,
     size: 160 * scale,
-    style: MARK_STYLE,
+    style: `${ICON_STYLE}; border-radius: 50%; scale: calc(72 / 108)`,
   })),
   ...Object.entries(ANDROID_SCALES).flatMap(([density, scale]) => [
     {

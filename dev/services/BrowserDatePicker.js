@@ -1,13 +1,11 @@
 import { useState } from 'react';
 import { Button } from '../../src/components/Button';
 import { Sheet } from '../../src/components/overlay/Sheet';
-import { fontFamilies, useAppTheme } from '../../src/theme';
+import { fontFamilies } from '../../src/theme';
 
 export function BrowserDatePicker({ value, maximumDate, onSelect, onDismiss }) {
-  const { scheme } = useAppTheme();
   const [date, setDate] = useState(value);
   const style = {
-    colorScheme: scheme,
     fontFamily: fontFamilies.regular,
     fontSize: 18,
     padding: 12,

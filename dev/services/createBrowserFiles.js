@@ -21,7 +21,7 @@ export function createBrowserFiles() {
     async writeCacheFile({ fileName, content, encoding = 'utf8' }) {
       return addFile(new File([encoding === 'base64' ? decodeBase64(content) : content], fileName));
     },
-    async clearCacheFiles() {
+    async deleteLeftoverFiles() {
       await Promise.all([...files.keys()].map(removeFile));
     },
     async readTextFile(uri) {

@@ -1,5 +1,5 @@
 import { expose } from 'comlink';
-import { get, set } from 'idb-keyval';
+import { get, keys, set } from 'idb-keyval';
 import initSqlJs from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import { prepareDatabase } from '../../src/app/prepareDatabase';
@@ -13,28 +13,31 @@ function loadSqlJs() {
   return initSqlJs({ locateFile: () => wasmUrl });
 }
 
-async function createDatasetBytes(datasetName) {
+/** Seeds a dataset whose dates end at `timestamp`, the page's current time. */
+async function createDatasetBytes(datasetName, timestamp) {
   const seedDataset = DATASET_SEEDERS[datasetName];
   if (!seedDataset) {
     throw new Error(`data must be one of ${Object.keys(DATASET_SEEDERS)}, not ${datasetName}`);
   }
-  const services = { clock: systemClock, database: createSqlJsDatabase({ loadSqlJs }) };
+  const clock = { ...systemClock, getCurrentTime: () => new Date(timestamp) };
+  const services = { clock, database: createSqlJsDatabase({ loadSqlJs }) };
   await prepareDatabase(services);
   await seedDataset(services);
   return services.database.exportBytes();
 }
 
-/** A `datasetName` replaces the saved data. Without one, the first visit gets "sample". */
-async function loadDataset(datasetName) {
-  if (datasetName !== null || (await get(STORAGE_KEY)) === undefined) {
-    await set(STORAGE_KEY, await createDatasetBytes(datasetName ?? 'sample'));
-  }
+async function hasSavedBytes() {
+  return (await keys()).includes(STORAGE_KEY);
+}
+
+function saveBytes(bytes) {
+  return set(STORAGE_KEY, bytes);
 }
 
 const database = createSqlJsDatabase({
   loadSqlJs,
   loadBytes: () => get(STORAGE_KEY),
-  onCommit: () => set(STORAGE_KEY, database.exportBytes()),
+  onCommit: () => saveBytes(database.exportBytes()),
 });
 
-expose({ ...database, loadDataset });
+expose({ ...database, createDatasetBytes, hasSavedBytes, saveBytes });

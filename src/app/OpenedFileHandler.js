@@ -14,7 +14,7 @@ const SIGNATURE_BYTE_COUNT = 64;
 
 const OVERSIZED_FILE_MESSAGE = `This file is too large. Tallyside opens a backup of up to ${MAX_BACKUP_MEGABYTES} MB, or a CSV file of up to 20 MB.`;
 const UNREADABLE_FILE_MESSAGE =
-  'Tallyside couldn’t read this file. If it is a spreadsheet, save it as “CSV UTF-8”. If it is a backup, download it again.';
+  'Tallyside couldn’t read this file. If it is a spreadsheet, save it as “CSV UTF-8”. If it is a backup, download it again. Opening a file also needs free storage on this phone.';
 
 function createRefusalRoute(errorMessage) {
   return { name: RouteName.IMPORT, params: { errorMessage } };

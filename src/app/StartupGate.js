@@ -45,8 +45,8 @@ export function StartupGate({ children }) {
 
   useEffect(() => {
     startApp();
-    // Files shared in an earlier launch are no longer being read by the receiving app.
-    services.fileSystem.clearCacheFiles().catch(services.logError);
+    // By now no other app is reading a file that an earlier launch shared.
+    services.fileSystem.deleteLeftoverFiles().catch(services.logError);
   }, [services, startApp]);
 
   if (startup.error) {

@@ -50,7 +50,7 @@ function TabNavigator() {
 const ROOT_ROUTES = [{ name: RouteName.TABS, component: TabNavigator }, ...ROUTES];
 
 /** `children` are mounted inside the navigation container, beside the screens. */
-export function AppNavigator({ navigationRef, children }) {
+export function AppNavigator({ children, ...containerProps }) {
   const { colors, scheme } = useAppTheme();
   const navigationTheme = useMemo(
     () => ({
@@ -61,11 +61,7 @@ export function AppNavigator({ navigationRef, children }) {
     [colors, scheme],
   );
   return (
-    <NavigationContainer
-      ref={navigationRef}
-      theme={navigationTheme}
-      documentTitle={{ enabled: false }}
-    >
+    <NavigationContainer theme={navigationTheme} {...containerProps}>
       <RouteStack routes={ROOT_ROUTES} />
       {children}
     </NavigationContainer>

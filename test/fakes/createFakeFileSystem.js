@@ -38,7 +38,7 @@ export function createFakeFileSystem() {
       return uri;
     },
 
-    async clearCacheFiles() {
+    async deleteLeftoverFiles() {
       [...files.keys()]
         .filter(uri => uri.startsWith('file:///cache/'))
         .forEach(uri => files.delete(uri));

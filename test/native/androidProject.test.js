@@ -1,4 +1,5 @@
 import { version } from '../../package.json';
+import { darkColors, lightColors } from '../../src/theme/colors';
 import { readProjectFile } from './readProjectFile';
 
 const mainManifest = readProjectFile('android/app/src/main/AndroidManifest.xml');
@@ -41,6 +42,21 @@ test('a transfer to a new phone includes the database', () => {
 
 test.each(['text/csv', 'application/json'])('the app opens %s files', mimeType => {
   expect(mainManifest).toContain(`<data android:mimeType="${mimeType}" />`);
+});
+
+test('a file opened after the system killed the app becomes the launch URL', () => {
+  const activity = readProjectFile('android/app/src/main/java/com/tallyside/app/MainActivity.kt');
+
+  expect(activity).toMatch(/fun onNewIntent\(intent: Intent\) \{\s*setIntent\(intent\)/);
+});
+
+test.each([
+  ['values', lightColors],
+  ['values-night', darkColors],
+])("the launch screen in %s has its theme's background", (directory, colors) => {
+  expect(readProjectFile(`android/app/src/main/res/${directory}/colors.xml`)).toContain(
+    `<color name="launch_background">${colors.screen}</color>`,
+  );
 });
 
 test('a release is signed with the release key only', () => {

@@ -15,6 +15,7 @@ function logUnexpectedError(error) {
 /** Fake services whose database, starting from `bytes`, has not been opened. */
 export function createUnopenedServices(bytes) {
   return {
+    appearance: { setColorScheme() {} },
     capture: createFakeCapture(),
     clock: createFakeClock(),
     database: createFakeDatabase(bytes),

@@ -8,7 +8,7 @@ import { App } from '../../App';
  */
 export async function renderApp(services, routeName, params) {
   const navigationRef = createNavigationContainerRef();
-  render(<App services={services} navigationRef={navigationRef} />);
+  render(<App services={services} navigationProps={{ ref: navigationRef }} />);
   await screen.findByRole('tab', { name: 'Leagues' });
 
   function openRoute(...route) {

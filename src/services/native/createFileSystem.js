@@ -46,9 +46,22 @@ async function getContentSize(uri) {
   }
 }
 
+/** Keeps the launch file and `deliveredUris`, which are released once they have been read. */
+async function clearInbox(deliveredUris) {
+  if (!(await RNFS.exists(INBOX_DIRECTORY))) {
+    return;
+  }
+  const entries = await RNFS.readDir(INBOX_DIRECTORY);
+  const openedUris = [await Linking.getInitialURL(), ...deliveredUris].filter(Boolean);
+  // A URL and a directory listing can spell an accented letter with different code points.
+  const openedPaths = openedUris.map(uri => resolvePath(uri).normalize());
+  const staleEntries = entries.filter(({ path }) => !openedPaths.includes(path.normalize()));
+  await Promise.all(staleEntries.map(({ path }) => RNFS.unlink(path)));
+}
+
 /** The `fileSystem` service on react-native-fs and Linking. */
 export function createFileSystem(clock) {
-  let isLaunchUrlDelivered = false;
+  const deliveredUris = new Set();
 
   return {
     /** Resolves to the file's `file://` URI. `encoding` is 'utf8' or 'base64'. */
@@ -67,8 +80,9 @@ export function createFileSystem(clock) {
       return `file://${path}`;
     },
 
-    async clearCacheFiles() {
-      await deleteIfExists(EXPORT_DIRECTORY);
+    /** Deletes the files that an earlier launch shared, or opened and did not release. */
+    async deleteLeftoverFiles() {
+      await Promise.all([deleteIfExists(EXPORT_DIRECTORY), clearInbox(deliveredUris)]);
     },
 
     /** Rejects a file that is not UTF-8. */
@@ -103,13 +117,18 @@ export function createFileSystem(clock) {
     /** Calls `listener(uri)` for each file opened with the app. Returns the unsubscribe function. */
     subscribeToOpenedFiles(listener) {
       let isSubscribed = true;
-      const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
 
-      // getInitialURL returns the same URL on every call.
+      function deliverFile(uri) {
+        deliveredUris.add(uri);
+        listener(uri);
+      }
+
+      const subscription = Linking.addEventListener('url', ({ url }) => deliverFile(url));
+
+      // Every call reports the launch file again, or on Android the latest opened file.
       Linking.getInitialURL().then(url => {
-        if (url && isSubscribed && !isLaunchUrlDelivered) {
-          isLaunchUrlDelivered = true;
-          listener(url);
+        if (url && isSubscribed && !deliveredUris.has(url)) {
+          deliverFile(url);
         }
       });
 

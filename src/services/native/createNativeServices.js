@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import { systemClock } from '../systemClock';
 import { AndroidDatePicker } from './AndroidDatePicker';
+import { appearance } from './appearance';
 import { capture } from './capture';
 import { createDatabase } from './createDatabase';
 import { createFileSystem } from './createFileSystem';
@@ -12,6 +13,7 @@ const database = createDatabase();
 
 export function createNativeServices() {
   return {
+    appearance,
     capture,
     clock: systemClock,
     database,

@@ -53,13 +53,13 @@ describe('cache files', () => {
     files.set(unrelatedPath, Buffer.from(''));
     await fileSystem.writeCacheFile({ fileName: 'games.csv', content: '' });
 
-    await fileSystem.clearCacheFiles();
+    await fileSystem.deleteLeftoverFiles();
 
     expect([...files.keys()]).toEqual([unrelatedPath]);
   });
 
   test('clearing succeeds before any export', async () => {
-    await expect(fileSystem.clearCacheFiles()).resolves.toBeUndefined();
+    await expect(fileSystem.deleteLeftoverFiles()).resolves.toBeUndefined();
   });
 });
 
@@ -195,6 +195,17 @@ describe('subscribing to opened files', () => {
     Linking.getInitialURL.mockResolvedValue(CONTENT_URI);
 
     await subscribeToFiles();
+    await subscribeToFiles();
+
+    expect(listener.mock.calls).toEqual([[CONTENT_URI]]);
+  });
+
+  test('does not repeat a delivered file that Android then reports as the launch URL', async () => {
+    const unsubscribe = await subscribeToFiles();
+    emitUrl(CONTENT_URI);
+    unsubscribe();
+    Linking.getInitialURL.mockResolvedValue(CONTENT_URI);
+
     await subscribeToFiles();
 
     expect(listener.mock.calls).toEqual([[CONTENT_URI]]);

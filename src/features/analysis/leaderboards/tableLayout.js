@@ -12,6 +12,7 @@ import { listColumns } from './boardColumns';
 // Approximate advance widths of the table's two text sizes, in points.
 const VALUE_CHARACTER_WIDTH = 9.5;
 const HEADING_CHARACTER_WIDTH = 6.5;
+const WIDE_LETTER_EXTRA_WIDTH = 5.5;
 const SORT_ICON_WIDTH = 13;
 
 // Keeps a heading apart from the one before it.
@@ -22,18 +23,23 @@ const MIN_PLAYER_COLUMN_WIDTH = 88;
 const PREFERRED_PLAYER_COLUMN_WIDTH = 136;
 const MAX_EXTRA_COLUMN_WIDTH = 24;
 
-/** Returns the character count of the longer line of `label`, broken into two at the best space. */
-function countLongerLineLength(label) {
-  const lengths = [...label.matchAll(/ /g)].map(({ index }) =>
-    Math.max(index, label.length - index - 1),
+function estimateLineWidth(text) {
+  const wideLetterCount = text.match(/[mw]/gi)?.length ?? 0;
+  return text.length * HEADING_CHARACTER_WIDTH + wideLetterCount * WIDE_LETTER_EXTRA_WIDTH;
+}
+
+/** Returns the width of the longer line of `label`, broken into two at the best space. */
+function estimateHeadingWidth(label) {
+  const widths = [...label.matchAll(/ /g)].map(({ index }) =>
+    Math.max(estimateLineWidth(label.slice(0, index)), estimateLineWidth(label.slice(index + 1))),
   );
-  return Math.min(label.length, ...lengths);
+  return Math.min(estimateLineWidth(label), ...widths);
 }
 
 /** A column never breaks a value, and has room for about half of its heading on a line. */
 function measureColumn(column, rows, headingExtraWidth) {
   return Math.max(
-    countLongerLineLength(column.label) * HEADING_CHARACTER_WIDTH + headingExtraWidth,
+    estimateHeadingWidth(column.label) + headingExtraWidth,
     ...rows.map(row => column.formatValue(row).length * VALUE_CHARACTER_WIDTH + spacing.xs),
   );
 }

@@ -2,6 +2,14 @@
 <layer-list xmlns:android="http://schemas.android.com/apk/res/android">
     <item android:drawable="@color/launch_background" />
     <item
+        android:width="107dp"
+        android:height="107dp"
+        android:gravity="center">
+        <shape android:shape="oval">
+            <solid android:color="@color/icon_background" />
+        </shape>
+    </item>
+    <item
         android:width="160dp"
         android:height="160dp"
         android:drawable="@mipmap/ic_launcher_foreground"

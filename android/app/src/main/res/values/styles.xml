@@ -1,15 +1,13 @@
 <resources>
 
-    <!-- The window is black in both modes: the theme chosen in Settings is unknown until
-         JavaScript runs, and a light window would flash before the dark theme. -->
     <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
         <item name="colorAccent">@color/accent</item>
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
         <item name="android:windowBackground">@color/launch_background</item>
+        <item name="android:windowLightStatusBar">@bool/is_light_theme</item>
     </style>
 
     <style name="LaunchTheme" parent="AppTheme">
-        <item name="android:navigationBarColor">@color/launch_background</item>
         <item name="android:statusBarColor">@color/launch_background</item>
         <item name="android:windowBackground">@drawable/launch_screen</item>
     </style>
