@@ -6,7 +6,17 @@ const state = {};
 
 export async function resetFakeNitroSqlite() {
   const { Database } = await initSqlJs();
-  Object.assign(state, { Database, files: new Map(), openNames: new Set(), nextOpenError: null });
+  Object.assign(state, {
+    Database,
+    files: new Map(),
+    openNames: new Set(),
+    nextOpenError: null,
+    isDiskFull: false,
+  });
+}
+
+export function setDatabaseFull(isFull) {
+  state.isDiskFull = isFull;
 }
 
 export function failNextOpen(error) {
@@ -53,6 +63,9 @@ function executeBatch(database, commands) {
   database.run('BEGIN EXCLUSIVE TRANSACTION');
   try {
     statements.forEach(({ query, params }) => executeStatement(database, query, params));
+    if (state.isDiskFull) {
+      throw new Error('database or disk is full');
+    }
     database.run('COMMIT');
   } catch (error) {
     database.run('ROLLBACK');

@@ -11,7 +11,14 @@ export const files = new Map();
 /** Maps each directory to the options that it was created with. */
 export const directories = new Map();
 
+let isDiskFull = false;
+
+export function setFileSystemFull(isFull) {
+  isDiskFull = isFull;
+}
+
 export function resetFakeReactNativeFs() {
+  isDiskFull = false;
   files.clear();
   directories.clear();
   directories.set(CachesDirectoryPath, {}).set(DocumentDirectoryPath, {});
@@ -33,6 +40,9 @@ function getBytes(path) {
 async function setBytes(path, bytes) {
   if (!directories.has(dirname(path))) {
     throw new Error(`ENOENT: no such file or directory, open '${path}'`);
+  }
+  if (isDiskFull && bytes.length > 0) {
+    throw new Error('write failed: ENOSPC (No space left on device)');
   }
   files.set(path, bytes);
 }
@@ -88,6 +98,13 @@ export default {
       throw new Error('length=-1');
     }
     return encodeBytes(bytes, encoding);
+  },
+
+  async readDir(directory) {
+    if (!directories.has(directory)) {
+      throw new Error('Folder does not exist');
+    }
+    return [...files.keys()].filter(path => dirname(path) === directory).map(path => ({ path }));
   },
 
   async copyFile(sourcePath, destinationPath) {
