@@ -41,6 +41,11 @@ textarea {
   outline: none;
 }
 
+/* On a phone, a multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 * {
   scrollbar-width: none;
 }

@@ -85,6 +85,14 @@ function createDriver(page) {
       await waitUntilReady();
     },
 
+    /** Restarts the app on a fresh copy of `dataset`, which is cheaper than loading the page. */
+    async restartApp(dataset) {
+      await page.evaluate(name => window.preview.startApp(name), dataset);
+      await waitUntilReady();
+    },
+
+    waitUntilIdle: () => page.evaluate(() => window.preview.waitUntilIdle()),
+
     close: () => page.context().close(),
   };
 }

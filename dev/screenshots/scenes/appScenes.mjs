@@ -10,6 +10,19 @@ async function restartWithSchemaVersion(preview, version, expectedText) {
   await preview.waitForText(expectedText);
 }
 
+async function openFailingDatePicker(preview) {
+  await preview.page.evaluate(() => {
+    window.preview.services.DatePicker = () => {
+      throw new Error('Injected');
+    };
+  });
+  await preview.navigate('GameEditor', { leagueId: 1 });
+  await preview.press(/^Date:/);
+  await preview.waitForText('Something went wrong');
+  // React logs the error that the boundary caught.
+  preview.consoleProblems.length = 0;
+}
+
 export const scenes = [
   {
     name: 'app-first-run',
@@ -27,6 +40,7 @@ export const scenes = [
     dataset: 'empty',
     open: preview => restartWithSchemaVersion(preview, 99, 'Update Tallyside'),
   },
+  { name: 'app-render-error', open: openFailingDatePicker },
   {
     name: 'app-loading',
     async open(preview) {
