@@ -17,5 +17,5 @@ export function SectionHeading({ title, children }) {
 const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
   titleOnly: { marginTop: spacing.sm },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });

@@ -177,7 +177,7 @@ export const scenes = [
   { name: 'games-editor-no-score', height: 1100, open: defineSteps(editLastGame, golf) },
   {
     name: 'games-editor-grid',
-    open: defineSteps(startLineup, soccer, /^Maya Okafor, Goals/, 'Add one'),
+    open: defineSteps(startLineup, soccer, /, Goals:/, 'Add one'),
   },
   {
     name: 'games-editor-attempts',

@@ -135,11 +135,12 @@ const useStyles = createStyleHook(colors => ({
   wideNames: { width: '55%' },
   scroller: { flex: 1 },
   columns: { flexGrow: 1, paddingRight: spacing.xs },
-  column: { flexGrow: 1, minWidth: 38 },
+  column: { flexGrow: 1 },
   cell: { borderTopColor: colors.divider, borderTopWidth: 1, height: 48, justifyContent: 'center' },
   nameCell: { alignItems: 'center', flexDirection: 'row', gap: 6 },
   shirtNumber: { minWidth: 16 },
   name: { flex: 1 },
-  headerCell: { borderTopWidth: 0, height: 38 },
+  // On the flexible column itself, Yoga and a browser would apply this minWidth differently.
+  headerCell: { borderTopWidth: 0, height: 38, minWidth: 38 },
   valueCell: { paddingHorizontal: spacing.xs },
 }));

@@ -87,7 +87,6 @@ function NewPlayersForm({ players, leagues }) {
         form={form}
         review={review}
         numberWarnings={findNumberWarnings(keptLines, roster)}
-        rows={6}
         autoFocus
       />
     </FormScreen>
