@@ -31,7 +31,7 @@ export function useDeleteGame() {
   return async function requestDeletion(game, wrapWrite = write => write()) {
     const isConfirmed = await confirm({
       title: 'Delete this game?',
-      message: `This removes the game vs ${game.opponent}, its stats and its edit history.`,
+      message: `This removes the game vs ${game.opponent}, its stats, its edit history and any unsaved changes to it.`,
       confirmLabel: 'Delete',
       isDestructive: true,
     });
