@@ -41,7 +41,12 @@ export async function selectMainNumbers(services, { leagueId, player }) {
       rates: [],
     },
     [player],
-    { totalsByStatId, gameCountsByRoleKey: new Map(), scoringGameCounts: null },
+    {
+      totalsByStatId,
+      aggregatesByRoleCountKey: new Map(),
+      gameCountsByRoleKey: new Map(),
+      scoringGameCounts: null,
+    },
   );
   return boards.map(describeBoard);
 }
