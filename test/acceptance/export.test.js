@@ -24,7 +24,7 @@ test('check 11: the games file has one row per game, with headers for all game f
   const games = parseCsvRecords(await services.fileSystem.readTextFile(uris[0]));
   expect(games.map(game => game.Opponent)).toEqual(['Harbour Athletic', 'Millbrook']);
   expect(Object.keys(games[0]).join()).toBe(
-    'Game ID,League,Season,Date,Opponent,Venue,Our Score,Their Score,Result,Notes,Attendees,Revision,Updated At',
+    'Game ID,League,Season,Date,Opponent,Venue,Our Score,Their Score,Result,Notes,Attendees,Revision,Updated At,Forfeit,Our Shoot-out Score,Their Shoot-out Score,Order In Day,Guests',
   );
 });
 
