@@ -1,8 +1,10 @@
+import { saveLeague, selectLeague } from '../../src/features/leagues/leaguesRepository';
 import { addCalendarDays, getToday } from '../../src/utils/dates';
 import { OPPONENTS } from './sample/sampleSquads';
 import { seedGames, seedLeague, seedPlayers } from './seedLeague';
 
 const PITCHER_COUNT = 2;
+const LATE_STAT_PATTERN = /doubles|triples|hitByPitch|sacrificeFlies|strikeouts|earnedRuns/;
 // The stats to which one plate appearance adds 1, in proportion to how often it happens.
 const PLATE_APPEARANCES = [
   ...Array(16).fill(['atBats']),
@@ -35,7 +37,8 @@ function buildValues(random, isPitcher) {
 
 /**
  * Stores a softball league of `size` with every stat enabled and every zero left blank, so that
- * its roles, derived stats and rates all need single lines. Returns the league.
+ * its roles, derived stats and rates all need single lines. Its first
+ * `size.untrackedGameCount` games, if any, are from before some stats were enabled. Returns the league.
  */
 export async function seedSparseLeague(services, random, size) {
   const players = await seedPlayers(
@@ -45,12 +48,12 @@ export async function seedSparseLeague(services, random, size) {
       positions: [],
     })),
   );
-  const league = await seedLeague(services, {
+  const earlyLeague = await seedLeague(services, {
     name: 'Sparse league',
     season: 'All time',
     sportKey: 'softball',
     players,
-    isStatEnabled: () => true,
+    isStatEnabled: stat => !LATE_STAT_PATTERN.test(stat.key),
   });
   const games = Array.from({ length: size.gameCount }, (_, gameIndex) => ({
     date: addCalendarDays(getToday(services.clock), -3 * (size.gameCount - gameIndex)),
@@ -61,6 +64,14 @@ export async function seedSparseLeague(services, random, size) {
       .pickItems(players, size.attendeeCount)
       .map((player, index) => ({ player, values: buildValues(random, index < PITCHER_COUNT) })),
   }));
-  await seedGames(services, league, games);
+  const { untrackedGameCount = 0 } = size;
+  await seedGames(services, earlyLeague, games.slice(0, untrackedGameCount));
+  const leagueId = await saveLeague(services, {
+    ...earlyLeague,
+    sportId: earlyLeague.sport.id,
+    enabledStatIds: earlyLeague.stats.map(stat => stat.id),
+  });
+  const league = { ...(await selectLeague(services, leagueId)), players };
+  await seedGames(services, league, games.slice(untrackedGameCount));
   return league;
 }

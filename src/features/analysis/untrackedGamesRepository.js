@@ -5,13 +5,16 @@ import { addInputStatIds } from './lineSql';
 
 /** The games up to `untrackedUntil` that precede the first value of any of `statIds`. */
 async function selectEarlierGameIds({ database, league }, untrackedUntil, statIds) {
-  const rows = await database.selectRows(
-    `SELECT id FROM Game WHERE leagueId = ? AND date <= ? AND NOT isForfeit AND date < (
-       SELECT IFNULL(MIN(date), '9999') FROM StatEntry JOIN Game ON Game.id = gameId
-       WHERE statId IN (${statIds}) AND StatEntry.leagueId = ?)`,
-    [league.id, untrackedUntil, league.id],
+  const games = await database.selectRows(
+    `SELECT id, date, EXISTS (
+       SELECT 1 FROM StatEntry INDEXED BY StatEntryByGame
+       WHERE gameId = Game.id AND leagueId = Game.leagueId AND statId IN (${statIds})
+     ) AS hasValue
+     FROM Game WHERE leagueId = ? AND date <= ? AND NOT isForfeit ORDER BY date`,
+    [league.id, untrackedUntil],
   );
-  return rows.map(row => row.id);
+  const firstDate = games.find(game => game.hasValue)?.date;
+  return games.filter(game => !firstDate || game.date < firstDate).map(game => game.id);
 }
 
 /**

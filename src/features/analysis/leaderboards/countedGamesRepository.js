@@ -9,14 +9,10 @@ import { hasNoBlanks } from './statTotalsRepository';
 
 // A role, a rate and scoring likelihood each count only some of a player's games. These functions
 // return Maps keyed by player id. Their `context` is `{database, league, scope, players,
-// totalsByStatId, rowsBySql}`; the last lets a role and its rates share one query.
+// totalsByStatId}`.
 
-function selectRowsByPlayerId({ database, rowsBySql }, sql) {
-  if (!rowsBySql.has(sql)) {
-    const indexRows = rows => new Map(rows.map(row => [row.playerId, row]));
-    rowsBySql.set(sql, database.selectRows(sql).then(indexRows));
-  }
-  return rowsBySql.get(sql);
+async function selectRowsByPlayerId({ database }, sql) {
+  return new Map((await database.selectRows(sql)).map(row => [row.playerId, row]));
 }
 
 function mapPlayers(players, getValue) {

@@ -18,6 +18,20 @@ async function selectEach(items, keyName, selectValue) {
   return new Map(items.map((item, index) => [item[keyName], values[index]]));
 }
 
+/** Returns a `database` that runs each distinct query once, since many boards need the same ones. */
+function createCachedReader(database) {
+  const rowsByQuery = new Map();
+  return {
+    selectRows(sql, params) {
+      const query = `${sql} ${params}`;
+      if (!rowsByQuery.has(query)) {
+        rowsByQuery.set(query, database.selectRows(sql, params));
+      }
+      return rowsByQuery.get(query);
+    },
+  };
+}
+
 /** Returns the `context` of countedGamesRepository, with the totals of `stats`. */
 async function selectTotalsContext(queryContext, stats) {
   return { ...queryContext, ...(await selectStatTotals(queryContext, stats)) };
@@ -95,11 +109,10 @@ export async function selectLeaderboards(services, { leagueId, recentGameCount }
   // Over all games, reading each stat's whole range is faster than seeking each player in it.
   const scope = recentGameCount ? limitScopeToPlayers(gameScope, playerIds) : gameScope;
   const aggregates = await selectAggregates({
-    database: services.database,
+    database: createCachedReader(services.database),
     league,
     scope,
     players,
-    rowsBySql: new Map(),
   });
   return buildLeaderboards(league, players, aggregates);
 }
