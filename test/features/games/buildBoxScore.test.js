@@ -1,6 +1,7 @@
 import { buildBoxScore } from '../../../src/features/games/buildBoxScore';
 import { createSnapshot } from '../../../src/features/games/gameSnapshot';
 import { indexById } from '../../../src/utils/collections';
+import { buildLeagueModel } from '../sports/buildLeagueModel';
 
 const PLAYERS = [
   { id: 1, name: 'Maya' },
@@ -67,4 +68,20 @@ test('plus-minus can be negative, is blank for an untracked player, and has no t
   );
 
   expect(columns.at(-1)).toMatchObject({ cells: [{ value: -2 }, { value: null }], total: null });
+});
+
+test('paces of 3:40 and 3:49 have no team total', () => {
+  const league = buildLeagueModel('crossCountry');
+  const statValues = [
+    { playerId: 1, statId: 'pace', value: 220 },
+    { playerId: 2, statId: 'pace', value: 229 },
+  ];
+  const names = { playersById: indexById(PLAYERS), stats: league.stats };
+
+  const { columns } = buildBoxScore(
+    createSnapshot({ attendeeIds: [1, 2], statValues }, names),
+    league,
+  );
+
+  expect(columns).toMatchObject([{ total: null }]);
 });

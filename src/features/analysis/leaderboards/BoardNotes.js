@@ -1,10 +1,10 @@
 import { Note } from '../components/Note';
-import { describeFormula, describeUntrackedGames, NO_SCORING_STAT_TEXT } from './describeBoard';
+import { describeFormula, explainUntrackedGames, NO_SCORING_STAT_TEXT } from './describeBoard';
 
 /** What is particular to one board. The terms that all boards share are in the guide. */
 export function BoardNotes({ board, league }) {
   const formula = describeFormula(board, league);
-  const untrackedText = describeUntrackedGames(board);
+  const untrackedText = explainUntrackedGames(board);
   return (
     <>
       {untrackedText && <Note icon="calendar-start" text={untrackedText} />}

@@ -5,7 +5,7 @@ import { GapBanners } from '../dataQuality/GapBanners';
 import { listScopeGames } from '../gameScope';
 import { listBoardStatIds } from './boardKinds';
 import { BoardNotes } from './BoardNotes';
-import { describeUntrackedGames } from './describeBoard';
+import { explainUntrackedGames } from './describeBoard';
 import { describeFilters, hasFilters } from './filters';
 import { Leaderboard } from './Leaderboard';
 import { listLeaderSummaries } from './leaders';
@@ -41,7 +41,7 @@ export function LeaderboardContent({
   }
   if (!hasValues(board)) {
     const message =
-      describeUntrackedGames(board) ?? `“${board.name}” needs stats from at least one game.`;
+      explainUntrackedGames(board) ?? `“${board.name}” needs stats from at least one game.`;
     return <NoValuesState message={message} {...emptyStateProps} />;
   }
 

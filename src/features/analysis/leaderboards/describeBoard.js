@@ -50,5 +50,14 @@ export function describeUntrackedGames({ untrackedGames }) {
   }
   const namesText = joinNames(untrackedGames.statNames).toLowerCase();
   const gamesText = formatCount(untrackedGames.gameIds.length, 'game');
-  return `Leaves out ${gamesText} from before you tracked ${namesText}. To cover the whole season, fill in the blanks from the first game on, with 0 for none.`;
+  return `Leaves out ${gamesText} from before you tracked ${namesText}.`;
+}
+
+/** The same, followed by how to include those games. */
+export function explainUntrackedGames(board) {
+  const text = describeUntrackedGames(board);
+  return (
+    text &&
+    `${text} To cover the whole season, fill in the blanks from the first game on, with 0 for none.`
+  );
 }
