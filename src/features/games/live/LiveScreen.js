@@ -1,88 +1,42 @@
-import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Banner } from '../../../components/Banner';
+import { useCallback, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { BottomBar } from '../../../components/BottomBar';
 import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/Screen';
 import { ScreenScrollView } from '../../../components/ScreenContent';
-import { MIN_TOUCH_SIZE, radii, SCREEN_GUTTER, spacing } from '../../../theme';
+import { MIN_TOUCH_SIZE, radii } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
-import { DraftFailureBanner } from '../../drafts/components/DraftFailureBanner';
-import { hasScoreUnit } from '../editor/gameFormValues';
-import { KEY_GAP } from './keys/Key';
-import { PlayPad } from './keys/PlayPad';
-import { ScoreKeys } from './keys/ScoreKeys';
-import { RecentPlays } from './RecentPlays';
-import { ScoreCard } from './ScoreCard';
-import { LiveSheet } from './sheets/LiveSheet';
-import { useFinishGame } from './useFinishGame';
-import { useLiveActions } from './useLiveActions';
-import { useLiveGame } from './useLiveGame';
+import { createLiveActions } from './createLiveActions';
+import { buildLiveSetup } from './liveGame';
+import { isLogStarted } from './log/playLog';
+import { Scorer } from './Scorer';
+import { ScorerBar } from './ScorerBar';
 
-function Scorer({ game, actions, attendance }) {
-  const [sheetName, setSheetName] = useState(null);
-  const props = { game, actions, onOpenSheet: setSheetName };
-  // It scrolls only when large text or a long line-up leaves no room.
-  return (
-    <>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.scorer}>
-        {hasScoreUnit(game.league) && (
-          <>
-            <ScoreCard {...props} />
-            <ScoreKeys {...props} />
-          </>
-        )}
-        <RecentPlays game={game} onPress={() => setSheetName('plays')} />
-        <PlayPad {...props} />
-      </ScrollView>
-      {sheetName && <LiveSheet {...props} name={sheetName} attendance={attendance} />}
-    </>
-  );
-}
-
-function ScorerBar({ game, actions, gameForm: { formSave, autosave }, onFinish }) {
-  const eventCount = game.log.events.length;
-  return (
-    <BottomBar>
-      {formSave.errorMessage ? (
-        <Banner tone="error" message={formSave.errorMessage} />
-      ) : (
-        <DraftFailureBanner autosave={autosave} />
-      )}
-      <View style={styles.buttons}>
-        <Button
-          title="Undo"
-          icon="undo"
-          variant="secondary"
-          isDisabled={eventCount === 0}
-          onPress={() => actions.removeEvent(eventCount - 1)}
-          style={styles.undo}
-        />
-        <Button
-          title="Finish game"
-          variant="secondary"
-          isBusy={formSave.isSaving}
-          onPress={onFinish}
-          style={styles.finish}
-        />
-      </View>
-    </BottomBar>
-  );
+/** Returns `storeDraft()`, which writes the draft at once, and the `status` for the header. */
+function useDraftStatus({ flushChanges, isDraftStored }) {
+  const [pendingWriteCount, setPendingWriteCount] = useState(0);
+  const storeDraft = useCallback(async () => {
+    setPendingWriteCount(count => count + 1);
+    const isStored = await flushChanges();
+    setPendingWriteCount(count => count - 1);
+    return isStored;
+  }, [flushChanges]);
+  return { storeDraft, status: pendingWriteCount > 0 ? 'saving…' : isDraftStored && 'draft kept' };
 }
 
 /** Scores the game of `gameForm`, from useGameForm, by plays. `attendance` is its AttendanceField. */
 export function LiveScreen({ league, gameForm, attendance, onSave, onOpenBoxScore }) {
-  const game = useLiveGame(gameForm, league);
-  const { actions, isStoring } = useLiveActions(gameForm, game);
-  const finishGame = useFinishGame(gameForm.form, game, {
-    saveGame: onSave,
-    openBoxScore: onOpenBoxScore,
-  });
-  const [isChoosingPlayers, setIsChoosingPlayers] = useState(
-    game.attendees.length === 0 && game.log.events.length === 0,
+  const { form, attendees, autosave } = gameForm;
+  const { storeDraft, status } = useDraftStatus(autosave);
+  const setup = useMemo(() => buildLiveSetup(league, gameForm), [gameForm, league]);
+  const actions = useMemo(
+    () => createLiveActions(gameForm, setup, storeDraft),
+    [gameForm, setup, storeDraft],
   );
-  const opponent = game.values.opponent.trim();
-  const status = isStoring ? 'saving…' : gameForm.autosave.isDraftStored && 'draft kept';
+  const [isChoosingPlayers, setIsChoosingPlayers] = useState(
+    () => attendees.length === 0 && !isLogStarted(form.getValues('playLog')),
+  );
+  const opponent = form.getValues('opponent').trim();
 
   return (
     <Screen
@@ -107,8 +61,14 @@ export function LiveScreen({ league, gameForm, attendance, onSave, onOpenBoxScor
         </>
       ) : (
         <>
-          <Scorer game={game} actions={actions} attendance={attendance} />
-          <ScorerBar game={game} actions={actions} gameForm={gameForm} onFinish={finishGame} />
+          <Scorer control={form.control} setup={setup} actions={actions} attendance={attendance} />
+          <ScorerBar
+            gameForm={gameForm}
+            setup={setup}
+            actions={actions}
+            onSave={onSave}
+            onOpenBoxScore={onOpenBoxScore}
+          />
         </>
       )}
     </Screen>
@@ -117,8 +77,4 @@ export function LiveScreen({ league, gameForm, attendance, onSave, onOpenBoxScor
 
 const styles = StyleSheet.create({
   boxScore: { borderRadius: radii.pill, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 14 },
-  scorer: { flexGrow: 1, gap: KEY_GAP, paddingBottom: KEY_GAP, paddingHorizontal: SCREEN_GUTTER },
-  buttons: { flexDirection: 'row', gap: spacing.md },
-  undo: { flexBasis: 130, flexGrow: 2, minHeight: MIN_TOUCH_SIZE },
-  finish: { flexBasis: 130, flexGrow: 1, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.xs },
 });

@@ -5,10 +5,11 @@ import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { createStyleHook, MIN_TOUCH_SIZE, spacing } from '../../../theme';
 import { describeStep } from './log/describeStep';
-import { StepRow } from './StepRow';
+import { formatStepTexts, StepRow } from './StepRow';
 
-const ROW_HEIGHT = 36;
-const MAX_ROW_COUNT = 10;
+const ROW_HEIGHT = 34;
+// With the card's borders, it fills the smallest card.
+const LATEST_ROW_HEIGHT = MIN_TOUCH_SIZE - 2;
 
 /** As many of the latest plays as fit in the height that the keys leave, newest first. */
 export function RecentPlays({ game, onPress }) {
@@ -17,7 +18,7 @@ export function RecentPlays({ game, onPress }) {
   const { steps } = game.replay;
 
   function countRows({ nativeEvent: { layout } }) {
-    setRowCount(Math.min(MAX_ROW_COUNT, Math.max(1, Math.floor(layout.height / ROW_HEIGHT))));
+    setRowCount(1 + Math.max(0, Math.floor((layout.height - LATEST_ROW_HEIGHT) / ROW_HEIGHT)));
   }
 
   if (steps.length === 0) {
@@ -30,7 +31,6 @@ export function RecentPlays({ game, onPress }) {
     );
   }
   const recentSteps = steps.slice(-rowCount).reverse();
-  const rowStyle = recentSteps.length === rowCount && styles.stretchedRow;
   // The rows are out of the flow, so a new play never moves a key.
   return (
     <Card
@@ -40,19 +40,17 @@ export function RecentPlays({ game, onPress }) {
     >
       <View onLayout={countRows} style={StyleSheet.absoluteFill}>
         {recentSteps.map((step, index) => (
-          <View key={index} style={[styles.row, index > 0 && styles.laterRow, rowStyle]}>
-            <StepRow
-              step={step}
-              game={game}
-              isMuted={index > 0}
-              lineCount={1}
-              style={styles.step}
-            />
-            <View style={styles.icon}>
-              {index === 0 && <Icon name="pencil-outline" size={16} color="textSecondary" />}
-            </View>
-          </View>
+          <StepRow
+            key={steps.length - index}
+            {...formatStepTexts(step, game)}
+            isMuted={index > 0}
+            lineCount={1}
+            style={index === 0 ? styles.latestRow : styles.earlierRow}
+          />
         ))}
+      </View>
+      <View style={styles.icon}>
+        <Icon name="pencil-outline" size={16} color="textSecondary" />
       </View>
     </Card>
   );
@@ -61,15 +59,18 @@ export function RecentPlays({ game, onPress }) {
 const useStyles = createStyleHook(colors => ({
   card: { flexGrow: 3, minHeight: MIN_TOUCH_SIZE, overflow: 'hidden', padding: 0 },
   emptyCard: { justifyContent: 'center', paddingHorizontal: spacing.md },
-  row: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    gap: spacing.sm,
+  latestRow: { height: LATEST_ROW_HEIGHT, marginLeft: spacing.md, marginRight: spacing.xxxl },
+  earlierRow: {
+    borderTopColor: colors.divider,
+    borderTopWidth: 1,
+    height: ROW_HEIGHT,
     marginHorizontal: spacing.md,
-    minHeight: ROW_HEIGHT,
+    paddingRight: spacing.xl,
   },
-  stretchedRow: { flexGrow: 1 },
-  laterRow: { borderTopColor: colors.divider, borderTopWidth: 1 },
-  step: { flex: 1 },
-  icon: { width: 16 },
+  icon: {
+    alignSelf: 'flex-end',
+    height: LATEST_ROW_HEIGHT,
+    justifyContent: 'center',
+    marginRight: 10,
+  },
 }));

@@ -3,7 +3,7 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
-import { createStyleHook, radii, spacing } from '../../../theme';
+import { createStyleHook, MIN_TOUCH_SIZE, radii, spacing } from '../../../theme';
 import { formatPeriod } from './log/describeStep';
 import { formatClockTime, isClockRunning } from './log/gameClock';
 import { useClockTime } from './useClockTime';
@@ -69,9 +69,11 @@ function PeriodControls({ game, actions, onOpenSheet }) {
   if (periods.minutes === null) {
     return (
       <View style={styles.middle}>
-        <AppText variant="detail" color="textSecondary">
-          {periodText}
-        </AppText>
+        <View style={[styles.caption, styles.inning]}>
+          <AppText variant="detailStrong" color="textSecondary">
+            {periodText}
+          </AppText>
+        </View>
         <PillButton
           icon="skip-next"
           text="Next"
@@ -140,6 +142,7 @@ const useStyles = createStyleHook(colors => ({
   side: { alignItems: 'center', flexBasis: 44, flexGrow: 1, flexShrink: 1, minWidth: 44 },
   caption: { alignItems: 'center', flexDirection: 'row', gap: 3, maxWidth: '100%' },
   name: { flexShrink: 1 },
+  inning: { minHeight: MIN_TOUCH_SIZE },
   middle: { alignItems: 'center' },
   pillTarget: { justifyContent: 'flex-start' },
   pill: {

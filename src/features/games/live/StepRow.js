@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { spacing } from '../../../theme';
@@ -21,9 +22,23 @@ function formatRunningScore({ before, after }, game) {
     : names.map(name => Math.max(0, game[name] - game.replay.state[name] + after[name])).join('–');
 }
 
-/** One step of replayLog: when, what, and the score after it. */
-export function StepRow({ step, game, isMuted, lineCount, style }) {
-  const moment = formatMoment(step, game);
+/** Returns the texts of a StepRow for a step of replayLog. */
+export function formatStepTexts(step, game) {
+  return {
+    moment: formatMoment(step, game),
+    description: describeStep(step, game),
+    score: formatRunningScore(step, game),
+  };
+}
+
+export const StepRow = memo(function StepRowView({
+  moment,
+  description,
+  score,
+  isMuted,
+  lineCount,
+  style,
+}) {
   const textProps = {
     variant: isMuted ? 'label' : 'labelStrong',
     color: isMuted ? 'textSecondary' : 'text',
@@ -36,14 +51,14 @@ export function StepRow({ step, game, isMuted, lineCount, style }) {
         </AppText>
       )}
       <AppText {...textProps} numberOfLines={lineCount} style={styles.description}>
-        {describeStep(step, game)}
+        {description}
       </AppText>
       <AppText {...textProps} isTabular>
-        {formatRunningScore(step, game)}
+        {score}
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },

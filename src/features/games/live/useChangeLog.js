@@ -28,7 +28,8 @@ export function useChangeLog(form, league, players) {
       showToast({ message, isError: true });
       return false;
     }
-    form.setValues(changes, { shouldDirty: true });
+    // Marking the form as dirty compares the whole log, so it is done only once.
+    form.setValues(changes, { shouldDirty: !form.getFieldState('playLog').isDirty });
     return true;
   };
 }

@@ -2,21 +2,21 @@ import { useEffect, useReducer } from 'react';
 import { useServices } from '../../../services/ServicesContext';
 import { getClockTime, isClockRunning } from './log/gameClock';
 
-const TICK_INTERVAL_MS = 250;
+const SECOND_MS = 1000;
 
-/** Returns the game time of `gameClock`, and re-renders its caller while that runs. */
+/** Returns the game time of `gameClock`, and re-renders its caller each second while that runs. */
 export function useClockTime(gameClock) {
   const { clock } = useServices();
   const [, render] = useReducer(renderCount => renderCount + 1, 0);
-  const isRunning = isClockRunning(gameClock);
+  const time = getClockTime(gameClock, clock.getCurrentTime().getTime());
 
   useEffect(() => {
-    if (!isRunning) {
+    if (!isClockRunning(gameClock)) {
       return undefined;
     }
-    const timer = setInterval(render, TICK_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [isRunning]);
+    const timer = setTimeout(render, SECOND_MS - (time % SECOND_MS));
+    return () => clearTimeout(timer);
+  });
 
-  return getClockTime(gameClock, clock.getCurrentTime().getTime());
+  return time;
 }

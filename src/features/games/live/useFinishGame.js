@@ -1,5 +1,6 @@
 import { useConfirm } from '../../../components/overlay/OverlayProvider';
 import { hasScoreUnit } from '../editor/gameFormValues';
+import { buildLiveGame } from './liveGame';
 import { formatPeriod } from './log/describeStep';
 import { isClockRunning } from './log/gameClock';
 
@@ -18,10 +19,11 @@ function describeOpenPeriod({ log, replay: { state }, format: { periods } }) {
  * Returns `finishGame()`, which calls `saveGame`. Saving ends the play log, so it asks first while
  * the game is going on. It also asks before a score that nobody touched is saved as 0–0.
  */
-export function useFinishGame(form, game, { saveGame, openBoxScore }) {
+export function useFinishGame(form, setup, { saveGame, openBoxScore }) {
   const confirm = useConfirm();
 
   return async function finishGame() {
+    const game = buildLiveGame(setup, form.getValues());
     const { ourScore, theirScore, result } = game.values;
     const openPeriodText = describeOpenPeriod(game);
     const dialog = {

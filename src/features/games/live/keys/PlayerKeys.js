@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/AppText';
 import { Touchable } from '../../../../components/Touchable';
@@ -5,6 +6,29 @@ import { createStyleHook, radii } from '../../../../theme';
 import { KEY_GAP } from './Key';
 
 const MAX_SINGLE_ROW_COUNT = 5;
+
+const PlayerTexts = memo(function PlayerTextsView({ player, caption, isTall, isSelected }) {
+  const { shirtNumber, shortName } = player;
+  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: 1.3, style: useStyles().text };
+  const color = isSelected ? 'onAccent' : 'text';
+  return (
+    <>
+      {isTall && shirtNumber ? (
+        <AppText variant="heading" color={color} {...textProps}>
+          {shirtNumber}
+        </AppText>
+      ) : null}
+      <AppText variant={isTall ? 'detailStrong' : 'labelStrong'} color={color} {...textProps}>
+        {isTall || !shirtNumber ? shortName : `${shirtNumber} ${shortName}`}
+      </AppText>
+      {caption ? (
+        <AppText variant="caption" color={isSelected ? color : 'textSecondary'} {...textProps}>
+          {caption}
+        </AppText>
+      ) : null}
+    </>
+  );
+});
 
 /**
  * The key of a player in a PlayerGrid. It is outlined while `isTarget`, when a tap credits it.
@@ -20,9 +44,7 @@ export function PlayerKey({
   ...props
 }) {
   const styles = useStyles();
-  const { shirtNumber, shortName, name } = player;
-  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: 1.3, style: styles.text };
-  const color = isSelected ? 'onAccent' : 'text';
+  const { shirtNumber, name } = player;
   return (
     <Touchable
       testID="playerKey"
@@ -37,19 +59,7 @@ export function PlayerKey({
       ]}
       {...props}
     >
-      {isTall && shirtNumber ? (
-        <AppText variant="heading" color={color} {...textProps}>
-          {shirtNumber}
-        </AppText>
-      ) : null}
-      <AppText variant={isTall ? 'detailStrong' : 'labelStrong'} color={color} {...textProps}>
-        {isTall || !shirtNumber ? shortName : `${shirtNumber} ${shortName}`}
-      </AppText>
-      {caption ? (
-        <AppText variant="caption" color={isSelected ? color : 'textSecondary'} {...textProps}>
-          {caption}
-        </AppText>
-      ) : null}
+      <PlayerTexts player={player} caption={caption} isTall={isTall} isSelected={isSelected} />
     </Touchable>
   );
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/AppText';
 import { Icon } from '../../../../components/Icon';
@@ -37,8 +38,7 @@ function formatStepTitle(step, steps) {
   return steps.length === 1 ? `Their ${step.label.toLowerCase()}` : step.label;
 }
 
-function OpponentLabel({ game: { theirName, format, replay, getName }, onPress }) {
-  const { keeperId } = replay.state;
+function OpponentLabel({ setup: { format, getName }, theirName, keeperId, onPress }) {
   const title = (
     <AppText variant="detail" color="textSecondary" numberOfLines={format.keeper ? 1 : 2}>
       {theirName === 'Them' ? 'They' : theirName} score
@@ -63,23 +63,28 @@ function OpponentLabel({ game: { theirName, format, replay, getName }, onPress }
   );
 }
 
-/** The opponent's one-tap steps; or, for a score in sets or matches, a stepper for each side. */
-export function ScoreKeys({ game, actions, onOpenSheet }) {
-  const { scoreSteps, ourScore, theirScore } = game;
-  if (scoreSteps.length === 0) {
-    const onStep = actions.stepScore;
-    return (
-      <KeyRow style={styles.steppers}>
-        <Stepper side="ourPoints" scoreLabel="our score" score={ourScore} onStep={onStep} />
-        <Stepper side="theirPoints" scoreLabel="their score" score={theirScore} onStep={onStep} />
-      </KeyRow>
-    );
-  }
+/** For a score in sets or matches. */
+export function ScoreSteppers({ game: { ourScore, theirScore }, onStep }) {
+  return (
+    <KeyRow style={styles.steppers}>
+      <Stepper side="ourPoints" scoreLabel="our score" score={ourScore} onStep={onStep} />
+      <Stepper side="theirPoints" scoreLabel="their score" score={theirScore} onStep={onStep} />
+    </KeyRow>
+  );
+}
+
+/** The opponent's one-tap steps, beside the keeper whom they count against. */
+export const OpponentKeys = memo(function OpponentKeysView({
+  actions,
+  onOpenSheet,
+  ...labelProps
+}) {
+  const { scoreSteps } = labelProps.setup;
   const isNamed = haveEqualPoints(scoreSteps);
-  const keyStyle = { flexBasis: isNamed ? 132 / scoreSteps.length : 52 };
+  const keyStyle = { flexBasis: isNamed ? 168 / scoreSteps.length : 52 };
   return (
     <KeyRow>
-      <OpponentLabel game={game} onPress={() => onOpenSheet('keeper')} />
+      <OpponentLabel {...labelProps} onPress={() => onOpenSheet('keeper')} />
       {scoreSteps.map(step => (
         <Key
           key={step.key}
@@ -92,7 +97,7 @@ export function ScoreKeys({ game, actions, onOpenSheet }) {
       ))}
     </KeyRow>
   );
-}
+});
 
 const styles = StyleSheet.create({
   steppers: { gap: spacing.xl },

@@ -7,7 +7,7 @@ import { Sheet } from '../../../../components/overlay/Sheet';
 import { Touchable } from '../../../../components/Touchable';
 import { spacing } from '../../../../theme';
 import { describeStep } from '../log/describeStep';
-import { StepRow } from '../StepRow';
+import { formatStepTexts, StepRow } from '../StepRow';
 import { EventEditor } from './EventEditor';
 
 function StepList({ game, onSelect }) {
@@ -24,7 +24,7 @@ function StepList({ game, onSelect }) {
           onPress={() => onSelect(eventIndex)}
           style={styles.item}
         >
-          <StepRow step={step} game={game} lineCount={2} style={styles.step} />
+          <StepRow {...formatStepTexts(step, game)} lineCount={2} style={styles.step} />
           <Icon name="chevron-right" size={20} color="textSecondary" />
         </Touchable>
       )}

@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-import { useWatch } from 'react-hook-form';
 import { indexById } from '../../../utils/collections';
 import { parseScore } from '../../../utils/numberParsing';
 import { getTeamLabel } from '../../leagues/teamName';
@@ -17,41 +15,40 @@ function sortByShirtNumber(players) {
   return [...players].sort((left, right) => getOrder(left) - getOrder(right));
 }
 
-/** Returns what the live screen shows of the game form. `players` and `attendees` are its own. */
-export function useLiveGame({ form, players, attendees: attendeesByName }, league) {
-  const attendees = sortByShirtNumber(attendeesByName);
-  const values = useWatch({ control: form.control });
-  const rules = useMemo(
-    () => ({
-      format: getGameFormat(league),
-      plays: listPlays(league),
-      scoreSteps: listScoreSteps(league),
-    }),
-    [league],
-  );
+/** Returns the part of a live game that no play changes. `players` and `attendees` are the form's. */
+export function buildLiveSetup(league, { players, attendees }) {
+  const playersById = indexById(players);
+  return {
+    league,
+    format: getGameFormat(league),
+    plays: listPlays(league),
+    scoreSteps: listScoreSteps(league),
+    attendees: sortByShirtNumber(attendees),
+    ourName: getTeamLabel(league),
+    getName: playerId => playersById.get(playerId)?.shortName ?? 'Nobody',
+  };
+}
+
+/** Returns what the live screen shows of the game form's `values`. */
+export function buildLiveGame(setup, values) {
+  const { league, format, attendees } = setup;
   const { playLog: log } = values;
   const replay = replayLog(log, league);
-  const playersById = indexById(players);
   const attendeesById = indexById(attendees);
   // A slot of the line-up is null when it is empty or its player has been unticked.
   const lineup = replay.state.lineup.map(id => attendeesById.get(id) ?? null);
   const isTracked = log.starterIds !== null;
-
   return {
-    ...rules,
-    format: { ...rules.format, periods: log.periods ?? rules.format.periods },
-    league,
+    ...setup,
+    format: { ...format, periods: log.periods ?? format.periods },
     values,
     log,
     replay,
-    attendees,
     lineup,
     isTracked,
     activePlayers: isTracked ? lineup.filter(Boolean) : attendees,
-    ourName: getTeamLabel(league),
     theirName: values.opponent.trim() || 'Them',
     ourScore: parseScore(values.ourScore).value ?? 0,
     theirScore: parseScore(values.theirScore).value ?? 0,
-    getName: playerId => playersById.get(playerId)?.shortName ?? 'Nobody',
   };
 }
