@@ -181,6 +181,14 @@ describe('the keeper', () => {
     expect(scorer.values.cells).toEqual({ '1_goalsConceded': '0' });
   });
 
+  test('has no zero in a reopened game in which the opponent scored', () => {
+    const scorer = createScorer(soccer, { ourScore: '3', theirScore: '2' });
+
+    scorer.recordPlay('Save', 1);
+
+    expect(scorer.values.cells).toEqual({ '1_saves': '1' });
+  });
+
   test('is known from a save, and is charged with the earlier goals', () => {
     const scorer = createScorer(soccer);
     scorer.recordOpponentStep('Goal');

@@ -2,6 +2,7 @@ import { getCellKey } from '../../../../utils/gridTexts';
 import { formatValueInput } from '../../../../utils/numberFormatting';
 import { parseScore, parseValue } from '../../../../utils/numberParsing';
 import { applyEffects } from '../../../sports/lineValues';
+import { getGameFormat } from '../../../sports/listPlays';
 import { computeLogTotals } from './computeLogTotals';
 
 // The member of `filledKeys` for the two scores, which are blank or filled together.
@@ -19,6 +20,16 @@ function listCellChanges(previousLines, lines, league) {
       })),
     )
     .filter(change => change.previousAmount !== change.amount);
+}
+
+/** A keeper is not known to have conceded nothing if some of their score is from outside the log. */
+function omitUnknownZeros(changes, values, previousTotals, league) {
+  const hasOtherScore = parseScore(values.theirScore).value > previousTotals.theirScore;
+  const statIds = hasOtherScore ? (getGameFormat(league).keeper?.concededStatIds ?? []) : [];
+  return changes.filter(
+    ({ stat, previousAmount, amount }) =>
+      !(statIds.includes(stat.id) && previousAmount === null && amount === 0),
+  );
 }
 
 /** Returns the cell's next value, or null for a blank. `wasBlank` is its state before the log. */
@@ -90,7 +101,12 @@ export function applyLog(values, log, league) {
   const previousTotals = computeLogTotals(values.playLog, league);
   const totals = computeLogTotals(log, league);
   const filledKeys = new Set(log.filledKeys);
-  const cellChanges = listCellChanges(previousTotals.lines, totals.lines, league);
+  const cellChanges = omitUnknownZeros(
+    listCellChanges(previousTotals.lines, totals.lines, league),
+    values,
+    previousTotals,
+    league,
+  );
   const cellResult = changeCells(values.cells, cellChanges, filledKeys, league);
   const scoreResult = changeScores(values, previousTotals, totals, filledKeys);
   const invalidValue = cellResult.invalidValue ?? scoreResult.invalidValue;
