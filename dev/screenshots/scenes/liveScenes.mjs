@@ -92,7 +92,13 @@ export const scenes = [
   { name: 'live-clock', open: defineSteps(playBasketball, [/^1st quarter/]) },
   { name: 'live-plays', open: defineSteps(playBasketball, [/^All plays/]) },
   { name: 'live-play-change', open: defineSteps(playBasketball, [/^All plays/], [/Made 3, ass/]) },
-  { name: 'live-box-score', open: defineSteps(playBasketball, ['Box score']) },
+  {
+    name: 'live-box-score',
+    async open(preview) {
+      await defineSteps(playBasketball, ['Box score'])(preview);
+      await preview.waitForText(/^PTS$/);
+    },
+  },
   { name: 'live-finish', open: defineSteps(playBasketball, ['Finish game']) },
   { name: 'live-finish-scoreless', open: defineSteps(startBasketball, ['Finish game']) },
   {

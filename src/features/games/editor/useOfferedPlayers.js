@@ -9,7 +9,8 @@ import { listPlayerIds } from './gameFormValues';
  * `resetPlayers()`. `data` is the result of selectEditorData.
  */
 export function useOfferedPlayers(form, data) {
-  const attendeeIds = useWatch({ control: form.control, name: 'attendeeIds' });
+  // Unlike `name`, `compute` compares by content, so a play does not re-render the whole editor.
+  const attendeeIds = useWatch({ control: form.control, compute: values => values.attendeeIds });
   const [retainedIds, setRetainedIds] = useState(() => listPlayerIds(form.getValues()));
   const addedIds = attendeeIds.filter(id => !retainedIds.includes(id));
   if (addedIds.length > 0) {
