@@ -1,5 +1,5 @@
 import { getNotation } from './notations';
-import { formatDecimal } from './notations/decimalNotation';
+import { formatDecimal, MAX_DECIMAL_COUNT } from './notations/decimalNotation';
 import { parseValue } from './numberParsing';
 import { roundHalfUp } from './rounding';
 import { capitalizeText } from './text';
@@ -57,12 +57,28 @@ export function describeInput(text, definition) {
   return isIncomplete ? error : getTypingHint(definition);
 }
 
+/**
+ * Returns the least decimal count, from `minCount` to 3, at which `isFaithful` accepts the rounded
+ * `value`. By default it accepts any that is not rounded to zero.
+ */
+export function findDecimalCount(
+  value,
+  minCount,
+  isFaithful = rounded => rounded !== 0 || value === 0,
+) {
+  let decimalCount = minCount;
+  while (decimalCount < MAX_DECIMAL_COUNT && !isFaithful(roundHalfUp(value, decimalCount))) {
+    decimalCount += 1;
+  }
+  return decimalCount;
+}
+
 /** Returns the `decimalCount` that shows each of a column's `values` in full: 2 for 3 and 3.05. */
 export function countDecimals(values) {
-  return values.reduce(
-    (count, value) => Math.max(count, formatNumber(value).split('.')[1]?.length ?? 0),
-    0,
-  );
+  return values.reduce((count, value) => {
+    const fullValue = roundHalfUp(value ?? 0, MAX_DECIMAL_COUNT);
+    return findDecimalCount(fullValue, count, rounded => rounded === fullValue);
+  }, 0);
 }
 
 /** Formats a proportion: 0.575 gives "58%". */

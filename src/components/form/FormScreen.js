@@ -5,13 +5,23 @@ import { SCREEN_GUTTER, spacing } from '../../theme';
 import { BottomBar } from '../BottomBar';
 import { Screen } from '../Screen';
 import { FormScrollView } from './FormScrollView';
-import { SaveButton } from './SaveButton';
+import { SaveButton, SaveError, SaveIconButton } from './SaveButton';
 
 /**
  * A Screen whose fields scroll, and whose Save button stays above the keyboard.
  * `formSave` comes from useFormSave. `toolbar` is fixed under the header, `accessory` above Save.
+ * With `isSaveInHeader`, Save leaves its height to the fields.
  */
-export function FormScreen({ formSave, saveLabel, toolbar, accessory, children, ...screenProps }) {
+export function FormScreen({
+  formSave,
+  saveLabel,
+  toolbar,
+  accessory,
+  actions,
+  isSaveInHeader,
+  children,
+  ...screenProps
+}) {
   const bottomInset = useBottomInset();
   return (
     <KeyboardAvoidingView
@@ -19,12 +29,22 @@ export function FormScreen({ formSave, saveLabel, toolbar, accessory, children, 
       keyboardVerticalOffset={-bottomInset}
       style={styles.fill}
     >
-      <Screen isClosable {...screenProps}>
+      <Screen
+        isClosable
+        actions={
+          isSaveInHeader ? <SaveIconButton formSave={formSave} label={saveLabel} /> : actions
+        }
+        {...screenProps}
+      >
         {toolbar}
         <FormScrollView contentStyle={styles.content}>{children}</FormScrollView>
         <BottomBar>
           {accessory}
-          <SaveButton formSave={formSave} title={saveLabel} />
+          {isSaveInHeader ? (
+            <SaveError formSave={formSave} />
+          ) : (
+            <SaveButton formSave={formSave} title={saveLabel} />
+          )}
         </BottomBar>
       </Screen>
     </KeyboardAvoidingView>

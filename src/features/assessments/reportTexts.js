@@ -1,7 +1,7 @@
-import { countDecimals } from '../../utils/numberFormatting';
+import { countDecimals, findDecimalCount } from '../../utils/numberFormatting';
 import { capitalizeText } from '../../utils/text';
 import { Verdict } from './dayReport';
-import { formatChangeSize, getChangeWord } from './formatResult';
+import { describeChange, formatChangeSize, getChangeWord } from './formatResult';
 
 export const VERDICT_COLORS = {
   [Verdict.BETTER]: 'success',
@@ -40,11 +40,30 @@ export function formatRowsTitle({ type, rows }) {
   return attemptCount > 1 && !type.isNeutral ? `Best of ${attemptCount}` : 'Results';
 }
 
-/** Returns "Normal variation ±0.12 s", or null for a report without a threshold. */
+/** Returns "0.03 s faster to 0.11 s faster". A bound near zero gets the decimals that show its side. */
+export function describeSquadBounds(
+  { type, squadChange: { estimate, lower, upper } },
+  decimalCount,
+) {
+  return (estimate < 0 ? [upper, lower] : [lower, upper])
+    .map(bound => describeChange(bound, type, findDecimalCount(bound, decimalCount)).toLowerCase())
+    .join(' to ');
+}
+
+/**
+ * Returns "Normal variation ±0.12 s", with enough decimals to agree with every row's verdict, or null
+ * for a report without a threshold.
+ */
 export function describeNoiseThreshold(report) {
-  const { type, noiseThreshold } = report;
-  const { estimates } = countReportDecimals(report);
-  return noiseThreshold === null
-    ? null
-    : `Normal variation ±${formatChangeSize(noiseThreshold, type, estimates)}`;
+  const { type, noiseThreshold, rows } = report;
+  if (noiseThreshold === null) {
+    return null;
+  }
+  const sizes = rows.map(row => Math.abs(row.change ?? 0));
+  const decimalCount = findDecimalCount(
+    noiseThreshold,
+    countReportDecimals(report).estimates,
+    rounded => sizes.every(size => Math.sign(size - rounded) === Math.sign(size - noiseThreshold)),
+  );
+  return `Normal variation ±${formatChangeSize(noiseThreshold, type, decimalCount)}`;
 }

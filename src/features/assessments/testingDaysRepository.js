@@ -2,6 +2,7 @@
 // `{date, playerIds}`, and means the squads that include any of `playerIds`. Without `playerIds` it
 // means every squad of `date`.
 import { indexById } from '../../utils/collections';
+import { getTeamName } from '../leagues/teamName';
 import { selectTypeDefinitions } from './assessmentTypesRepository';
 import { groupSquads } from './squads';
 
@@ -34,6 +35,17 @@ async function selectDayParams(services, day) {
   return [day.date, JSON.stringify(await selectDayPlayerIds(services, day))];
 }
 
+/** Returns the team of the newest league whose roster has all of several `playerIds`, or null. */
+async function selectTeamName({ database }, playerIds) {
+  const [league] = await database.selectRows(
+    `SELECT name, teamName FROM League WHERE id = (
+      SELECT leagueId FROM RosterEntry WHERE playerId IN (SELECT value FROM json_each(?1))
+      GROUP BY leagueId HAVING count(*) = ?2 AND ?2 > 1 ORDER BY leagueId DESC LIMIT 1)`,
+    [JSON.stringify(playerIds), playerIds.length],
+  );
+  return league ? getTeamName(league) : null;
+}
+
 async function selectSquadSummary(services, date, playerIds) {
   const { database } = services;
   const typeRows = await database.selectRows(
@@ -49,6 +61,7 @@ async function selectSquadSummary(services, date, playerIds) {
   return {
     date,
     playerIds,
+    teamName: await selectTeamName(services, playerIds),
     resultCount: typeRows.reduce((sum, row) => sum + row.resultCount, 0),
     players: players.map(player => ({ ...player, active: player.active === 1 })),
     types: typeRows.map(row => typeById.get(row.typeId)),
@@ -56,8 +69,8 @@ async function selectSquadSummary(services, date, playerIds) {
 }
 
 /**
- * Returns `{date, playerIds, resultCount, players, types}`, or null when `day` has no result.
- * `players` are `{id, name, active}`, and `types` are in the order in which they were entered.
+ * Returns `{date, playerIds, teamName, resultCount, players, types}`, or null when `day` has no
+ * result. `players` are `{id, name, active}`, and `types` are in the order in which they were entered.
  */
 export async function selectTestingDay(services, day) {
   const playerIds = await selectDayPlayerIds(services, day);

@@ -4,6 +4,7 @@ import { saveBatch } from '../../../src/features/assessments/resultsRepository';
 import { groupSquads } from '../../../src/features/assessments/squads';
 import { selectTestingDays } from '../../../src/features/assessments/testingDaysRepository';
 import { findAssessmentType, recordResult } from '../../builders/assessmentBuilders';
+import { createLeague } from '../../builders/leagueBuilders';
 import { createPlayers } from '../../builders/playerBuilders';
 import { createTestServices } from '../../support/createTestServices';
 import { pressControl, renderApp, typeCell } from '../../support/renderApp';
@@ -90,6 +91,12 @@ describe('two squads on one date', () => {
   test('have a report each', async () => {
     const { rows } = await selectDayReport(services, { date: DATE, playerIds: [cleo.id], typeId });
     expect(rows.map(row => row.name)).toEqual(['Cleo', 'Dev']);
+  });
+
+  test('are named after a team whose roster has all of their players', async () => {
+    await createLeague(services, { name: 'Under 12s', playerIds: [ana.id, ben.id, cleo.id] });
+    const days = await selectTestingDays(services, DATE);
+    expect(days.map(day => day.teamName)).toEqual(['Under 12s', null]);
   });
 
   test('deleting one from the list leaves the other', async () => {

@@ -1,23 +1,28 @@
-import { formatNumber } from '../../../utils/numberFormatting';
-import { formatPoints } from '../intervalFormatting';
+import { findDecimalCount, formatNumber } from '../../../utils/numberFormatting';
 
 // `scoreUnit` is that of computeAdjustedImpact: null means a difference of win rates.
 
-/** "+0.6" in a score unit, and "+12" in percentage points. */
-export function formatAdjustedValue(value, scoreUnit) {
-  if (scoreUnit === null) {
-    return formatPoints(value);
-  }
-  const magnitudeText = formatNumber(Math.abs(value), 1);
-  if (Number(magnitudeText) === 0) {
-    return magnitudeText;
-  }
-  return `${value > 0 ? '+' : '−'}${magnitudeText}`;
+function getScale(scoreUnit) {
+  return scoreUnit === null ? { factor: 100, decimalCount: 0 } : { factor: 1, decimalCount: 1 };
 }
 
-/** "−0.3 to +1.3" */
+function formatSignedNumber(value, decimalCount) {
+  const magnitudeText = formatNumber(Math.abs(value), decimalCount);
+  return Number(magnitudeText) === 0 ? magnitudeText : `${value > 0 ? '+' : '−'}${magnitudeText}`;
+}
+
+/** "+0.6" in a score unit, and "+12" in percentage points. */
+export function formatAdjustedValue(value, scoreUnit) {
+  const { factor, decimalCount } = getScale(scoreUnit);
+  return formatSignedNumber(value * factor, decimalCount);
+}
+
+/** "−0.3 to +1.3". A bound near zero gets the decimals that show its side: "+0.03 to +1.3". */
 export function formatAdjustedBounds({ lower, upper }, scoreUnit) {
-  return `${formatAdjustedValue(lower, scoreUnit)} to ${formatAdjustedValue(upper, scoreUnit)}`;
+  const { factor, decimalCount } = getScale(scoreUnit);
+  return [lower * factor, upper * factor]
+    .map(bound => formatSignedNumber(bound, findDecimalCount(bound, decimalCount)))
+    .join(' to ');
 }
 
 export function formatAdjustedUnit(scoreUnit) {

@@ -4,6 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { NumberGridBar } from '../../../components/numberGrid/NumberGridBar';
 import { useFormSave } from '../../../hooks/useFormSave';
+import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { useServices } from '../../../services/ServicesContext';
 import { DraftFailureBanner } from '../../drafts/components/DraftFailureBanner';
 import { DraftLeaveGuard } from '../../drafts/components/DraftLeaveGuard';
@@ -33,6 +34,7 @@ import { OccupiedDateBanner } from './OccupiedDateBanner';
  */
 export const BatchForm = memo(function BatchFormView({ options, initialValues, onSaved }) {
   const { clock } = useServices();
+  const isShortWindow = useIsShortWindow();
   const [saveBatch] = useSaveBatchMutation();
   const form = useForm({
     defaultValues: initialValues,
@@ -76,6 +78,7 @@ export const BatchForm = memo(function BatchFormView({ options, initialValues, o
       title={storedDate ? 'Edit testing day' : 'Record assessments'}
       formSave={formSave}
       saveLabel="Save results"
+      isSaveInHeader={isShortWindow && Boolean(grid.focusedCell)}
       accessory={
         <>
           {!formSave.errorMessage && <DraftFailureBanner autosave={autosave} />}

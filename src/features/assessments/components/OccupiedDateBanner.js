@@ -32,7 +32,7 @@ export function OccupiedDateBanner({ control, players, onOpenDay }) {
       key={day.playerIds[0]}
       day={day}
       title="Same squad?"
-      message={`Add these to the results of ${formatPlayerNames(day.players)} on ${formatDate(date)}.`}
+      message={`Add these to the results of ${day.teamName ?? formatPlayerNames(day.players)} on ${formatDate(date)}.`}
       onOpenDay={onOpenDay}
     />
   ));

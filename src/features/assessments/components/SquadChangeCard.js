@@ -7,12 +7,10 @@ import { spacing } from '../../../theme';
 import { formatCount } from '../../../utils/text';
 import { Verdict } from '../dayReport';
 import { describeChange } from '../formatResult';
-import { formatVerdict, VERDICT_COLORS } from '../reportTexts';
+import { describeSquadBounds, formatVerdict, VERDICT_COLORS } from '../reportTexts';
 
-function SquadChange({ report: { type, squadChange, squadVerdict }, decimalCount }) {
-  const { estimate, lower, upper } = squadChange;
-  const bounds = estimate < 0 ? [upper, lower] : [lower, upper];
-  const boundTexts = bounds.map(bound => describeChange(bound, type, decimalCount).toLowerCase());
+function SquadChange({ report, decimalCount }) {
+  const { type, squadChange, squadVerdict } = report;
   const isUnclear = squadVerdict === Verdict.WITHIN_NOISE;
   return (
     <View accessible>
@@ -20,10 +18,10 @@ function SquadChange({ report: { type, squadChange, squadVerdict }, decimalCount
         Squad average, since each one’s last test
       </AppText>
       <AppText variant="hero" color={isUnclear ? 'text' : VERDICT_COLORS[squadVerdict]}>
-        {describeChange(estimate, type, decimalCount)}
+        {describeChange(squadChange.estimate, type, decimalCount)}
       </AppText>
       <AppText variant="detail" color="textSecondary">
-        95% CI {boundTexts.join(' to ')}
+        95% CI {describeSquadBounds(report, decimalCount)}
         {isUnclear && '. Could be chance.'}
       </AppText>
     </View>

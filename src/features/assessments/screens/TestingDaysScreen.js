@@ -10,6 +10,7 @@ import { Screen } from '../../../components/Screen';
 import { ScreenList, ScreenScrollView } from '../../../components/ScreenContent';
 import { RouteName } from '../../../navigation/routeNames';
 import { formatFullDate } from '../../../utils/dates';
+import { formatCount, joinDetails } from '../../../utils/text';
 import { useGetTestingDatesQuery, useGetTestingDaysQuery } from '../assessmentsApi';
 import { formatPlayerNames } from '../batchDialogs';
 import { getDisplayCategory } from '../categories';
@@ -17,11 +18,13 @@ import { BatchDraftBanner } from '../components/BatchDraftBanner';
 
 const MAX_NAMED_TYPE_COUNT = 2;
 
-function describeDay({ players, types }) {
+function describeDay({ teamName, players, types }) {
   const typeNames = types.slice(0, MAX_NAMED_TYPE_COUNT).map(type => type.name);
   const otherTypeCount = types.length - typeNames.length;
   return [
-    formatPlayerNames(players),
+    teamName
+      ? joinDetails(teamName, formatCount(players.length, 'player'))
+      : formatPlayerNames(players),
     `${typeNames.join(', ')}${otherTypeCount > 0 ? `\u00a0+${otherTypeCount}` : ''}`,
   ].join('\n');
 }
