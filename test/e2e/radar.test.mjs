@@ -1,9 +1,6 @@
 import assert from 'node:assert/strict';
 import { testPreview } from './testPreview.mjs';
 
-// The list lifts and drops a row a few frames after the pointer moves.
-const GRAB_TIME_MS = 500;
-
 async function readAxisNames({ page }) {
   const axes = page.getByRole('group', { name: 'Radar chart' }).getByRole('button');
   await axes.first().waitFor();
@@ -11,15 +8,27 @@ async function readAxisNames({ page }) {
 }
 
 async function dragHandle(preview, sourceName, targetName) {
-  const { mouse } = preview.page;
+  const { page } = preview;
   // Hovering waits until the screen has stopped moving.
   await preview.getControl(sourceName).hover();
-  const target = await preview.getControl(targetName).boundingBox();
-  await mouse.down();
-  await preview.page.waitForTimeout(GRAB_TIME_MS);
-  await mouse.move(target.x + target.width / 2, target.y + target.height / 2, { steps: 30 });
-  await preview.page.waitForTimeout(GRAB_TIME_MS);
-  await mouse.up();
+  const source = await preview.getControl(sourceName).elementHandle();
+  const target = await preview.getControl(targetName).elementHandle();
+  const { x, y, width, height } = await target.boundingBox();
+  await page.mouse.down();
+  // A lifted row has another colour than the rest.
+  await page.waitForFunction(
+    handles =>
+      new Set(handles.map(handle => window.getComputedStyle(handle.parentElement).backgroundColor))
+        .size > 1,
+    [source, target],
+  );
+  await page.mouse.move(x + width / 2, y + height / 2, { steps: 30 });
+  // The target moves up once the list has chosen its position for the drop.
+  await page.waitForFunction(
+    ([handle, maxTop]) => handle.getBoundingClientRect().top < maxTop,
+    [target, y - height / 2],
+  );
+  await page.mouse.up();
 }
 
 testPreview(
