@@ -23,6 +23,11 @@ export function failNextOpen(error) {
   state.nextOpenError = error;
 }
 
+/** Stores a database file of `bytes`, as an earlier version of the app left it. */
+export function storeDatabaseFile(path, bytes) {
+  state.files.set(path, new state.Database(bytes));
+}
+
 /** The database files, as paths relative to the document directory. */
 export function listDatabasePaths() {
   return [...state.files.keys()];
