@@ -45,6 +45,26 @@ export const scenes = [
     },
   },
   {
+    name: 'merge-revision',
+    height: 1100,
+    async open(preview) {
+      const [{ gameId, keptId, removedId }] = await preview.selectRows(
+        `SELECT gameId, kept.playerId AS keptId, removed.playerId AS removedId
+        FROM StatEntry AS kept JOIN StatEntry AS removed USING (gameId, statId)
+        JOIN Game ON Game.id = gameId
+        WHERE kept.value > removed.value AND Game.leagueId = ? AND revision = 1 LIMIT 1`,
+        [ROVERS_ID],
+      );
+      await preview.navigate('MergePlayers', { keptId, removedId });
+      for (const name of [/^All from/, 'Merge players', 'Merge']) {
+        await preview.press(name);
+      }
+      await preview.waitForText('Merged into');
+      await preview.navigate('GameRevision', { gameId, revision: 1 });
+      await preview.waitForText('before two players were merged');
+    },
+  },
+  {
     name: 'merge-name-warning',
     async open(preview) {
       const { removedId } = await addDuplicate(preview);

@@ -22,7 +22,11 @@ function MergedValuesBanner({ mergedValues }) {
     return `${stat.name}: ${texts.join(', ')}.`;
   });
   return (
-    <Banner icon="source-merge" title="Before two players were merged:" message={lines.join(' ')} />
+    <Banner
+      icon="source-merge"
+      title="Saved before two players were merged."
+      message={lines.join(' ')}
+    />
   );
 }
 
