@@ -1,5 +1,4 @@
 import { joinDetails } from '../../utils/text';
-import { listBoardGaps } from '../analysis/dataQuality/findDataGaps';
 import { listScopeGames } from '../analysis/gameScope';
 import { getDefaultColumn, listColumns } from '../analysis/leaderboards/boardColumns';
 import { formatBlankRows, formatRowDetail } from '../analysis/leaderboards/boardFormatting';
@@ -8,7 +7,7 @@ import { filterLeaderboards } from '../analysis/leaderboards/filters';
 import { groupBlankRows } from '../analysis/leaderboards/groupBlankRows';
 import { createBestFirstSort, hasValues, sortRows } from '../analysis/leaderboards/rankBoard';
 import { describeCell } from '../analysis/player/listStandings';
-import { formatGapWarning } from './cardTexts';
+import { listBoardWarnings } from './cardTexts';
 
 const MAX_RANK = 10;
 
@@ -67,7 +66,7 @@ export function buildBoardSummary(
     columnLabel: joinDetails(column.label, !column.higherIsBetter && 'lower is better'),
     lines,
     omittedCount: omittedLines.reduce((count, line) => count + line.playerCount, 0),
-    warnings: listBoardGaps(gaps, board, scopeGames).map(formatGapWarning),
+    warnings: listBoardWarnings(board, gaps, scopeGames),
     formula: describeFormula(board, league),
   };
 }

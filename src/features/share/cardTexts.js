@@ -1,6 +1,8 @@
 import { formatDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
-import { describeGap } from '../analysis/dataQuality/describeGap';
+import { formatGap } from '../analysis/dataQuality/describeGap';
+import { listBoardGaps } from '../analysis/dataQuality/findDataGaps';
+import { describeUntrackedGames } from '../analysis/leaderboards/describeBoard';
 
 /** "Division 2 · 2026/27". A league whose name stands for the team’s gives only its season. */
 export function describeSeason({ name, teamName, season }) {
@@ -12,7 +14,8 @@ export function describeLatestGame([latestGame]) {
   return latestGame ? `Games up to ${formatDate(latestGame.date)}` : 'No games yet';
 }
 
-export function formatGapWarning(gap) {
-  const { title, message } = describeGap(gap);
-  return `${title}. ${message}`;
+/** Returns the notes that qualify the figures of `board` over `games`. */
+export function listBoardWarnings(board, gaps, games) {
+  const gapTexts = listBoardGaps(gaps, board, games).map(formatGap);
+  return [...gapTexts, describeUntrackedGames(board)].filter(Boolean);
 }

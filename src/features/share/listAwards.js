@@ -1,5 +1,4 @@
 import { formatCount, joinDetails } from '../../utils/text';
-import { listBoardGaps } from '../analysis/dataQuality/findDataGaps';
 import { formatTiedNames } from '../analysis/leaderboards/boardFormatting';
 import { isFaultCount } from '../analysis/leaderboards/boardKinds';
 import { listLeaderSummaries } from '../analysis/leaderboards/leaders';
@@ -7,7 +6,7 @@ import { hasValues } from '../analysis/leaderboards/rankBoard';
 import { summarizePlayerRecords, summarizeTeamRecords } from '../analysis/records/describeRecords';
 import { computeTeamSummary } from '../analysis/team/computeTeamSummary';
 import { listCreditStats, pickKeyStats } from '../sports/keyStats';
-import { formatGapWarning } from './cardTexts';
+import { listBoardWarnings } from './cardTexts';
 
 const MAX_KEY_STAT_COUNT = 4;
 const MAX_NAMED_PLAYER_COUNT = 3;
@@ -30,11 +29,11 @@ function listLeaderAwards({ leaderboards, games, gaps }, keyStatKeys) {
     valueText,
     winnerNames: listWinnerNames(players),
     detail,
-    warnings: listBoardGaps(
-      gaps,
+    warnings: listBoardWarnings(
       boards.find(board => board.key === key),
+      gaps,
       games,
-    ).map(formatGapWarning),
+    ),
     isRecommended: keyStatKeys.includes(key),
   }));
 }

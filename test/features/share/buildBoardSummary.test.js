@@ -46,6 +46,16 @@ test('a data-quality note travels with the board', async () => {
   expect(warnings).toEqual([expect.stringMatching(/^1 game with no stats\. /)]);
 });
 
+test('the note on games from before a stat was tracked travels with the board', async () => {
+  const season = await loadSeason({ games: GAMES });
+  const untrackedGames = { statNames: ['Goals'], gameIds: [1, 2] };
+  const boards = season.leaderboards.boards.map(board => ({ ...board, untrackedGames }));
+  const leaderboards = { ...season.leaderboards, boards };
+  expect(buildBoardSummary({ ...season, leaderboards }, GOALS).warnings).toEqual([
+    'Leaves out 2 games from before you tracked goals.',
+  ]);
+});
+
 test('a tie for tenth is complete, and the rest are counted', async () => {
   const summary = await summarizeGames(buildScorersGames([3, 3, 3, 3, 3, 3, 3, 3, 3, 2, 2, 1, 1]));
   expect([summary.lines.length, summary.omittedCount]).toEqual([11, 2]);

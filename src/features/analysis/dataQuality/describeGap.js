@@ -62,3 +62,9 @@ const DESCRIBERS_BY_TYPE = {
 export function describeGap(gap) {
   return DESCRIBERS_BY_TYPE[gap.type](gap);
 }
+
+/** Returns the title and message of `gap` as one text. */
+export function formatGap(gap) {
+  const { title, message } = describeGap(gap);
+  return `${title}. ${message}`;
+}

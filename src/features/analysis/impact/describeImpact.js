@@ -1,5 +1,5 @@
 import { formatCount } from '../../../utils/text';
-import { describeGap } from '../dataQuality/describeGap';
+import { formatGap } from '../dataQuality/describeGap';
 import { GapType } from '../dataQuality/findDataGaps';
 import { formatDifferenceInterval, formatEstimate, formatPoints } from '../intervalFormatting';
 import { MIN_MEANINGFUL_GAME_COUNT, WARNING_TEXTS } from '../warnings';
@@ -44,11 +44,7 @@ export function getAttendanceGap({ unattendedGameIds: gameIds }) {
 
 export function describeUnattendedGames(adjustment) {
   const gap = getAttendanceGap(adjustment);
-  if (gap === null) {
-    return null;
-  }
-  const { title, message } = describeGap(gap);
-  return `${title}. ${message}`;
+  return gap === null ? null : formatGap(gap);
 }
 
 export function describeEarlierGames({ earlierGameCount }) {

@@ -29,7 +29,7 @@ export function AthleteCard({ athlete: { radar, league, entries } }) {
       heading={<CardTitle title={player.name} subtitle={formatPositions(player)} />}
       notes={[
         entries.some(entry => entry.previousValue !== null) &&
-          'Changes are since the previous test; a small one can be chance.',
+          'Changes are since the last test. Small ones can be chance.',
         entries.some(entry => entry.isNewBest) && PERSONAL_BEST_NOTE,
       ]}
       footerText={`Last tested ${formatDate(latestDate)}`}

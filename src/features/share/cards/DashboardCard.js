@@ -8,7 +8,7 @@ import { getTeamName } from '../../leagues/teamName';
 import { describeLatestGame, describeSeason } from '../cardTexts';
 import { CardFrame, CardSection, CardTitle } from '../components/CardFrame';
 import { CardRadar } from '../components/CardRadar';
-import { RecordTiles } from '../components/RecordTiles';
+import { RecordStrip } from '../components/RecordStrip';
 import { DashboardImpactRow } from './DashboardImpactRow';
 
 function describeLimits(impactRows) {
@@ -31,7 +31,7 @@ export function DashboardCard({ dashboard }) {
       notes={[describeLimits(impactRows)]}
       footerText={describeLatestGame(games)}
     >
-      <RecordTiles record={computeRecord(games)} />
+      <RecordStrip record={computeRecord(games)} />
       <CardSection title="Win rate with and without">
         {impactRows.map(row => (
           <DashboardImpactRow key={row.playerId} row={row} />

@@ -7,7 +7,7 @@ import { getTeamName } from '../../leagues/teamName';
 import { describeLatestGame, describeSeason } from '../cardTexts';
 import { CardFrame, CardSection, CardTitle } from '../components/CardFrame';
 import { CardRow } from '../components/CardRow';
-import { RecordTiles } from '../components/RecordTiles';
+import { RecordStrip } from '../components/RecordStrip';
 import { AwardGroup } from '../listAwards';
 
 function LeaderTile({ award: { name, valueText, winnerNames, detail }, isWide }) {
@@ -70,7 +70,7 @@ export function SeasonReviewCard({ league, games, awards }) {
       warnings={[...new Set(awards.flatMap(award => award.warnings))]}
       footerText={describeLatestGame(games)}
     >
-      <RecordTiles record={computeRecord(games)} />
+      <RecordStrip record={computeRecord(games)} />
       {[...groupBy(awards, award => award.group)].map(([group, groupAwards]) => (
         <CardSection key={group} title={group}>
           {group === AwardGroup.LEADERS ? (
