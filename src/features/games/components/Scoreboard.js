@@ -7,7 +7,7 @@ import { formatFullDate } from '../../../utils/dates';
 import { capitalizeText, joinDetails } from '../../../utils/text';
 import { TeamCrest } from '../../leagues/components/TeamCrest';
 import { getTeamName } from '../../leagues/teamName';
-import { formatDecider, formatScore, RESULT_VERBS } from '../gameOutcome';
+import { describeOutcome, formatDecider, formatScore, RESULT_VERBS } from '../gameOutcome';
 import { ContributionRows } from './ContributionRows';
 import { ResultBadge } from './ResultBadge';
 
@@ -27,19 +27,24 @@ function TeamName({ name, color, style }) {
 
 function Outcome({ game }) {
   const score = formatScore(game);
+  if (score === null) {
+    return (
+      <View style={styles.unscored}>
+        <ResultBadge result={game.result} />
+      </View>
+    );
+  }
   return (
     <View style={styles.outcome}>
-      {score && (
-        <AppText
-          variant={score.length > MAX_LARGE_SCORE_LENGTH ? 'title' : 'display'}
-          maxFontSizeMultiplier={1}
-        >
-          {score}
-        </AppText>
-      )}
-      <View style={score ? styles.inlineResult : styles.outcome}>
-        <ResultBadge result={game.result} size={score ? 22 : CREST_SIZE} />
-        <AppText variant={score ? 'labelStrong' : 'heading'}>{RESULT_VERBS[game.result]}</AppText>
+      <AppText
+        variant={score.length > MAX_LARGE_SCORE_LENGTH ? 'title' : 'display'}
+        maxFontSizeMultiplier={1}
+      >
+        {score}
+      </AppText>
+      <View style={styles.inlineResult}>
+        <ResultBadge result={game.result} size={22} />
+        <AppText variant="labelStrong">{RESULT_VERBS[game.result]}</AppText>
       </View>
     </View>
   );
@@ -78,14 +83,15 @@ function Sides({ league, game }) {
 
 /** Both sides and the outcome of `game`, followed by the result of listContributions. */
 export function Scoreboard({ league, game, contributions }) {
-  const decider = formatDecider(game, league.sport.shootOut);
+  const formatCaption = game.ourScore === null ? describeOutcome : formatDecider;
+  const caption = formatCaption(game, league.sport.shootOut);
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
         <Sides league={league} game={game} />
-        {decider && (
-          <AppText variant="bodyStrong" align="center">
-            {capitalizeText(decider)}
+        {caption && (
+          <AppText variant="subheading" align="center">
+            {capitalizeText(caption)}
           </AppText>
         )}
         <AppText variant="detail" color="textSecondary" align="center">
@@ -107,5 +113,6 @@ const styles = StyleSheet.create({
   longNames: { flexDirection: 'row', gap: spacing.lg },
   longName: { flex: 1 },
   outcome: { alignItems: 'center', gap: spacing.xs },
+  unscored: { height: CREST_SIZE, justifyContent: 'center' },
   inlineResult: { alignItems: 'center', flexDirection: 'row', gap: 6 },
 });

@@ -11,11 +11,14 @@ export function CardRadar({ title, axes }) {
       <View style={styles.chart}>
         <RadarChart axes={axes} />
       </View>
-      <AppText variant="caption" color="textSecondary" align="center">
+      <AppText variant="caption" color="textSecondary" align="center" style={styles.caption}>
         {RADAR_SCALE_TEXT}
       </AppText>
     </CardSection>
   );
 }
 
-const styles = StyleSheet.create({ chart: { marginTop: -spacing.sm } });
+const styles = StyleSheet.create({
+  chart: { marginTop: -spacing.sm },
+  caption: { marginHorizontal: -spacing.md },
+});
