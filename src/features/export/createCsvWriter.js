@@ -6,10 +6,11 @@ import {
   formatCsvLines,
   MAX_CELL_COUNT,
   MAX_CSV_SIZE,
+  MAX_GAME_COUNT,
 } from './csvLayouts';
 
 /**
- * Returns `{appendRows(rows), listFiles()}`, where each file is `{fileName, content}`. There is one
+ * Returns `{appendRows(rows, gameCount?), listFiles()}`, where each file is `{fileName, content}`. There is one
  * file unless it would exceed what import accepts; the rows of one call stay in one part.
  */
 export async function createCsvWriter(services, { nameParts, headers }) {
@@ -20,21 +21,27 @@ export async function createCsvWriter(services, { nameParts, headers }) {
     texts: [headerLine],
     size: encoder.encode(headerLine).length,
     cellCount: headers.length,
+    gameCount: 0,
   });
   const parts = [createPart()];
 
-  function appendRows(rows) {
+  function appendRows(rows, gameCount = 0) {
     const text = formatCsvLines(rows, delimiter);
     const size = encoder.encode(text).length;
     const cellCount = rows.length * headers.length;
     const lastPart = parts.at(-1);
-    if (lastPart.size + size > MAX_CSV_SIZE || lastPart.cellCount + cellCount > MAX_CELL_COUNT) {
+    if (
+      lastPart.size + size > MAX_CSV_SIZE ||
+      lastPart.cellCount + cellCount > MAX_CELL_COUNT ||
+      lastPart.gameCount + gameCount > MAX_GAME_COUNT
+    ) {
       parts.push(createPart());
     }
     const part = parts.at(-1);
     part.texts.push(text);
     part.size += size;
     part.cellCount += cellCount;
+    part.gameCount += gameCount;
   }
 
   function listFiles() {

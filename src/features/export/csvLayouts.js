@@ -53,6 +53,8 @@ export const CSV_MIME_TYPE = 'text/csv';
 // Import refuses a larger file, so export divides one into parts.
 export const MAX_CSV_SIZE = 20 * 1024 * 1024;
 export const MAX_CELL_COUNT = 1500000;
+export const MAX_GAME_COUNT = 20000;
+export const MAX_STAT_COUNT = 200;
 
 /** The preference that holds the delimiter of exported files, "," or ";". */
 export const DELIMITER_PREFERENCE_KEY = 'csvDelimiter';

@@ -8,7 +8,7 @@ import { SNAPSHOT_FIELDS } from '../games/gameSnapshot';
 import { selectLeague, selectLeagues } from '../leagues/leaguesRepository';
 import { parsePlayerRow } from '../players/playersRepository';
 import { createCsvWriter } from './createCsvWriter';
-import { ASSESSMENT_HEADERS, GAME_HEADERS } from './csvLayouts';
+import { ASSESSMENT_HEADERS, GAME_HEADERS, MAX_STAT_COUNT } from './csvLayouts';
 import {
   buildAssessmentRows,
   buildGameRow,
@@ -40,6 +40,14 @@ async function selectExportedStats(database, league) {
   );
   const recordedStatIds = new Set(rows.map(row => row.id));
   return league.stats.filter(stat => stat.isEnabled || recordedStatIds.has(stat.id));
+}
+
+/** Returns the stats of each player stats file: one file, unless import would refuse so many. */
+function groupStats(stats) {
+  const groupCount = Math.max(1, Math.ceil(stats.length / MAX_STAT_COUNT));
+  return Array.from({ length: groupCount }, (_group, index) =>
+    stats.slice(index * MAX_STAT_COUNT, (index + 1) * MAX_STAT_COUNT),
+  );
 }
 
 // The two queries below return one JSON cell, which leaves SQLite much faster than many rows.
@@ -93,16 +101,27 @@ export async function buildLeagueCsvFiles(services, leagueId) {
   const createWriter = (fileTitle, headers) =>
     createCsvWriter(services, { nameParts: [league.name, league.season, fileTitle], headers });
   const gameWriter = await createWriter('games', Object.values(GAME_HEADERS));
-  const statWriter = await createWriter('player stats', listPlayerStatHeaders(stats));
-
   const allGames = await selectExportedGames(database, leagueId);
-  await mapInSlices(allGames, { clock, sliceLength: GAMES_PER_SLICE }, async games => {
-    const attendance = await selectAttendance(database, games, stats);
-    const attendedGames = joinAttendees({ league, games, attendance, playersById });
-    gameWriter.appendRows(attendedGames.map(game => buildGameRow(league, game)));
-    statWriter.appendRows(attendedGames.flatMap(buildPlayerStatRows));
-  });
-  return [...gameWriter.listFiles(), ...statWriter.listFiles()];
+
+  const statFiles = [];
+  const statGroups = groupStats(stats);
+  for (const [index, groupedStats] of statGroups.entries()) {
+    const title = statGroups.length > 1 ? `player stats ${index + 1}` : 'player stats';
+    const statWriter = await createWriter(title, listPlayerStatHeaders(groupedStats));
+    await mapInSlices(allGames, { clock, sliceLength: GAMES_PER_SLICE }, async games => {
+      const attendance = await selectAttendance(database, games, groupedStats);
+      const attendedGames = joinAttendees({ league, games, attendance, playersById });
+      if (index === 0) {
+        gameWriter.appendRows(
+          attendedGames.map(game => buildGameRow(league, game)),
+          games.length,
+        );
+      }
+      statWriter.appendRows(attendedGames.flatMap(buildPlayerStatRows), games.length);
+    });
+    statFiles.push(...statWriter.listFiles());
+  }
+  return [...gameWriter.listFiles(), ...statFiles];
 }
 
 /** Returns a list with the `{fileName, content}` that holds every player's results. */

@@ -103,14 +103,14 @@ async function selectGameVersions({ database, clock }, leagueId) {
 }
 
 /**
- * Maps each player id to a JSON list of `{id, typeId, date, value, corrections: [[date, value]]}`,
- * oldest first, to be parsed only for the players of a file.
+ * Maps each player id to a JSON list of `{id, typeId, date, value, batchId, corrections: [[date,
+ * value]]}`, oldest first, to be parsed only for the players of a file.
  */
 async function selectResultJson({ database, clock }, players) {
   const slices = await mapInSlices(players, { clock, sliceLength: PLAYERS_PER_SLICE }, slice =>
     database.selectRows(
       `SELECT playerId, json_group_array(json_object(
-        'id', id, 'typeId', typeId, 'date', date, 'value', value,
+        'id', id, 'typeId', typeId, 'date', date, 'value', value, 'batchId', batchId,
         'corrections', json((SELECT json_group_array(json_array(previousDate, previousValue))
           FROM ResultCorrection WHERE resultId = AssessmentResult.id))) ORDER BY date, id) AS json
       FROM AssessmentResult WHERE playerId IN (SELECT value FROM json_each(?)) GROUP BY playerId`,

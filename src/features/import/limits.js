@@ -1,5 +1,5 @@
 import { UserFacingError } from '../../utils/UserFacingError';
-import { MAX_CELL_COUNT } from '../export/csvLayouts';
+import { MAX_CELL_COUNT, MAX_GAME_COUNT, MAX_STAT_COUNT } from '../export/csvLayouts';
 
 const SPLIT_ADVICE = 'Split it into smaller files and import them one at a time.';
 
@@ -7,11 +7,12 @@ const SPLIT_ADVICE = 'Split it into smaller files and import them one at a time.
 const LIMITS = {
   cells: { maximum: MAX_CELL_COUNT },
   columns: { maximum: 250, advice: 'Remove some.' },
-  games: { maximum: 20000 },
+  games: { maximum: MAX_GAME_COUNT },
   results: { maximum: 150000 },
   players: { maximum: 20000 },
   'players in one game': { maximum: 1000, advice: 'Check its names.' },
-  'new stats or assessments': { maximum: 200, advice: 'Leave some out.' },
+  'new stats': { maximum: MAX_STAT_COUNT, advice: 'Leave some out.' },
+  assessments: { maximum: 2000 },
   'characters in an ID': { maximum: 100, advice: 'Shorten it, or leave that column out.' },
 };
 

@@ -1,6 +1,11 @@
 import { buildFileName } from '../../../src/features/export/buildFileName';
 import { createCsvWriter } from '../../../src/features/export/createCsvWriter';
-import { DELIMITER_PREFERENCE_KEY, MAX_CELL_COUNT } from '../../../src/features/export/csvLayouts';
+import {
+  DELIMITER_PREFERENCE_KEY,
+  MAX_CELL_COUNT,
+  MAX_GAME_COUNT,
+  MAX_STAT_COUNT,
+} from '../../../src/features/export/csvLayouts';
 import { formatPlayerId } from '../../../src/features/export/exportedIds';
 import {
   buildAssessmentCsvFiles,
@@ -10,7 +15,7 @@ import { saveLeague } from '../../../src/features/leagues/leaguesRepository';
 import { savePreference } from '../../../src/features/preferences/preferencesRepository';
 import { findAssessmentType, recordResult } from '../../builders/assessmentBuilders';
 import { recordGame } from '../../builders/gameBuilders';
-import { createLeague, findStat } from '../../builders/leagueBuilders';
+import { buildStatFields, createLeague, findStat } from '../../builders/leagueBuilders';
 import { createPlayer } from '../../builders/playerBuilders';
 import { createTestServices } from '../../support/createTestServices';
 import { parseCsvRecords } from '../../support/parseCsvRecords';
@@ -220,4 +225,24 @@ test('rows beyond the cell limit of import go into a second file', async () => {
     'tallyside-games-part-1-2027-01-11.csv',
     'tallyside-games-part-2-2027-01-11.csv',
   ]);
+});
+
+test('games beyond the limit of import go into a second file', async () => {
+  const writer = await createCsvWriter(services, { nameParts: ['games'], headers: ['Date'] });
+
+  writer.appendRows([[1]], MAX_GAME_COUNT);
+  writer.appendRows([[1]], 1);
+
+  expect(writer.listFiles()).toHaveLength(2);
+});
+
+test('stats beyond the limit of import go into a second file', async () => {
+  const newStats = Array.from({ length: MAX_STAT_COUNT + 1 }, (_stat, index) =>
+    buildStatFields({ name: `Stat ${index}`, code: `S${index}` }),
+  );
+  const { id } = await createLeague(services, { name: 'Wide', enabledStatKeys: [], newStats });
+
+  const [, , secondStatsFile] = await buildLeagueCsvFiles(services, id);
+
+  expect(secondStatsFile.content).toContain(`Player,Stat ${MAX_STAT_COUNT},Shirt`);
 });

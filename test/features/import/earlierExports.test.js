@@ -72,6 +72,13 @@ describe('an export from before a change', () => {
     expect(await importExports()).toEqual([]);
   });
 
+  test('adds nothing after a rename of an assessment that left no former name', async () => {
+    await saveCustomType(services, { ...type, name: 'Keepy-uppies' });
+    await services.database.executeTransaction([{ sql: 'DELETE FROM ImportAlias' }]);
+
+    expect(await importExports()).toEqual([]);
+  });
+
   test('adds nothing after a stat was renamed', async () => {
     const [stat] = league.enabledStats;
     await saveLeague(services, {

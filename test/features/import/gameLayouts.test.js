@@ -1,3 +1,4 @@
+import { BY_RESULT } from '../../../src/features/import/reading/scoreCells';
 import { importIntoSport } from '../../builders/importBuilders';
 
 const GAME = 'Date,Opponent,Result';
@@ -111,4 +112,109 @@ test.each([
   ]);
 
   expect(Object.keys(lines).sort()).toEqual(names);
+});
+
+test.each([
+  ['OTL 2-3', { result: 'L', ourScore: 2 }],
+  ['W 4-3 (SO)', { result: 'W', ourScore: 4 }],
+  ['"W 2-1 (25-20, 18-25, 15-9)"', { result: 'W', ourScore: 2, theirScore: 1 }],
+  ['Match drawn', { result: 'D', ourScore: null }],
+  ['W ３－１', { ourScore: 3, theirScore: 1 }],
+])('the result %s gives %j', async (text, game) => {
+  expect(await importIntoSport('iceHockey', [GAME, `2027-01-03,A,${text}`])).toMatchObject([game]);
+});
+
+test.each([
+  ['cricket', '145/6,144 all out', 145, 144],
+  ['cricket', '8-120,121 for 3 dec', 120, 121],
+  ['gaelicFootball', '2-10,1-12', 16, 15],
+])('the %s scores %s are %i and %i', async (sportKey, cells, ourScore, theirScore) => {
+  const lines = ['Date,Opponent,Us,Them', `2027-01-03,A,${cells}`];
+
+  expect(await importIntoSport(sportKey, lines)).toMatchObject([{ ourScore, theirScore }]);
+});
+
+test('half points are refused with that cause', async () => {
+  await expect(importIntoSport('tennis', [GAME, '2027-01-03,A,W 2.5 - 1.5'])).rejects.toThrow(
+    'Use whole numbers only',
+  );
+});
+
+test('a cricket score whose runs could be its wickets is a bad row', async () => {
+  await expect(
+    importIntoSport('cricket', ['Date,Opponent,Us,Them', '2027-01-03,A,9/2,8']),
+  ).rejects.toThrow('Row 2, Us');
+});
+
+test('a column of Home and Away says whose score is first', async () => {
+  const lines = ['Date,H/A,Opponent,Score', '2027-01-03,H,A,3-1', '2027-01-10,A,B,0-2'];
+
+  const games = await importIntoSport('soccer', lines, { answers: { scoreOrder: BY_RESULT } });
+
+  expect(games.map(game => game.ourScore)).toEqual([3, 2]);
+});
+
+test('"vs" and "@" are no part of an opponent’s name', async () => {
+  const lines = [GAME, '2027-01-03,vs Oakfield,W', '2027-01-10,@ Oakfield,L'];
+
+  const games = await importIntoSport('soccer', lines);
+
+  expect(games.map(game => game.opponent)).toEqual(['Oakfield', 'Oakfield']);
+});
+
+test.each(['Notes', 'Status'])('zeros beside Postponed under %s are no draw', async header => {
+  const lines = [
+    `Date,Opponent,Us,Them,${header}`,
+    '2027-01-03,A,0,0,Postponed',
+    '2027-01-10,B,0,0,',
+  ];
+
+  expect(await importIntoSport('soccer', lines)).toMatchObject([{ opponent: 'B' }]);
+});
+
+test.each([
+  ['Status', '3,0,Forfeit', true],
+  ['Notes', '2,1,We nearly had to forfeit', false],
+])('with %s, the cells %s have isForfeit %s', async (header, cells, isForfeit) => {
+  const lines = [`Date,Opponent,Us,Them,${header}`, `2027-01-03,A,${cells}`];
+
+  expect(await importIntoSport('soccer', lines)).toMatchObject([{ isForfeit }]);
+});
+
+test('numbered player columns are a line-up', async () => {
+  const lines = [`${GAME},Player 1,Player 2,Player 3`, '2027-01-03,A,W,Maya,Theo,-'];
+
+  const [game] = await importIntoSport('tennis', lines);
+
+  expect(Object.keys(game.lines)).toEqual(['Maya', 'Theo']);
+});
+
+test('columns of true and false about the game are not players', async () => {
+  const lines = [`${GAME},isHome,Cup game,Paid up?`, '2027-01-03,A,W,true,true,true'];
+
+  const [game] = await importIntoSport('soccer', lines);
+
+  expect(game.lines).toEqual({});
+});
+
+test('Team A and Team B are read as home and away teams', async () => {
+  const lines = ['date,team_a,a_score,b_score,team_b', '2027-01-03,Oakfield,40,52,Otters'];
+
+  const games = await importIntoSport('netball', lines, { answers: { team: 'otters' } });
+
+  expect(games).toMatchObject([{ opponent: 'Oakfield', ourScore: 52, theirScore: 40 }]);
+});
+
+describe('a Team column with several teams', () => {
+  const lines = [`Team,${GAME}`, 'Firsts,2027-01-03,A,W', 'Seconds,2027-01-03,B,L'];
+
+  test('asks which is the user’s', async () => {
+    await expect(importIntoSport('soccer', lines)).rejects.toThrow('Which team is yours?');
+  });
+
+  test('leaves the other teams’ games out', async () => {
+    const games = await importIntoSport('soccer', lines, { answers: { team: 'seconds' } });
+
+    expect(games).toMatchObject([{ opponent: 'B' }]);
+  });
 });

@@ -295,3 +295,22 @@ test.each([
     looks,
   );
 });
+
+test.each([
+  [
+    'a run that a spreadsheet shortened to 8.3',
+    ['2 km run (min:sec)', 'Maya,2027-01-03,8.3'],
+    { value: 510 },
+  ],
+  [
+    'a row of units under the header',
+    ['Squat', ',,(lb)', 'Maya,2027-01-03,180'],
+    { type: { unit: 'lb' }, value: 180 },
+  ],
+  ['full-width digits', ['Squat (kg)', 'Maya,２０２７／１／３,８２．５'], { value: 82.5 }],
+  ['a distance as the header', ['15m', 'Maya,2027-01-03,2.4'], { type: { name: '15m', unit: '' } }],
+])('a sheet with %s is read', async (_description, [header, ...rows], best) => {
+  await importLines(services, [`Player,Date,${header}`, ...rows], { kind: 'assessments' });
+
+  expect(await listBests()).toMatchObject([best]);
+});

@@ -1,4 +1,4 @@
-import { importIntoSport, planLines } from '../../builders/importBuilders';
+import { importIntoSport, importLines, planLines } from '../../builders/importBuilders';
 import { createLeague } from '../../builders/leagueBuilders';
 import { createTestServices } from '../../support/createTestServices';
 
@@ -142,4 +142,106 @@ test('an implausible value gets a second look', async () => {
   const { secondLooks } = await planPlayerLines('cricket', 'Runs', ['Maya,450']);
 
   expect(secondLooks).toMatchObject([{ name: 'Maya, Runs', value: 450, suggestedValue: 45 }]);
+});
+
+test.each([
+  [
+    'cricket',
+    'Overs,Runs,Wickets,4s,6s',
+    '4,20,1,2,1',
+    { ballsBowled: 24, runsConceded: 20, wickets: 1 },
+  ],
+  ['cricket', 'Wickets,Runs,Overs', '1,20,4', { ballsBowled: 24, runsConceded: 20, wickets: 1 }],
+  ['cricket', 'Runs,Wickets,4s', '20,1,2', { runs: 20, wickets: 1, fours: 2 }],
+  [
+    'cricket',
+    'O,R,W,R,B,4s',
+    '4,20,1,9,7,2',
+    { ballsBowled: 24, runsConceded: 20, wickets: 1, runs: 9, ballsFaced: 7, fours: 2 },
+  ],
+  [
+    'softball',
+    'IP,Hits,Runs,Strikeouts',
+    '3,4,2,5',
+    { outsPitched: 9, hitsAllowed: 4, battersStruckOut: 5 },
+  ],
+  ['softball', 'H,K,HR', '2,1,1', { hits: 2, strikeouts: 1, homeRuns: 1 }],
+])('the %s columns %s take the role of their neighbours', async (sportKey, header, cells, line) => {
+  expect(await importPlayerLines(sportKey, header, [`Maya,${cells}`])).toEqual({ Maya: line });
+});
+
+test.each([
+  ['How out', 'c Lee b Roy', 1],
+  ['How out', 'not out', 0],
+  ['Dismissal', 'Run Out', 1],
+  ['Dismissal', 'Retired', 0],
+  ['Dismissal', 'Retired out', 1],
+  ['Out', 'Y', 1],
+  ['Not out', 'Y', 0],
+  ['NO', '0', 1],
+])('under %s, %j is %i times out', async (header, text, timesOut) => {
+  const lines = await importPlayerLines('cricket', `Runs,${header}`, [`Maya,12,${text}`]);
+
+  expect(lines.Maya).toEqual({ runs: 12, timesOut });
+});
+
+test('a scorecard’s extras are not a player', async () => {
+  const lines = await importPlayerLines('cricket', 'Runs', ['Maya,12', 'Extras,5']);
+
+  expect(Object.keys(lines)).toEqual(['Maya']);
+});
+
+test('a box score of both teams gives only the user’s players', async () => {
+  const lines = [
+    'Date,Home Team,Away Team,Score,Team,Player,Kills',
+    '2027-01-03,Oakfield,Otters,1-3,Oakfield,Zed,7',
+    ',,,,Otters,Maya,5',
+    ',,,,,Theo,2',
+  ];
+
+  const [game] = await importIntoSport('volleyball', lines, { answers: { team: 'otters' } });
+
+  expect(game.lines).toEqual({ Maya: { kills: 5 }, Theo: { kills: 2 } });
+});
+
+test('a mistyped score on one line is a bad row, not another game', async () => {
+  const lines = [
+    'Date,Opponent,Us,Them,Player',
+    ...['3,1,Maya', '3,1,Theo', '3,2,Sam'].map(cells => `2027-01-03,A,${cells}`),
+  ];
+
+  await expect(importIntoSport('soccer', lines)).rejects.toThrow('Row 2 has this game as 3–1');
+});
+
+test('PF and PA before the Player column are the score', async () => {
+  const lines = ['Date,Opponent,PF,PA,Player,PTS', '2027-01-03,A,40,32,Maya,12'];
+
+  const [game] = await importIntoSport('basketball', lines);
+
+  expect([game.ourScore, game.theirScore, game.lines]).toEqual([40, 32, { Maya: { points: 12 } }]);
+});
+
+test('the time beside the date is not a race time', async () => {
+  const lines = ['Date,Time,Opponent,Result,Player', '2027-01-03,14:30,A,W,Maya'];
+
+  const [game] = await importIntoSport('rowing', lines);
+
+  expect(game.lines).toEqual({ Maya: {} });
+});
+
+test('a column of words is no stat because one of them starts with a digit', async () => {
+  const stages = ['Heat', 'Pool', 'Repechage', 'Final', '2nd final'];
+  const rows = stages.map((stage, index) => `Player ${index},1,${stage}`);
+
+  expect((await planPlayerLines('soccer', 'Goals,Stage', rows)).newStats).toEqual([]);
+});
+
+test('the review says that a player marked absent stays in a stored game', async () => {
+  const services = await createTestServices();
+  const { id: leagueId } = await createLeague(services, { sportKey: 'soccer' });
+  await importLines(services, buildLines('Played', ['Maya,Y']), { leagueId });
+
+  const plan = await planLines(services, buildLines('Played', ['Maya,N']), { leagueId });
+
+  expect(plan.skippedRows[0].reason).toMatch('stays in the saved game');
 });

@@ -1,5 +1,12 @@
 import { FILE_KINDS } from '../fileKinds';
-import { ATTENDANCE, chooseColumnTarget, CREATE, IGNORE, RESULTS } from '../planning/choices';
+import {
+  ATTENDANCE,
+  chooseColumnTarget,
+  CREATE,
+  IGNORE,
+  LINEUP,
+  RESULTS,
+} from '../planning/choices';
 import { listFields } from '../planning/matchColumns';
 import { formatSamples } from '../planning/planSummary';
 import { MatchSheet } from './MatchSheet';
@@ -9,6 +16,7 @@ const EXTRA_OPTIONS = {
   games: [
     { value: CREATE, title: 'New stat' },
     { value: ATTENDANCE, title: 'A player’s games', detail: 'The column’s name is the player' },
+    { value: LINEUP, title: 'One of the line-up', detail: 'Each cell is a player’s name' },
   ],
   assessments: [
     { value: RESULTS, title: 'Results', detail: 'The column’s name is the assessment' },

@@ -7,6 +7,9 @@ export const RESULTS = 'results';
 /** The target of a column that marks the games of the player whom its header names. */
 export const ATTENDANCE = 'attendance';
 
+/** The target of each of several columns that hold one attendee's name: Player 1, Player 2. */
+export const LINEUP = 'lineup';
+
 /** The target of a column, or of an unusual value, that is not imported. */
 export const IGNORE = 'ignore';
 
@@ -16,7 +19,7 @@ export const FIX = 'fix';
 
 /** What the user has decided; anything absent is detected. */
 export const NO_CHOICES = {
-  /** Column index to a field name, a stat id, CREATE, RESULTS, ATTENDANCE or IGNORE. */
+  /** Column index to a field name, a stat id, CREATE, RESULTS, ATTENDANCE, LINEUP or IGNORE. */
   columns: {},
   /** Player match key to a player id, CREATE, or the key of another player match. */
   players: {},
@@ -38,7 +41,7 @@ export function addChoices(choices, mapName, entries) {
 
 /** Tells whether at most one column can have `target`, which is then a field or a stat. */
 export function isExclusiveTarget(target) {
-  return ![CREATE, RESULTS, ATTENDANCE, IGNORE].includes(target);
+  return ![CREATE, RESULTS, ATTENDANCE, LINEUP, IGNORE].includes(target);
 }
 
 /** Returns `choices` with the column at `index` as the only one that has the field or stat. */

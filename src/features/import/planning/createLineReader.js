@@ -1,28 +1,38 @@
+import { indexById } from '../../../utils/collections';
 import { roundValue } from '../../../utils/numberParsing';
+import { isSameName } from '../../../utils/text';
 import { assertWithinLimit } from '../limits';
 import { getCellText, memoizeByText } from '../reading/createRowReader';
 import { createNameListParser, isAbsenceText, parseMarkCell } from '../reading/listCells';
-import { parseValueCell } from '../reading/valueCells';
-import { ATTENDANCE } from './choices';
-import { findAttemptStatId, findStatByLocalKey, getLocalKey } from './statHeaders';
+import { isBlankNumber } from '../reading/numberCells';
+import { convertDismissalText, parseValueCell } from '../reading/valueCells';
+import { ATTENDANCE, LINEUP } from './choices';
+import { findAttemptStatId, findStatByLocalKey, getLocalKey, isNotOutColumn } from './statHeaders';
 
 const MADE_AND_ATTEMPTED_PATTERN = /^(\d+) ?[-–/] ?(\d+)$/;
 const CLOCK_PATTERN = /^(\d+):([0-5]\d)(:00)?$/;
 const DASH_PATTERN = /^[-–—]+$/;
 
+const STORED_ABSENCE_REASON = 'Absent here, but stays in the saved game until you edit it';
+
 export const PLAYED = 'played';
-export const ABSENT = 'absent';
+const ABSENT = 'absent';
 
 /** Returns a function from a cell of a stat's `column` to `{value}`, its `[statId, value]` pairs. */
-function createStatCellParser(column, { table, rows, league, normalizeNumber }) {
+function createStatCellParser(column, { table, rows, league, statColumns, normalizeNumber }) {
   const { stat, header } = column;
   const attemptStatId = findAttemptStatId(league, stat.id);
-  // Where a column marks some scores as not out, 45*, the others were out.
+  // Where a sheet marks some scores as not out, 45*, the others were out.
   const timesOutStat = getLocalKey(stat.key) === 'runs' && findStatByLocalKey(league, 'timesOut');
-  const hasNotOuts = timesOutStat && rows.some(row => getCellText(row, column).endsWith('*'));
+  const hasNotOuts =
+    timesOutStat &&
+    (statColumns.some(other => other.stat === timesOutStat && isNotOutColumn(other)) ||
+      rows.some(row => getCellText(row, column).endsWith('*')));
   const isMinuteCount = getLocalKey(stat.key) === 'minutes' && stat.valueType !== 'duration';
+  const isDismissal = getLocalKey(stat.key) === 'timesOut';
 
-  return memoizeByText(text => {
+  return memoizeByText(cellText => {
+    const text = isDismissal ? convertDismissalText(cellText, isNotOutColumn(column)) : cellText;
     const [, made, attempted] = (attemptStatId && MADE_AND_ATTEMPTED_PATTERN.exec(text)) || [];
     if (made) {
       return {
@@ -72,9 +82,11 @@ function askAboutEmptyLines(hasDashes, ask) {
 export function createLineReader(games, { statColumns, playerReader, normalizeNumber }, input) {
   const { table, columns, context, reader, ask } = input;
   const rows = games.flatMap(game => game.rows);
-  const parserOptions = { table, rows, league: context.league, normalizeNumber };
+  const parserOptions = { table, rows, league: context.league, statColumns, normalizeNumber };
   const cellParsers = statColumns.map(column => createStatCellParser(column, parserOptions));
   const attendanceColumns = columns.filter(column => column.target === ATTENDANCE);
+  const playerById = indexById(context.players);
+  const lineupColumns = columns.filter(column => column.target === LINEUP);
   const parseNames = createNameListParser(
     games.map(game => reader.getText(game, 'attendees')),
     table.isExport,
@@ -121,6 +133,12 @@ export function createLineReader(games, { statColumns, playerReader, normalizeNu
     return isEmpty && askAboutEmptyLines(texts.length > 0, ask);
   }
 
+  function isStoredAttendee(row, { storedGame }) {
+    const name = `${reader.getText(row, 'player')} ${reader.getText(row, 'lastName')}`;
+    const attendeeIds = [...(storedGame?.versions[0].lines.keys() ?? [])];
+    return attendeeIds.some(id => isSameName(playerById.get(id).name, name));
+  }
+
   function readLine(row, game) {
     const values = readValues(row);
     const hasValues = Object.keys(values).length > 0;
@@ -128,7 +146,7 @@ export function createLineReader(games, { statColumns, playerReader, normalizeNu
       return [];
     }
     if ((game.fields.isForfeit && !hasValues) || isAbsent(row, values)) {
-      reader.skipRows([row], 'Didn’t play');
+      reader.skipRows([row], isStoredAttendee(row, game) ? STORED_ABSENCE_REASON : 'Didn’t play');
       return [];
     }
     const reference = playerReader.readPlayer(row);
@@ -149,13 +167,15 @@ export function createLineReader(games, { statColumns, playerReader, normalizeNu
     if (game.fields.isForfeit) {
       return [];
     }
+    const readName = (column, name) =>
+      reader.readCell(game, column, () => playerReader.parseAttendees([name])) ?? [];
     const tickedPlayers = attendanceColumns
       .filter(column => reader.readCell(game, column, parseMarkCell))
-      .flatMap(
-        column =>
-          reader.readCell(game, column, () => playerReader.parseAttendees([column.header])) ?? [],
-      );
-    const members = [...readNames(game, 'attendees'), ...tickedPlayers];
+      .flatMap(column => readName(column, column.header));
+    const lineupPlayers = lineupColumns
+      .filter(column => !isBlankNumber(getCellText(game, column)))
+      .flatMap(column => readName(column, getCellText(game, column)));
+    const members = [...readNames(game, 'attendees'), ...tickedPlayers, ...lineupPlayers];
     const guests = readNames(game, 'guests').map(guest => Object.assign(guest, { isGuest: true }));
     const references = [...members, ...guests.filter(guest => !members.includes(guest))];
     return references.map(reference => ({ row: game, reference, values: {} }));

@@ -1,10 +1,13 @@
-import { groupBy } from '../../../utils/collections';
-import { formatCount, normalizeName } from '../../../utils/text';
 import { readResult } from '../../games/gameSchema';
+import { hasOnlySides } from '../reading/columnSamples';
+import { getCellText } from '../reading/createRowReader';
 import { parseMarkCell } from '../reading/listCells';
 import {
   BY_RESULT,
+  convertCricketScore,
+  convertGaelicScore,
   detectScoreOrder,
+  isForfeitText,
   mentionsForfeit,
   mergeOutcomes,
   orderScores,
@@ -12,6 +15,7 @@ import {
   parseOutcomeCell,
   THEIRS_FIRST,
 } from '../reading/scoreCells';
+import { IGNORE } from './choices';
 import { listFields } from './matchColumns';
 
 const CELL_ERRORS = {
@@ -19,25 +23,13 @@ const CELL_ERRORS = {
   result: 'Enter W, L or D',
 };
 
-/** Returns the normalized name of the user's team among the home and away teams of `rows`. */
-export function askTeam(rows, { context, reader, ask }) {
-  const names = rows.flatMap(row =>
-    ['homeTeam', 'awayTeam'].map(field => reader.getText(row, field)),
-  );
-  const teams = [...groupBy(names.filter(Boolean), normalizeName)].sort(
-    (left, right) => right[1].length - left[1].length,
-  );
-  const teamKey = normalizeName(context.league.teamName || context.league.name);
-  return ask({
-    key: 'team',
-    text: 'Which team is yours?',
-    options: teams.map(([value, spellings]) => ({
-      value,
-      title: spellings[0],
-      detail: formatCount(spellings.length, 'game'),
-    })),
-    defaultValue: teams.some(([value]) => value === teamKey) ? teamKey : null,
-  });
+const ORDER_BY_SIDE = { h: OURS_FIRST, a: THEIRS_FIRST };
+
+/** Returns the texts that can say what became of a game: its notes, and a column such as Status. */
+export function listRemarks(row, columns) {
+  return columns
+    .filter(({ target }) => target === 'notes' || target === IGNORE)
+    .map(column => getCellText(row, column));
 }
 
 function askScoreOrder(rows, { reader, ask }) {
@@ -65,7 +57,7 @@ function askScoreOrder(rows, { reader, ask }) {
         {
           value: BY_RESULT,
           title: 'The home team’s, or the winner’s',
-          detail: 'Each row needs a W or an L',
+          detail: 'Each row needs a W or an L, or Home or Away',
         },
       ],
     })
@@ -78,7 +70,10 @@ function askScoreOrder(rows, { reader, ask }) {
  * a row with home and away teams. A column for each score takes precedence over a pair, "3-1".
  */
 export function createOutcomeReader(rows, input) {
-  const { table, context, reader } = input;
+  const { table, columns, context, reader } = input;
+  const { hasTwoPartScore, scoreUnit } = context.league.sport;
+  const convertScore = scoreUnit === 'runs' ? convertCricketScore : convertGaelicScore;
+  const sideColumn = columns.find(hasOnlySides);
   const hasPairs = listFields(context).includes('score');
   const fileOrder = hasPairs && !reader.hasField('homeTeam') ? askScoreOrder(rows, input) : null;
 
@@ -89,12 +84,23 @@ export function createOutcomeReader(rows, input) {
     });
   }
 
-  /** A note on a player's line, or in an export, describes a game that was played. */
-  function readForfeitNote(row) {
+  /**
+   * A note on a player's line, or in an export, describes a game that was played. So does a sentence
+   * beside `scores` by both sides, whatever it mentions.
+   */
+  function readForfeitNote(row, scores) {
+    if (table.isExport || reader.getText(row, 'player') !== '') {
+      return '';
+    }
     const notes = reader.getText(row, 'notes');
-    return !table.isExport && reader.getText(row, 'player') === '' && mentionsForfeit(notes)
-      ? notes
-      : '';
+    const isMentioned = mentionsForfeit(notes) && !scores.every(Number);
+    return isMentioned ? notes : (listRemarks(row, columns).find(isForfeitText) ?? '');
+  }
+
+  /** Where the order varies, a win or a loss shows it, and otherwise the home team's is first. */
+  function orderPair(row, outcome, scoreOrder) {
+    const side = getCellText(row, sideColumn).charAt(0).toLowerCase();
+    return orderScores(outcome, scoreOrder) ?? orderScores(outcome, ORDER_BY_SIDE[side]);
   }
 
   return function readOutcome(row, homeOrder, normalizeNumber) {
@@ -111,7 +117,9 @@ export function createOutcomeReader(rows, input) {
 
     const scoreOrder = homeOrder ?? fileOrder ?? BY_RESULT;
     const readColumns = (...fields) => {
-      const texts = fields.map(field => normalizeNumber(reader.getText(row, field)));
+      const texts = fields
+        .map(field => reader.getText(row, field))
+        .map(text => normalizeNumber(hasTwoPartScore ? convertScore(text) : text));
       return texts.some(Boolean) ? texts : null;
     };
     const sideFields =
@@ -119,9 +127,9 @@ export function createOutcomeReader(rows, input) {
     const scores =
       readColumns('ourScore', 'theirScore') ??
       (homeOrder && readColumns(...sideFields)) ??
-      (hasPairs && pair ? orderScores({ result, pair }, scoreOrder) : ['', '']);
+      (hasPairs && pair ? orderPair(row, { result, pair }, scoreOrder) : ['', '']);
     const shootoutScores = shootout
-      ? (orderScores(shootout, BY_RESULT) ?? orderScores(shootout, scoreOrder))
+      ? (orderScores(shootout, BY_RESULT) ?? orderPair(row, shootout, scoreOrder))
       : (readColumns('ourShootoutScore', 'theirShootoutScore') ?? ['', '']);
     if (!scores || !shootoutScores) {
       reader.reportField(
@@ -135,7 +143,7 @@ export function createOutcomeReader(rows, input) {
       ...scores,
       ...shootoutScores,
     ].map(String);
-    const forfeitNote = readForfeitNote(row);
+    const forfeitNote = readForfeitNote(row, scores);
     const outcome = {
       result: result || (parseOutcomeCell(forfeitNote)?.result ?? ''),
       ourScore,

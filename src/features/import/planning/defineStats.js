@@ -49,10 +49,7 @@ export async function defineStats(input) {
   const storedStats = input.context.league.stats;
   const stats = [...storedStats];
   const statColumns = [];
-  assertWithinLimit(
-    'new stats or assessments',
-    input.columns.filter(({ target }) => target === CREATE).length,
-  );
+  assertWithinLimit('new stats', input.columns.filter(({ target }) => target === CREATE).length);
   for (const column of input.columns.filter(isStatColumn)) {
     if (column.target === CREATE) {
       await input.clock.yieldToEventLoop();

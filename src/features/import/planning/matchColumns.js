@@ -11,25 +11,34 @@ import {
   listSamples,
 } from '../reading/columnSamples';
 import { OUTCOME_CELL_FIELDS } from '../reading/prepareRows';
-import { ATTENDANCE, CREATE, IGNORE, isExclusiveTarget, RESULTS } from './choices';
+import { ATTENDANCE, CREATE, IGNORE, isExclusiveTarget, LINEUP, RESULTS } from './choices';
 import { isTrialHeader } from './matchTypes';
 import {
+  findStatByLocalKey,
   isComputedColumn,
+  isNotOutColumn,
   isRoleDependent,
   listAbbreviatedStats,
-  listRoleTargets,
+  matchRoleColumns,
 } from './statHeaders';
 
 const SCORE_FIELDS = ['ourScore', 'theirScore', 'score', 'homeScore', 'awayScore'];
 const GAME_FLAG_PATTERN =
   /^(|home|away|ha|ot|overtime|playoffs?|cup|friendly|paid|[wldt]|wins?|won|loss(es)?|lost|draws?|ties?|cleansheet|points|pts)$/;
+// A field's name in a program, a question, or a word about the game is nobody's name.
+const FLAG_HEADER_PATTERN =
+  /^\p{Ll}+\p{Lu}|\?$|^(is|has)[ _]|\b([Gg]ame|[Mm]atch|[Cc]ancell?ed|[Pp]ostponed|[Ff]irst)\b/u;
+const LINEUP_HEADER_PATTERN = /^(player|name|sub)#?\d+(name)?$/;
 const MIN_NUMERIC_MARK_COLUMN_COUNT = 5;
 const TRIAL_SUMMARY_PATTERN = /\b(avg|average|best)\b/i;
 
 // Each maps two fields to patterns of normalized headers, which name them only together.
 const HEADER_PAIRS = [
-  { homeTeam: /^home$/, awayTeam: /^(away|visitors?)$/ },
-  { homeScore: /^home(goals|points|runs)$/, awayScore: /^away(goals|points|runs)$/ },
+  { homeTeam: /^(home|team[a1])$/, awayTeam: /^(away|visitors?|team[b2])$/ },
+  {
+    homeScore: /^(home(goals|points|pts|runs|sets)|(team)?[a1]score|score[a1])$/,
+    awayScore: /^(away(goals|points|pts|runs|sets)|(team)?[b2]score|score[b2])$/,
+  },
   {
     ourScore: /^([gr]f|(goals|points|runs|sets)?for)$/,
     theirScore: /^([gr]a|(goals|points|runs|sets)?against)$/,
@@ -40,7 +49,7 @@ const HEADER_PAIRS = [
   },
 ];
 
-// Beside a Player column, one of these alone is a player's stat instead.
+// After a Player column, these are the player's stats instead: fouls, assists.
 const TEAM_SCORE_PATTERNS = {
   ourScore: /^([gp]?f|(goals|points|runs)?for)$/,
   theirScore: /^([gp]?a|(goals|points|runs)?against)$/,
@@ -48,6 +57,7 @@ const TEAM_SCORE_PATTERNS = {
 
 /** What a column must hold to be the field that its header suggests: "Players" can be a count. */
 const CONTENT_CHECKS = {
+  team: column => !hasOnlyNumbers(column),
   attendees: (column, hasPlayers) => !hasPlayers && !hasOnlyNumbers(column),
   guests: (column, hasPlayers) => !hasPlayers && !hasOnlyNumbers(column),
   positions: (column, hasPlayers) =>
@@ -87,7 +97,8 @@ function listPairedFields(column, columns) {
 }
 
 /** Returns the functions that propose targets for a column, the most certain one first. */
-function listMatchRules(context, columns, { hasPlayers, isExport }) {
+function listMatchRules(context, columns, { playerIndex, isExport }) {
+  const hasPlayers = playerIndex !== -1;
   const { kind, league, importAliases } = context;
   const { headers, synonyms } = FILE_KINDS[kind];
   // A league's own stat may have the name of a built-in one that it does not use.
@@ -119,19 +130,35 @@ function listMatchRules(context, columns, { hasPlayers, isExport }) {
       matchFormerStatName,
     ];
   }
+  const roleTargetByIndex = stats.length > 0 ? matchRoleColumns(columns, league) : new Map();
+  const gameColumns = hasPlayers ? columns.slice(0, playerIndex) : columns;
+  const hasTeamScores = Object.values(TEAM_SCORE_PATTERNS).every(pattern =>
+    gameColumns.some(({ key }) => pattern.test(key)),
+  );
+  const matchTeamScore = matchFields(
+    (field, column) => gameColumns.includes(column) && TEAM_SCORE_PATTERNS[field]?.test(column.key),
+  );
+  const isStartTime = ({ key, index }) =>
+    kind === 'games' && key === 'time' && gameColumns[index - 1]?.target === 'date';
   return [
     column => listAliasTargets(column, getColumnScope(context)),
     column => listPairedFields(column, columns),
     matchUsualHeader,
+    column => (hasPlayers && hasTeamScores ? matchTeamScore(column) : []),
+    column => (isStartTime(column) && column.index < playerIndex ? [IGNORE] : []),
     column => (isRoleDependent(column.header) ? [] : matchStatName(column)),
-    column => (stats.length > 0 ? listRoleTargets(column, columns, league) : []),
+    column => [roleTargetByIndex.get(column.index)],
     matchStatName,
     matchFormerStatName,
     matchFields((field, { header }) => listNamedFields(header).includes(field)),
     column =>
       stats.length > 0 ? listAbbreviatedStats(column.header, league).map(stat => stat.id) : [],
+    column =>
+      stats.length > 0 && isNotOutColumn(column)
+        ? [findStatByLocalKey(league, 'timesOut')?.id]
+        : [],
     matchFields((field, { key }) => synonyms[field]?.map(normalizeHeader).includes(key)),
-    matchFields((field, { key }) => !hasPlayers && TEAM_SCORE_PATTERNS[field]?.test(key)),
+    column => (hasPlayers ? [] : matchTeamScore(column)),
   ];
 }
 
@@ -160,9 +187,13 @@ function proposeTarget(column, columns, { kind, league }) {
     const isComputed = isComputedColumn(column, league, targets);
     return { target: isMeasuredColumn(column) && !isComputed ? CREATE : IGNORE, isComputed };
   }
+  if (LINEUP_HEADER_PATTERN.test(column.key) && !hasNumbers(column)) {
+    return { target: LINEUP };
+  }
   const isPlayerColumn = other =>
     [undefined, ATTENDANCE].includes(other.target) &&
     !GAME_FLAG_PATTERN.test(other.key) &&
+    !FLAG_HEADER_PATTERN.test(other.header) &&
     hasOnlyMarks(other);
   // One column of ticks, or a few of 0 and 1, are more often facts about the game than a team.
   const playerColumns = columns.filter(isPlayerColumn);
@@ -215,7 +246,7 @@ export function matchColumns(table, context, chosenTargets) {
     context.importAliases.some(
       ({ name, target }) => target === 'player' && normalizeHeader(name) === key,
     );
-  const hasPlayers = columns.some(column =>
+  const playerIndex = columns.findIndex(column =>
     column.target
       ? column.target === 'player'
       : listNamedFields(column.header).includes('player') || isPlayerAlias(column),
@@ -228,7 +259,7 @@ export function matchColumns(table, context, chosenTargets) {
     !isExclusiveTarget(target) ||
     (offeredTargets.includes(target) && !columns.some(column => column.target === target));
 
-  for (const listTargets of listMatchRules(context, columns, { ...table, hasPlayers })) {
+  for (const listTargets of listMatchRules(context, columns, { ...table, playerIndex })) {
     for (const column of columns.filter(({ header, target }) => header && !target)) {
       column.target = listTargets(column).find(isAvailable);
     }
@@ -237,7 +268,7 @@ export function matchColumns(table, context, chosenTargets) {
     Object.assign(column, proposeTarget(column, columns, context));
   }
   return columns.map(column =>
-    hasPlayers && !chosenTargets[column.index] && isIncompleteOutcome(column, columns)
+    playerIndex !== -1 && !chosenTargets[column.index] && isIncompleteOutcome(column, columns)
       ? { ...column, target: IGNORE }
       : column,
   );

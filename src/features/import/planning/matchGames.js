@@ -59,6 +59,24 @@ function reportMisspelledOpponents(games, reader) {
   }
 }
 
+/** The games of a doubleheader share players. Lines that share none have a mistyped score. */
+function reportConflictingScores(games, reader) {
+  const listNames = game => game.rows.map(row => normalizeName(reader.getText(row, 'player')));
+  const getKey = ({ fields }) => `${fields.date} ${normalizeName(fields.opponent)}`;
+  for (const fixtureGames of groupBy(games, getKey).values()) {
+    const [mainGame, ...otherGames] = fixtureGames.sort(
+      (left, right) => right.rows.length - left.rows.length,
+    );
+    const mainNames = otherGames.length > 0 ? listNames(mainGame) : [];
+    for (const game of otherGames.filter(
+      other => !listNames(other).some(name => mainNames.includes(name)),
+    )) {
+      const message = `Row ${mainGame.number} has this game as ${formatOutcome(mainGame.fields)}. Use one result, or give each game a Game ID`;
+      reader.reportField(game, 'ourScore', message);
+    }
+  }
+}
+
 function explainMissingGame({ gameId, fields }, index) {
   const [sameDayGame] = index.listByDate(fields.date);
   if (sameDayGame && fields.opponent !== '') {
@@ -97,10 +115,11 @@ export async function matchGames(fileGames, storedGames, { context, reader, ask,
   const games = joinRepeatedGames(fileGames, reader).sort(
     (left, right) => left.number - right.number,
   );
-  reportMisspelledOpponents(
-    games.filter(game => game.gameId === '' && game.fields.result !== ''),
-    reader,
-  );
+  const unnumberedGames = games.filter(game => game.gameId === '' && game.fields.result !== '');
+  reportMisspelledOpponents(unnumberedGames, reader);
+  if (reader.hasField('player')) {
+    reportConflictingScores(unnumberedGames, reader);
+  }
   const gameByStoredGame = new Map();
   const isTaken = storedGame => gameByStoredGame.has(storedGame);
   const listCandidates = ({ gameId, fields }) =>

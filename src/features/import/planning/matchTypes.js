@@ -21,6 +21,7 @@ const NAME_SYNONYMS = new Map([
   ['milerun', '1milerun'],
   ['pressups', 'pushups'],
   ['standinglongjump', 'broadjump'],
+  ['vert', 'verticaljump'],
   ['weight', 'bodyweight'],
 ]);
 
@@ -37,8 +38,10 @@ export function parseTypeHeader(header) {
   const { text, unit } = hasUnit
     ? { text: `${start.trim()} ${end.trim()}`, unit: bracketText }
     : splitUnit(header.replace(/[()[\]]/g, ''));
-  const name = text.trim();
-  return { name, unit, trialName: name.replace(TRIAL_PATTERN, '') };
+  // In "10m" the unit is that of the course, not of its results.
+  const isDistance = !hasUnit && /^[\d.,\s]+$/.test(text);
+  const name = isDistance ? header : text.trim();
+  return { name, unit: isDistance ? '' : unit, trialName: name.replace(TRIAL_PATTERN, '') };
 }
 
 export function isTrialHeader(header) {
@@ -114,18 +117,21 @@ function defineType(spellings, { id, definitionKey, definition }) {
 /**
  * Matches `spellings` (see readResults) with stored types, by name and unit, and gives each its
  * `type`. Each of `matches` has a `target` (a type id, CREATE, or null until the user decides) and
- * a `type`, which is provisional in the last case.
+ * a `type`, which is provisional in the last case. `findRenamedType(spelling)` may return the id of
+ * the type that an unknown name stands for.
  */
-export function matchTypes(spellings, context, choices) {
+export function matchTypes(spellings, { context, choices, findRenamedType }) {
   const spellingsByKey = groupBy(spellings, spelling => {
     // Stored types that differ only in the unit's spelling stay apart.
     const target = detectTarget(spelling, context);
     return `type ${typeof target === 'number' ? target : `${getLooseName(spelling.name)}\n${normalizeUnit(spelling.unit)}`}`;
   });
+  assertWithinLimit('assessments', spellingsByKey.size);
   const matches = [...spellingsByKey].map(([key, ownSpellings], index) => {
     const [{ name, unit }] = ownSpellings;
     const detectedTarget = detectTarget({ name, unit }, context);
-    const target = choices.types[key] ?? detectedTarget;
+    const renamedTypeId = detectedTarget === CREATE && findRenamedType(ownSpellings[0]);
+    const target = choices.types[key] ?? (renamedTypeId || detectedTarget);
     const type =
       context.types.find(({ id }) => id === target) ??
       defineType(ownSpellings, {
@@ -140,6 +146,5 @@ export function matchTypes(spellings, context, choices) {
     return { key, name, unit, target, type, spellings: ownSpellings, canCreate };
   });
   const newTypes = matches.filter(({ target }) => target === CREATE).map(({ type }) => type);
-  assertWithinLimit('new stats or assessments', newTypes.length);
   return { matches, newTypes };
 }

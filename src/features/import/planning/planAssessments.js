@@ -9,11 +9,11 @@ import { parseValueCell } from '../reading/valueCells';
 import { askAboutOlderFile, CREATE, resolveSecondLook } from './choices';
 import { createPlayerReader } from './createPlayerReader';
 import { matchPlayers } from './matchPlayers';
-import { matchTypes } from './matchTypes';
+import { listCompatibleTypes, matchTypes } from './matchTypes';
 import { readResults } from './readResults';
 
-export const CORRECTION = 'correction';
-export const ATTEMPT = 'attempt';
+const CORRECTION = 'correction';
+const ATTEMPT = 'attempt';
 
 function checkType({ target, type, spellings }, allTypes, reader) {
   const reportRows = (spelling, field, message) =>
@@ -37,6 +37,30 @@ function checkType({ target, type, spellings }, allTypes, reader) {
       'There is already such an assessment in seconds. Enter s as its unit',
     );
   }
+}
+
+function listStoredResults(player, context) {
+  return JSON.parse(context.resultJsonByPlayerId[player.id] ?? '[]');
+}
+
+/**
+ * Returns the id of the stored type, unnamed in an export, that has the first result of `spelling`
+ * in the same batch. Format 1 kept no former names, so only the results show such a rename.
+ */
+function findTypeOfResults(spelling, { spellings, players, normalizeNumber }, { context, reader }) {
+  const { row, reference, valueText } = spelling.firstResult;
+  const isUnnamed = typeId =>
+    listCompatibleTypes(spelling.unit, context.types).some(
+      type =>
+        type.id === typeId &&
+        !spellings.some(other => getTypeIdentity(other) === getTypeIdentity(type)),
+    );
+  return listStoredResults(players.getPlayer(reference), context).find(
+    ({ batchId, value, typeId }) =>
+      batchId === reader.getText(row, 'batchId') &&
+      value === Number(normalizeNumber(valueText)) &&
+      isUnnamed(typeId),
+  )?.typeId;
 }
 
 function appendToGroup(groups, key, item) {
@@ -166,9 +190,16 @@ export async function planAssessments(rows, input) {
   if (!file) {
     return {};
   }
-  const { matches: typeMatches, newTypes } = matchTypes(file.spellings, context, choices);
-  typeMatches.forEach(match => checkType(match, [...context.types, ...newTypes], reader));
   const players = await matchPlayers(playerReader.references, input);
+  const findRenamedType = spelling =>
+    table.isExport && findTypeOfResults(spelling, { ...file, players }, input);
+  const { matches: typeMatches, newTypes } = matchTypes(file.spellings, {
+    context,
+    choices,
+    findRenamedType,
+  });
+  const allTypes = [...context.types, ...newTypes];
+  typeMatches.forEach(match => checkType(match, allTypes, reader));
 
   const entries = [];
   const entriesByPlayer = new Map();
@@ -200,7 +231,7 @@ export async function planAssessments(rows, input) {
   const visitGroups = (groups, visit) =>
     forEachRow([...groups], visit, Math.ceil(entries.length / Math.max(groups.size, 1)));
   await visitGroups(entriesByPlayer, ([player, ownEntries]) =>
-    compareWithStored(ownEntries, JSON.parse(context.resultJsonByPlayerId[player.id] ?? '[]')),
+    compareWithStored(ownEntries, listStoredResults(player, context)),
   );
   await visitGroups(entriesByDay, ([, dayEntries]) => {
     const comparisons = dayEntries.map(entry => ({

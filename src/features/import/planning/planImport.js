@@ -3,7 +3,7 @@ import { FILE_KINDS } from '../fileKinds';
 import { assertWithinLimit } from '../limits';
 import { createRowReader } from '../reading/createRowReader';
 import { createRowFiller, isSummaryRow } from '../reading/prepareRows';
-import { ATTENDANCE, createQuestionnaire, RESULTS } from './choices';
+import { ATTENDANCE, createQuestionnaire, LINEUP, RESULTS } from './choices';
 import { createPlayerReader } from './createPlayerReader';
 import { isStatColumn, matchColumns } from './matchColumns';
 import { matchPlayers } from './matchPlayers';
@@ -66,7 +66,7 @@ function findMissingColumns(kind, columns) {
       'These look like season totals. Tallyside works its figures out game by game, so each row needs the date of its game';
     return { problems: [{ message }], hasSeasonTotals: true };
   }
-  if (kind === 'games' && !['player', 'attendees', ATTENDANCE].some(hasField)) {
+  if (kind === 'games' && !['player', 'attendees', ATTENDANCE, LINEUP].some(hasField)) {
     const hasScores = [
       ['ourScore', 'theirScore'],
       ['homeScore', 'awayScore'],

@@ -1,6 +1,5 @@
 import { groupBy } from '../../../utils/collections';
 import { getToday } from '../../../utils/dates';
-import { normalizeName } from '../../../utils/text';
 import { formatScore, RESULT_LABELS } from '../../games/gameOutcome';
 import { createGameSchema, parseGameFields } from '../../games/gameSchema';
 import { assertWithinLimit } from '../limits';
@@ -8,18 +7,19 @@ import { getCellText, validateInput } from '../reading/createRowReader';
 import { parseMarkCell } from '../reading/listCells';
 import { isBlankNumber } from '../reading/numberCells';
 import { GAME_KEY_FIELDS, OUTCOME_CELL_FIELDS } from '../reading/prepareRows';
-import { isUnplayedText, mentionsForfeit, OURS_FIRST, THEIRS_FIRST } from '../reading/scoreCells';
+import { isCalledOffText, isUnplayedText, mentionsForfeit } from '../reading/scoreCells';
 import { createDateParsers, createNumberNormalizer } from './askFormats';
-import { ATTENDANCE } from './choices';
-import { askTeam, createOutcomeReader } from './createOutcomeReader';
+import { ATTENDANCE, LINEUP } from './choices';
+import { createOutcomeReader, listRemarks } from './createOutcomeReader';
 import { selectSeasonGames } from './seasons';
+import { selectTeamGames } from './selectTeamGames';
 
 // Validating a game costs about as much as reading this many rows.
 const ROWS_PER_GAME = 10;
 
 /** Returns one row for each game, which has the `rows` of its lines, or just itself. */
 async function groupRows(rows, { reader, forEachRow }) {
-  const keyFields = GAME_KEY_FIELDS.filter(reader.hasField);
+  const keyFields = [...GAME_KEY_FIELDS, 'team'].filter(reader.hasField);
   const gameByKey = new Map();
   await forEachRow(rows, row => {
     const key = reader.hasField('player')
@@ -34,32 +34,17 @@ async function groupRows(rows, { reader, forEachRow }) {
   return [...gameByKey.values()];
 }
 
-/** Returns the games of the user's team, each with its `opponent` text and its `homeOrder`. */
-function selectTeamGames(games, input) {
-  const { reader } = input;
-  if (!reader.hasField('homeTeam') || reader.hasField('opponent')) {
-    return games.map(game => ({ ...game, opponent: reader.getText(game, 'opponent') }));
-  }
-  const teamKey = askTeam(games, input);
-  return games.flatMap(game => {
-    const [home, away] = ['homeTeam', 'awayTeam'].map(field => reader.getText(game, field));
-    if (normalizeName(home) === teamKey) {
-      return { ...game, opponent: away, homeOrder: OURS_FIRST };
-    }
-    if (normalizeName(away) === teamKey) {
-      return { ...game, opponent: home, homeOrder: THEIRS_FIRST };
-    }
-    reader.skipRows(teamKey === null ? [] : game.rows, 'Other teams’ game');
-    return [];
-  });
-}
-
 /** Returns why a game is skipped: it was called off, is still to come, or has nothing in it. */
-function findSkipReason(game, { columns, reader, clock }, parseAnyDate) {
+function findSkipReason(game, { table, columns, reader, clock }, parseAnyDate) {
   const getText = field => reader.getText(game, field);
   const outcomeTexts = OUTCOME_CELL_FIELDS.map(getText).filter(text => !isBlankNumber(text));
   if (outcomeTexts.length > 0) {
-    return outcomeTexts.every(isUnplayedText) ? 'Not played' : null;
+    // A sheet that needs a number in every cell has zeros for a game that was called off.
+    const isCalledOff =
+      !table.isExport &&
+      outcomeTexts.every(text => /^[0\s:–-]+$/.test(text)) &&
+      listRemarks(game, columns).some(isCalledOffText);
+    return isCalledOff || outcomeTexts.every(isUnplayedText) ? 'Not played' : null;
   }
   if (
     mentionsForfeit(getText('notes')) ||
@@ -73,9 +58,11 @@ function findSkipReason(game, { columns, reader, clock }, parseAnyDate) {
   ) {
     return 'Not played';
   }
-  const isTicked = column =>
-    column.target === ATTENDANCE && parseMarkCell(getCellText(game, column)).value;
-  const hasLines = getText('attendees') !== '' || columns.some(isTicked) || game.rows.length > 1;
+  const hasAttendee = column =>
+    column.target === ATTENDANCE
+      ? parseMarkCell(getCellText(game, column)).value
+      : ['attendees', LINEUP].includes(column.target) && getCellText(game, column) !== '';
+  const hasLines = columns.some(hasAttendee) || game.rows.length > 1;
   return hasLines ? null : 'No result';
 }
 

@@ -78,7 +78,7 @@ function askDate(input) {
 /**
  * Returns `{results, spellings, normalizeNumber}`, or null while a question is open. A result is
  * `{row, column, reference, date, spelling, valueText}`; its value is parsed once its type is known.
- * A spelling is one way in which the file describes an assessment, with the `rows` that use it.
+ * A spelling is one way in which the file describes an assessment, with its `rows` and `firstResult`.
  */
 export async function readResults(rows, playerReader, input) {
   const { table, columns, reader, forEachRow } = input;
@@ -131,6 +131,7 @@ export async function readResults(rows, playerReader, input) {
         spelling.hasClockValue ||= cell.text.includes(':');
         spelling.samples = [...spelling.samples, cell.text].slice(0, MAX_SAMPLE_COUNT);
         results.push({ row, column, reference, date, spelling, valueText: cell.text });
+        spelling.firstResult ??= results.at(-1);
       }
     }
   });

@@ -3,7 +3,7 @@ import { formatCount, isSameName, joinDetails, normalizeName } from '../../../ut
 import { formatGameId } from '../../export/exportedIds';
 import { listNamedFields } from '../fileKinds';
 
-export const ALL_SEASONS = 'allSeasons';
+const ALL_SEASONS = 'allSeasons';
 export const LEAGUE_PER_SEASON = 'leaguePerSeason';
 
 /** Returns `{name, season}` from the League and Season texts of a row. 2026.0 is 2026. */

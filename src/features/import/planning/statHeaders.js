@@ -2,36 +2,49 @@ import { isSameName } from '../../../utils/text';
 import { getSportTemplate } from '../../sports/sportTemplates';
 import { getStoredName } from '../../sports/statRows';
 import { normalizeHeader } from '../fileKinds';
+import { hasOnlyMarks } from '../reading/columnSamples';
 import { IGNORE } from './choices';
 
 // These tables name stats and roles by their key within a sport template.
 
 const STAT_SYNONYMS = {
-  ballsBowled: ['Overs', 'Balls'],
+  ballsBowled: ['Overs'],
+  timesOut: ['How out', 'Dismissal', 'Dismissal type', 'Mode of dismissal'],
   outsPitched: ['Outs'],
   wickets: ['Wkts'],
+  strokes: ['Score', 'Gross'],
+  conversions: ['Cons', 'Conv'],
+  penaltyGoals: ['Pens'],
+  penaltyMinutes: ['PIMs'],
   minutes: ['Mins', 'MP', 'Minutes played'],
   threePointersMade: ['3PT', '3PTM', '3FG', '3FGM'],
   threePointersAttempted: ['3PTA', '3FGA'],
 };
 
-/** Headers whose meaning depends on the role of their neighbours. Null is a stat that no sport has. */
+const DEFAULT_ROLE = 'batting';
+const MAX_ABBREVIATION_LENGTH = 2;
+
+/**
+ * For each role, the headers that depend on it, by the stat that they then mean. The batting stat
+ * of the same name or code needs no entry. No sport has a stat for the `untracked` ones.
+ */
 const HEADERS_BY_ROLE = {
-  batting: { k: 'strikeouts', b: 'ballsFaced', balls: 'ballsFaced' },
-  bowling: { r: 'runsConceded', runs: 'runsConceded', b: 'ballsBowled', balls: 'ballsBowled' },
+  batting: { strikeouts: ['k'], ballsFaced: ['b', 'balls'] },
+  bowling: {
+    runsConceded: ['r', 'runs'],
+    ballsBowled: ['b', 'balls'],
+    untracked: ['4s', '6s', 'fours', 'sixes'],
+  },
   pitching: {
-    h: 'hitsAllowed',
-    bb: 'walksAllowed',
-    so: 'battersStruckOut',
-    k: 'battersStruckOut',
-    r: null,
-    hr: null,
-    hbp: null,
+    hitsAllowed: ['h', 'hits'],
+    walksAllowed: ['bb', 'walks'],
+    battersStruckOut: ['k', 'so', 'strikeouts'],
+    untracked: ['r', 'runs', '2b', '3b', 'hr', 'homeruns', 'hbp'],
   },
 };
 
 const COMPUTED_HEADER_PATTERN =
-  /%|\+ ?\/ ?[-−]|±|plus.?minus|\b(avg|average|pct|percent(age)?|per game)\b/i;
+  /%|\+ ?\/ ?[-−]|±|plus.?minus|\b(avg|average|eco|pct|percent(age)?|per game)\b/i;
 // Singles and plate appearances follow from the other batting columns.
 const IMPLYING_STAT_KEYS = new Map([
   ['1b', 'hits'],
@@ -45,6 +58,11 @@ export function getLocalKey(qualifiedKey) {
 
 export function findStatByLocalKey(league, localKey) {
   return league.stats.find(stat => getLocalKey(stat.key) === localKey);
+}
+
+/** Tells whether a scorecard's column marks the batters who were not out. NO can also be a number. */
+export function isNotOutColumn({ header, samples }) {
+  return /^(no|notouts?)$/.test(normalizeHeader(header)) && hasOnlyMarks({ samples });
 }
 
 /** Returns the id of the stat that counts the attempts at `statId`, or undefined. */
@@ -68,32 +86,63 @@ export function listAbbreviatedStats(header, league) {
   ].flatMap(isMatch => league.stats.filter(isMatch));
 }
 
+function findRoleStatKey(role, header) {
+  const entries = Object.entries(HEADERS_BY_ROLE[role] ?? {});
+  return entries.find(([, headerKeys]) => headerKeys.includes(normalizeHeader(header)))?.[0];
+}
+
 export function isRoleDependent(header) {
-  return Object.values(HEADERS_BY_ROLE).some(keys => Object.hasOwn(keys, normalizeHeader(header)));
+  return Object.keys(HEADERS_BY_ROLE).some(role => findRoleStatKey(role, header));
+}
+
+/** Returns the columns that name a role's stat. The `stat` is absent where it depends on the role. */
+function listRoleColumns(columns, league) {
+  return columns.flatMap(({ index, header }) => {
+    if (isRoleDependent(header)) {
+      return { index, header };
+    }
+    const [stat] = listAbbreviatedStats(header, league);
+    return stat?.roleKey ? { index, stat, role: getLocalKey(stat.roleKey) } : [];
+  });
 }
 
 /**
- * Returns the targets that `column` has in the role of its neighbours. A role's columns follow its
- * workload (AB, IP, Overs). Without one, an abbreviation has the role of the column beside it.
+ * Maps the index of each column whose meaning depends on a role to its stat id or IGNORE. A column
+ * has the role of the columns on both sides of it, or of the workload (AB, IP, Overs) before it
+ * until a stat repeats. Without either, an abbreviation has the role of the column beside it.
  */
-export function listRoleTargets(column, columns, league) {
-  if (!isRoleDependent(column.header)) {
-    return [];
+export function matchRoleColumns(columns, league) {
+  const roleColumns = listRoleColumns(columns, league);
+  const usedKeys = new Set(roleColumns.map(({ stat }) => getLocalKey(stat?.key)).filter(Boolean));
+  const targetByIndex = new Map();
+  let workloadRole;
+  for (const [position, column] of roleColumns.entries()) {
+    const { index, header, stat } = column;
+    if (stat) {
+      workloadRole = stat.isWorkload ? column.role : workloadRole;
+      continue;
+    }
+    const earlierRole = roleColumns.slice(0, position).findLast(other => other.stat)?.role;
+    const laterRole = roleColumns.slice(position).find(other => other.stat)?.role;
+    const enclosingRole = earlierRole === laterRole ? earlierRole : undefined;
+    if (!enclosingRole && usedKeys.has(findRoleStatKey(workloadRole, header))) {
+      workloadRole = DEFAULT_ROLE;
+    }
+    const adjacentRole = (roleColumns[position - 1] ?? roleColumns[position + 1])?.role;
+    const followsAdjacent =
+      header.length <= MAX_ABBREVIATION_LENGTH &&
+      findRoleStatKey(adjacentRole, header) !== 'untracked';
+    column.role =
+      enclosingRole || workloadRole || (followsAdjacent && adjacentRole) || DEFAULT_ROLE;
+    const key = findRoleStatKey(column.role, header);
+    if (key === 'untracked' || (usedKeys.has(key) && column.role !== DEFAULT_ROLE)) {
+      targetByIndex.set(index, IGNORE);
+    } else if (key) {
+      usedKeys.add(key);
+      targetByIndex.set(index, findStatByLocalKey(league, key)?.id);
+    }
   }
-  const listRoleStats = neighbours =>
-    neighbours
-      .map(({ header }) => listAbbreviatedStats(header, league)[0])
-      .filter(stat => stat?.roleKey);
-  const earlierColumns = columns.slice(0, column.index).reverse();
-  const isFullName = league.stats.some(stat => isSameName(stat.name, column.header));
-  const neighbour =
-    listRoleStats(earlierColumns.filter(({ header }) => !isRoleDependent(header))).find(
-      stat => stat.isWorkload,
-    ) ??
-    listRoleStats(isFullName ? [] : [...earlierColumns, ...columns.slice(column.index + 1)])[0];
-  const localKey =
-    HEADERS_BY_ROLE[getLocalKey(neighbour?.roleKey)]?.[normalizeHeader(column.header)];
-  return localKey === null ? [IGNORE] : [findStatByLocalKey(league, localKey)?.id].filter(Boolean);
+  return targetByIndex;
 }
 
 /** Tells whether a column holds a rate or a sum that the app works out from the other `targets`. */

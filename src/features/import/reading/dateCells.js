@@ -1,5 +1,6 @@
 import { isValid, parse } from 'date-fns';
 import { addCalendarDays, formatIsoDate } from '../../../utils/dates';
+import { convertFullWidthText } from './numberCells';
 
 export const DAY_FIRST = 'dayFirst';
 export const MONTH_FIRST = 'monthFirst';
@@ -32,8 +33,7 @@ const UNAMBIGUOUS_FORMATS = [
 
 /** Reduces "Sun, 10th Jan. 2027 14:00" to "10 jan 2027". The time zone never shifts the day. */
 function normalizeDateText(text) {
-  return text
-    .slice(0, MAX_DATE_LENGTH)
+  return convertFullWidthText(text.slice(0, MAX_DATE_LENGTH))
     .toLowerCase()
     .replace(/\s+/g, ' ')
     .replace(WEEKDAY_PATTERN, '')

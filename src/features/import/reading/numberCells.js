@@ -14,6 +14,11 @@ const GROUPED_PATTERNS = {
   ',': /^[1-9]\d{0,2}(\.\d{3})+(,\d+)?$/,
 };
 
+/** Replaces the full-width digits and signs of an East Asian keyboard with the ASCII ones. */
+export function convertFullWidthText(text) {
+  return text.replace(/[！-？]+/g, characters => characters.normalize('NFKC'));
+}
+
 export function isBlankNumber(text) {
   return BLANK_PATTERN.test(text);
 }
@@ -55,7 +60,8 @@ function removeGrouping(text, decimalSeparator) {
 }
 
 /** Rewrites a spreadsheet's number as the forms' parsers expect it: "1.234,5" gives "1234.5". */
-export function normalizeNumberCell(text, decimalSeparator) {
+export function normalizeNumberCell(cellText, decimalSeparator) {
+  const text = convertFullWidthText(cellText);
   const numberText = isBlankNumber(text)
     ? ''
     : removeGrouping(text, decimalSeparator).replace(',', '.');

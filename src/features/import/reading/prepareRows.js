@@ -2,7 +2,7 @@ import { GAME_FIELD_HEADERS } from '../fileKinds';
 import { getCellText } from './createRowReader';
 
 const SUMMARY_LABEL_PATTERN =
-  /^((team|season|game|grand|overall) |sub-?)?(totals?|averages?|avg|sum|team)( \(.*\))?:?$/i;
+  /^((team|season|game|grand|overall) |sub-?)?(totals?|averages?|avg|sum|team|extras|own goals?)( \(.*\))?:?$/i;
 const EXPORTED_PLAYER_ID_PATTERN = /^P\d+-[0-9a-z]+$/i;
 
 export const OUTCOME_CELL_FIELDS = [
@@ -51,7 +51,7 @@ export function createRowFiller(columns, { getText }) {
   const listColumns = fields => columns.filter(column => fields.includes(column.target));
   const keyColumns = listColumns(GAME_KEY_FIELDS);
   const gameColumns = listColumns(Object.keys(GAME_FIELD_HEADERS));
-  const dayColumns = listColumns(['date', 'league', 'season']);
+  const dayColumns = listColumns(['date', 'league', 'season', 'team']);
   let previousRow = { cells: [] };
 
   function listCarriedColumns(row) {

@@ -3,6 +3,7 @@ import { UserFacingError } from '../../../utils/UserFacingError';
 import { MAX_CSV_SIZE, unescapeFormula } from '../../export/csvLayouts';
 import { isExportLayout, listNamedFields } from '../fileKinds';
 import { assertWithinLimit } from '../limits';
+import { isUnit } from './valueCells';
 
 export const OVERSIZED_CSV_MESSAGE =
   'This file is over 20 MB. Split it into smaller files and import them one at a time.';
@@ -83,6 +84,12 @@ function parseRows(text, delimiter, { clock, onProgress }) {
   });
 }
 
+/** Returns the cells of a row of units, such as "(kg)" under Squat, or null for any other row. */
+function readUnits({ cells }) {
+  const units = cells.map(cell => cell.replace(/^\((.*)\)$/, '$1'));
+  return units.filter(Boolean).every(isUnit) ? units : null;
+}
+
 /**
  * Splits CSV or pasted text into `{delimiter, title, headers, isExport, rows: [{number, cells}]}`.
  * `number` is the row number in a spreadsheet, and `title` holds the rows above the header. Blank
@@ -111,6 +118,10 @@ export async function readTable(text, options) {
   const rows = allRows
     .slice(headerIndex + 1)
     .filter(({ cells }) => headers.some((header, index) => header !== cells[index]));
+  const units = rows.length > 0 ? readUnits(rows[0]) : null;
+  if (units) {
+    rows.shift();
+  }
   if (rows.length === 0) {
     throw new UserFacingError('There are column names, but no rows below them.');
   }
@@ -118,7 +129,9 @@ export async function readTable(text, options) {
   return {
     delimiter,
     title: titleCells.join(' '),
-    headers,
+    headers: headers.map((header, index) =>
+      units?.[index] ? `${header} (${units[index]})` : header,
+    ),
     isExport: isExportLayout(headers),
     rows,
   };

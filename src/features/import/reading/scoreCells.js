@@ -1,16 +1,25 @@
+import { convertFullWidthText } from './numberCells';
+
 export const OURS_FIRST = 'oursFirst';
 export const THEIRS_FIRST = 'theirsFirst';
 /** The order varies, as with the home team or the winner first, and each row's result decides. */
 export const BY_RESULT = 'byResult';
 
 const RESULT_PATTERNS = {
-  W: /^(w|win|won)$/i,
-  L: /^(l|loss|lost|lose)$/i,
+  W: /^(w|win|won|otw|sow)$/i,
+  L: /^(l|loss|lost|lose|otl|sol)$/i,
   D: /^(d|draw|drawn|drew|t|tie|tied)$/i,
 };
 
 const MAX_CELL_LENGTH = 60;
-const SCORE_PAIR_PATTERN = /(\d+) ?[-–—:] ?(\d+)/;
+// Half points are read, so that the editor's rule can name them as the cause.
+const SCORE_PAIR_PATTERN = /(\d+(?:\.5)?) ?[-–—:] ?(\d+(?:\.5)?)/;
+// The scores of two or more sets or periods, after the result: "2-1 (25-20, 18-25, 15-9)".
+const PERIOD_SCORES_PATTERN = /\(\d+ ?[-–—:] ?\d+([,; ]+\d+ ?[-–—:] ?\d+)+\)/;
+const WICKETS_PATTERN = /^(\d+) ?(?:[-–/]|for) ?(\d+)$/i;
+const INNINGS_END_PATTERN = / ?\(?(all out|a\.?o\.?|d|dec\.?|declared)\)?$/i;
+const MAX_WICKET_COUNT = 10;
+const POINTS_PER_GAELIC_GOAL = 3;
 const INCOMPLETE_PAIR_PATTERN = /[\d?]+ ?[-–—:] ?\?+|\?+ ?[-–—:] ?\d+/;
 // Whatever follows a drawn score and holds another pair: "(3-4 pens)", ", won 4–3 on penalties".
 const SHOOTOUT_PATTERN = /(?<=\d ?[-–—:] ?\d+\)?)[ ,]*[(,[ ][^\d]*\d+ ?[-–—:] ?\d+.*$/;
@@ -19,13 +28,39 @@ const FORFEIT_PATTERN = /(\b(by|on|via) )?\b(forfeit(ed|ure)?|walk ?-?over|w\/o|
 // In a sentence, "default" and "w/o" usually mean something else.
 const FORFEIT_NOTE_PATTERN = /\b(forfeit|walk ?-?over|by default|defaulted)|^(default|w\/o)$/i;
 const FORFEIT_CODE_PATTERN = /\b(f|ff|fft|wo)\b/i;
-// Brackets and commas, the marks for overtime and extra time, and a margin: "by 5 wickets".
-const DECORATION_PATTERN = /[(),[\]-]|\b\d?(ot|aet)\b|\bby \d+ \w+/gi;
+// Brackets and commas, the marks for overtime and other deciders, and a margin: "by 5 wickets".
+const DECORATION_PATTERN = /[(),[\]-]|\b(\d?ot|a?et|so|dls|match)\b|\bby \d+ \w+/gi;
 const UNPLAYED_PATTERN =
   /^(p( ?[-–] ?p)?|bye|tb[acd]|n\/r|vs?\.?)$|^(postponed|ppd|cancell?ed|abandoned|rain(ed)?( ?-?o(ff|ut))?|washed out|called off|no result|rescheduled)\b/i;
+const CALLED_OFF_PATTERN =
+  /^(postponed|ppd|cancell?ed|rain(ed)? ?-?o(ff|ut)|washed out|called off|no result)\.?$/i;
 
 export function isUnplayedText(text) {
   return UNPLAYED_PATTERN.test(text);
+}
+
+/** Tells whether all of `text` says that a game was called off. A longer note may mean another. */
+export function isCalledOffText(text) {
+  return CALLED_OFF_PATTERN.test(text);
+}
+
+/** Tells whether all of `text` says that a game was forfeited: "Forfeit", "Won by walkover". */
+export function isForfeitText(text) {
+  return FORFEIT_PATTERN.test(text) && parseOutcomeCell(text) !== null;
+}
+
+/** Rewrites a cricket score, "145/6" or "6/145", as its runs. Any other text is returned as it is. */
+export function convertCricketScore(text) {
+  const scoreText = text.replace(INNINGS_END_PATTERN, '');
+  const numbers = WICKETS_PATTERN.exec(scoreText)?.slice(1) ?? [];
+  const runTexts = numbers.filter(number => Number(number) > MAX_WICKET_COUNT);
+  return runTexts.length === 1 ? runTexts[0] : scoreText;
+}
+
+/** Rewrites goals and points, "2-10", as their total. Any other text is returned as it is. */
+export function convertGaelicScore(text) {
+  const [, goals, points] = /^(\d+) ?[-–] ?(\d+)$/.exec(text) ?? [];
+  return goals ? String(POINTS_PER_GAELIC_GOAL * goals + Number(points)) : text;
 }
 
 /** Tells whether a game's `notes` say that it was forfeited. */
@@ -43,13 +78,14 @@ function findResult(word) {
 
 /**
  * Reads a Score or Result cell such as "Win", "3-1", "W 70-68 (OT)", "W (F)" or "2-2 (4-3 pens)".
- * Returns `{result, pair, isForfeit, shootout}`, or null when `text` holds anything else. `result`
+ * Returns `{result, pair, isForfeit, shootout}`, or null when it holds anything else. `result`
  * is blank and the others are null or false if absent. `shootout` is `{result, pair}`.
  */
-export function parseOutcomeCell(text) {
-  if (text.length > MAX_CELL_LENGTH) {
+export function parseOutcomeCell(cellText) {
+  if (cellText.length > MAX_CELL_LENGTH) {
     return null;
   }
+  const text = convertFullWidthText(cellText).replace(PERIOD_SCORES_PATTERN, '');
   const shootoutText = SHOOTOUT_PATTERN.exec(text)?.[0] ?? '';
   const mainText = text.replace(shootoutText, '').replace(INCOMPLETE_PAIR_PATTERN, ' ');
   const pair = findPair(mainText);

@@ -1,5 +1,7 @@
 import { COUNT_DEFINITION, parseValue, roundValue } from '../../../utils/numberParsing';
 import { normalizeName } from '../../../utils/text';
+import { parseMarkCell } from './listCells';
+import { isBlankNumber } from './numberCells';
 
 const SECONDS = { valueType: 'duration', notation: 'seconds' };
 const MINUTES = { valueType: 'duration', notation: 'minutes' };
@@ -26,10 +28,19 @@ const UNIT_BY_SPELLING = new Map(
 const FEET_AND_INCHES_PATTERN = /^(\d+) ?(?:['’′]|ft) ?(?:(\d+(?:[.,]\d+)?) ?(?:["”″]|''|in)?)$/i;
 const TRAILING_UNIT_PATTERN = /^(.*[^a-z"” ]|.+(?= )) ?([a-z]+|["”])$/i;
 const MINUTES_UNIT_PATTERN = /(^|[([])(min|mm?:ss)/i;
+const SHORTENED_SECONDS_PATTERN = /^\d+\.\d$/;
+const NO_INNINGS_PATTERN = /^(did(n['’]t| not) bat|t?dnb|absent.*)$/i;
+const NOT_OUT_PATTERN = /^(.*not ?out|n\.?o\.?|\*|ret(ired|d)?\.?( hurt| ill)?)$/i;
+const DISMISSAL_PATTERN =
+  /^(c|ct|b|st|ro|hw|c ?& ?b|caught|bowled|lbw|stumped|run ?out|hit wicket|ret(ired|d)?\.? out|obstruct\w*|handled|(timed )?out)\b/i;
 const STORED_UNIT_PATTERN = /balls|outs|shuttles/i;
 
 export function normalizeUnit(unit) {
   return UNIT_BY_SPELLING.get(normalizeName(unit)) ?? normalizeName(unit);
+}
+
+export function isUnit(text) {
+  return UNIT_BY_SPELLING.has(text.toLowerCase());
 }
 
 /** Splits "82.5 kg" or "Squat kg" into `{text, unit}`. `7'6"` gives 90 and "in". */
@@ -39,7 +50,25 @@ export function splitUnit(cellText) {
     return { text: String(roundValue(12 * feet + Number(inches.replace(',', '.')))), unit: 'in' };
   }
   const [, text, unit = ''] = TRAILING_UNIT_PATTERN.exec(cellText.slice(0, 100)) ?? [];
-  return UNIT_BY_SPELLING.has(unit.toLowerCase()) ? { text, unit } : { text: cellText, unit: '' };
+  return isUnit(unit) ? { text, unit } : { text: cellText, unit: '' };
+}
+
+/** Rewrites how an innings ended, "c Lee b Roy" or "not out", as the number of times out. */
+export function convertDismissalText(text, isNotOutColumn) {
+  if (isBlankNumber(text) || NO_INNINGS_PATTERN.test(text)) {
+    return '';
+  }
+  const mark = parseMarkCell(text);
+  if (isNotOutColumn) {
+    return mark.value ? '0' : '';
+  }
+  if (NOT_OUT_PATTERN.test(text)) {
+    return '0';
+  }
+  if (DISMISSAL_PATTERN.test(text)) {
+    return '1';
+  }
+  return mark.error ? text : String(Number(mark.value));
 }
 
 /**
@@ -49,7 +78,9 @@ export function splitUnit(cellText) {
 function parseTime(text, definition, unit) {
   const isInMinutes = MINUTES_UNIT_PATTERN.test(unit);
   const secondsReading = parseValue(text, SECONDS);
-  const typedText = text.replace(/^(\d+:\d\d):00$/, '$1');
+  // Under "min:sec" a point separates the seconds, whose final zero a spreadsheet drops.
+  const isShortened = /m(in)?[:.]s/i.test(unit) && SHORTENED_SECONDS_PATTERN.test(text);
+  const typedText = isShortened ? `${text}0` : text.replace(/^(\d+:\d\d):00$/, '$1');
   const typedReading = parseValue(typedText, isInMinutes ? MINUTES : definition);
   const readings = isInMinutes ? [typedReading, secondsReading] : [secondsReading, typedReading];
   const range = definition.plausibleRange;
