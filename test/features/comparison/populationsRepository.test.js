@@ -89,21 +89,21 @@ describe('membership', () => {
 });
 
 describe('options', () => {
-  test('each league is offered, and each sport once', async () => {
-    await createLeagueWith([ana], { name: 'Rovers', season: '' });
-    await createLeagueWith([ana], { name: 'Indoor', season: '' });
+  describe('with two leagues of one sport', () => {
+    async function listDetails(kind) {
+      await createLeagueWith([ana], { name: 'Rovers', season: '' });
+      await createLeagueWith([ana], { name: 'Indoor', season: '' });
+      const options = await selectPopulationOptions(services, ana.id);
+      return options.filter(option => option.kind === kind).map(option => option.detail);
+    }
 
-    const options = await selectPopulationOptions(services, ana.id);
+    test.each(['roster', 'activeRoster'])('%s is offered for each league', async kind => {
+      expect(await listDetails(kind)).toEqual(['Indoor', 'Rovers']);
+    });
 
-    expect(
-      options.filter(({ detail }) => detail).map(({ kind, detail }) => [kind, detail]),
-    ).toEqual([
-      ['roster', 'Indoor'],
-      ['roster', 'Rovers'],
-      ['activeRoster', 'Indoor'],
-      ['activeRoster', 'Rovers'],
-      ['sport', 'Soccer'],
-    ]);
+    test('the sport is offered once', async () => {
+      expect(await listDetails('sport')).toEqual(['Soccer']);
+    });
   });
 
   test('a kind that cannot apply gives its reason', async () => {

@@ -53,21 +53,30 @@ test('a typed value is used instead of the derived one', () => {
   ]);
 });
 
-test('plus-minus can be negative, is blank for an untracked player, and has no total', () => {
-  const terms = [
-    { statId: 7, weight: 1 },
-    { statId: 8, weight: -1 },
-  ];
-
-  const columns = listColumns(
-    [
+describe('plus-minus', () => {
+  function buildPlusMinusColumn() {
+    const terms = [
+      { statId: 7, weight: 1 },
+      { statId: 8, weight: -1 },
+    ];
+    const values = [
       [1, 7, 1],
       [1, 8, 3],
-    ],
-    { differences: [{ key: 'plusMinus', terms }] },
-  );
+    ];
+    return listColumns(values, { differences: [{ key: 'plusMinus', terms }] }).at(-1);
+  }
 
-  expect(columns.at(-1)).toMatchObject({ cells: [{ value: -2 }, { value: null }], total: null });
+  test('can be negative', () => {
+    expect(buildPlusMinusColumn().cells[0].value).toBe(-2);
+  });
+
+  test('is blank for an untracked player', () => {
+    expect(buildPlusMinusColumn().cells[1].value).toBeNull();
+  });
+
+  test('has no total', () => {
+    expect(buildPlusMinusColumn().total).toBeNull();
+  });
 });
 
 test('paces of 3:40 and 3:49 have no team total', () => {

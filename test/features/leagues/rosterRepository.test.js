@@ -22,7 +22,14 @@ beforeEach(async () => {
   leagueId = (await createLeague(services, { playerIds: [playerId] })).id;
 });
 
-test('new names become players, and the roster is ordered by name', async () => {
+test('a new name becomes a player on the roster', async () => {
+  await addToRoster(services, { leagueId, lines: [{ name: 'Theo Lind' }] });
+
+  const roster = await selectRoster(services, leagueId);
+  expect(roster.map(player => player.name)).toContain('Theo Lind');
+});
+
+test('the roster is ordered by name', async () => {
   await addToRoster(services, { leagueId, lines: [{ name: 'Theo Lind' }, { name: 'Ángel Ruiz' }] });
 
   const roster = await selectRoster(services, leagueId);
