@@ -41,7 +41,7 @@ function buildTableTriggers({ name: tableName, columns }) {
   return Object.entries(ROW_ALIAS_BY_EVENT).map(([event, rowAlias]) => {
     const name = `${TRIGGER_PREFIX}_${tableName}_${event}`;
     const recordId = idColumn ? `ifnull(${rowAlias}.${idColumn}, 0)` : '0';
-    // A conflict clause would not do: the triggering statement's own clause overrides it.
+    // ON CONFLICT is not used, because the triggering statement's conflict clause overrides it.
     const sql = `CREATE TRIGGER ${name} AFTER ${event} ON "${tableName}" BEGIN
       DELETE FROM ChangedRecord WHERE tableName = '${recordTable}' AND recordId = ${recordId};
       INSERT INTO ChangedRecord (tableName, recordId) VALUES ('${recordTable}', ${recordId});

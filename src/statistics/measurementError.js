@@ -2,7 +2,7 @@ import { mean, sampleStandardDeviation, sumNthPowerDeviations } from 'simple-sta
 import { computeTQuantile } from './intervals';
 
 export const MIN_CHANGE_COUNT = 5;
-export const MIN_DEGREES_OF_FREEDOM = 8;
+const MIN_DEGREES_OF_FREEDOM = 8;
 
 /** Returns `{estimate, lower, upper}`, the mean and its 95% t interval, or null for too few. */
 export function computeMeanChange(changes) {

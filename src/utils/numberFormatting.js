@@ -40,7 +40,7 @@ export function formatDifference(difference, definition, decimalCount) {
 
 /** Returns a value in words: "6 minutes 30 seconds", "7 overs and 3 balls", "82.5 kg". */
 export function describeValue(value, definition) {
-  return getNotation(definition).describe(value, definition.unit);
+  return getNotation(definition).describeValue(value, definition.unit);
 }
 
 /** Returns how to type a value of `definition`, or null for a plain number. */
@@ -79,6 +79,15 @@ export function countDecimals(values) {
     const fullValue = roundHalfUp(value ?? 0, MAX_DECIMAL_COUNT);
     return findDecimalCount(fullValue, count, rounded => rounded === fullValue);
   }, 0);
+}
+
+/** Formats `value` as "+3", "−2" or "0". One that `formatSize` rounds to zero has no sign. */
+export function formatSigned(value, formatSize = formatNumber) {
+  const sizeText = formatSize(value === null ? null : Math.abs(value));
+  if (!/[1-9]/.test(sizeText)) {
+    return sizeText;
+  }
+  return `${value > 0 ? '+' : '−'}${sizeText}`;
 }
 
 /** Formats a proportion: 0.575 gives "58%". */

@@ -1,3 +1,5 @@
+import { groupBy } from './collections';
+
 const collator = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' });
 
 export function compareText(left, right) {
@@ -43,6 +45,16 @@ export function normalizeName(name) {
 
 export function isSameName(left, right) {
   return normalizeName(left) === normalizeName(right);
+}
+
+/** Returns a Map from each normalizeName key to the `items` that have that name. */
+export function groupByName(items, getName = item => item.name) {
+  return groupBy(items, item => normalizeName(getName(item)));
+}
+
+/** Returns the first spelling of each distinct name in `names`. */
+export function listDistinctNames(names) {
+  return [...groupBy(new Set(names), normalizeName).values()].map(([name]) => name);
 }
 
 // Letters whose stroke or ligature is not a separate mark in Unicode decomposition.

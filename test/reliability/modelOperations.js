@@ -167,7 +167,7 @@ async function backUpAndRestore({ write }) {
 }
 
 /** Applies `operation` to a random item of the model's list `listName`, if it has one. */
-function withRandomItem(listName, operation) {
+function applyToRandomItem(listName, operation) {
   return async context => {
     const item = context.random.pickItem(context.model[listName]);
     if (item) {
@@ -181,14 +181,14 @@ export const OPERATIONS = [
   ...Array(4).fill(addPlayer),
   ...Array(6).fill(recordGame),
   ...Array(2).fill(recordBatch),
-  ...Array(2).fill(withRandomItem('games', editGame)),
+  ...Array(2).fill(applyToRandomItem('games', editGame)),
   toggleRosterEntry,
   mergePlayers,
   changeEnabledStats,
   backUpAndRestore,
-  withRandomItem('games', restoreRevision),
-  withRandomItem('games', deleteGame),
-  withRandomItem('games', deleteAndUndo),
-  withRandomItem('results', correctResult),
-  withRandomItem('results', deleteResult),
+  applyToRandomItem('games', restoreRevision),
+  applyToRandomItem('games', deleteGame),
+  applyToRandomItem('games', deleteAndUndo),
+  applyToRandomItem('results', correctResult),
+  applyToRandomItem('results', deleteResult),
 ];

@@ -10,7 +10,7 @@ export const OverlayActionsContext = createContext(null);
 /**
  * Holds the current dialog and toasts. The most recently mounted OverlayHost draws them.
  * `isBlockingTaps` is true just after an answer or a toast's action, when a second tap would land
- * on whatever took the button's position.
+ * on the control under the closed overlay.
  */
 export function OverlayProvider({ children }) {
   const [dialog, setDialog] = useState(null);

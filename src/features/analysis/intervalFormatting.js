@@ -1,4 +1,9 @@
-import { BLANK_TEXT, formatPercent } from '../../utils/numberFormatting';
+import {
+  BLANK_TEXT,
+  formatNumber,
+  formatPercent,
+  formatSigned,
+} from '../../utils/numberFormatting';
 import { roundHalfUp } from '../../utils/rounding';
 
 /** Formats the estimate of a proportion: "83%". Null gives a dash. */
@@ -15,11 +20,7 @@ export function formatInterval(interval) {
 
 /** Formats a difference of proportions as signed percentage points: "+35", "−2" or "0". */
 export function formatPoints(difference) {
-  const points = roundHalfUp(Math.abs(difference) * 100);
-  if (points === 0) {
-    return '0';
-  }
-  return `${difference > 0 ? '+' : '−'}${points}`;
+  return formatSigned(difference * 100, size => formatNumber(size, 0));
 }
 
 /** Formats the bounds of a difference: "−2 to +62". */

@@ -19,11 +19,11 @@ function buildTermSumSql(terms) {
 }
 
 /** Returns the terms from which a blank `statId` is derived, or none. */
-export function getDerivedTerms(league, statId) {
+function getDerivedTerms(league, statId) {
   return league.derivedStats.find(derived => derived.statId === statId)?.terms ?? [];
 }
 
-/** Returns `statIds` and their inputs: a line has a value for the former if it stores any of these. */
+/** Returns `statIds` followed by the stats from which they are derived. */
 export function addInputStatIds(league, statIds) {
   const inputIds = statIds.flatMap(id => getDerivedTerms(league, id)).map(term => term.statId);
   return [...new Set([...statIds, ...inputIds])];
@@ -57,16 +57,17 @@ export function buildBlankLinesSql(scope, statIds) {
   );
 }
 
-/** The same for the lines that store any of `statIds` and none of `blankStatIds`. */
+/** A query for the lines in `scope` that store any of `statIds` and none of `blankStatIds`. */
 export function buildStoredLinesSql(scope, statIds, blankStatIds = []) {
-  // Each range passes through the merges after it, and a template lists its common stats first.
+  // The first operand of a UNION chain is merged most often, so the common stats, which a template
+  // lists first, go last.
   const rangeQueries = statIds.map(statId => buildRangeSql(scope, statId, LINE_COLUMNS)).reverse();
   return excludeLines(scope, rangeQueries.join(' UNION '), blankStatIds);
 }
 
 /**
- * The same for the lines in which `statId` is blank beside a positive one of its parts, `terms`. For
- * one of the league's `partialSums`, which cannot be derived, these are where it is unknown.
+ * A query for the lines in which `statId` is blank and one of its parts, `terms`, is positive. If
+ * `statId` is one of the league's `partialSums`, its value in those lines is unknown.
  */
 export function buildBlankWholeLinesSql(scope, { statId, terms }) {
   const linesSql = buildStoredLinesSql(
@@ -91,7 +92,7 @@ export function buildStoredValuesSql(scope, statId) {
   return buildRangeSql(scope, statId, `${LINE_COLUMNS}, value`);
 }
 
-/** The same with the derived values. The LIMIT skips the inputs when the stat has no blank. */
+/** buildStoredValuesSql plus the derived values. LIMIT skips the inputs if `statId` has no blank. */
 export function buildValuesSql({ league, scope }, statId) {
   const terms = getDerivedTerms(league, statId);
   if (terms.length === 0) {

@@ -19,8 +19,8 @@ async function selectEarlierGameIds({ database, league }, untrackedUntil, statId
 
 /**
  * Returns `{gameIds, statNames}` for the games from before one of `statIds`, or an input of one, was
- * tracked; null if there are none. Values that were filled in later move that start back, for all of
- * the stats that were enabled together, since a rare one can stay blank. So does a typed sum.
+ * tracked; null if there are none. A value or a typed sum in an earlier game moves the start of
+ * tracking to that game. Stats enabled together share the start, because a rare one can stay blank.
  */
 export async function selectUntrackedGames(context, statIds) {
   const { league } = context;

@@ -13,11 +13,6 @@ export const RESULT_TYPE_OPTIONS = [
   { value: 'duration', label: 'A time' },
 ];
 
-export const DIRECTION_OPTIONS = [true, false].map(higherIsBetter => ({
-  value: higherIsBetter,
-  label: formatDirection({ higherIsBetter }),
-}));
-
 /** The `fields` of a type that each value of the form's `direction` stands for. */
 export const TYPE_DIRECTION_OPTIONS = [
   { value: 'higher', fields: { higherIsBetter: true, isNeutral: false } },

@@ -8,7 +8,7 @@ export function getValueSuffix(type, valueText = '') {
   return type.notation in NOTATION_UNITS || valueText.includes(':') ? '' : type.unit;
 }
 
-function appendUnit(valueText, type) {
+function appendValueSuffix(valueText, type) {
   return `${valueText} ${getValueSuffix(type, valueText)}`.trimEnd();
 }
 
@@ -20,12 +20,12 @@ export function getEntryUnit(type) {
 /** Returns "3.04 s", "6:30", or a dash for null. */
 export function formatResult(value, type, decimalCount) {
   const valueText = formatValue(value, type, decimalCount);
-  return value === null ? valueText : appendUnit(valueText, type);
+  return value === null ? valueText : appendValueSuffix(valueText, type);
 }
 
 /** Returns the size of `change` without a sign: "0.06 s", "0:12" or "3 shuttles". */
 export function formatChangeSize(change, type, decimalCount) {
-  return appendUnit(formatDifference(change, type, decimalCount), type);
+  return appendValueSuffix(formatDifference(change, type, decimalCount), type);
 }
 
 /** Returns the word for a non-zero `change`: "faster", "worse", or "more" for a neutral type. */

@@ -1,4 +1,4 @@
-import { countDecimals, findDecimalCount } from '../../utils/numberFormatting';
+import { countDecimals, findDecimalCount, formatSigned } from '../../utils/numberFormatting';
 import { capitalizeText } from '../../utils/text';
 import { Verdict } from './dayReport';
 import { describeChange, formatChangeSize, getChangeWord } from './formatResult';
@@ -27,8 +27,9 @@ export function describeRowChange({ change, verdict }, type, decimalCount) {
     return 'First result';
   }
   if (verdict === null) {
-    const sign = change < 0 ? '−' : '+';
-    return change === 0 ? 'No change' : `${sign}${formatChangeSize(change, type, decimalCount)}`;
+    return change === 0
+      ? 'No change'
+      : formatSigned(change, size => formatChangeSize(size, type, decimalCount));
   }
   return verdict === Verdict.WITHIN_NOISE
     ? 'Within normal variation'

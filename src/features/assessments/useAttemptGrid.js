@@ -66,7 +66,7 @@ export function useAttemptGrid({ form, players, types }) {
   const grid = useNumberGrid({ form, name: 'texts', rows, columns, findErrors, getCellSummary });
   const { focusCell: focusColumnCell } = grid;
 
-  // The grid redraws its cells in the background, so a tapped one can name an earlier attempt.
+  // Cells update in a background render, so a tapped cell's column can have a stale attempt number.
   const focusCell = useCallback(
     (playerId, columnId) => {
       const { typeId } = parseAttemptKey(getCellKey(playerId, columnId));

@@ -5,7 +5,7 @@ import { formatValueInput } from '../../utils/numberFormatting';
 import { roundHalfUp } from '../../utils/rounding';
 import { findFreeAttemptKey } from './attemptCells';
 
-export const STOPWATCH_DECIMAL_COUNT = 2;
+const STOPWATCH_DECIMAL_COUNT = 2;
 
 export function computeElapsedSeconds(startTime, clock) {
   const elapsedMs = Math.max(clock.getCurrentTime().getTime() - startTime, 0);

@@ -74,7 +74,7 @@ async function planRestorePoint(services) {
 /** Runs `commands` in the transaction that stores the current data as a restore point. */
 async function replaceData(services, commands) {
   await executeRestore(services, [...(await planRestorePoint(services)), ...commands]);
-  // The data is already replaced, so a failure here is no failed restore. The next launch retries.
+  // The restore has committed, so a failure here does not fail it. The next launch retries.
   await synchronizeBuiltInRows(services).catch(services.logError);
 }
 

@@ -45,7 +45,7 @@ async function selectMemberIds(database, { kind, leagueId, groupId }, player) {
 }
 
 /** Orders by the player's last game in each league, then by the newest league. */
-function selectPlayerLeagues(database, playerId) {
+function selectLeaguesByLastGame(database, playerId) {
   return database.selectRows(
     `SELECT League.id, League.name, League.season, League.sportId, Sport.name AS sportName
      FROM RosterEntry
@@ -66,7 +66,7 @@ export async function selectPopulationContext(services, playerId) {
   if (player === null) {
     return null;
   }
-  const leagues = await selectPlayerLeagues(services.database, playerId);
+  const leagues = await selectLeaguesByLastGame(services.database, playerId);
   return { player, leagues, groups: await selectGroups(services) };
 }
 

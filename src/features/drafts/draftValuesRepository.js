@@ -1,9 +1,8 @@
 import { selectDrafts } from './draftsRepository';
 
 // A game draft has a league and keeps its grid in `cells`; the testing day's is in `texts`.
-// A cell key starts with the player's id and the id of the stat or assessment type. A
-// text that a reopened testing day loaded is stored, so it is not the draft's.
-function listCells({ leagueId, content }) {
+// A cell key starts with the player's id and the id of the stat or assessment type. An unchanged text of a reopened testing day is already stored, so it is not counted.
+function listDraftCells({ leagueId, content }) {
   const isGame = leagueId !== null;
   return Object.entries((isGame ? content.cells : content.texts) ?? {})
     .filter(([key, text]) => text.trim() !== '' && text !== content.storedDay?.results[key]?.text)
@@ -26,7 +25,7 @@ function listPlayParts({ leagueId, content }) {
  * `{playerId, typeId}` for each in the testing-day draft.
  */
 export async function selectDraftCells(services) {
-  return (await selectDrafts(services)).flatMap(listCells);
+  return (await selectDrafts(services)).flatMap(listDraftCells);
 }
 
 /**
@@ -38,7 +37,7 @@ export async function selectDraftUsage(services, filter) {
   const drafts = await selectDrafts(services);
   return {
     draftCount: drafts.filter(draft => draft.leagueId === filter.leagueId).length,
-    valueCount: drafts.flatMap(listCells).filter(cell => cell[name] === id).length,
+    valueCount: drafts.flatMap(listDraftCells).filter(cell => cell[name] === id).length,
     playCount: drafts.flatMap(listPlayParts).filter(part => part[name] === id).length,
   };
 }

@@ -1,5 +1,5 @@
 import { groupBy, indexById } from '../../utils/collections';
-import { normalizeName } from '../../utils/text';
+import { groupByName, normalizeName } from '../../utils/text';
 import { getCategory } from '../assessments/categories';
 import { getStoredName } from '../sports/statRows';
 import {
@@ -21,7 +21,7 @@ function formatFlag(isSet) {
 
 /** Maps the id of each of `players`, which are in order of name, to the player and its cells. */
 export function indexPlayers(players) {
-  const playersByName = groupBy(players, player => normalizeName(player.name));
+  const playersByName = groupByName(players);
   return indexById(
     players.map((player, sortIndex) => {
       const exportedId = formatPlayerId(player);

@@ -6,9 +6,9 @@ import { selectLeague } from '../leagues/leaguesRepository';
 import { buildRosterInsertCommand } from '../leagues/rosterRepository';
 import { areGamesEqual } from './areGamesEqual';
 import { buildGameCommands } from './gameCommands';
+import { getGameDraftKey } from './gameDrafts';
 import { buildDayOrderCommand, NEWEST_FIRST_SQL } from './gameOrder';
 import { OUTCOME_FIELDS } from './gameOutcome';
-import { getGameDraftKey } from './getGameDraftKey';
 
 export const MISSING_GAME_MESSAGE = 'This game has been deleted.';
 

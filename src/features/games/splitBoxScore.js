@@ -22,14 +22,14 @@ function groupColumns(columns, league) {
   }));
 }
 
-function hasValues(columns, rowIndex) {
+function hasRowValues(columns, rowIndex) {
   return columns.some(({ cells }) => cells[rowIndex].value !== null);
 }
 
 function buildTable({ title, columns }, rows, creditStats) {
   const indexes = rows
     .map((_row, index) => index)
-    .filter(index => hasValues(columns, index))
+    .filter(index => hasRowValues(columns, index))
     .sort(createRowComparator(joinColumns(creditStats, { columns })));
   return {
     title,
@@ -51,6 +51,6 @@ export function splitBoxScore({ rows, columns }, league) {
   const groups = columns.length > 0 ? groupColumns(columns, league) : [];
   return {
     tables: groups.map(group => buildTable(group, rows, creditStats)),
-    blankRows: rows.filter((_row, index) => !hasValues(columns, index)),
+    blankRows: rows.filter((_row, index) => !hasRowValues(columns, index)),
   };
 }

@@ -3,14 +3,18 @@
  * has left the active roster has given the number up.
  */
 export function describeRepeatedNumber(shirtNumber, otherPlayers) {
-  const wearer = otherPlayers.find(player => player.active && player.shirtNumber === shirtNumber);
-  return shirtNumber && wearer ? `${wearer.name} also has #${shirtNumber}` : null;
+  const sameNumberPlayer = otherPlayers.find(
+    player => player.active && player.shirtNumber === shirtNumber,
+  );
+  return shirtNumber && sameNumberPlayer
+    ? `${sameNumberPlayer.name} also has #${shirtNumber}`
+    : null;
 }
 
 /** Returns a Map from the key of each of the team sheet's `lines` to its warning or null. */
 export function findNumberWarnings(lines, roster) {
   const renumberedIds = lines.filter(line => line.shirtNumber).map(line => line.player?.id);
-  const wearers = [
+  const numberedPlayers = [
     ...roster.filter(player => !renumberedIds.includes(player.id)),
     ...lines.map(line => ({ ...line, active: true })),
   ];
@@ -19,7 +23,7 @@ export function findNumberWarnings(lines, roster) {
       key,
       describeRepeatedNumber(
         shirtNumber,
-        wearers.filter(wearer => wearer.key !== key),
+        numberedPlayers.filter(player => player.key !== key),
       ),
     ]),
   );

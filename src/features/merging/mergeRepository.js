@@ -1,10 +1,9 @@
 import { buildInsertCommand } from '../../database/buildInsertCommand';
-import { normalizeName } from '../../utils/text';
+import { listDistinctNames, normalizeName } from '../../utils/text';
 import { UserFacingError } from '../../utils/UserFacingError';
 import { selectDrafts } from '../drafts/draftsRepository';
 import { formatPlayerId } from '../export/exportedIds';
 import { buildPlayerUpdateCommand, selectPlayer } from '../players/playersRepository';
-import { listDistinctPositions } from '../players/positions';
 import { buildDraftMergeCommand, hasRemovedPlayer, selectDraftConflicts } from './draftMerge';
 import {
   buildAttendanceMergeCommands,
@@ -72,7 +71,7 @@ export async function selectMergePreview(services, merge) {
 function combineProfiles(kept, removed) {
   return {
     ...kept,
-    positions: listDistinctPositions([...kept.positions, ...removed.positions]),
+    positions: listDistinctNames([...kept.positions, ...removed.positions]),
     active: kept.active || removed.active,
     notes: [...new Set([kept.notes, removed.notes])].filter(Boolean).join('\n\n'),
   };

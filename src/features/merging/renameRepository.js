@@ -1,5 +1,4 @@
-import { groupBy } from '../../utils/collections';
-import { isSameName, normalizeName, sortByName } from '../../utils/text';
+import { groupByName, isSameName, sortByName } from '../../utils/text';
 import { selectLeagueDrafts } from '../drafts/draftsRepository';
 
 // `field` is "opponent" or "venue". It is a column name, and must never come from user input.
@@ -15,7 +14,7 @@ function selectSpellings(database, leagueId, field) {
 /** Returns `{name, gameCount}` for each of a league's opponents or venues, in its usual spelling. */
 export async function selectGameFieldNames({ database }, { leagueId, field }) {
   const spellings = await selectSpellings(database, leagueId, field);
-  const groups = [...groupBy(spellings, ({ name }) => normalizeName(name)).values()];
+  const groups = [...groupByName(spellings).values()];
   return sortByName(
     groups.map(group => ({
       name: group[0].name,

@@ -1,7 +1,11 @@
 import { indexById } from '../../utils/collections';
-import { compareText, normalizeName, normalizeSearchText } from '../../utils/text';
+import {
+  compareText,
+  listDistinctNames,
+  normalizeName,
+  normalizeSearchText,
+} from '../../utils/text';
 import { createFreshnessClassifier, FRESHNESS_LEVELS } from '../assessments/freshness';
-import { listDistinctPositions } from '../players/positions';
 
 const STATUS_OPTIONS = [
   { value: 'active', label: 'Active' },
@@ -11,7 +15,7 @@ const STATUS_OPTIONS = [
 /** Returns the filters as `{key, label, options}`, omitting any that has no option. */
 export function listFilters(players, leagues) {
   const sports = [...indexById(leagues.map(league => league.sport)).values()];
-  const positions = listDistinctPositions(players.flatMap(player => player.positions));
+  const positions = listDistinctNames(players.flatMap(player => player.positions));
   return [
     { key: 'status', label: 'Status', options: STATUS_OPTIONS },
     {

@@ -1,5 +1,4 @@
-import { groupBy } from '../../utils/collections';
-import { joinDetails, normalizeName } from '../../utils/text';
+import { groupByName, joinDetails, normalizeName } from '../../utils/text';
 import { formatPositions } from './positions';
 import { isSurnameParticle } from './teamSheet/vocabulary';
 
@@ -13,7 +12,7 @@ export function formatShirtNumber({ shirtNumber }) {
 
 /** Returns the groups of two or more of `players` whose names are equal. */
 export function listSameNameGroups(players) {
-  const groups = groupBy(players, player => normalizeName(player.name));
+  const groups = groupByName(players);
   return [...groups.values()].filter(group => group.length > 1);
 }
 
@@ -55,7 +54,7 @@ function extractFirstName({ name }) {
 
 /** Returns `players` with a `shortName`: the first name, or `displayName` if another shares it. */
 export function addShortNames(players) {
-  const playersByFirstName = groupBy(players, player => normalizeName(extractFirstName(player)));
+  const playersByFirstName = groupByName(players, extractFirstName);
   return players.map(player => {
     const firstName = extractFirstName(player);
     const isUnique = playersByFirstName.get(normalizeName(firstName)).length === 1;

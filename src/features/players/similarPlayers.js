@@ -1,13 +1,12 @@
-import { groupBy } from '../../utils/collections';
 import { createLikelyMatcher } from '../../utils/likelyMatches';
-import { normalizeName } from '../../utils/text';
+import { groupByName, normalizeName } from '../../utils/text';
 
 /**
  * Returns `listSimilarPlayers({id, name})`: the others of `players` who have that name, followed by
  * those whose name is a likely match.
  */
 export function createSimilarPlayerFinder(players) {
-  const playersByName = groupBy(players, player => normalizeName(player.name));
+  const playersByName = groupByName(players);
   const listLikelyMatches = createLikelyMatcher(players);
   return function listSimilarPlayers({ id, name }) {
     const sameNamePlayers = playersByName.get(normalizeName(name)) ?? [];

@@ -14,8 +14,8 @@ function listAttemptStatIds({ rates }) {
 }
 
 /**
- * Returns the league's enabled stats that are to a player's credit. Workloads, attempts, counts in
- * which fewer is better, and the inputs of plus-minus are not.
+ * Returns the league's enabled stats that measure an achievement. This excludes workloads,
+ * attempts, counts in which fewer is better, and the inputs of plus-minus.
  */
 export function listCreditStats(league) {
   const excludedIds = [

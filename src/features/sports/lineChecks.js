@@ -1,13 +1,13 @@
 import { formatValue } from '../../utils/numberFormatting';
 import { capitalizeText } from '../../utils/text';
-import { hasValue, sumTerms, withDerivedValues } from './lineValues';
+import { hasValue, sumTerms, addDerivedValues } from './lineValues';
 
 function getStat(league, statId) {
   return league.stats.find(stat => stat.id === statId);
 }
 
 /** "field goals attempted (5)", or "field goals attempted (5, hidden)" for a disabled stat. */
-function describeValue(league, statId, line) {
+function describeStatValue(league, statId, line) {
   const stat = getStat(league, statId);
   const suffix = stat.isEnabled ? '' : ', hidden';
   return `${stat.name.toLowerCase()} (${formatValue(line[statId], stat)}${suffix})`;
@@ -18,7 +18,7 @@ function describeTerms(league, terms, line) {
   return terms
     .map(({ statId, weight }) => {
       const factorText = weight === 1 ? '' : `${weight} × `;
-      return `${factorText}${describeValue(league, statId, line)}`;
+      return `${factorText}${describeStatValue(league, statId, line)}`;
     })
     .join(' + ');
 }
@@ -39,7 +39,7 @@ function keepFirstPerStat(findings) {
  * `line` must include the values of disabled stats.
  */
 export function findConstraintViolations(league, line) {
-  const values = withDerivedValues(league, line);
+  const values = addDerivedValues(league, line);
   const violations = league.constraints
     .filter(({ wholeStatId }) => hasValue(line, wholeStatId))
     .filter(({ parts, wholeStatId }) => sumTerms(parts, values) > line[wholeStatId])
@@ -50,7 +50,7 @@ export function findConstraintViolations(league, line) {
       return {
         statId: statIds.find(statId => getStat(league, statId).isEnabled) ?? statIds[0],
         statIds,
-        message: `${partsText} can’t be more than ${describeValue(league, wholeStatId, values)}`,
+        message: `${partsText} can’t be more than ${describeStatValue(league, wholeStatId, values)}`,
       };
     });
   return keepFirstPerStat(violations);
@@ -73,7 +73,7 @@ export function findBlankWholes(league, line) {
   const blankWholes = listExpectedWholes(league).filter(
     ({ wholeStatId }) => !hasValue(line, wholeStatId),
   );
-  const values = withDerivedValues(league, line);
+  const values = addDerivedValues(league, line);
   const findingsByStatId = new Map();
   const findUnmetWhole = () =>
     blankWholes.find(whole => sumTerms(whole.parts, values) > (values[whole.wholeStatId] ?? 0));

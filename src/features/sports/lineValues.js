@@ -26,7 +26,7 @@ export function computeDerivedValues({ derivedStats }, line) {
   );
 }
 
-export function withDerivedValues(league, line) {
+export function addDerivedValues(league, line) {
   return { ...line, ...computeDerivedValues(league, line) };
 }
 

@@ -17,7 +17,7 @@ function findStatByKey(league, statKey) {
 }
 
 /** Adds what `amounts` contributes to each sum, whether or not all of its inputs are enabled. */
-function withSums(league, amounts) {
+function addSums(league, amounts) {
   const sums = [...league.derivedStats, ...league.partialSums]
     .map(({ statId, terms }) => [statId, sumTerms(terms, amounts)])
     .filter(([, amount]) => amount !== null);
@@ -25,7 +25,7 @@ function withSums(league, amounts) {
 }
 
 /** Raises each counted whole to the sum of its parts, so that a goal is also a shot. */
-function withWholes(league, amounts) {
+function raiseWholes(league, amounts) {
   const isCount = statId =>
     league.stats.some(stat => stat.id === statId && stat.valueType === 'count');
   const unmetConstraint = league.constraints.find(
@@ -36,7 +36,7 @@ function withWholes(league, amounts) {
     return amounts;
   }
   const { parts, wholeStatId } = unmetConstraint;
-  return withWholes(league, { ...amounts, [wholeStatId]: sumTerms(parts, amounts) });
+  return raiseWholes(league, { ...amounts, [wholeStatId]: sumTerms(parts, amounts) });
 }
 
 function listEnabledEffects(league, amounts) {
@@ -50,7 +50,7 @@ function listKeeperEffects(league, keeperTerms) {
 }
 
 function createPlay(league, ownAmounts, fields) {
-  const amounts = withSums(league, ownAmounts);
+  const amounts = addSums(league, ownAmounts);
   const points = league.stats.reduce(
     (sum, stat) => sum + (amounts[stat.id] ?? 0) * (stat.pointValue ?? 0),
     0,
@@ -89,7 +89,7 @@ function listPlainPlays(league, coveredStatIds, group) {
     .filter(stat => !getStatTemplate(stat.key)?.isAmount)
     .filter(stat => !league.derivedStats.some(({ statId }) => statId === stat.id))
     .map(stat =>
-      createPlay(league, withWholes(league, { [stat.id]: 1 }), {
+      createPlay(league, raiseWholes(league, { [stat.id]: 1 }), {
         key: stat.key,
         label: stat.name,
         group,

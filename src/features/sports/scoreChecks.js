@@ -1,5 +1,5 @@
 import { formatNumber } from '../../utils/numberFormatting';
-import { sumTerms, withDerivedValues } from './lineValues';
+import { sumTerms, addDerivedValues } from './lineValues';
 
 function findScoreViolation({ field, scoreLabel, score, terms }, league, lines) {
   const total = lines.reduce((sum, line) => sum + (sumTerms(terms, line) ?? 0), 0);
@@ -38,7 +38,7 @@ export function listScoreLimits(league) {
  * `ourScore`, or concede more than its `theirScore`. A blank score is not checked.
  */
 export function findScoreViolations(league, lines, game) {
-  const completeLines = lines.map(line => withDerivedValues(league, line));
+  const completeLines = lines.map(line => addDerivedValues(league, line));
   return listScoreLimits(league).flatMap(limit =>
     findScoreViolation({ ...limit, score: game[limit.field] }, league, completeLines),
   );

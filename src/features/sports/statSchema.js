@@ -6,7 +6,7 @@ import { getStoredName } from './statRows';
 
 export const MAX_STAT_CODE_LENGTH = 5;
 
-export const VALUE_TYPE_OPTIONS = [
+export const STAT_TYPE_OPTIONS = [
   { value: 'count', label: 'Count', description: 'Adds up over the season, like goals.' },
   {
     value: 'measurement',
@@ -72,7 +72,7 @@ export function createStatSchema(otherStats = [], editedStat) {
       );
     }),
     valueType: string()
-      .oneOf(VALUE_TYPE_OPTIONS.map(option => option.value))
+      .oneOf(STAT_TYPE_OPTIONS.map(option => option.value))
       .default('count'),
     higherIsBetter: boolean().default(true),
     isScoring: boolean().default(false),

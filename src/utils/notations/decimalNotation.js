@@ -57,6 +57,6 @@ export const DECIMAL_NOTATION = {
   parse: parseDecimal,
   format: formatDecimal,
   formatDifference: formatDecimal,
-  describe: (value, unit) => [formatDecimal(value), unit].filter(Boolean).join(' '),
+  describeValue: (value, unit) => [formatDecimal(value), unit].filter(Boolean).join(' '),
   listAlternatives: listDecimalShifts,
 };

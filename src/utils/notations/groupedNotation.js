@@ -43,7 +43,7 @@ function createGroupedNotation({ unit, hint, splitCount, joinParts, describePart
     format: value => formatCount(value, (group, remainder) => `${group}.${remainder}`),
     formatDifference: (value, decimalCount) =>
       formatQuantity(decimalCount === undefined ? value : roundHalfUp(value, decimalCount), unit),
-    describe: value => formatCount(value, describeParts),
+    describeValue: value => formatCount(value, describeParts),
     listAlternatives,
   };
 }

@@ -13,7 +13,7 @@ const BEEP_TEST_SHUTTLE_COUNTS = [
  * - `meanDecimalCount`: the decimals of the stored unit that a displayed mean keeps.
  * - `parse(text, options)`: trimmed, non-blank text to `{value}` or `{error, isIncomplete}`.
  * - `format(value, decimalCount)`, whose result `parse` reads back.
- * - `formatDifference(value, decimalCount)` and `describe(value, unit)`.
+ * - `formatDifference(value, decimalCount)` and `describeValue(value, unit)`.
  * - `listAlternatives(value)`: the values that a user who typed `value` may have meant, likeliest first.
  */
 const NOTATIONS = {

@@ -147,7 +147,7 @@ export function createTimeNotation({ fieldCount, hint }) {
     format: (value, decimalCount) => formatTime(value, fieldCount, decimalCount),
     formatDifference: (value, decimalCount) =>
       formatTime(value, Math.min(fieldCount, 2), decimalCount),
-    describe: describeTime,
+    describeValue: describeTime,
     listAlternatives: value => listTimeAlternatives(value, fieldCount),
   };
 }

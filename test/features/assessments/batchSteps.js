@@ -5,7 +5,7 @@ export const JUMP = 'Vertical jump (cm)';
 export const SPRINT = '20 m sprint (s)';
 
 /** Shows the date, players and assessments, if they have shrunk to one row. */
-export async function expandSetup() {
+async function expandSetup() {
   await screen.findByRole('button', { name: 'Save results' });
   if (screen.queryByRole('button', { name: /^Change the date/ })) {
     await pressControl(/^Change the date/);

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { saveDraft } from '../../../src/features/drafts/draftsRepository';
 import { BLANK_GAME_VALUES } from '../../../src/features/games/editor/gameFormValues';
-import { getGameDraftKey } from '../../../src/features/games/getGameDraftKey';
+import { getGameDraftKey } from '../../../src/features/games/gameDrafts';
 import { getCellKey } from '../../../src/utils/gridTexts';
 import { buildStatFields, createLeague, findStat } from '../../builders/leagueBuilders';
 import { createPlayers } from '../../builders/playerBuilders';

@@ -1,8 +1,8 @@
 import { restoreBackup } from '../../../src/features/backup/restoreRepository';
 import { saveDraft, selectDraft } from '../../../src/features/drafts/draftsRepository';
 import { deleteGame, restoreDeletedGame } from '../../../src/features/games/gameDeletion';
+import { getGameDraftKey } from '../../../src/features/games/gameDrafts';
 import { selectGame, selectGames } from '../../../src/features/games/gamesRepository';
-import { getGameDraftKey } from '../../../src/features/games/getGameDraftKey';
 import { selectRoster } from '../../../src/features/leagues/rosterRepository';
 import { mergePlayers } from '../../../src/features/merging/mergeRepository';
 import { createBackupText } from '../../builders/backupBuilders';

@@ -50,7 +50,7 @@ test("a file's Player ID never matches a player by row id", async () => {
   expect(await listTargets(buildLines(`${player.id},Theo Lind`))).toEqual([CREATE]);
 });
 
-test('an exported Player ID tells namesakes apart', async () => {
+test('an exported Player ID tells apart players who share a name', async () => {
   const [, second] = await createPlayers(services, ['Sam Lee', 'Sam Lee']);
 
   expect(await listTargets(buildLines(`${formatPlayerId(second)},Sam Lee`))).toEqual([second.id]);
@@ -70,7 +70,7 @@ test('a name that two stored players share is not imported without a decision', 
   );
 });
 
-test("of two namesakes, the one on the league's roster is matched", async () => {
+test("of two players with one name, the one on the league's roster is matched", async () => {
   const [, second] = await createPlayers(services, ['Sam Lee', 'Sam Lee']);
   const league = await createLeague(services, { playerIds: [second.id] });
   const lines = ['Date,Opponent,Result,Attendees', '2027-01-03,A,W,Sam Lee'];
@@ -78,13 +78,13 @@ test("of two namesakes, the one on the league's roster is matched", async () => 
   expect(await listTargets(lines, { leagueId: league.id })).toEqual([second.id]);
 });
 
-test('namesakes with foreign Player IDs are matched again by a later file', async () => {
+test('same-name players with foreign Player IDs are matched again by a later file', async () => {
   await importLines(services, buildLines('7,Sam Lee', '9,Sam Lee'));
 
   expect(await listTargets(buildLines('9,Sam Lee', '7,Sam Lee'))).toEqual([2, 1]);
 });
 
-test('a row without a Player ID belongs to the only namesake who has one', async () => {
+test('a row without a Player ID belongs to the only player of that name who has one', async () => {
   expect(await listMatches(buildLines('7,Sam Lee', ',Sam Lee'))).toHaveLength(1);
 });
 

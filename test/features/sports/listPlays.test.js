@@ -4,7 +4,7 @@ import {
   findConstraintViolations,
   findDerivedMismatches,
 } from '../../../src/features/sports/lineChecks';
-import { applyEffects, sumTerms, withDerivedValues } from '../../../src/features/sports/lineValues';
+import { applyEffects, sumTerms, addDerivedValues } from '../../../src/features/sports/lineValues';
 import { getGameFormat, listPlays, listScoreSteps } from '../../../src/features/sports/listPlays';
 import { findScoreViolations } from '../../../src/features/sports/scoreChecks';
 import { SPORT_TEMPLATES } from '../../../src/features/sports/sportTemplates';
@@ -112,7 +112,7 @@ test('a play leaves a blank derived stat to be computed', () => {
   const line = applyEffects(league, { freeThrowsMade: 1 }, findPlay(league, 'Made 2').effects);
 
   expect(line.points).toBeUndefined();
-  expect(withDerivedValues(league, line).points).toBe(3);
+  expect(addDerivedValues(league, line).points).toBe(3);
 });
 
 test('a play adds to a derived stat that was typed', () => {

@@ -19,7 +19,7 @@ const VIEW_OPTIONS = [
 
 function AnalysisViews(props) {
   const [viewName, setViewName] = useState('impact');
-  // These load while Impact is shown, without delaying it.
+  // The other views' queries start here, and the Impact view does not wait for them.
   const leaderboardsQuery = useGetLeaderboardsQuery({ leagueId: props.league.id });
   const gapsQuery = useGetDataGapsQuery(props.league.id);
   const SelectedView = VIEW_OPTIONS.find(option => option.value === viewName).component;

@@ -3,7 +3,7 @@ import { buildBlankWholeLinesSql } from '../lineSql';
 import { GapType } from './findDataGaps';
 
 /** Returns `{statId, terms}` for each whole whose blank would lower a rate, with all of its parts. */
-function listExpectedWholes({ constraints, rates }) {
+function listNumeratorWholes({ constraints, rates }) {
   const numeratorIds = rates.flatMap(rate => rate.numeratorTerms).map(term => term.statId);
   const requiredConstraints = constraints.filter(
     ({ wholeStatId, isWholeOptional }) => !isWholeOptional && numeratorIds.includes(wholeStatId),
@@ -21,7 +21,7 @@ export function selectBlankWholeGaps({ database, league, scope }) {
   const findStat = ({ statId }) => league.stats.find(stat => stat.id === statId);
   const gaps = [
     ...league.partialSums.map(sum => [GapType.UNKNOWN_SUM, sum]),
-    ...listExpectedWholes(league).map(whole => [GapType.BLANK_WHOLE, whole]),
+    ...listNumeratorWholes(league).map(whole => [GapType.BLANK_WHOLE, whole]),
   ]
     .filter(([, whole]) => findStat(whole).isEnabled)
     .map(async ([type, whole]) => {

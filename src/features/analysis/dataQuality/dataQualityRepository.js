@@ -8,7 +8,7 @@ import { findGameGaps, findUnmeasuredGap, listRequiredStats } from './findDataGa
 import { selectViolationGaps } from './violationsRepository';
 
 /** Returns the games that were played, oldest first, with the enabled stats that have a value. */
-async function selectPlayedGames(database, leagueId) {
+async function selectGameCoverage(database, leagueId) {
   const rows = await database.selectRows(
     `SELECT id, date,
        EXISTS (SELECT 1 FROM Attendance WHERE gameId = Game.id) AS hasAttendance,
@@ -50,7 +50,7 @@ export async function selectDataGaps(services, leagueId) {
     return [];
   }
   const context = { database: services.database, league, scope: buildGameScope(leagueId) };
-  const games = await selectPlayedGames(services.database, leagueId);
+  const games = await selectGameCoverage(services.database, leagueId);
   return [
     ...findGameGaps(games, league),
     ...(await selectUnmeasuredGaps(services, context, games)),

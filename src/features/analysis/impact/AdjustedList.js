@@ -2,10 +2,9 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { RowCard } from '../../../components/Card';
+import { DisclosureRow } from '../../../components/DisclosureRow';
 import { EmptyState } from '../../../components/EmptyState';
-import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
-import { Touchable } from '../../../components/Touchable';
 import { spacing } from '../../../theme';
 import { capitalizeText, formatCount, sortByName } from '../../../utils/text';
 import { Note } from '../components/Note';
@@ -42,17 +41,12 @@ function UnestimatedPlayers({ rows, onOpenPlayer }) {
   const title = `${formatCount(rows.length, 'player has', 'players have')} too few games with or without`;
   return (
     <>
-      <Touchable
-        label={title}
-        aria-expanded={isExpanded}
+      <DisclosureRow
+        title={title}
+        isExpanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
         style={styles.disclosure}
-      >
-        <AppText variant="label" color="textSecondary" style={styles.disclosureTitle}>
-          {title}
-        </AppText>
-        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textSecondary" />
-      </Touchable>
+      />
       {isExpanded &&
         sortByName(rows).map(row => (
           <ListRow
@@ -108,6 +102,5 @@ export function AdjustedList({ rows, adjustment, gapBanners, onOpenPlayer }) {
 
 const styles = StyleSheet.create({
   list: { gap: spacing.sm },
-  disclosure: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm, minHeight: 48 },
-  disclosureTitle: { flex: 1 },
+  disclosure: { gap: spacing.sm, minHeight: 48 },
 });

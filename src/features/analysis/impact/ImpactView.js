@@ -37,7 +37,7 @@ export function ImpactView({ league, impact, games }) {
   }
 
   const viewChips = <ViewChips isAdjusted={isAdjusted} onChange={setIsAdjusted} />;
-  // It comes with the adjustment, so that no claim is shown without it.
+  // The attendance gap is part of `adjustment`, so a claim is never shown before this warning.
   const attendanceGap = adjustment && getAttendanceGap(adjustment);
   const listProps = {
     rows,

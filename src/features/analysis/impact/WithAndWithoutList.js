@@ -11,7 +11,7 @@ import { summarizeImpact } from './describeImpact';
 import { ImpactCard } from './ImpactCard';
 import { ImpactTableHeader, ImpactTableRow } from './ImpactTable';
 
-const SORT_OPTIONS = [
+const IMPACT_SORT_OPTIONS = [
   { value: 'difference', label: 'Difference', detail: 'Highest first', sortRows: rows => rows },
   {
     value: 'games',
@@ -27,7 +27,7 @@ const SORT_OPTIONS = [
 export function WithAndWithoutList({ rows, adjustment, viewChips, gapBanners, onOpenPlayer }) {
   const [sortName, setSortName] = useState('difference');
   const [isSortSheetVisible, setIsSortSheetVisible] = useState(false);
-  const sortOption = SORT_OPTIONS.find(option => option.value === sortName);
+  const sortOption = IMPACT_SORT_OPTIONS.find(option => option.value === sortName);
   const isCompact = useIsShortWindow();
   const Row = isCompact ? ImpactTableRow : ImpactCard;
   const playedGameCount = rows[0].gameCountWith + rows[0].gameCountWithout;
@@ -65,7 +65,7 @@ export function WithAndWithoutList({ rows, adjustment, viewChips, gapBanners, on
       <OptionSheet
         title="Sort players by"
         isVisible={isSortSheetVisible}
-        options={SORT_OPTIONS}
+        options={IMPACT_SORT_OPTIONS}
         value={sortName}
         onSelect={setSortName}
         onClose={() => setIsSortSheetVisible(false)}

@@ -1,4 +1,4 @@
-import { findDecimalCount, formatNumber } from '../../../utils/numberFormatting';
+import { findDecimalCount, formatNumber, formatSigned } from '../../../utils/numberFormatting';
 
 // `scoreUnit` is that of computeAdjustedImpact: null means a difference of win rates.
 
@@ -7,8 +7,7 @@ function getScale(scoreUnit) {
 }
 
 function formatSignedNumber(value, decimalCount) {
-  const magnitudeText = formatNumber(Math.abs(value), decimalCount);
-  return Number(magnitudeText) === 0 ? magnitudeText : `${value > 0 ? '+' : '−'}${magnitudeText}`;
+  return formatSigned(value, size => formatNumber(size, decimalCount));
 }
 
 /** "+0.6" in a score unit, and "+12" in percentage points. */

@@ -1,5 +1,4 @@
-import { groupBy } from '../../../utils/collections';
-import { normalizeName, sortByName } from '../../../utils/text';
+import { groupByName, sortByName } from '../../../utils/text';
 import { computeRecord } from '../../games/gameRecord';
 import { buildGameScope } from '../gameScope';
 import { selectParticipants } from '../participantsRepository';
@@ -15,7 +14,7 @@ function splitRecord(games, playerId) {
 }
 
 function summarizeOpponents(games, playerId) {
-  const gamesByOpponent = groupBy(games, game => normalizeName(game.opponent));
+  const gamesByOpponent = groupByName(games, game => game.opponent);
   const opponents = [...gamesByOpponent].map(([key, opponentGames]) => ({
     key,
     name: opponentGames.at(-1).opponent,

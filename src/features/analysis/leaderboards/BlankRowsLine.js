@@ -1,35 +1,23 @@
-import { StyleSheet } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
-import { Touchable } from '../../../components/Touchable';
+import { DisclosureRow } from '../../../components/DisclosureRow';
 import { formatOrdinal } from '../../../utils/numberFormatting';
 import { formatBlankRows } from './boardFormatting';
 import { useTableStyles } from './tableLayout';
 import { RankText } from './TableRow';
 
-/** The line that stands for `rows`, which have nothing to show, and expands into them. */
+/** One expandable line in place of `rows`, which have no values. */
 export function BlankRowsLine({ board, rows, isExpanded, isLast, onPress }) {
   const tableStyles = useTableStyles();
-  // The rank matters when these players lead, as those who were never booked do.
+  // The rank is shown only when it is 1, as for the players without a card on the cards board.
   const rank = rows[0].rank === 1 ? 1 : null;
   const text = formatBlankRows(board, rows);
   return (
-    <Touchable
+    <DisclosureRow
+      title={text}
       label={rank === null ? text : `${text}, ${formatOrdinal(rank)}`}
-      aria-expanded={isExpanded}
+      leading={<RankText rank={rank} />}
+      isExpanded={isExpanded}
       onPress={onPress}
-      style={[tableStyles.row, styles.line, isLast && tableStyles.lastRow]}
-    >
-      <RankText rank={rank} />
-      <AppText variant="label" color="textSecondary" style={styles.text}>
-        {text}
-      </AppText>
-      <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={20} color="textSecondary" />
-    </Touchable>
+      style={[tableStyles.row, isLast && tableStyles.lastRow]}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  line: { alignItems: 'center', flexDirection: 'row' },
-  text: { flex: 1 },
-});

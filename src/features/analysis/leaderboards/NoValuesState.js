@@ -1,7 +1,7 @@
 import { ActionEmptyState, GameEditorEmptyState } from '../components/emptyStates';
 import { describeFilters, hasFilters } from './filters';
 
-/** Blames the `filters` if there are any, and otherwise shows `message`. */
+/** Says that no value matches `filters` if any is set, and otherwise shows `message`. */
 export function NoValuesState({ league, games, filters, message, onClearFilters }) {
   return hasFilters(filters) ? (
     <ActionEmptyState

@@ -56,7 +56,7 @@ export function TableRow({
 }) {
   const tableStyles = useTableStyles();
   const detail = formatRowDetail(board, row);
-  // One value is enough for a best.
+  // A column of best values has no small-sample mark, because a best needs only one value.
   const isSmallSample = row.isSmallSample && sortedColumnKey !== 'best';
   return (
     <Touchable

@@ -1,13 +1,12 @@
-import { countDecimals, formatMean, formatValue } from '../../../utils/numberFormatting';
+import {
+  countDecimals,
+  formatMean,
+  formatSigned,
+  formatValue,
+} from '../../../utils/numberFormatting';
 import { capitalizeText } from '../../../utils/text';
 import { formatEstimate, formatInterval } from '../intervalFormatting';
-import {
-  formatDenominator,
-  formatRate,
-  formatRateInterval,
-  formatSigned,
-  getShownUnit,
-} from './boardFormatting';
+import { formatDenominator, formatRate, formatRateInterval, getShownUnit } from './boardFormatting';
 import { BoardKind, hasBestColumn } from './boardKinds';
 import { MIN_AVERAGE_GAME_COUNT } from './buildBoards';
 

@@ -2,21 +2,13 @@ import {
   BLANK_TEXT,
   formatNumber,
   formatPercent,
+  formatSigned,
   formatValue,
 } from '../../../utils/numberFormatting';
 import { capitalizeText, formatCount, joinDetails } from '../../../utils/text';
 import { formatPlayerStatus } from '../../players/playerStatus';
 import { formatInterval } from '../intervalFormatting';
 import { BoardKind } from './boardKinds';
-
-/** Formats `value` as "+3", "−2" or "0", given the function that formats its size. */
-export function formatSigned(value, formatSize) {
-  const sizeText = formatSize(value === null ? null : Math.abs(value));
-  if (!/[1-9]/.test(sizeText)) {
-    return sizeText;
-  }
-  return `${value > 0 ? '+' : '−'}${sizeText}`;
-}
 
 /** Returns "overs" or "innings" for a count that is shown in another unit than its name says. */
 export function getShownUnit(stat) {

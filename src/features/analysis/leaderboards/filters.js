@@ -1,5 +1,4 @@
-import { groupBy } from '../../../utils/collections';
-import { compareText, joinDetails, normalizeName } from '../../../utils/text';
+import { compareText, isSameName, joinDetails, listDistinctNames } from '../../../utils/text';
 
 /** An undefined `recentGameCount` means all games, and a null `position` any position. */
 export const DEFAULT_FILTERS = { recentGameCount: undefined, isActiveOnly: false, position: null };
@@ -19,15 +18,11 @@ export function hasFilters({ recentGameCount, isActiveOnly, position }) {
 
 /** Returns the distinct positions of `players`, ignoring case, in alphabetical order. */
 export function listPositions(players) {
-  const positions = players.flatMap(player => player.positions);
-  return [...groupBy(positions, normalizeName).values()]
-    .map(spellings => spellings[0])
-    .sort(compareText);
+  return listDistinctNames(players.flatMap(player => player.positions)).sort(compareText);
 }
 
-function filterPlayers(players, { isActiveOnly, position }) {
-  const hasPosition = player =>
-    player.positions.some(other => normalizeName(other) === normalizeName(position));
+function listMatchingPlayers(players, { isActiveOnly, position }) {
+  const hasPosition = player => player.positions.some(other => isSameName(other, position));
   return players.filter(
     player => (player.active || !isActiveOnly) && (position === null || hasPosition(player)),
   );
@@ -35,7 +30,7 @@ function filterPlayers(players, { isActiveOnly, position }) {
 
 /** Returns `leaderboards` with only the players, and their rows, that match `filters`. */
 export function filterLeaderboards(leaderboards, filters) {
-  const players = filterPlayers(leaderboards.players, filters);
+  const players = listMatchingPlayers(leaderboards.players, filters);
   const playerIds = new Set(players.map(player => player.id));
   const boards = leaderboards.boards.map(board => ({
     ...board,

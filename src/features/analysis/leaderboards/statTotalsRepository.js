@@ -22,7 +22,7 @@ export function hasNoBlanks(totals, players) {
 
 /**
  * Returns `totalsByStatId` for `stats`, derived values included, and `league` without the derived
- * stats that have no blank, which spares the later queries their inputs.
+ * stats that have no blank, so that later queries do not read their inputs.
  */
 export async function selectStatTotals({ database, league, scope, players }, stats) {
   const totalsByStatId = new Map();

@@ -3,7 +3,7 @@ import { useGetPlayerContextQuery } from '../analysisApi';
 import { OpponentsSection } from './OpponentsSection';
 import { TeammatesSection } from './TeammatesSection';
 
-/** What else may explain a player's impact. */
+/** The opponents and teammates that may confound a player's impact. */
 export function ContextSections({ leagueId, playerId }) {
   return (
     <QueryState queries={[useGetPlayerContextQuery({ leagueId, playerId })]}>

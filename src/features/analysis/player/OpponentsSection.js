@@ -17,7 +17,7 @@ function describeCell(record) {
   return record.gameCount === 0 ? 'none' : describeRecord(record);
 }
 
-function TableRow({ texts: [title, ...cellTexts], label, ...textProps }) {
+function OpponentRow({ texts: [title, ...cellTexts], label, ...textProps }) {
   return (
     <View accessible role={label && 'group'} aria-label={label} style={styles.row}>
       <AppText numberOfLines={2} style={styles.title} {...textProps}>
@@ -47,14 +47,14 @@ export function OpponentsSection({ opponents }) {
         items={opponents}
         initialRowCount={8}
         header={
-          <TableRow
+          <OpponentRow
             texts={['Opponent', 'Played', 'Missed']}
             variant="caption"
             color="textSecondary"
           />
         }
         renderItem={({ key, name, recordWith, recordWithout }) => (
-          <TableRow
+          <OpponentRow
             key={key}
             texts={[name, formatCell(recordWith), formatCell(recordWithout)]}
             label={`${name}. Played: ${describeCell(recordWith)}. Missed: ${describeCell(recordWithout)}.`}

@@ -56,7 +56,7 @@ function describeRow(board, row) {
 }
 
 /** "2nd of 14", or "Tied 2nd of 14". */
-function describeRank(board, playerId) {
+function describeBoardRank(board, playerId) {
   const rankedRows = rankRows(board);
   const { rank } = rankedRows.find(row => row.player.id === playerId);
   const isTied = rankedRows.filter(row => row.rank === rank).length > 1;
@@ -84,7 +84,7 @@ export function listStandings(boards, playerId) {
         hasRank && !board.higherIsBetter && 'lower is better',
         !row.isBlank && row.isSmallSample && board.kind !== BoardKind.BEST && 'small sample',
       ),
-      rankText: hasRank ? describeRank(board, playerId) : null,
+      rankText: hasRank ? describeBoardRank(board, playerId) : null,
     };
   });
 }

@@ -7,8 +7,8 @@ import { useGetRecordsQuery } from '../analysisApi';
 import { listScopeGames } from '../gameScope';
 import { describeFilters, hasFilters, keepCurrentData } from '../leaderboards/filters';
 import { NoValuesState } from '../leaderboards/NoValuesState';
+import { BestGameCard } from './BestGameCard';
 import { summarizePlayerRecords, summarizeTeamRecords } from './describeRecords';
-import { RecordCard } from './RecordCard';
 import { TeamRecords } from './TeamRecords';
 
 /** The best single games of `players`, then the team's records, in the games that `filters` keep. */
@@ -33,7 +33,7 @@ export function RecordsView({ players, ...emptyStateProps }) {
           />
         )}
         {playerSummaries.map(summary => (
-          <RecordCard key={summary.key} summary={summary} icon="trophy-outline" />
+          <BestGameCard key={summary.key} summary={summary} icon="trophy-outline" />
         ))}
         <TeamRecords summaries={teamSummaries} />
       </ScreenScrollView>

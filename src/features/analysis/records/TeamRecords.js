@@ -1,5 +1,5 @@
 import { SectionHeading } from '../../../components/SectionHeading';
-import { RecordCard } from './RecordCard';
+import { BestGameCard } from './BestGameCard';
 
 const ICONS_BY_KEY = { biggestWin: 'trending-up', biggestLoss: 'trending-down' };
 
@@ -10,7 +10,7 @@ export function TeamRecords({ summaries }) {
       <>
         <SectionHeading title="Team records" />
         {summaries.map(summary => (
-          <RecordCard key={summary.key} summary={summary} icon={ICONS_BY_KEY[summary.key]} />
+          <BestGameCard key={summary.key} summary={summary} icon={ICONS_BY_KEY[summary.key]} />
         ))}
       </>
     )

@@ -1,9 +1,8 @@
 import { indexById } from '../../../utils/collections';
 import { formatDate } from '../../../utils/dates';
-import { formatValue } from '../../../utils/numberFormatting';
+import { formatSigned, formatValue } from '../../../utils/numberFormatting';
 import { formatCount, joinDetails } from '../../../utils/text';
 import { formatScore } from '../../games/gameOutcome';
-import { formatSigned } from '../leaderboards/boardFormatting';
 import { findTeamRecords } from './findTeamRecords';
 
 // A summary is `{key, name, valueText, playersText, detail, holders}`. Each holder is `{game,

@@ -16,7 +16,7 @@ import {
 } from '../lineSql';
 import { selectUntrackedGames } from '../untrackedGamesRepository';
 
-// A keeper's clean sheet is a record. A zero that much of the squad has had is not.
+// Zero is a record only if at most this many players have had it, as with a keeper's clean sheet.
 const MAX_ZERO_RECORD_PLAYER_COUNT = 3;
 
 function isNoteworthy(bestRows, { higherIsBetter }) {

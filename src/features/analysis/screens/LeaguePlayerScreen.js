@@ -9,26 +9,26 @@ import { RouteName } from '../../../navigation/routeNames';
 import { joinDetails } from '../../../utils/text';
 import { useGetLeagueQuery } from '../../leagues/leaguesApi';
 import { useGetPlayerQuery } from '../../players/playersApi';
-import { withDerivedValues } from '../../sports/lineValues';
+import { addDerivedValues } from '../../sports/lineValues';
 import { useGetGameLogQuery, useGetImpactQuery, useGetLeaderboardsQuery } from '../analysisApi';
 import { GameEditorEmptyState } from '../components/emptyStates';
 import { ContextSections } from '../player/ContextSections';
 import { GameLogRow } from '../player/GameLogRow';
 import { ImpactSection } from '../player/ImpactSection';
+import { PlayerStatsCard } from '../player/PlayerStatsCard';
 import { StandingsSection } from '../player/StandingsSection';
 import { StatChartSection } from '../player/StatChartSection';
-import { SummaryCard } from '../player/SummaryCard';
 
 function PlayerAnalysis({ league, impactRow, leaderboards, gameLog, statId, filters, navigation }) {
   const { playerId } = impactRow;
   const games = gameLog.games.map(game => ({
     ...game,
-    values: withDerivedValues(league, game.values),
+    values: addDerivedValues(league, game.values),
   }));
   const isFirstRender = useIsFirstRender();
   const header = (
     <View style={styles.header}>
-      <SummaryCard
+      <PlayerStatsCard
         player={leaderboards.players.find(({ id }) => id === playerId)}
         games={games}
         scoringLabel={league.scoringLabel}

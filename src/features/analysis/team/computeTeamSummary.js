@@ -1,10 +1,9 @@
 import { computeWilsonInterval } from '../../../statistics/intervals';
-import { groupBy } from '../../../utils/collections';
-import { collapseWhitespace, compareText, normalizeName } from '../../../utils/text';
+import { collapseWhitespace, compareText, groupByName } from '../../../utils/text';
 import { buildWinSample, computeRecord } from '../../games/gameRecord';
 import { listSampleSizeWarnings } from '../warnings';
 
-function summarizeResults(games) {
+function summarizeRecord(games) {
   const record = computeRecord(games);
   return {
     record,
@@ -16,12 +15,12 @@ function summarizeResults(games) {
 /** Groups `games` by a text field, ignoring case and spacing. The latest spelling is displayed. */
 function summarizeByField(games, fieldName) {
   const namedGames = games.filter(game => game[fieldName] !== '');
-  return [...groupBy(namedGames, game => normalizeName(game[fieldName]))]
+  return [...groupByName(namedGames, game => game[fieldName])]
     .map(([key, groupGames]) => ({
       key,
       name: collapseWhitespace(groupGames[0][fieldName]),
       games: groupGames,
-      ...summarizeResults(groupGames),
+      ...summarizeRecord(groupGames),
     }))
     .sort(
       (left, right) => right.games.length - left.games.length || compareText(left.name, right.name),
@@ -71,7 +70,7 @@ function summarizeScores(games) {
  */
 export function computeTeamSummary(games) {
   return {
-    ...summarizeResults(games),
+    ...summarizeRecord(games),
     streaks: computeStreaks(games),
     scores: summarizeScores(games),
     opponents: summarizeByField(games, 'opponent'),

@@ -11,8 +11,7 @@ import { useFormSave } from '../../../hooks/useFormSave';
 import { useFormLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useWriteAction } from '../../../hooks/useWriteAction';
 import { formatCount } from '../../../utils/text';
-import { useDraftValueCount } from '../../drafts/useDraftValueCount';
-import { useDraftWarning } from '../../drafts/useDraftWarning';
+import { useDraftValueCount, useDraftWarning } from '../../drafts/draftUsageHooks';
 import { TIME_SCALE_OPTIONS } from '../../sports/statSchema';
 import { useDeleteCustomTypeMutation, useSaveCustomTypeMutation } from '../assessmentsApi';
 import {

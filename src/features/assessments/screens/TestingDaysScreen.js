@@ -29,7 +29,7 @@ function describeDay({ teamName, players, types }) {
   ].join('\n');
 }
 
-/** One row for each squad of `date`. It loads its own, so the list reads only the dates it shows. */
+/** One row for each squad of `date`. It runs its own query, so only rendered dates are read. */
 function DateCard({ date, onOpenDay }) {
   const { data: days = [{ date }] } = useGetTestingDaysQuery(date);
   return (

@@ -8,8 +8,8 @@ import { formatTimestamp } from '../../../utils/dates';
 import { useRestoreBackupMutation } from '../backupApi';
 import { formatSummary } from '../dataSummary';
 import { useDataReplacement } from '../useDataReplacement';
+import { DataSummaryCard } from './DataSummaryCard';
 import { RestoreProgress } from './RestoreProgress';
-import { SummaryCard } from './SummaryCard';
 
 /** Shows what a validated `backup` holds and what it replaces, and restores its `text`. */
 export function RestorePreview({ text, backup, currentSummary }) {
@@ -46,7 +46,7 @@ export function RestorePreview({ text, backup, currentSummary }) {
   return (
     <>
       <ScreenScrollView>
-        <SummaryCard
+        <DataSummaryCard
           icon="archive-outline"
           title="In this backup"
           detail={`Made ${createdTime}`}
@@ -55,7 +55,7 @@ export function RestorePreview({ text, backup, currentSummary }) {
         <View style={styles.arrow}>
           <Icon name="arrow-down" color="textSecondary" />
         </View>
-        <SummaryCard
+        <DataSummaryCard
           icon="cellphone"
           title="On this phone now"
           detail={isPhoneEmpty ? 'No leagues or players to replace' : 'All of this is replaced'}

@@ -15,9 +15,9 @@ import {
   useGetDataSummaryQuery,
   useGetRestorePointsQuery,
 } from '../backupApi';
+import { DataSummaryCard } from '../components/DataSummaryCard';
 import { RestorePointCard } from '../components/RestorePointCard';
 import { RestoreSteps } from '../components/RestoreSteps';
-import { SummaryCard } from '../components/SummaryCard';
 import { formatChanges } from '../dataSummary';
 import { useBackupSharing } from '../useBackupSharing';
 
@@ -100,7 +100,7 @@ function BackupContent({ status, summary, restorePoints }) {
         ) : (
           <Banner {...getStatusBannerProps(status)} />
         )}
-        <SummaryCard
+        <DataSummaryCard
           icon="cellphone"
           title="On this phone"
           detail="All of it goes into one file"

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { RouteName } from '../../../navigation/routeNames';
 import { DraftBanner } from '../../drafts/components/DraftBanner';
 import { useGetLeagueDraftsQuery } from '../../drafts/draftsApi';
-import { getGameDraftTitle } from '../getGameDraftTitle';
+import { getGameDraftTitle } from '../gameDrafts';
 
 /** Offers each game draft of the league, or only that of `gameId` when it is given. */
 export function GameDraftBanners({ leagueId, gameId }) {

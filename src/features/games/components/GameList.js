@@ -14,7 +14,7 @@ import { filterByName, formatCount } from '../../../utils/text';
 import { computeRecord, describeRecord } from '../gameRecord';
 import { GameDraftBanners } from './GameDraftBanners';
 import { GameRow } from './GameRow';
-import { RecordCard } from './RecordCard';
+import { WinRecordCard } from './WinRecordCard';
 
 const MIN_SEARCHABLE_GAME_COUNT = 10;
 
@@ -66,7 +66,7 @@ export function GameList({ league, games }) {
     );
   }
 
-  // The matches take the place of the record, so that they stay above the keyboard.
+  // The record card is hidden during a search, so that the matches stay above the keyboard.
   return (
     <ScreenList
       data={matches}
@@ -78,7 +78,7 @@ export function GameList({ league, games }) {
           {!isSearching && (
             <>
               <GameDraftBanners leagueId={league.id} />
-              <RecordCard games={games} scoreUnit={league.sport.scoreUnit} />
+              <WinRecordCard games={games} scoreUnit={league.sport.scoreUnit} />
             </>
           )}
           {(games.length >= MIN_SEARCHABLE_GAME_COUNT || isSearching) && (

@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { createStyleHook, spacing } from '../../../theme';
-import { formatValue } from '../../../utils/numberFormatting';
+import { formatSigned, formatValue } from '../../../utils/numberFormatting';
 import { joinDetails } from '../../../utils/text';
 import { MAX_VISIBLE_COLUMN_COUNT } from '../splitBoxScore';
 
@@ -11,10 +11,8 @@ import { MAX_VISIBLE_COLUMN_COUNT } from '../splitBoxScore';
 const MAX_CELL_FONT_SCALE = 1.2;
 
 function formatCell(value, column) {
-  if (!column.isSigned || !value) {
-    return formatValue(value, column, column.decimalCount);
-  }
-  return `${value > 0 ? '+' : '−'}${formatValue(Math.abs(value), column, column.decimalCount)}`;
+  const formatSize = size => formatValue(size, column, column.decimalCount);
+  return column.isSigned ? formatSigned(value, formatSize) : formatSize(value);
 }
 
 function Cell({ style, ...textProps }) {

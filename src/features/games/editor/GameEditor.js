@@ -29,7 +29,7 @@ export function GameEditor({ data }) {
   const isForfeit = useWatch({ control: form.control, name: 'isForfeit' });
   const canScoreLive = useMemo(() => hasLiveScoring(league), [league]) && !isForfeit;
   const isLive = view === 'live';
-  // A second look can send the user to a cell.
+  // The review before a save can focus a cell, so the grid must be shown.
   if (isLive && (grid.focusedCell || !canScoreLive)) {
     setView('details');
   }

@@ -2,21 +2,20 @@ import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Chip, ChipRow } from '../../../components/Chip';
 import { TextField } from '../../../components/form/TextField';
-import { groupBy } from '../../../utils/collections';
-import { filterByName, normalizeName } from '../../../utils/text';
+import { filterByName, isSameName, listDistinctNames } from '../../../utils/text';
 
 const MAX_SUGGESTION_COUNT = 20;
 
 /** Returns `{name}` for each distinct value of `fieldName` in `games`, in order of appearance. */
-function listDistinctNames(games, fieldName) {
-  const names = [...new Set(games.map(game => game[fieldName]))].filter(Boolean);
-  return [...groupBy(names, normalizeName).values()].map(([name]) => ({ name }));
+function listSuggestions(games, fieldName) {
+  const names = games.map(game => game[fieldName]).filter(Boolean);
+  return listDistinctNames(names).map(name => ({ name }));
 }
 
 function SuggestionChips({ form, name, games }) {
-  const suggestions = useMemo(() => listDistinctNames(games, name), [games, name]);
+  const suggestions = useMemo(() => listSuggestions(games, name), [games, name]);
   const text = useWatch({ control: form.control, name });
-  const selected = suggestions.find(item => normalizeName(item.name) === normalizeName(text));
+  const selected = suggestions.find(item => isSameName(item.name, text));
   // A complete name keeps the others on offer, so that a mistaken tap takes one tap to correct.
   const matches = selected ? suggestions : filterByName(suggestions, text);
   return matches.length === 0 ? null : (

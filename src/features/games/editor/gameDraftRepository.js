@@ -1,9 +1,9 @@
 import { indexById } from '../../../utils/collections';
 import { selectDraft } from '../../drafts/draftsRepository';
 import { resumeCellTexts } from '../../drafts/resumeCellTexts';
+import { getGameDraftKey } from '../gameDrafts';
 import { convertSnapshotToGame } from '../gameSnapshot';
 import { selectPlayerNames } from '../gamesRepository';
-import { getGameDraftKey } from '../getGameDraftKey';
 import { mapLogPlayerIds } from '../live/log/logPlayers';
 import { selectRevisionRange } from '../revisionsRepository';
 import { BLANK_GAME_VALUES, getCellPlayerId, listPlayerIds } from './gameFormValues';

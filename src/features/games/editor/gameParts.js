@@ -8,8 +8,8 @@ import { listPlayerIds } from './gameFormValues';
 
 // A part is the unit in which two versions of the form are compared and merged. It has a `key`, a
 // `label`, and three functions of form values: `read` returns a primitive that is equal for equal
-// content, `describe` returns text for the user, and `copy(source, target)` returns `target` with
-// this part of `source`.
+// content, `describeValue` returns text for the user, and `copy(source, target)` returns `target`
+// with this part of `source`.
 
 const BLANK_DESCRIPTION = 'Blank';
 
@@ -19,12 +19,12 @@ function createTextPart(key, label, formatText = text => text || BLANK_DESCRIPTI
     key,
     label,
     read,
-    describe: values => formatText(read(values)),
+    describeValue: values => formatText(read(values)),
     copy: (source, target) => ({ ...target, [key]: source[key] }),
   };
 }
 
-function describeOutcome(values, shootOut) {
+function describeTypedOutcome(values, shootOut) {
   const { result, ourScore = null, theirScore = null, ...outcome } = parseGameFields(values);
   if (result === '' || (ourScore === null) !== (theirScore === null)) {
     return `${values.ourScore.trim() || '?'}–${values.theirScore.trim() || '?'}`;
@@ -44,7 +44,7 @@ function createOutcomePart(shootOut) {
       Object.values({ ...pickOutcome(values), result: readResult(values) })
         .map(value => String(value).trim())
         .join('|'),
-    describe: values => describeOutcome(values, shootOut),
+    describeValue: values => describeTypedOutcome(values, shootOut),
     copy: (source, target) => ({ ...target, ...pickOutcome(source) }),
   };
 }
@@ -55,7 +55,7 @@ function createAttendancePart(player) {
     key: `attendance_${player.id}`,
     label: player.name,
     read,
-    describe: values => (read(values) ? 'Played' : 'Didn’t play'),
+    describeValue: values => (read(values) ? 'Played' : 'Didn’t play'),
     copy(source, target) {
       const otherIds = target.attendeeIds.filter(id => id !== player.id);
       return { ...target, attendeeIds: read(source) ? [...otherIds, player.id] : otherIds };
@@ -78,7 +78,7 @@ function createCellPart(player, stat) {
     key,
     label: `${player.name}, ${stat.name}`,
     read: describeCell,
-    describe: describeCell,
+    describeValue: describeCell,
     copy(source, target) {
       const { [key]: _previousText, ...cells } = target.cells;
       return {

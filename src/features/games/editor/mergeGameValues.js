@@ -17,8 +17,8 @@ export function mergeGameValues({ bases, edited, saved }, context, choices = {})
     if (isUnchanged(edited) || choices[part.key] === 'saved') {
       values = part.copy(saved, values);
     } else if (!isUnchanged(saved) && choices[part.key] !== 'edited') {
-      const { key, label, describe } = part;
-      conflicts.push({ key, label, edited: describe(edited), saved: describe(saved) });
+      const { key, label, describeValue } = part;
+      conflicts.push({ key, label, edited: describeValue(edited), saved: describeValue(saved) });
     }
   }
   return { values, conflicts };

@@ -4,8 +4,7 @@ import { useServices } from '../../../services/ServicesContext';
 import { formatIsoDate, formatWeekdayDate, getToday } from '../../../utils/dates';
 import { createDiscardDraftDialog } from '../../drafts/components/DraftBanner';
 import { useDraftAutosave } from '../../drafts/useDraftAutosave';
-import { getGameDraftKey } from '../getGameDraftKey';
-import { getGameDraftTitle } from '../getGameDraftTitle';
+import { getGameDraftKey, getGameDraftTitle } from '../gameDrafts';
 import { isLogStarted } from '../live/log/playLog';
 import { BLANK_GAME_VALUES, convertGameToValues, createNewGameValues } from './gameFormValues';
 import { listDifferingParts } from './gameParts';
@@ -41,7 +40,7 @@ function useDateQuestion(form, draft) {
 
 /**
  * Keeps `form` as a draft while it differs from `getStoredGame()`.
- * `startOver()` resolves to whether the user discarded the `resumedDraft`.
+ * `requestDraftDiscard()` resolves to whether the user discarded the `resumedDraft`.
  */
 export function useGameDraft(form, data, getStoredGame) {
   const { league, game } = data;
@@ -49,7 +48,7 @@ export function useGameDraft(form, data, getStoredGame) {
   const confirm = useConfirm();
   const [resumedDraft, setResumedDraft] = useState(data.draft);
 
-  // A date alone is no entry of a new game.
+  // A new game whose only change is the date is not stored as a draft.
   function hasEntry(values) {
     if (isLogStarted(values.playLog)) {
       return true;
@@ -69,7 +68,7 @@ export function useGameDraft(form, data, getStoredGame) {
   });
   useDateQuestion(form, resumedDraft);
 
-  async function startOver() {
+  async function requestDraftDiscard() {
     const isConfirmed = await confirm(createDiscardDraftDialog(getGameDraftTitle(resumedDraft)));
     if (isConfirmed) {
       setResumedDraft(null);
@@ -79,5 +78,5 @@ export function useGameDraft(form, data, getStoredGame) {
     return isConfirmed;
   }
 
-  return { autosave, resumedDraft, startOver };
+  return { autosave, resumedDraft, requestDraftDiscard };
 }

@@ -55,7 +55,7 @@ export function useGameForm(data) {
   });
   const rebase = useRebase(form, data);
   const { getStoredGame } = rebase;
-  const { autosave, resumedDraft, startOver } = useGameDraft(form, data, getStoredGame);
+  const { autosave, resumedDraft, requestDraftDiscard } = useGameDraft(form, data, getStoredGame);
   const { players, attendees, resetPlayers } = useOfferedPlayers(form, data);
   const changeLog = useChangeLog(form, league, players);
   useScoreRevalidation(form);
@@ -106,7 +106,7 @@ export function useGameForm(data) {
   });
 
   async function discardResumedDraft() {
-    if (await startOver()) {
+    if (await requestDraftDiscard()) {
       resetPlayers();
     }
   }

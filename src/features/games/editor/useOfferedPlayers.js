@@ -9,7 +9,7 @@ import { listPlayerIds } from './gameFormValues';
  * `resetPlayers()`. `data` is the result of selectEditorData.
  */
 export function useOfferedPlayers(form, data) {
-  // Unlike `name`, `compute` compares by content, so a play does not re-render the whole editor.
+  // useWatch compares the result of `compute` by content, so a play does not re-render the editor.
   const attendeeIds = useWatch({ control: form.control, compute: values => values.attendeeIds });
   const [retainedIds, setRetainedIds] = useState(() => listPlayerIds(form.getValues()));
   const addedIds = attendeeIds.filter(id => !retainedIds.includes(id));

@@ -19,7 +19,7 @@ export function useRebase(form, data) {
   const [pendingMerge, setPendingMerge] = useState(null);
   const [isMerged, setIsMerged] = useState(false);
 
-  function rebase(latestGame, choices) {
+  function rebaseForm(latestGame, choices) {
     const baseGames = baseGamesRef.current;
     if (baseGames.every(base => base.revision === latestGame.revision)) {
       return true;
@@ -45,13 +45,13 @@ export function useRebase(form, data) {
   return {
     conflicts: pendingMerge?.conflicts,
     isMerged,
-    applyRevision: rebase,
+    applyRevision: rebaseForm,
     getStoredGame: () => baseGamesRef.current.at(-1) ?? null,
-    resolveConflicts: choices => rebase(pendingMerge.latestGame, choices),
+    resolveConflicts: choices => rebaseForm(pendingMerge.latestGame, choices),
     async checkForRevision() {
       // If this read fails, saveGame still refuses an outdated edit.
       const { data: latestGame } = game ? await fetchGame(game.id) : {};
-      return !latestGame || rebase(latestGame);
+      return !latestGame || rebaseForm(latestGame);
     },
   };
 }

@@ -8,7 +8,7 @@ import { describeStep } from './log/describeStep';
 import { formatStepTexts, StepRow } from './StepRow';
 
 const ROW_HEIGHT = 34;
-// With the card's borders, it fills the smallest card.
+// One row plus the card's borders is the card's minimum height.
 const LATEST_ROW_HEIGHT = MIN_TOUCH_SIZE - 2;
 
 /** As many of the latest plays as fit in the height that the keys leave, newest first. */

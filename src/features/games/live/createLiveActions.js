@@ -5,7 +5,7 @@ import { describeStep } from './log/describeStep';
 import { isClockRunning, setPeriodTime, startClock, stopClock } from './log/gameClock';
 import { appendEvent, assignPart, removeEvent, stepScore, updateEvent } from './log/playLog';
 
-function describeScore({ ourName, ourScore, theirName, theirScore }) {
+function describeCurrentScore({ ourName, ourScore, theirName, theirScore }) {
   return `${ourName} ${ourScore}, ${theirName} ${theirScore}`;
 }
 
@@ -29,7 +29,8 @@ export function createLiveActions({ form, changeLog }, setup, storeDraft) {
     const game = buildLiveGame(setup, values);
     const sentences = [
       describeChange(game, previousGame),
-      describeScore(game) !== describeScore(previousGame) && describeScore(game),
+      describeCurrentScore(game) !== describeCurrentScore(previousGame) &&
+        describeCurrentScore(game),
       !isStored && 'Not kept yet',
     ];
     AccessibilityInfo.announceForAccessibility(sentences.filter(Boolean).join('. '));

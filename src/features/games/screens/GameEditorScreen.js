@@ -1,7 +1,7 @@
 import { QueryState } from '../../../components/QueryState';
 import { GameEditor } from '../editor/GameEditor';
+import { getGameDraftKey } from '../gameDrafts';
 import { useGetGameEditorDataQuery } from '../gamesApi';
-import { getGameDraftKey } from '../getGameDraftKey';
 
 export function GameEditorScreen({ route }) {
   const { leagueId, gameId } = route.params;

@@ -10,7 +10,7 @@ import {
   RESULT_TYPE_OPTIONS,
 } from '../../assessments/assessmentTypeSchema';
 import { getValueSuffix } from '../../assessments/formatResult';
-import { VALUE_TYPE_OPTIONS } from '../../sports/statSchema';
+import { STAT_TYPE_OPTIONS } from '../../sports/statSchema';
 import { addChoices } from '../planning/choices';
 import { formatSamples, listDefinitions } from '../planning/planSummary';
 import { ListSheet } from './ListSheet';
@@ -33,7 +33,7 @@ function DefinitionFields({ control, definition, isStat }) {
         <ChoiceField
           control={control}
           name={`${path}.valueType`}
-          options={isStat ? VALUE_TYPE_OPTIONS : RESULT_TYPE_OPTIONS}
+          options={isStat ? STAT_TYPE_OPTIONS : RESULT_TYPE_OPTIONS}
         />
       )}
       <ChoiceField

@@ -35,7 +35,7 @@ function useChoices(scope) {
 }
 
 /** Takes `table` from the choice of a league, through the review, to the result. */
-export function ImportFlow({ table, isPasted, leagues, openedLeagueId, onStartOver }) {
+export function ImportFlow({ table, isPasted, leagues, openedLeagueId, onReset }) {
   const [kind, setKind] = useState(() => detectFileKind(table));
   const [chosenLeagueId, setLeagueId] = useState(() =>
     findTargetLeagueId(table, leagues, openedLeagueId),
@@ -54,8 +54,8 @@ export function ImportFlow({ table, isPasted, leagues, openedLeagueId, onStartOv
   );
   useLeaveGuard(!isSaving && !changes && (isPasted || choices !== NO_CHOICES));
 
-  function startOver() {
-    onStartOver({ nextLeagueId: leagueId ?? openedLeagueId, isImported: Boolean(changes) });
+  function resetImport() {
+    onReset({ nextLeagueId: leagueId ?? openedLeagueId, isImported: Boolean(changes) });
   }
 
   if (changes) {
@@ -63,7 +63,7 @@ export function ImportFlow({ table, isPasted, leagues, openedLeagueId, onStartOv
       <ImportResult
         plan={originalArgs.plan}
         changes={changes}
-        onImportMore={startOver}
+        onImportMore={resetImport}
         onUndone={reset}
       />
     );
@@ -98,7 +98,7 @@ export function ImportFlow({ table, isPasted, leagues, openedLeagueId, onStartOv
           onChangeChoices={setChoices}
           onImport={plan => saveImport({ plan, onProgress })}
           onImportRoster={() => setKind('roster')}
-          onStartOver={startOver}
+          onReset={resetImport}
         >
           {fields}
         </ImportReview>

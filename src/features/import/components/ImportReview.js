@@ -44,7 +44,7 @@ function PlanOutcome({ plan }) {
 function getNextStep(
   plan,
   sections,
-  { openSection, onChangeChoices, onImport, onImportRoster, onStartOver },
+  { openSection, onChangeChoices, onImport, onImportRoster, onReset },
 ) {
   const { problems, choices } = plan;
   const openStep = sections.find(section => section.requiredAction);
@@ -68,7 +68,7 @@ function getNextStep(
     return { title: openStep.requiredAction, onPress: () => openSection(openStep.key) };
   }
   return countChanges(plan).length === 0
-    ? { title: 'Start over', onPress: onStartOver }
+    ? { title: 'Start over', onPress: onReset }
     : { title: 'Import', icon: 'database-import-outline', onPress: () => onImport(plan) };
 }
 
@@ -95,7 +95,7 @@ export function ImportReview({
   children,
   ...handlers
 }) {
-  const { onChangeChoices, onStartOver } = handlers;
+  const { onChangeChoices, onReset } = handlers;
   const planning = useTask(
     useCallback(
       options => planImport({ table, context, choices, ...options }),
@@ -113,7 +113,7 @@ export function ImportReview({
   const section = sections.find(({ key }) => key === openSectionKey);
   const nextStep = plan
     ? getNextStep(plan, sections, { ...handlers, openSection })
-    : { title: 'Start over', onPress: onStartOver };
+    : { title: 'Start over', onPress: onReset };
   return (
     <>
       <ScreenScrollView>
@@ -152,7 +152,7 @@ export function ImportReview({
       <BottomBar>
         {errorMessage && <Banner tone="error" message={errorMessage} />}
         {plan?.problems.length > 0 && (
-          <Button title="Start over" variant="text" onPress={onStartOver} />
+          <Button title="Start over" variant="text" onPress={onReset} />
         )}
         <Button isBusy={isStale} isDisabled={isStale} {...nextStep} />
       </BottomBar>

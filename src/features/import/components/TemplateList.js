@@ -9,7 +9,7 @@ import { usePreference } from '../../preferences/usePreference';
 import { FILE_KINDS } from '../fileKinds';
 
 // A template has no example row, which could be imported by accident.
-export const TEMPLATES = [
+const TEMPLATES = [
   {
     title: 'Games',
     detail: 'One row for each game',

@@ -1,8 +1,7 @@
 import { groupBy, indexById } from '../../../utils/collections';
 import { createLikelyMatcher } from '../../../utils/likelyMatches';
-import { formatCount, normalizeName } from '../../../utils/text';
+import { formatCount, groupByName, listDistinctNames, normalizeName } from '../../../utils/text';
 import { formatPlayerId } from '../../export/exportedIds';
-import { listDistinctPositions } from '../../players/positions';
 import { assertWithinLimit } from '../limits';
 import { CREATE } from './choices';
 import { getAliasKey } from './createPlayerReader';
@@ -33,11 +32,11 @@ function mergeSpellings(spellings, isNameShared) {
 
 /** A row without a Player ID belongs to the only player of that name who has one. */
 function listDistinctReferences(references) {
-  return [...groupBy(references, ({ nameKey }) => nameKey).values()].flatMap(namesakes => {
-    const spellingsById = groupBy(namesakes, ({ sourceId }) => sourceId);
+  return [...groupBy(references, ({ nameKey }) => nameKey).values()].flatMap(sameNameSpellings => {
+    const spellingsById = groupBy(sameNameSpellings, ({ sourceId }) => sourceId);
     return [...spellingsById.keys()].filter(Boolean).length > 1
       ? [...spellingsById.values()].map(spellings => mergeSpellings(spellings, true))
-      : mergeSpellings(namesakes, false);
+      : mergeSpellings(sameNameSpellings, false);
   });
 }
 
@@ -50,7 +49,7 @@ function createTargetDetector(references, { players, playerAliases, league }) {
   const playerByExportedId = new Map(
     players.map(player => [formatPlayerId(player).toLowerCase(), player]),
   );
-  const playersByNameKey = groupBy(players, player => normalizeName(player.name));
+  const playersByNameKey = groupByName(players);
   // A stored nameKey is a former name, or the key of an earlier version of normalizeName.
   const aliasesByKey = groupBy(playerAliases, ({ sourceId, nameKey }) =>
     getAliasKey({ sourceId, nameKey: normalizeName(nameKey) }),
@@ -61,11 +60,11 @@ function createTargetDetector(references, { players, playerAliases, league }) {
 
   function findByPlayerId({ key, sourceId, nameKey }) {
     const player = playerByExportedId.get(sourceId);
-    const namesakes = [
+    const sameNamePlayers = [
       ...(playersByNameKey.get(nameKey) ?? []),
       ...listAliased(getAliasKey({ sourceId: '', nameKey })),
     ];
-    return namesakes.includes(player) ? player : sourceId && listAliased(key)[0];
+    return sameNamePlayers.includes(player) ? player : sourceId && listAliased(key)[0];
   }
 
   const identifiedPlayers = new Set(references.map(findByPlayerId));
@@ -77,9 +76,9 @@ function createTargetDetector(references, { players, playerAliases, league }) {
   );
 
   function listByName({ nameKey }) {
-    const namesakes = playersByNameKey.get(nameKey) ?? [];
+    const sameNamePlayers = playersByNameKey.get(nameKey) ?? [];
     const aliasedPlayers = listAliased(getAliasKey({ sourceId: '', nameKey }));
-    const lists = [namesakes, aliasedPlayers].map(list =>
+    const lists = [sameNamePlayers, aliasedPlayers].map(list =>
       list.filter(player => !identifiedPlayers.has(player)),
     );
     const rosterLists = lists.map(list => list.filter(player => player.isOnRoster));
@@ -133,7 +132,7 @@ function listPlayerUpdates(matches, { kind, league }) {
   const positionUpdates = [];
   const rosterEntries = [];
   for (const [player, ownMatches] of groupBy(matches, match => match.player)) {
-    const positions = listDistinctPositions(ownMatches.flatMap(match => match.positions));
+    const positions = listDistinctNames(ownMatches.flatMap(match => match.positions));
     if (positions.length > 0 && !player.positions?.length) {
       positionUpdates.push({ player, positions });
     }

@@ -24,7 +24,7 @@ export function ImportScreen({ navigation, route }) {
   );
   const table = pastedTable ?? (openedText !== null && reading.data);
 
-  function startOver({ nextLeagueId, isImported }) {
+  function resetImport({ nextLeagueId, isImported }) {
     if (isImported) {
       pasteForm.reset();
     }
@@ -54,7 +54,7 @@ export function ImportScreen({ navigation, route }) {
             isPasted={pastedTable !== null}
             leagues={leagues}
             openedLeagueId={leagueId}
-            onStartOver={startOver}
+            onReset={resetImport}
           />
         )}
       </QueryState>

@@ -2,7 +2,7 @@ import { Button } from '../../../components/Button';
 import { useConfirm } from '../../../components/overlay/OverlayProvider';
 import { useWriteAction } from '../../../hooks/useWriteAction';
 import { joinDetails, formatCount } from '../../../utils/text';
-import { useDraftWarning } from '../../drafts/useDraftWarning';
+import { useDraftWarning } from '../../drafts/draftUsageHooks';
 import { useDeleteLeagueMutation } from '../leaguesApi';
 
 function describeDeletion({ gameCount }, draftWarning) {

@@ -11,7 +11,7 @@ import { useFormSave } from '../../../hooks/useFormSave';
 import { useFormLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useStoredValues } from '../../../hooks/useStoredValues';
 import { RouteName } from '../../../navigation/routeNames';
-import { useDraftWarning } from '../../drafts/useDraftWarning';
+import { useDraftWarning } from '../../drafts/draftUsageHooks';
 import { buildLeagueChanges } from '../leagueFormValues';
 import { openLeagueDetail, openLeagueList } from '../leagueNavigation';
 import { useSaveLeagueMutation } from '../leaguesApi';

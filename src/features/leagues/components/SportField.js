@@ -10,7 +10,7 @@ import { PopularSports } from '../../sports/components/PopularSports';
 import { SportPickerSheet } from '../../sports/components/SportPickerSheet';
 import { getRecommendedStatIds } from '../leagueFormValues';
 
-function describeScore(sport) {
+function describeScoreUnit(sport) {
   if (!sport) {
     return null;
   }
@@ -69,7 +69,7 @@ export function SportField({ form, sports, sport, isLocked }) {
         icon={sport?.icon}
         text={sport?.name}
         placeholder="Choose a sport"
-        hint={isLocked ? 'The sport is fixed once a league has games.' : describeScore(sport)}
+        hint={isLocked ? 'The sport is fixed once a league has games.' : describeScoreUnit(sport)}
         error={fieldState.error?.message}
         isDisabled={isLocked}
         onPress={openPicker}

@@ -45,7 +45,7 @@ function listMovedRecords({
   ].filter(Boolean);
 }
 
-/** Lists what the removed player of `preview` (see selectMergePreview) brings along. */
+/** Lists the records that move from the removed player; `preview` is from selectMergePreview. */
 export function MovedRecords({ preview }) {
   const records = listMovedRecords(preview);
   return (

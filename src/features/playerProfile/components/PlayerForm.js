@@ -11,16 +11,20 @@ import { useFormSave } from '../../../hooks/useFormSave';
 import { useFormLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useStoredValues } from '../../../hooks/useStoredValues';
 import { RouteName } from '../../../navigation/routeNames';
+import { createNameSchema } from '../../../utils/fieldSchemas';
 import { useSavePlayerMutation } from '../../players/playersApi';
+import { playerSchema } from '../../players/playerSchema';
 import { addTypedPositions } from '../../players/positions';
-import { playerFormSchema } from '../playerFormSchema';
 import { DuplicateNameWarning } from './DuplicateNameWarning';
 import { LeaguesField } from './LeaguesField';
 import { PositionsField } from './PositionsField';
 
-const NEW_PLAYER = { name: '', positions: [], active: true, notes: '', leagueIds: [] };
+// `positionText` holds positions that are typed but not yet added to `positions`.
+const playerFormSchema = playerSchema.shape({ positionText: createNameSchema() });
 
-export function PlayerForm({ leagues, player = NEW_PLAYER, playerLeagues = [] }) {
+const BLANK_PLAYER = { name: '', positions: [], active: true, notes: '', leagueIds: [] };
+
+export function PlayerForm({ leagues, player = BLANK_PLAYER, playerLeagues = [] }) {
   const navigation = useNavigation();
   const showToast = useToast();
   const [savePlayer] = useSavePlayerMutation();
@@ -49,7 +53,7 @@ export function PlayerForm({ leagues, player = NEW_PLAYER, playerLeagues = [] })
   const { dirtyFields } = useFormState({ control });
 
   function openMerge(otherId) {
-    // A retyped name only serves to find the other player, so leaving it needs no question.
+    // The name was edited only to find the duplicate, so the leave guard is disabled.
     if (Object.keys(dirtyFields).every(fieldName => fieldName === 'name')) {
       disableGuard();
     }

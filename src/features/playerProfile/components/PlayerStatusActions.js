@@ -7,7 +7,7 @@ import { useWriteAction } from '../../../hooks/useWriteAction';
 import { RouteName } from '../../../navigation/routeNames';
 import { spacing } from '../../../theme';
 import { formatCount } from '../../../utils/text';
-import { useDraftWarning } from '../../drafts/useDraftWarning';
+import { useDraftWarning } from '../../drafts/draftUsageHooks';
 import { useDeletePlayerMutation, useSetPlayerActiveMutation } from '../../players/playersApi';
 
 function DeleteButton({ player }) {

@@ -3,15 +3,15 @@ import { useController } from 'react-hook-form';
 import { Chip, ChipGroup } from '../../../components/Chip';
 import { Field } from '../../../components/form/Field';
 import { TextField } from '../../../components/form/TextField';
-import { normalizeName } from '../../../utils/text';
-import { addTypedPositions, listDistinctPositions } from '../../players/positions';
+import { listDistinctNames, normalizeName } from '../../../utils/text';
+import { addTypedPositions } from '../../players/positions';
 
 /** Chips for `suggestions` and the player's own positions, and an input for any other. */
 export function PositionsField({ form, suggestions }) {
   const { field } = useController({ control: form.control, name: 'positions' });
   // A position that was unchecked stays on offer until the form closes.
   const [uncheckedPositions, setUncheckedPositions] = useState([]);
-  const options = listDistinctPositions([...suggestions, ...field.value, ...uncheckedPositions]);
+  const options = listDistinctNames([...suggestions, ...field.value, ...uncheckedPositions]);
   const checkedKeys = field.value.map(normalizeName);
 
   function togglePosition(position) {

@@ -1,10 +1,10 @@
 import { groupBy } from '../../../utils/collections';
 import { createLikelyMatcher } from '../../../utils/likelyMatches';
-import { normalizeName } from '../../../utils/text';
+import { groupByName, normalizeName } from '../../../utils/text';
 import { sheetLineSchema } from '../playerSchema';
 import { parseTeamSheet } from './parseTeamSheet';
 
-export const MAX_LINE_COUNT = 200;
+const MAX_LINE_COUNT = 200;
 
 /** The `choice` of a line that is nobody in the app yet. Any other choice is a player's id. */
 export const NEW_PLAYER = 'new';
@@ -34,8 +34,8 @@ function listCorrectedLines({ namesText, corrections }) {
 /** Returns the only one of `candidates` that `line` can mean, or undefined. */
 function findOnlyCandidate(line, candidates, isNameRepeated) {
   const members = candidates.filter(player => player.isOnRoster);
-  const wearers = members.filter(player => player.shirtNumber === line.shirtNumber);
-  const groups = isNameRepeated ? [wearers] : [wearers, members, candidates];
+  const sameNumberPlayers = members.filter(player => player.shirtNumber === line.shirtNumber);
+  const groups = isNameRepeated ? [sameNumberPlayers] : [sameNumberPlayers, members, candidates];
   return groups.find(group => group.length === 1)?.[0];
 }
 
@@ -70,7 +70,7 @@ function findLineError(line, earlierIdentities) {
  * chosen `player`, `fieldErrors` and an `error`.
  */
 export function createTeamSheetReviewer(players) {
-  const playersByName = groupBy(players, player => normalizeName(player.name));
+  const playersByName = groupByName(players);
   const listLikelyMatches = createLikelyMatcher(players);
 
   function matchLine(line, linesByName) {

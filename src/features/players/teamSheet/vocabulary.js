@@ -5,7 +5,7 @@ const POSITION_KEYS = new Set(
   [
     ...SPORT_TEMPLATES.flatMap(template => template.positions),
     ...['Keeper', 'Goalie', 'Defence', 'Defense', 'Midfield', 'Striker', 'Attack', 'Wing'],
-    // Unlike most codes, these are no first name in lower case.
+    // These codes match in any letter case. The others could be first names in lower case.
     ...['GK', 'WK', 'Def', 'Mid', 'Fwd'],
   ].map(normalizeName),
 );

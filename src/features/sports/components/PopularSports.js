@@ -4,7 +4,7 @@ import { spacing } from '../../../theme';
 import { POPULAR_SPORT_KEYS } from '../sportTemplates';
 import { SportTile } from './SportTile';
 
-/** Shortcuts to a few of `sports`, which save opening the picker. */
+/** Shortcuts to a few of `sports`, selectable without opening the picker. */
 export function PopularSports({ sports, onSelect }) {
   const popularSports = POPULAR_SPORT_KEYS.map(key => sports.find(sport => sport.key === key));
   return (

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { ChoiceField } from '../../../components/form/ChoiceField';
 import { TextField } from '../../../components/form/TextField';
 import { ToggleField } from '../../../components/form/ToggleField';
-import { canAddToScore, TIME_SCALE_OPTIONS, VALUE_TYPE_OPTIONS } from '../statSchema';
+import { canAddToScore, TIME_SCALE_OPTIONS, STAT_TYPE_OPTIONS } from '../statSchema';
 
 const DIRECTION_OPTIONS = [
   { value: true, label: 'Higher' },
@@ -44,12 +44,12 @@ export function StatKindFields({ form, isNew, isTypeLocked }) {
         control={control}
         name="valueType"
         label="Kind of number"
-        options={VALUE_TYPE_OPTIONS}
+        options={STAT_TYPE_OPTIONS}
         isDisabled={isTypeLocked}
         hint={
           isTypeLocked
             ? 'Fixed, because this stat already has values.'
-            : getDescription(VALUE_TYPE_OPTIONS, valueType)
+            : getDescription(STAT_TYPE_OPTIONS, valueType)
         }
         onSelect={suggestDirection}
       />

@@ -1,4 +1,4 @@
-/** The role of those whose holes were counted. A round's total alone does not mean no bogeys. */
+/** The role of players with per-hole counts. Beside only a round's total, bogeys are unknown. */
 function createHoleScoresRole(stats) {
   return {
     key: 'holeScores',

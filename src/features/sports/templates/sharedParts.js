@@ -162,7 +162,7 @@ export function createRacingRole(stats) {
   };
 }
 
-/** The role of those whose rallies were charted. A result alone does not mean no errors. */
+/** The role of players with per-rally counts. Beside only a result, errors are unknown. */
 export function createChartedRole(stats) {
   return {
     key: 'charted',

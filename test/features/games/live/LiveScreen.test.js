@@ -52,7 +52,7 @@ async function pickStarter() {
   await screen.findByRole('button', { name: 'Substitute' });
 }
 
-function passMinutes(minutes) {
+function advanceMinutes(minutes) {
   const { clock } = services;
   clock.setCurrentTime(new Date(clock.getCurrentTime().getTime() + minutes * 60000));
 }
@@ -275,7 +275,7 @@ describe('with starters picked,', () => {
     await openLiveScreen();
     await pickStarter();
     await pressControl(/^Start the clock/);
-    passMinutes(12.5);
+    advanceMinutes(12.5);
     await restartApp();
 
     await pressControl('Substitute');
@@ -287,13 +287,13 @@ describe('with starters picked,', () => {
     await openLiveScreen();
     await pickStarter();
     await pressControl(/^Start the clock/);
-    passMinutes(30);
+    advanceMinutes(30);
     await pressControl('Substitute');
     await pressControl(/^Maya/, 'checkbox');
     await pressControl(/^Theo/, 'checkbox');
     await pressControl('Done');
     await pressControl('Opponent: Goal');
-    passMinutes(60);
+    advanceMinutes(60);
 
     await pressControl('Finish game');
     await pressControl('Finish and save');

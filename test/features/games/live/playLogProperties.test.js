@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { stepScore } from '../../../../src/features/games/live/log/playLog';
 import { findConstraintViolations } from '../../../../src/features/sports/lineChecks';
-import { withDerivedValues } from '../../../../src/features/sports/lineValues';
+import { addDerivedValues } from '../../../../src/features/sports/lineValues';
 import {
   getGameFormat,
   listPlays,
@@ -109,7 +109,7 @@ describe.each(SPORT_KEYS)('in %s, random plays, removals and undos', sportKey =>
       const listTotals = line =>
         league.enabledStats
           .filter(stat => !concededIds.includes(stat.id))
-          .map(stat => withDerivedValues(league, line)[stat.id] ?? null);
+          .map(stat => addDerivedValues(league, line)[stat.id] ?? null);
 
       expect(readScores(scorer)).toEqual(scores);
       expect(readLines(scorer, league).map(listTotals)).toEqual(lines.map(listTotals));

@@ -7,7 +7,7 @@ import { spacing } from '../../../../theme';
 import { groupBy } from '../../../../utils/collections';
 import { parseCells } from '../../../../utils/gridTexts';
 import { BLANK_TEXT, formatValue } from '../../../../utils/numberFormatting';
-import { withDerivedValues } from '../../../sports/lineValues';
+import { addDerivedValues } from '../../../sports/lineValues';
 import { KEY_GAP } from './Key';
 import { PlayerGrid, PlayerKey } from './PlayerKeys';
 import { PlayKeys } from './PlayKeys';
@@ -18,7 +18,7 @@ function describePlayerTotal(player, play, { league, values }) {
   const stat = league.stats.find(({ id }) => id === play.effects[0].statId);
   const cells = parseCells(values.cells, [player], league.enabledStats);
   const line = Object.fromEntries(cells.map(cell => [cell.columnId, cell.value]));
-  const value = withDerivedValues(league, line)[stat.id] ?? null;
+  const value = addDerivedValues(league, line)[stat.id] ?? null;
   return {
     caption: value === null ? BLANK_TEXT : `${formatValue(value, stat)} ${stat.code}`,
     captionLabel: `${stat.name}: ${formatValue(value ?? 0, stat)}`,

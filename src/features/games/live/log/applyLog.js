@@ -22,7 +22,7 @@ function listCellChanges(previousLines, lines, league) {
     .filter(change => change.previousAmount !== change.amount);
 }
 
-/** A keeper is not known to have conceded nothing if some of their score is from outside the log. */
+/** A keeper's zero is omitted when the opponent's score includes points that the log lacks. */
 function omitUnknownZeros(changes, values, previousTotals, league) {
   const hasOtherScore = parseScore(values.theirScore).value > previousTotals.theirScore;
   const statIds = hasOtherScore ? (getGameFormat(league).keeper?.concededStatIds ?? []) : [];
@@ -82,7 +82,7 @@ function changeScores(values, previousTotals, totals, filledKeys) {
   const [ourScore, theirScore] = parsedScores.map(({ value }, index) =>
     Math.max(0, (value ?? 0) + differences[index]),
   );
-  // Blank scores bring back a result that was chosen by hand.
+  // With both scores blank, the result that the user selected applies again.
   if (ourScore + theirScore === 0 && filledKeys.delete(SCORES_KEY)) {
     return { changes: { ourScore: '', theirScore: '' } };
   }

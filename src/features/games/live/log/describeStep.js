@@ -1,4 +1,4 @@
-import { formatOrdinal } from '../../../../utils/numberFormatting';
+import { formatOrdinal, formatSigned } from '../../../../utils/numberFormatting';
 import { joinDetails } from '../../../../utils/text';
 
 /** "2nd half" or "8th inning". A timed game's periods after the last are extra time. */
@@ -19,11 +19,11 @@ function describePlay({ event }, { getName, ourName }) {
   ].join(', ');
 }
 
-function describeScore({ event, after }, { getName, ourName, theirName }) {
+function describeScoreEvent({ event, after }, { getName, ourName, theirName }) {
   const points = event.ourPoints + event.theirPoints;
   const keeperId = event.keeperEffects.length > 0 && (event.keeperId ?? after.keeperId);
   return joinDetails(
-    `${event.ourPoints ? ourName : theirName} ${points > 0 ? '+' : '−'}${Math.abs(points)}`,
+    `${event.ourPoints ? ourName : theirName} ${formatSigned(points)}`,
     keeperId && `against ${getName(keeperId)}`,
   );
 }
@@ -39,7 +39,7 @@ function describeSubstitution({ before, after }, { getName }) {
 
 const DESCRIBERS = {
   play: describePlay,
-  score: describeScore,
+  score: describeScoreEvent,
   substitution: describeSubstitution,
   keeper: ({ event }, { getName, format }) =>
     `${format.keeper?.label ?? 'Keeper'}: ${getName(event.playerId)}`,

@@ -45,7 +45,7 @@ function applyEvent(state, event, keeper) {
   };
 }
 
-/** The first keeper to be named, or whoever had their slot, has kept since the start. */
+/** Before the first named keeper, the keeper is that player or whoever had their line-up slot. */
 function inferEarlierKeepers(states) {
   const firstIndex = states.findIndex(state => state.keeperId !== null);
   if (firstIndex === -1) {

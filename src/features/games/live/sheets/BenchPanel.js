@@ -24,7 +24,7 @@ export function BenchPanel({ game, actions, onOpenSheet, onClose }) {
   const benchPlayers = attendees.filter(player => !isOn(player));
 
   /** Either player can be null, to play short or to fill an empty slot. */
-  function substitute(offPlayer, onPlayer) {
+  function swapPlayers(offPlayer, onPlayer) {
     const slotIndex = offPlayer ? getSlotIndex(offPlayer) : [...lineup, null].indexOf(null);
     actions.recordEvent({ type: 'substitution', slotIndex, playerId: onPlayer?.id ?? null });
     setSelectedPlayer(null);
@@ -33,7 +33,7 @@ export function BenchPanel({ game, actions, onOpenSheet, onClose }) {
   function pressPlayer(player) {
     if (selectedPlayer && isOn(selectedPlayer) !== isOn(player)) {
       const pair = [selectedPlayer, player];
-      substitute(...(isOn(selectedPlayer) ? pair : pair.reverse()));
+      swapPlayers(...(isOn(selectedPlayer) ? pair : pair.reverse()));
     } else {
       setSelectedPlayer(player.id === selectedPlayer?.id ? null : player);
     }
@@ -59,11 +59,11 @@ export function BenchPanel({ game, actions, onOpenSheet, onClose }) {
   const selectedSide = selectedPlayer && (isOn(selectedPlayer) ? 'on' : 'bench');
   const onAction =
     selectedSide === 'bench'
-      ? { title: 'On, for nobody', onPress: () => substitute(null, selectedPlayer) }
+      ? { title: 'On, for nobody', onPress: () => swapPlayers(null, selectedPlayer) }
       : { title: 'Edit starters', onPress: () => onOpenSheet('starters') };
   const benchAction =
     selectedSide === 'on'
-      ? { title: 'Off, with no sub', onPress: () => substitute(selectedPlayer, null) }
+      ? { title: 'Off, with no sub', onPress: () => swapPlayers(selectedPlayer, null) }
       : { title: 'Players', onPress: () => onOpenSheet('players') };
 
   return (

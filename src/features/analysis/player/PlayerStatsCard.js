@@ -15,7 +15,7 @@ function describeScoring({ gameCount, scoringGameCount, scoringLikelihood }) {
 }
 
 /** `games` are those that `player` attended. `boardFilters` are those of the board that led here. */
-export function SummaryCard({ player, games, scoringLabel, boardFilters }) {
+export function PlayerStatsCard({ player, games, scoringLabel, boardFilters }) {
   const { scoringLikelihood } = player;
   const status = formatPlayerStatus(player);
   return (

@@ -1,5 +1,5 @@
 import { formatCount } from '../../utils/text';
-import { useLazyGetDraftUsageQuery } from './draftsApi';
+import { useGetDraftUsageQuery, useLazyGetDraftUsageQuery } from './draftsApi';
 
 function describeLoss({ draftCount, valueCount, playCount }) {
   const plays = playCount > 0 ? ` and ${formatCount(playCount, 'play')}` : '';
@@ -21,4 +21,10 @@ export function useDraftWarning() {
     const { data, error } = await fetchUsage(filter);
     return error ? 'You will lose anything typed for it in an unsaved draft.' : describeLoss(data);
   };
+}
+
+/** Counts the draft cells of `{statId}` or `{typeId}`. A record that has no id yet has none. */
+export function useDraftValueCount(filter) {
+  const { data } = useGetDraftUsageQuery(filter, { skip: !Object.values(filter).every(Boolean) });
+  return data?.valueCount ?? 0;
 }

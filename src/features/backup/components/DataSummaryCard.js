@@ -7,7 +7,7 @@ import { spacing } from '../../../theme';
 import { SUMMARY_ITEMS } from '../dataSummary';
 
 /** A heading row over the row counts of a backup or of the phone's data. */
-export function SummaryCard({ icon, title, detail, summary }) {
+export function DataSummaryCard({ icon, title, detail, summary }) {
   const items = SUMMARY_ITEMS.map(({ key, label }) => ({ label, value: summary[key] }));
   return (
     <Card style={styles.card}>

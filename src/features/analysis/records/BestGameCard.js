@@ -10,7 +10,7 @@ import { groupBy } from '../../../utils/collections';
 import { GameListSheet } from '../components/GameListSheet';
 
 /** Shows a summary of describeRecords. It opens the record's game, or lists them after a tie. */
-export function RecordCard({ summary, icon }) {
+export function BestGameCard({ summary, icon }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);

@@ -21,7 +21,7 @@ function describeScoring(games, scoreUnit) {
 }
 
 /** Summarizes `games`, which are ordered newest first. */
-export function RecordCard({ games, scoreUnit }) {
+export function WinRecordCard({ games, scoreUnit }) {
   const record = computeRecord(games);
   return (
     <Card style={styles.card}>
