@@ -115,6 +115,7 @@ export const scenes = [
   defineScene('batch-cell-error', preview => openBatch(preview, '3.1.2')),
   defineScene('batch-second-look', preview => saveBatch(preview, '31')),
   defineScene('batch-attempts', enterAttempts),
+  { name: 'batch-above-keyboard', height: 332, open: enterAttempts },
   defineScene('batch-stopwatch', enterAttempts, preview => preview.press('Start the stopwatch')),
   defineScene('batch-group-run', enterAttempts, async preview => {
     await preview.press('Time a group run');

@@ -1,7 +1,7 @@
 // A testing day is the results of one squad on one date; see groupSquads. A `day` argument is
 // `{date, playerIds}`, and means the squads that include any of `playerIds`. Without `playerIds` it
 // means every squad of `date`.
-import { indexById } from '../../utils/collections';
+import { groupBy, indexById } from '../../utils/collections';
 import { getTeamName } from '../leagues/teamName';
 import { selectTypeDefinitions } from './assessmentTypesRepository';
 import { groupSquads } from './squads';
@@ -16,19 +16,31 @@ export async function selectTestingDates({ database }) {
   return rows.map(row => row.date);
 }
 
-async function selectSquads({ database }, date) {
+/** Returns `{batchId, typeId, resultCount, playerIds}` for each type of each batch, as entered. */
+async function selectBatchColumns({ database }, date) {
   const rows = await database.selectRows(
-    `SELECT json_group_array(DISTINCT playerId) AS playerIds FROM AssessmentResult WHERE date = ?
-    GROUP BY batchId ORDER BY min(id)`,
+    `SELECT batchId, typeId, count(*) AS resultCount,
+      json_group_array(DISTINCT playerId) AS playerIds
+    FROM AssessmentResult WHERE date = ? GROUP BY batchId, typeId ORDER BY min(id)`,
     [date],
   );
-  return groupSquads(rows.map(row => JSON.parse(row.playerIds)));
+  return rows.map(row => ({ ...row, playerIds: JSON.parse(row.playerIds) }));
+}
+
+function listSquads(columns) {
+  const batches = [...groupBy(columns, column => column.batchId).values()];
+  return groupSquads(batches.map(batch => batch.flatMap(column => column.playerIds)));
+}
+
+function listDayPlayerIds(columns, { playerIds }) {
+  return listSquads(columns)
+    .filter(squad => !playerIds || squad.some(id => playerIds.includes(id)))
+    .flat();
 }
 
 /** Returns the id of everyone tested on `day`. */
-export async function selectDayPlayerIds(services, { date, playerIds }) {
-  const squads = await selectSquads(services, date);
-  return squads.filter(squad => !playerIds || squad.some(id => playerIds.includes(id))).flat();
+export async function selectDayPlayerIds(services, day) {
+  return listDayPlayerIds(await selectBatchColumns(services, day.date), day);
 }
 
 async function selectDayParams(services, day) {
@@ -46,14 +58,10 @@ async function selectTeamName({ database }, playerIds) {
   return league ? getTeamName(league) : null;
 }
 
-async function selectSquadSummary(services, date, playerIds) {
-  const { database } = services;
-  const typeRows = await database.selectRows(
-    `SELECT typeId, count(*) AS resultCount FROM AssessmentResult WHERE ${IS_DAY_RESULT}
-    GROUP BY typeId ORDER BY min(id)`,
-    [date, JSON.stringify(playerIds)],
-  );
-  const players = await database.selectRows(
+async function selectSquadSummary(services, { date, playerIds }, dateColumns) {
+  // A batch lies within one squad, so any of its players identifies the squad.
+  const columns = dateColumns.filter(column => playerIds.includes(column.playerIds[0]));
+  const players = await services.database.selectRows(
     'SELECT id, name, active FROM Player WHERE id IN (SELECT value FROM json_each(?)) ORDER BY id',
     [JSON.stringify(playerIds)],
   );
@@ -62,9 +70,9 @@ async function selectSquadSummary(services, date, playerIds) {
     date,
     playerIds,
     teamName: await selectTeamName(services, playerIds),
-    resultCount: typeRows.reduce((sum, row) => sum + row.resultCount, 0),
+    resultCount: columns.reduce((sum, column) => sum + column.resultCount, 0),
     players: players.map(player => ({ ...player, active: player.active === 1 })),
-    types: typeRows.map(row => typeById.get(row.typeId)),
+    types: [...new Set(columns.map(column => typeById.get(column.typeId)))],
   };
 }
 
@@ -73,14 +81,19 @@ async function selectSquadSummary(services, date, playerIds) {
  * result. `players` are `{id, name, active}`, and `types` are in the order in which they were entered.
  */
 export async function selectTestingDay(services, day) {
-  const playerIds = await selectDayPlayerIds(services, day);
-  return playerIds.length > 0 ? selectSquadSummary(services, day.date, playerIds) : null;
+  const columns = await selectBatchColumns(services, day.date);
+  const playerIds = listDayPlayerIds(columns, day);
+  return playerIds.length > 0 ? selectSquadSummary(services, { ...day, playerIds }, columns) : null;
 }
 
 /** Returns the result of selectTestingDay for each squad of `date`. */
 export async function selectTestingDays(services, date) {
-  const squads = await selectSquads(services, date);
-  return Promise.all(squads.map(playerIds => selectSquadSummary(services, date, playerIds)));
+  const columns = await selectBatchColumns(services, date);
+  return Promise.all(
+    listSquads(columns).map(playerIds =>
+      selectSquadSummary(services, { date, playerIds }, columns),
+    ),
+  );
 }
 
 /**

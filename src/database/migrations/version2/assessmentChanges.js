@@ -66,7 +66,7 @@ export const assessmentChanges = [
   // Neither direction of a neutral type is better, so its higherIsBetter has no meaning.
   `ALTER TABLE AssessmentType ADD COLUMN
     isNeutral INTEGER NOT NULL DEFAULT 0 CHECK (isNeutral IN (0, 1))`,
-  'CREATE INDEX AssessmentResultByDate ON AssessmentResult (date, typeId, playerId)',
+  'CREATE INDEX AssessmentResultByDate ON AssessmentResult (date, batchId, typeId, playerId)',
   ...beepTestChanges,
   ...bodyMeasurementChanges,
 ];

@@ -75,7 +75,7 @@ export const BatchForm = memo(function BatchFormView({ options, initialValues, o
 
   return (
     <FormScreen
-      title={storedDate ? 'Edit testing day' : 'Record assessments'}
+      title={storedDate ? 'Edit testing day' : 'New testing day'}
       formSave={formSave}
       saveLabel="Save results"
       isSaveInHeader={isShortWindow && Boolean(grid.focusedCell)}

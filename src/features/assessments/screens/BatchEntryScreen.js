@@ -16,7 +16,7 @@ import { BatchDraftBanner } from '../components/BatchDraftBanner';
 import { BatchForm } from '../components/BatchForm';
 import { openStoredDay, resumeBatchValues } from '../reopenedDay';
 
-const SCREEN_TITLE = 'Record assessments';
+const SCREEN_TITLE = 'Testing day';
 
 function Prompt(props) {
   return (
