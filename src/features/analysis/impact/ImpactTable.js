@@ -89,6 +89,6 @@ export function ImpactTableRow({ row, adjustment, onPress }) {
 const useStyles = createStyleHook(colors => ({
   row: { borderTopColor: colors.divider, borderTopWidth: 1, gap: 2, paddingVertical: spacing.xs },
   cells: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs },
-  identity: { flexBasis: 0, flexGrow: 5 },
+  identity: { flexBasis: 0, flexGrow: 5, minWidth: 0 },
   cell: { flexBasis: 0, flexGrow: 4 },
 }));
