@@ -111,7 +111,7 @@ const styles = StyleSheet.create({
   team: { alignItems: 'center', flex: 1, gap: 6 },
   shortName: { alignSelf: 'stretch' },
   longNames: { flexDirection: 'row', gap: spacing.lg },
-  longName: { flex: 1 },
+  longName: { flex: 1, minWidth: 0 },
   outcome: { alignItems: 'center', gap: spacing.xs },
   unscored: { height: CREST_SIZE, justifyContent: 'center' },
   inlineResult: { alignItems: 'center', flexDirection: 'row', gap: 6 },
