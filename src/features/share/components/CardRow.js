@@ -30,19 +30,21 @@ export function CardRow({
           </AppText>
         ) : null}
       </View>
-      <View style={styles.values}>
-        <View style={styles.value}>
-          {isStarred && <Icon name="star" size={14} color="accentText" />}
-          <AppText variant="subheading" color={valueColor} isTabular style={styles.valueText}>
-            {valueText}
-          </AppText>
+      {valueText ? (
+        <View style={styles.values}>
+          <View style={styles.value}>
+            {isStarred && <Icon name="star" size={14} color="accentText" />}
+            <AppText variant="subheading" color={valueColor} isTabular style={styles.valueText}>
+              {valueText}
+            </AppText>
+          </View>
+          {valueDetail ? (
+            <AppText variant="caption" color="textSecondary" align="right">
+              {valueDetail}
+            </AppText>
+          ) : null}
         </View>
-        {valueDetail ? (
-          <AppText variant="caption" color="textSecondary" align="right">
-            {valueDetail}
-          </AppText>
-        ) : null}
-      </View>
+      ) : null}
     </View>
   );
 }
