@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { savePopulation } from '../../../src/features/comparison/radarConfigRepository';
+import { findAssessmentType, recordResult } from '../../builders/assessmentBuilders';
 import { createGroup } from '../../builders/comparisonBuilders';
 import { createPlayers } from '../../builders/playerBuilders';
 import { createTestServices } from '../../support/createTestServices';
@@ -89,6 +90,8 @@ test('a failed save keeps the entry', async () => {
 });
 
 test('a radar switches to all players when its group is deleted', async () => {
+  const { id: typeId } = await findAssessmentType(services, 'sprint20m');
+  await recordResult(services, { playerId: ana.id, typeId, value: 3.2 });
   const groupId = await createGroup(services, { name: 'Starters', players: [ana] });
   await savePopulation(services, { playerId: ana.id, population: { kind: 'group', groupId } });
   await renderApp(services, 'PlayerProfile', { playerId: ana.id });
