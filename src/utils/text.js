@@ -90,6 +90,11 @@ export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Returns "a", "a and b" or "a, b and c". */
+export function joinNames(names, conjunction = 'and') {
+  return [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(` ${conjunction} `);
+}
+
 export function capitalizeText(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

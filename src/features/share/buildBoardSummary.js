@@ -20,7 +20,7 @@ function describeRow(board, row, [column, otherColumn]) {
     playerCount: 1,
     title: row.player.displayName,
     detail: joinDetails(formatRowDetail(board, row), intervalText && otherText),
-    // One value is enough for a best.
+    // A column of best values has no small-sample mark, because a best needs only one value.
     isSmallSample: column.key !== 'best' && (column.isSmallSample?.(row) ?? row.isSmallSample),
     valueText: column.formatValue(row),
     valueDetail: intervalText ? `95% CI ${intervalText}` : otherText,

@@ -258,11 +258,11 @@ describe('a 950 kg squat', () => {
   test.each([
     ['correction', [95]],
     ['attempt', [950, 95]],
-  ])('followed by 95 as a %s gives %j', async (rivalResults, squatKg) => {
+  ])('followed by 95 as a %s gives %j', async (conflictingResults, squatKg) => {
     await importLines(services, LINES);
 
     expect(
-      await importSheet(LINES.with(1, 'Maya,2027-01-03,95'), { answers: { rivalResults } }),
+      await importSheet(LINES.with(1, 'Maya,2027-01-03,95'), { answers: { conflictingResults } }),
     ).toEqual({ squatKg });
   });
 });

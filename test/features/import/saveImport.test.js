@@ -94,7 +94,7 @@ describe('undo', () => {
     ],
     'a result': [
       ['Player,Date,Squat (kg)', 'Priya,2027-01-05,75'],
-      { answers: { rivalResults: 'correction' } },
+      { answers: { conflictingResults: 'correction' } },
     ],
     'the leagues': [
       [

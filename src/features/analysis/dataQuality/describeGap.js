@@ -1,6 +1,5 @@
 import { formatDate } from '../../../utils/dates';
-import { capitalizeText, formatCount } from '../../../utils/text';
-import { joinNames } from '../joinNames';
+import { capitalizeText, formatCount, joinNames } from '../../../utils/text';
 import { GapType } from './findDataGaps';
 
 const MAX_NAMED_PLAYER_COUNT = 3;

@@ -1,6 +1,5 @@
-import { formatCount } from '../../../utils/text';
+import { formatCount, joinNames } from '../../../utils/text';
 import { getStoredName } from '../../sports/statRows';
-import { joinNames } from '../joinNames';
 
 export const NO_SCORING_STAT_TEXT =
   'No scoring likelihood: none of this league’s stats counts as scoring.';

@@ -7,6 +7,7 @@ import { Screen } from '../../../components/Screen';
 import { ScreenScrollView } from '../../../components/ScreenContent';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { RouteName } from '../../../navigation/routeNames';
+import { joinNames } from '../../../utils/text';
 import { useGetRadarQuery } from '../comparisonApi';
 import { ComparedPlayers } from '../components/ComparedPlayers';
 import { MetricComparisonRow } from '../components/MetricComparisonRow';
@@ -15,7 +16,7 @@ import { RadarPanel } from '../components/RadarPanel';
 import { buildRankingParams } from '../rankingParams';
 
 function describeAddedPlayers({ addedPlayers }) {
-  const names = addedPlayers.map(player => player.name).join(' and ');
+  const names = joinNames(addedPlayers.map(player => player.name));
   const verb = addedPlayers.length === 1 ? 'is' : 'are';
   return `${names} ${verb} outside this group, and counted in it here so that equal results score the same.`;
 }

@@ -1,7 +1,7 @@
 import { formatCount, joinDetails } from '../../../utils/text';
 import { formatDirection, formatTypeLabel } from '../../assessments/formatResult';
 import { addChoices, CREATE } from '../planning/choices';
-import { listCompatibleTypes, listNamesakes } from '../planning/matchTypes';
+import { listCompatibleTypes, listSameNameTypes } from '../planning/matchTypes';
 import { MatchSheet } from './MatchSheet';
 
 const CREATE_OPTION = { value: CREATE, title: 'New assessment' };
@@ -13,11 +13,11 @@ function createTypeOption(type) {
 /** Offers only types in the file's unit, the ones with the file's name first. */
 function listTargetOptions({ name, unit, canCreate }, types) {
   const compatibleTypes = listCompatibleTypes(unit, types);
-  const namesakes = listNamesakes(name, compatibleTypes);
+  const sameNameTypes = listSameNameTypes(name, compatibleTypes);
   return [
-    ...namesakes.map(createTypeOption),
+    ...sameNameTypes.map(createTypeOption),
     ...(canCreate ? [CREATE_OPTION] : []),
-    ...compatibleTypes.filter(type => !namesakes.includes(type)).map(createTypeOption),
+    ...compatibleTypes.filter(type => !sameNameTypes.includes(type)).map(createTypeOption),
   ];
 }
 

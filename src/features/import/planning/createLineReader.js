@@ -162,7 +162,7 @@ export function createLineReader(games, { statColumns, playerReader, normalizeNu
     return references ?? [];
   }
 
-  /** Nobody plays a forfeit, so the squad that a sheet lists for one is not read. */
+  /** A forfeit has no attendees, so the lines that a sheet lists for one are ignored. */
   function readAttendees(game) {
     if (game.fields.isForfeit) {
       return [];

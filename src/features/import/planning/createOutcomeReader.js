@@ -25,7 +25,7 @@ const CELL_ERRORS = {
 
 const ORDER_BY_SIDE = { h: OURS_FIRST, a: THEIRS_FIRST };
 
-/** Returns the texts that can say what became of a game: its notes, and a column such as Status. */
+/** Returns the texts that can hold a game's status: its notes, and a column such as Status. */
 export function listRemarks(row, columns) {
   return columns
     .filter(({ target }) => target === 'notes' || target === IGNORE)
@@ -151,7 +151,7 @@ export function createOutcomeReader(rows, input) {
       ourShootoutScore,
       theirShootoutScore,
     };
-    // Nobody forfeits a draw, whatever its note mentions.
+    // A draw is never a forfeit, even if its note mentions one.
     outcome.isForfeit =
       isForfeit || Boolean(isMarkedForfeit) || (forfeitNote !== '' && readResult(outcome) !== 'D');
     if (outcome.isForfeit && outcome.result === '' && ourScore === '') {

@@ -150,7 +150,7 @@ export async function matchGames(fileGames, storedGames, { context, reader, ask,
     reader.reportField(game, field, message);
   }
 
-  /** Runs `match` on each game that is still open, so that surer matches take their games first. */
+  /** Runs `match` on each game that is still open, so that stricter rules match first. */
   const matchOpenGames = match =>
     forEachRow(
       games.filter(game => !game.storedGame && !game.isDropped),
@@ -175,11 +175,11 @@ export async function matchGames(fileGames, storedGames, { context, reader, ask,
       fields.result === ''
         ? [...index.listIdentified(game), ...listCandidates(game)]
         : listCandidates(game).filter(other => !isTaken(other));
-    const rivals =
+    const competingGames =
       openGamesByDate
         .get(fields.date)
         ?.filter(other => other !== game && fitsFixture(other.fields, fields)) ?? [];
-    if (candidates.length === 1 && rivals.length === 0) {
+    if (candidates.length === 1 && competingGames.length === 0) {
       pairGames(game, candidates[0]);
     } else if (candidates.length > 0) {
       dropGame(

@@ -66,7 +66,7 @@ export function listCompatibleTypes(unit, types) {
   );
 }
 
-export function listNamesakes(name, types) {
+export function listSameNameTypes(name, types) {
   return types.filter(type => getLooseName(type.name) === getLooseName(name));
 }
 
@@ -82,7 +82,7 @@ function detectTarget(spelling, { types, importAliases }) {
     types.find(({ id }) => id === alias?.target);
   const candidates = type
     ? [type]
-    : listCompatibleTypes(spelling.unit, listNamesakes(spelling.name, types));
+    : listCompatibleTypes(spelling.unit, listSameNameTypes(spelling.name, types));
   return candidates.length > 1 && spelling.unit === '' ? null : (candidates[0]?.id ?? CREATE);
 }
 

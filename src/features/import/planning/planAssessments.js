@@ -19,11 +19,11 @@ function checkType({ target, type, spellings }, allTypes, reader) {
   const reportRows = (spelling, field, message) =>
     reader.reportField({ ...spelling.rows[0], rows: spelling.rows }, field, message);
   const opposite = type.higherIsBetter ? 'lower' : 'higher';
-  const contradiction = spellings.find(({ direction }) => direction === opposite);
-  if (contradiction && !type.isNew && !type.isNeutral) {
+  const oppositeSpelling = spellings.find(({ direction }) => direction === opposite);
+  if (oppositeSpelling && !type.isNew && !type.isNeutral) {
     const direction = formatDirection(type).toLowerCase();
     reportRows(
-      contradiction,
+      oppositeSpelling,
       'better',
       `For ${formatTypeLabel(type)}, ${direction}. Correct this, or give your assessment another name`,
     );
@@ -78,8 +78,8 @@ function removeFirst(items, isMatch) {
 /**
  * Compares one player's `entries` of the file with their `storedResults`. Each entry gets the
  * `previousValue` of its type, and `isStored` if an equal result is; two equal attempts stay two.
- * Otherwise it may get `outdatedBy`, a result that was corrected from its value, or `rival`, a
- * result of that day that the file lacks.
+ * Otherwise it may get `outdatedBy`, a result that was corrected from its value, or
+ * `conflictingResult`, a result of that day that the file lacks.
  */
 function compareWithStored(entries, storedResults) {
   const resultsByType = new Map();
@@ -108,7 +108,7 @@ function compareWithStored(entries, storedResults) {
     removeFirst(listOpenResults(entry), result => result === entry.outdatedBy);
   }
   for (const entry of otherEntries.filter(({ outdatedBy }) => !outdatedBy)) {
-    entry.rival = listOpenResults(entry).shift();
+    entry.conflictingResult = listOpenResults(entry).shift();
   }
 }
 
@@ -127,10 +127,10 @@ function questionShortenedLevels(entries) {
   }
 }
 
-function askAboutRival({ name, definition, date, value, rival }, ask) {
+function askAboutConflict({ name, definition, date, value, conflictingResult }, ask) {
   const answer = ask({
-    key: 'rivalResults',
-    text: `Some results differ from those saved for the same day. ${name} on ${formatDate(date)} is ${formatValue(rival.value, definition)} here and ${formatValue(value, definition)} in the file. What are the file’s values?`,
+    key: 'conflictingResults',
+    text: `Some results differ from those saved for the same day. ${name} on ${formatDate(date)} is ${formatValue(conflictingResult.value, definition)} here and ${formatValue(value, definition)} in the file. What are the file’s values?`,
     options: [
       { value: CORRECTION, title: 'Corrections', detail: 'They replace the saved values' },
       { value: ATTEMPT, title: 'More attempts', detail: 'The best of the day counts' },
@@ -141,7 +141,7 @@ function askAboutRival({ name, definition, date, value, rival }, ask) {
 
 /** Adds `entry` to `plan` as a new result, a correction, or neither. */
 function addResult(plan, entry, { context, choices, reader, ask }) {
-  const { row, column, player, definition, date, look, outdatedBy, rival } = entry;
+  const { row, column, player, definition, date, look, outdatedBy, conflictingResult } = entry;
   if (entry.isStored) {
     plan.unchangedCount += 1;
     return;
@@ -156,10 +156,12 @@ function addResult(plan, entry, { context, choices, reader, ask }) {
   if (look) {
     plan.secondLooks.push({ ...look, key, name, detail: formatDate(date) });
   }
-  if (value === null || value === rival?.value) {
+  if (value === null || value === conflictingResult?.value) {
     return;
   }
-  const correctedResult = outdatedBy ?? (rival && askAboutRival({ ...entry, name }, ask) && rival);
+  const correctedResult =
+    outdatedBy ??
+    (conflictingResult && askAboutConflict({ ...entry, name }, ask) && conflictingResult);
   if (correctedResult) {
     plan.corrections.push({ resultId: correctedResult.id, date, value });
     plan.replacements.push({

@@ -168,7 +168,7 @@ export async function planImport(request) {
     return { ...emptyPlan, ...refusal };
   }
 
-  // Skipping a row can spoil another, such as the lines of a skipped game.
+  // Skipping a row can invalidate others, such as the lines of a skipped game.
   const problemByRowNumber = new Map();
   for (;;) {
     const plan = await planRows(problemByRowNumber, { ...request, columns });

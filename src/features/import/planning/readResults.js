@@ -37,7 +37,7 @@ function parseSpelling([nameText, unitText, categoryText, betterText, notationTe
           name: results.assessment.value,
           unit: results.unit.value,
           direction: results.better.value,
-          // A category only groups a new type, so an unknown one is as good as none.
+          // A category only groups a new type, so an unknown one is treated as blank.
           category: CATEGORY_KEYS.find(key => key === normalizeName(categoryText)) ?? null,
           notation: TIME_NOTATIONS.find(key => key === notationText) ?? null,
           samples: [],

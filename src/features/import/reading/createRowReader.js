@@ -44,7 +44,7 @@ export function getCellText(row, column) {
 
 /**
  * Reads cells from rows. A read that fails returns undefined, and adds `{rowNumber, rowNumbers,
- * header, text, message}` to `problems`. `rowNumbers` are the rows that the problem spoils: those
+ * header, text, message}` to `problems`. `rowNumbers` are the rows that the problem affects: those
  * of `row.rows` for a row that stands for a whole game.
  */
 export function createRowReader(columns) {

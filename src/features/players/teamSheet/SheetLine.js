@@ -3,7 +3,7 @@ import { AppText } from '../../../components/AppText';
 import { Chip, ChipGroup } from '../../../components/Chip';
 import { IconButton } from '../../../components/IconButton';
 import { spacing } from '../../../theme';
-import { joinDetails } from '../../../utils/text';
+import { joinDetails, joinNames } from '../../../utils/text';
 import { PlayerAvatar } from '../components/PlayerAvatar';
 import { formatShirtNumber } from '../displayNames';
 import { NEW_PLAYER } from './reviewTeamSheet';
@@ -138,7 +138,7 @@ export function SheetLine({ line, numberWarning, isEditing, onToggleEditing, onC
         <ChipGroup>
           <Chip
             icon="call-split"
-            title={`Two players: ${line.parts.map(part => part.name).join(' and ')}`}
+            title={`Two players: ${joinNames(line.parts.map(part => part.name))}`}
             onPress={() => onCorrect({ isSplit: true })}
           />
         </ChipGroup>

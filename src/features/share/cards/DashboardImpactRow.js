@@ -10,7 +10,7 @@ function describeRate(winRate, gameCount, preposition) {
   return `${formatEstimate(winRate)} in ${formatCount(gameCount, 'game')} ${preposition}`;
 }
 
-function describeRates({ winRateWith, gameCountWith, winRateWithout, gameCountWithout }) {
+function describeWinRates({ winRateWith, gameCountWith, winRateWithout, gameCountWithout }) {
   return [
     describeRate(winRateWith, gameCountWith, 'with'),
     winRateWithout ? describeRate(winRateWithout, gameCountWithout, 'without') : 'Never absent',
@@ -27,7 +27,7 @@ export function DashboardImpactRow({ row }) {
             {row.name}
           </AppText>
           <AppText variant="caption" color="textSecondary">
-            {describeRates(row)}
+            {describeWinRates(row)}
           </AppText>
         </View>
         <ImpactDifference row={row} />

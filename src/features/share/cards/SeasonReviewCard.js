@@ -10,7 +10,7 @@ import { CardRow } from '../components/CardRow';
 import { RecordStrip } from '../components/RecordStrip';
 import { AwardGroup } from '../listAwards';
 
-function LeaderTile({ award: { name, valueText, winnerNames, detail }, isWide }) {
+function AwardTile({ award: { name, valueText, winnerNames, detail }, isWide }) {
   const styles = useStyles();
   const value = (
     <AppText variant={isWide ? 'display' : 'hero'} color="accentText">
@@ -37,11 +37,11 @@ function LeaderTile({ award: { name, valueText, winnerNames, detail }, isWide })
 }
 
 /** Two tiles a row. Of an odd number, the first has a row to itself. */
-function LeaderTiles({ awards }) {
+function AwardTiles({ awards }) {
   return (
     <View style={useStyles().tiles}>
       {awards.map((award, index) => (
-        <LeaderTile key={award.key} award={award} isWide={index === 0 && awards.length % 2 === 1} />
+        <AwardTile key={award.key} award={award} isWide={index === 0 && awards.length % 2 === 1} />
       ))}
     </View>
   );
@@ -74,7 +74,7 @@ export function SeasonReviewCard({ league, games, awards }) {
       {[...groupBy(awards, award => award.group)].map(([group, groupAwards]) => (
         <CardSection key={group} title={group}>
           {group === AwardGroup.LEADERS ? (
-            <LeaderTiles awards={groupAwards} />
+            <AwardTiles awards={groupAwards} />
           ) : (
             <RecordRows awards={groupAwards} />
           )}
