@@ -245,3 +245,29 @@ test('the review says that a player marked absent stays in a stored game', async
 
   expect(plan.skippedRows[0].reason).toMatch('stays in the saved game');
 });
+
+test('Points for and Points against after the Player column are the player’s', async () => {
+  const [game] = await importIntoSport(
+    'pickleball',
+    buildLines('Points for,Points against', ['Maya,21,15']),
+  );
+
+  expect([game.ourScore, game.lines]).toEqual([
+    null,
+    { Maya: { pointsFor: 21, pointsAgainst: 15 } },
+  ]);
+});
+
+test.each(['Played', 'Last', 'Against'])('numbers under %s are a new stat', async header => {
+  expect(await importPlayerLines('soccer', header, ['Maya,45'])).toEqual({
+    Maya: { [header]: 45 },
+  });
+});
+
+test('a Name column beside lists of attendees is not a player', async () => {
+  const lines = ['Name,Date,Opponent,Result,Lineup', 'Cup tie,2027-01-03,A,W,Maya; Theo'];
+
+  const [game] = await importIntoSport('soccer', lines);
+
+  expect(Object.keys(game.lines)).toEqual(['Maya', 'Theo']);
+});

@@ -40,24 +40,25 @@ const HEADER_PAIRS = [
     awayScore: /^(away(goals|points|pts|runs|sets)|(team)?[b2]score|score[b2])$/,
   },
   {
-    ourScore: /^([gr]f|(goals|points|runs|sets)?for)$/,
-    theirScore: /^([gr]a|(goals|points|runs|sets)?against)$/,
-  },
-  {
     ourScore: /^(?!opp|their).+(runs|goals|points|score)$/,
     theirScore: /^(opp|opponents?|their)(runs|goals|points|score)$/,
   },
 ];
 
-// After a Player column, these are the player's stats instead: fouls, assists.
+// After a Player column, these are the player's stats instead: fouls, assists, goals against.
 const TEAM_SCORE_PATTERNS = {
-  ourScore: /^([gp]?f|(goals|points|runs)?for)$/,
-  theirScore: /^([gp]?a|(goals|points|runs)?against)$/,
+  ourScore: /^([gpr]?f|(goals|points|runs|sets)?for)$/,
+  theirScore: /^([gpr]?a|(goals|points|runs|sets)?against)$/,
 };
 
 /** What a column must hold to be the field that its header suggests: "Players" can be a count. */
 const CONTENT_CHECKS = {
   team: column => !hasOnlyNumbers(column),
+  opponent: column => column.key !== 'against' || !hasOnlyNumbers(column),
+  player: (column, hasPlayers) =>
+    hasPlayers && (column.key === 'player' || !hasOnlyNumbers(column)),
+  lastName: column => !hasOnlyNumbers(column),
+  shirtNumber: column => column.samples.length === 0 || hasNumbers(column),
   attendees: (column, hasPlayers) => !hasPlayers && !hasOnlyNumbers(column),
   guests: (column, hasPlayers) => !hasPlayers && !hasOnlyNumbers(column),
   positions: (column, hasPlayers) =>
@@ -133,10 +134,13 @@ function listMatchRules(context, columns, { playerIndex, isExport }) {
   const roleTargetByIndex = stats.length > 0 ? matchRoleColumns(columns, league) : new Map();
   const gameColumns = hasPlayers ? columns.slice(0, playerIndex) : columns;
   const hasTeamScores = Object.values(TEAM_SCORE_PATTERNS).every(pattern =>
-    gameColumns.some(({ key }) => pattern.test(key)),
+    gameColumns.some(column => pattern.test(column.key) && hasNumbers(column)),
   );
   const matchTeamScore = matchFields(
-    (field, column) => gameColumns.includes(column) && TEAM_SCORE_PATTERNS[field]?.test(column.key),
+    (field, column) =>
+      gameColumns.includes(column) &&
+      hasNumbers(column) &&
+      TEAM_SCORE_PATTERNS[field]?.test(column.key),
   );
   const isStartTime = ({ key, index }) =>
     kind === 'games' && key === 'time' && gameColumns[index - 1]?.target === 'date';
@@ -144,7 +148,7 @@ function listMatchRules(context, columns, { playerIndex, isExport }) {
     column => listAliasTargets(column, getColumnScope(context)),
     column => listPairedFields(column, columns),
     matchUsualHeader,
-    column => (hasPlayers && hasTeamScores ? matchTeamScore(column) : []),
+    column => (hasTeamScores ? matchTeamScore(column) : []),
     column => (isStartTime(column) && column.index < playerIndex ? [IGNORE] : []),
     column => (isRoleDependent(column.header) ? [] : matchStatName(column)),
     column => [roleTargetByIndex.get(column.index)],
@@ -229,6 +233,31 @@ function isExportedStat({ headers, isExport }, index) {
 }
 
 /**
+ * Returns the index of the column that names each row's player, or -1. Beside lists of attendees, a
+ * Name or Bowler column is a fact about the game.
+ */
+function findPlayerIndex(columns, { kind, importAliases }) {
+  const namesField = ({ header }, field) => listNamedFields(header).includes(field);
+  const hasAttendeeLists =
+    kind === 'games' &&
+    columns.some(
+      column =>
+        !column.target &&
+        namesField(column, 'attendees') &&
+        column.samples.some(text => /[;\n]|,.*,/.test(text)),
+    );
+  const isPlayerColumn = column =>
+    column.key === 'player' ||
+    importAliases.some(
+      ({ name, target }) => target === 'player' && normalizeHeader(name) === column.key,
+    ) ||
+    (namesField(column, 'player') && !hasAttendeeLists && !hasOnlyNumbers(column));
+  return columns.findIndex(column =>
+    column.target ? column.target === 'player' : isPlayerColumn(column),
+  );
+}
+
+/**
  * Returns `{index, header, label, samples, target, isComputed}` for each column of `table`. See
  * NO_CHOICES.columns for `target`. No field or stat is the target of two columns.
  */
@@ -242,15 +271,7 @@ export function matchColumns(table, context, chosenTargets) {
     isExportedStat: isExportedStat(table, index),
     target: chosenTargets[index],
   }));
-  const isPlayerAlias = ({ key }) =>
-    context.importAliases.some(
-      ({ name, target }) => target === 'player' && normalizeHeader(name) === key,
-    );
-  const playerIndex = columns.findIndex(column =>
-    column.target
-      ? column.target === 'player'
-      : listNamedFields(column.header).includes('player') || isPlayerAlias(column),
-  );
+  const playerIndex = findPlayerIndex(columns, context);
   const offeredTargets = [
     ...listFields(context),
     ...(context.league?.stats ?? []).map(stat => stat.id),

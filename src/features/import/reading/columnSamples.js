@@ -6,6 +6,8 @@ import { parseOutcomeCell } from './scoreCells';
 const MAX_SAMPLE_COUNT = 30;
 const SAMPLED_ROW_COUNT = 2000;
 const MIN_NUMBER_SHARE = 0.25;
+// Numbers under the headers of these fields are a stat: a Score, the minutes Played.
+const STAT_LIKE_FIELDS = ['score', 'result', 'played', 'player', 'lastName', 'team'];
 const NUMBER_LIKE_PATTERN = /^[#\d０-９.,-]/;
 const ROW_LABEL_PATTERN =
   /^(#|no\.?|num(ber)?|row|(.+[ _.])?id|age|dob|phone|week|round( number)?|(batting )?order)$/i;
@@ -44,7 +46,7 @@ export function hasOutcomes({ samples }) {
 
 /** Tells whether a column holds numbers that are no field and no label, such as a row number. */
 export function isMeasuredColumn({ header, samples }) {
-  const isField = listNamedFields(header).some(field => !['score', 'result'].includes(field));
+  const isField = listNamedFields(header).some(field => !STAT_LIKE_FIELDS.includes(field));
   // "2nd semi-final" is no number among "Round 1" and "Round 2", but "two" among 1 and 3 is a typo.
   const texts = samples.filter(text => !isBlankNumber(text) && !isAbsenceText(text));
   const numberCount = texts.filter(text => NUMBER_LIKE_PATTERN.test(text)).length;
