@@ -116,15 +116,20 @@ function computeMedians(entries) {
  * @param isGame Whether these are game stats, which vary more than assessment results.
  */
 export function findSecondLooks(entries, { isGame = false } = {}) {
-  const medianByKey = computeMedians(entries);
+  let medianByKey;
+  function getMedian(entry) {
+    medianByKey ??= computeMedians(entries);
+    return medianByKey.get(getMedianKey(entry)) ?? null;
+  }
   const looks = [];
-  // An import passes every value of a file, so an ordinary entry is not copied.
+  // An import passes every value of a file, so an ordinary entry is not copied, and a count, which
+  // is never compared with its median, does not look it up.
   for (const entry of entries) {
     const { value, definition, previousValue } = entry;
-    const medianValue = medianByKey.get(getMedianKey(entry)) ?? null;
+    const medianValue = definition.valueType === 'count' ? null : getMedian(entry);
     const reason = findReason(value, { definition, previousValue, medianValue }, isGame);
     if (reason !== null) {
-      const look = { ...entry, medianValue, reason };
+      const look = { ...entry, medianValue: getMedian(entry), reason };
       looks.push({ ...look, suggestedValue: findSuggestedValue(look, isGame) });
     }
   }

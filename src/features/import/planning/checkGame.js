@@ -6,11 +6,13 @@ import { expandLines } from './reviseGame';
 
 /** Returns `{playerId, definition, value, suggestedValue, message}` for the doubtful new values. */
 function findUnusualValues(lines, storedLines, { league, statById, statColumns }) {
-  const entries = expandLines({ lines }).statValues.map(({ playerId, statId, value }) => ({
-    playerId,
-    value,
-    definition: statById.get(statId),
-  }));
+  const entries = [...lines].flatMap(([playerId, values]) =>
+    Object.keys(values).map(statId => ({
+      playerId,
+      value: values[statId],
+      definition: statById.get(Number(statId)),
+    })),
+  );
   const looks = findSecondLooks(entries, { isGame: true })
     .filter(
       ({ playerId, definition, value }) => storedLines?.get(playerId)?.[definition.id] !== value,

@@ -7,7 +7,7 @@ const MAX_SAMPLE_COUNT = 30;
 const SAMPLED_ROW_COUNT = 2000;
 const MIN_NUMBER_SHARE = 0.25;
 // Numbers under the headers of these fields are a stat: a Score, the minutes Played.
-const STAT_LIKE_FIELDS = ['score', 'result', 'played', 'player', 'lastName', 'team'];
+const STAT_LIKE_FIELDS = ['score', 'result', 'played', 'lastName', 'team'];
 const NUMBER_LIKE_PATTERN = /^[#\d０-９.,-]/;
 const ROW_LABEL_PATTERN =
   /^(#|no\.?|num(ber)?|row|(.+[ _.])?id|age|dob|phone|week|round( number)?|(batting )?order)$/i;
