@@ -9,6 +9,19 @@ export function createAutosaver(writeDraft) {
   let hasUnwrittenChange = false;
   let isSuspended = false;
   let lastWrite = Promise.resolve(true);
+  let pendingWriteCount = 0;
+  const writeListeners = new Set();
+
+  function countPendingWrites(difference) {
+    pendingWriteCount += difference;
+    writeListeners.forEach(listener => listener());
+  }
+
+  /** Calls `listener` when a write starts or ends. Returns the function that unsubscribes it. */
+  function subscribeToWrites(listener) {
+    writeListeners.add(listener);
+    return () => writeListeners.delete(listener);
+  }
 
   function cancelTimer() {
     clearTimeout(timerId);
@@ -17,8 +30,10 @@ export function createAutosaver(writeDraft) {
 
   async function writeChanges() {
     hasUnwrittenChange = false;
+    countPendingWrites(1);
     const isWritten = await writeDraft();
     hasUnwrittenChange ||= !isWritten;
+    countPendingWrites(-1);
     return isWritten;
   }
 
@@ -51,5 +66,12 @@ export function createAutosaver(writeDraft) {
     return outcome;
   }
 
-  return { finishDraft, flushChanges, isFinished: () => isSuspended, recordChange };
+  return {
+    finishDraft,
+    flushChanges,
+    isFinished: () => isSuspended,
+    isWriting: () => pendingWriteCount > 0,
+    recordChange,
+    subscribeToWrites,
+  };
 }

@@ -66,9 +66,12 @@ export function useDraftAutosave(form, options) {
     };
   }, [autosaver, subscribe]);
 
-  return {
-    ...autosaver,
-    hasWriteFailed: status === 'failed',
-    isDraftStored: status === 'stored',
-  };
+  return useMemo(
+    () => ({
+      ...autosaver,
+      hasWriteFailed: status === 'failed',
+      isDraftStored: status === 'stored',
+    }),
+    [autosaver, status],
+  );
 }

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { RouteName } from '../../../navigation/routeNames';
 import { DraftBanner } from '../../drafts/components/DraftBanner';
 import { useGetLeagueDraftsQuery } from '../../drafts/draftsApi';
@@ -7,7 +7,8 @@ import { getGameDraftTitle } from '../gameDrafts';
 /** Offers each game draft of the league, or only that of `gameId` when it is given. */
 export function GameDraftBanners({ leagueId, gameId }) {
   const navigation = useNavigation();
-  const { data: drafts = [] } = useGetLeagueDraftsQuery(leagueId);
+  // Under the editor, the query would read the drafts again after each play.
+  const { data: drafts = [] } = useGetLeagueDraftsQuery(leagueId, { skip: !useIsFocused() });
   return drafts
     .filter(draft => !gameId || draft.gameId === gameId)
     .map(draft => (

@@ -28,6 +28,17 @@ export function GameEditor({ data }) {
   );
   const isForfeit = useWatch({ control: form.control, name: 'isForfeit' });
   const canScoreLive = useMemo(() => hasLiveScoring(league), [league]) && !isForfeit;
+  const attendance = useMemo(
+    () => (
+      <AttendanceField
+        form={form}
+        leagueId={league.id}
+        players={players}
+        previousAttendeeIds={previousAttendeeIds}
+      />
+    ),
+    [form, league.id, players, previousAttendeeIds],
+  );
   const isLive = view === 'live';
   // The review before a save can focus a cell, so the grid must be shown.
   if (isLive && (grid.focusedCell || !canScoreLive)) {
@@ -73,15 +84,6 @@ export function GameEditor({ data }) {
       />
     );
   }
-
-  const attendance = (
-    <AttendanceField
-      form={form}
-      leagueId={league.id}
-      players={players}
-      previousAttendeeIds={previousAttendeeIds}
-    />
-  );
 
   if (isLive) {
     return (

@@ -1,9 +1,10 @@
-import { useCallback, useMemo, useState } from 'react';
+import { memo, useMemo, useState, useSyncExternalStore } from 'react';
 import { StyleSheet } from 'react-native';
 import { BottomBar } from '../../../components/BottomBar';
 import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/Screen';
 import { ScreenScrollView } from '../../../components/ScreenContent';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 import { MIN_TOUCH_SIZE, radii } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
 import { createLiveActions } from './createLiveActions';
@@ -12,26 +13,35 @@ import { isLogStarted } from './log/playLog';
 import { Scorer } from './Scorer';
 import { ScorerBar } from './ScorerBar';
 
-/** Returns `storeDraft()`, which writes the draft at once, and the `status` for the header. */
-function useDraftStatus({ flushChanges, isDraftStored }) {
-  const [pendingWriteCount, setPendingWriteCount] = useState(0);
-  const storeDraft = useCallback(async () => {
-    setPendingWriteCount(count => count + 1);
-    const isStored = await flushChanges();
-    setPendingWriteCount(count => count - 1);
-    return isStored;
-  }, [flushChanges]);
-  return { storeDraft, status: pendingWriteCount > 0 ? 'saving…' : isDraftStored && 'draft kept' };
+/** A component, so that a write re-renders only this text. */
+function Subtitle({ opponent, autosave: { hasStoredDraft, isWriting, subscribeToWrites } }) {
+  const status = useSyncExternalStore(subscribeToWrites, () =>
+    isWriting() ? 'saving…' : hasStoredDraft() && 'draft kept',
+  );
+  return joinDetails(opponent ? `vs ${opponent}` : 'Live scoring', status);
 }
 
-/** Scores the game of `gameForm`, from useGameForm, by plays. `attendance` is its AttendanceField. */
-export function LiveScreen({ league, gameForm, attendance, onSave, onOpenBoxScore }) {
-  const { form, attendees, autosave } = gameForm;
-  const { storeDraft, status } = useDraftStatus(autosave);
-  const setup = useMemo(() => buildLiveSetup(league, gameForm), [gameForm, league]);
+const LiveScreenContent = memo(function LiveScreenContentView({
+  league,
+  form,
+  players,
+  attendees,
+  autosave,
+  changeLog,
+  attendance,
+  isSaving,
+  errorMessage,
+  onSave,
+  onOpenBoxScore,
+}) {
+  const { flushChanges } = autosave;
+  const setup = useMemo(
+    () => buildLiveSetup(league, { players, attendees }),
+    [attendees, league, players],
+  );
   const actions = useMemo(
-    () => createLiveActions(gameForm, setup, storeDraft),
-    [gameForm, setup, storeDraft],
+    () => createLiveActions({ form, changeLog }, setup, flushChanges),
+    [changeLog, flushChanges, form, setup],
   );
   const [isChoosingPlayers, setIsChoosingPlayers] = useState(
     () => attendees.length === 0 && !isLogStarted(form.getValues('playLog')),
@@ -42,7 +52,7 @@ export function LiveScreen({ league, gameForm, attendance, onSave, onOpenBoxScor
     <Screen
       isClosable
       title={league.name}
-      subtitle={joinDetails(opponent ? `vs ${opponent}` : 'Live scoring', status)}
+      subtitle={<Subtitle opponent={opponent} autosave={autosave} />}
       actions={
         <Button
           title="Box score"
@@ -63,7 +73,10 @@ export function LiveScreen({ league, gameForm, attendance, onSave, onOpenBoxScor
         <>
           <Scorer control={form.control} setup={setup} actions={actions} attendance={attendance} />
           <ScorerBar
-            gameForm={gameForm}
+            form={form}
+            autosave={autosave}
+            isSaving={isSaving}
+            errorMessage={errorMessage}
             setup={setup}
             actions={actions}
             onSave={onSave}
@@ -72,6 +85,23 @@ export function LiveScreen({ league, gameForm, attendance, onSave, onOpenBoxScor
         </>
       )}
     </Screen>
+  );
+});
+
+/**
+ * Scores the game of `gameForm`, from useGameForm, by plays. `attendance` is its AttendanceField.
+ * Each play re-renders the owner of the form, so only stable props are passed on.
+ */
+export function LiveScreen({ league, gameForm, attendance, onSave, onOpenBoxScore }) {
+  const { form, players, attendees, autosave, changeLog, formSave } = gameForm;
+  return (
+    <LiveScreenContent
+      {...{ league, form, players, attendees, autosave, changeLog, attendance }}
+      isSaving={formSave.isSaving}
+      errorMessage={formSave.errorMessage}
+      onSave={useStableCallback(onSave)}
+      onOpenBoxScore={useStableCallback(onOpenBoxScore)}
+    />
   );
 }
 

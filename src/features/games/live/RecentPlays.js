@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
@@ -11,8 +11,7 @@ const ROW_HEIGHT = 34;
 // One row plus the card's borders is the card's minimum height.
 const LATEST_ROW_HEIGHT = MIN_TOUCH_SIZE - 2;
 
-/** As many of the latest plays as fit in the height that the keys leave, newest first. */
-export function RecentPlays({ game, onPress }) {
+const RecentPlaysCard = memo(function RecentPlaysCardView({ game, onOpenSheet }) {
   const styles = useStyles();
   const [rowCount, setRowCount] = useState(1);
   const { steps } = game.replay;
@@ -35,7 +34,7 @@ export function RecentPlays({ game, onPress }) {
   return (
     <Card
       label={`All plays. Latest: ${describeStep(steps.at(-1), game)}`}
-      onPress={onPress}
+      onPress={() => onOpenSheet('plays')}
       style={styles.card}
     >
       <View onLayout={countRows} style={StyleSheet.absoluteFill}>
@@ -54,6 +53,14 @@ export function RecentPlays({ game, onPress }) {
       </View>
     </Card>
   );
+});
+
+/**
+ * As many of the latest plays as fit in the height that the keys leave, newest first. They render
+ * after the score and the keys.
+ */
+export function RecentPlays({ game, onOpenSheet }) {
+  return <RecentPlaysCard game={useDeferredValue(game)} onOpenSheet={onOpenSheet} />;
 }
 
 const useStyles = createStyleHook(colors => ({

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
@@ -8,8 +9,19 @@ import { formatPeriod } from './log/describeStep';
 import { formatClockTime, isClockRunning } from './log/gameClock';
 import { useClockTime } from './useClockTime';
 
-function TeamScore({ name, score, color, label, onPress }) {
+const TeamName = memo(function TeamNameView({ name, hasAddIcon }) {
   const styles = useStyles();
+  return (
+    <View style={styles.caption}>
+      <AppText variant="detail" color="textSecondary" numberOfLines={1} style={styles.name}>
+        {name}
+      </AppText>
+      {hasAddIcon && <Icon name="plus-circle-outline" size={16} color="textSecondary" />}
+    </View>
+  );
+});
+
+const TeamScore = memo(function TeamScoreView({ name, score, color, label, onPress }) {
   const Container = onPress ? Touchable : View;
   return (
     <Container
@@ -17,22 +29,17 @@ function TeamScore({ name, score, color, label, onPress }) {
       role={onPress ? 'button' : 'group'}
       aria-label={label}
       onPress={onPress}
-      style={styles.side}
+      style={useStyles().side}
     >
-      <View style={styles.caption}>
-        <AppText variant="detail" color="textSecondary" numberOfLines={1} style={styles.name}>
-          {name}
-        </AppText>
-        {onPress && <Icon name="plus-circle-outline" size={16} color="textSecondary" />}
-      </View>
+      <TeamName name={name} hasAddIcon={Boolean(onPress)} />
       <AppText variant={score > 999 ? 'hero' : 'display'} color={color}>
         {score}
       </AppText>
     </Container>
   );
-}
+});
 
-function PillButton({ icon, text, isAccented, ...props }) {
+const PillButton = memo(function PillButtonView({ icon, text, isAccented, ...props }) {
   const styles = useStyles();
   return (
     <Touchable style={styles.pillTarget} {...props}>
@@ -44,7 +51,22 @@ function PillButton({ icon, text, isAccented, ...props }) {
       </View>
     </Touchable>
   );
-}
+});
+
+const PeriodButton = memo(function PeriodButtonView({ periodText, onOpenSheet }) {
+  return (
+    <Touchable
+      label={`${periodText}. Change the period or the time`}
+      onPress={() => onOpenSheet('clock')}
+      style={useStyles().caption}
+    >
+      <AppText variant="detailStrong" color="textSecondary">
+        {periodText}
+      </AppText>
+      <Icon name="chevron-down" size={16} color="textSecondary" />
+    </Touchable>
+  );
+});
 
 function ClockButton({ clock, periodStartTime, onPress }) {
   const text = formatClockTime(useClockTime(clock) - periodStartTime);
@@ -85,16 +107,7 @@ function PeriodControls({ game, actions, onOpenSheet }) {
   }
   return (
     <View style={styles.middle}>
-      <Touchable
-        label={`${periodText}. Change the period or the time`}
-        onPress={() => onOpenSheet('clock')}
-        style={styles.caption}
-      >
-        <AppText variant="detailStrong" color="textSecondary">
-          {periodText}
-        </AppText>
-        <Icon name="chevron-down" size={16} color="textSecondary" />
-      </Touchable>
+      <PeriodButton periodText={periodText} onOpenSheet={onOpenSheet} />
       <ClockButton
         clock={game.log.clock}
         periodStartTime={periodStartTime}

@@ -11,11 +11,13 @@ import { RecentPlays } from './RecentPlays';
 import { ScoreCard } from './ScoreCard';
 import { LiveSheet } from './sheets/LiveSheet';
 
-/** The scoreboard, the latest plays and the keys. `setup` is from buildLiveSetup. */
-export const Scorer = memo(function ScorerView({ control, setup, actions, attendance }) {
-  const game = buildLiveGame(setup, useWatch({ control }));
-  const [sheetName, setSheetName] = useState(null);
-  const props = { game, actions, onOpenSheet: setSheetName };
+function useLiveGame(control, setup) {
+  return buildLiveGame(setup, useWatch({ control }));
+}
+
+function ScorerContent({ control, setup, actions, onOpenSheet }) {
+  const game = useLiveGame(control, setup);
+  const props = { game, actions, onOpenSheet };
   const scoreKeys =
     game.scoreSteps.length > 0 ? (
       <OpponentKeys
@@ -23,26 +25,49 @@ export const Scorer = memo(function ScorerView({ control, setup, actions, attend
         theirName={game.theirName}
         keeperId={game.replay.state.keeperId}
         actions={actions}
-        onOpenSheet={setSheetName}
+        onOpenSheet={onOpenSheet}
       />
     ) : (
       <ScoreSteppers game={game} onStep={actions.stepScore} />
     );
+  return (
+    <>
+      {hasScoreUnit(game.league) && (
+        <>
+          <ScoreCard {...props} />
+          {scoreKeys}
+        </>
+      )}
+      <RecentPlays game={game} onOpenSheet={onOpenSheet} />
+      <PlayPad {...props} />
+    </>
+  );
+}
 
+function ScorerSheet({ control, setup, ...props }) {
+  return <LiveSheet game={useLiveGame(control, setup)} {...props} />;
+}
+
+/**
+ * The scoreboard, the latest plays and the keys. `setup` is from buildLiveSetup. A play must show
+ * at once, so the parts that it leaves unchanged are memoized.
+ */
+export const Scorer = memo(function ScorerView({ attendance, ...props }) {
+  const [sheetName, setSheetName] = useState(null);
   // It scrolls only when large text or a long line-up leaves no room.
   return (
     <>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        {hasScoreUnit(game.league) && (
-          <>
-            <ScoreCard {...props} />
-            {scoreKeys}
-          </>
-        )}
-        <RecentPlays game={game} onPress={() => setSheetName('plays')} />
-        <PlayPad {...props} />
+        <ScorerContent {...props} onOpenSheet={setSheetName} />
       </ScrollView>
-      {sheetName && <LiveSheet {...props} name={sheetName} attendance={attendance} />}
+      {sheetName && (
+        <ScorerSheet
+          {...props}
+          name={sheetName}
+          attendance={attendance}
+          onOpenSheet={setSheetName}
+        />
+      )}
     </>
   );
 });

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components/Banner';
@@ -9,14 +8,16 @@ import { DraftFailureBanner } from '../../drafts/components/DraftFailureBanner';
 import { useFinishGame } from './useFinishGame';
 
 /** Undo and Finish game, under the message of a failed write. */
-export const ScorerBar = memo(function ScorerBarView({
-  gameForm,
+export function ScorerBar({
+  form,
+  autosave,
+  isSaving,
+  errorMessage,
   setup,
   actions,
   onSave,
   onOpenBoxScore,
 }) {
-  const { form, formSave, autosave } = gameForm;
   const finishGame = useFinishGame(form, setup, { saveGame: onSave, openBoxScore: onOpenBoxScore });
   const hasEvents = useWatch({
     control: form.control,
@@ -24,8 +25,8 @@ export const ScorerBar = memo(function ScorerBarView({
   });
   return (
     <BottomBar>
-      {formSave.errorMessage ? (
-        <Banner tone="error" message={formSave.errorMessage} />
+      {errorMessage ? (
+        <Banner tone="error" message={errorMessage} />
       ) : (
         <DraftFailureBanner autosave={autosave} />
       )}
@@ -41,14 +42,14 @@ export const ScorerBar = memo(function ScorerBarView({
         <Button
           title="Finish game"
           variant="secondary"
-          isBusy={formSave.isSaving}
+          isBusy={isSaving}
           onPress={finishGame}
           style={styles.finish}
         />
       </View>
     </BottomBar>
   );
-});
+}
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: spacing.md },

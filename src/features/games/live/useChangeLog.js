@@ -1,4 +1,5 @@
 import { useToast } from '../../../components/overlay/OverlayProvider';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 import { useServices } from '../../../services/ServicesContext';
 import { applyLog } from './log/applyLog';
 import { advanceClock } from './log/gameClock';
@@ -17,7 +18,7 @@ export function useChangeLog(form, league, players) {
   const { clock } = useServices();
   const showToast = useToast();
 
-  return function changeLog(transform) {
+  return useStableCallback(transform => {
     const values = form.getValues();
     const timestamp = clock.getCurrentTime().getTime();
     const log = transform(advanceClock(values.playLog, timestamp), timestamp);
@@ -31,5 +32,5 @@ export function useChangeLog(form, league, players) {
     // Marking the form as dirty compares the whole log, so it is done only once.
     form.setValues(changes, { shouldDirty: !form.getFieldState('playLog').isDirty });
     return true;
-  };
+  });
 }

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { arrangePlays } from './arrangePlays';
 import { Key, KeyRow } from './Key';
@@ -22,25 +22,36 @@ const PlayKey = memo(function PlayKeyView({ play, isSelected, isSmall, isNarrow,
   );
 });
 
+/** `selectedKey` is null unless one of `plays` has it, so that other rows are not re-rendered. */
+const PlayRow = memo(function PlayRowView({ plays, selectedKey, onSelect }) {
+  const isSmall = plays.some(play => play.label.length * plays.length > MAX_LARGE_CHARACTER_COUNT);
+  return (
+    <KeyRow style={styles.row}>
+      {plays.map(play => (
+        <PlayKey
+          key={play.key}
+          play={play}
+          isSelected={play.key === selectedKey}
+          isSmall={isSmall}
+          isNarrow={plays.length > 4}
+          onSelect={onSelect}
+        />
+      ))}
+    </KeyRow>
+  );
+});
+
 /** The rows of play keys. They are not wrapped in a view, so that each can grow with the screen. */
 export function PlayKeys({ plays, selectedPlay, onSelect }) {
-  return arrangePlays(plays).map(row => {
-    const isSmall = row.some(play => play.label.length * row.length > MAX_LARGE_CHARACTER_COUNT);
-    return (
-      <KeyRow key={row[0].key} style={styles.row}>
-        {row.map(play => (
-          <PlayKey
-            key={play.key}
-            play={play}
-            isSelected={play.key === selectedPlay?.key}
-            isSmall={isSmall}
-            isNarrow={row.length > 4}
-            onSelect={onSelect}
-          />
-        ))}
-      </KeyRow>
-    );
-  });
+  const rows = useMemo(() => arrangePlays(plays), [plays]);
+  return rows.map(row => (
+    <PlayRow
+      key={row[0].key}
+      plays={row}
+      selectedKey={row.find(play => play.key === selectedPlay?.key)?.key ?? null}
+      onSelect={onSelect}
+    />
+  ));
 }
 
 const styles = StyleSheet.create({ row: { flexGrow: 1, maxHeight: 58 } });

@@ -5,19 +5,18 @@ import { Button } from '../../../../components/Button';
 import { SegmentedControl } from '../../../../components/SegmentedControl';
 import { spacing } from '../../../../theme';
 import { groupBy } from '../../../../utils/collections';
-import { parseCells } from '../../../../utils/gridTexts';
 import { BLANK_TEXT, formatValue } from '../../../../utils/numberFormatting';
 import { addDerivedValues } from '../../../sports/lineValues';
+import { parseLine } from '../log/parseLine';
 import { KEY_GAP } from './Key';
-import { PlayerGrid, PlayerKey } from './PlayerKeys';
+import { PlayerGrid } from './PlayerKeys';
 import { PlayKeys } from './PlayKeys';
 import { usePlayEntry } from './usePlayEntry';
 
 /** Returns the `caption` ("12 PTS") and `captionLabel` of the first stat that `play` changes. */
 function describePlayerTotal(player, play, { league, values }) {
   const stat = league.stats.find(({ id }) => id === play.effects[0].statId);
-  const cells = parseCells(values.cells, [player], league.enabledStats);
-  const line = Object.fromEntries(cells.map(cell => [cell.columnId, cell.value]));
+  const line = parseLine(values.cells, player.id, league);
   const value = addDerivedValues(league, line)[stat.id] ?? null;
   return {
     caption: value === null ? BLANK_TEXT : `${formatValue(value, stat)} ${stat.code}`,
@@ -96,17 +95,13 @@ export function PlayPad({ game, actions, onOpenSheet }) {
         </AppText>
       )}
       <PlayerGrid
-        items={game.activePlayers}
-        renderKey={(player, isTall) => (
-          <PlayerKey
-            player={player}
-            {...describePlayerTotal(player, entry.selectedPlay ?? plays[0], game)}
-            isTall={isTall}
-            isTarget={entry.canCredit(player.id)}
-            disabled={!entry.canCredit(player.id)}
-            onPress={() => entry.creditPlayer(player.id)}
-          />
-        )}
+        players={game.activePlayers}
+        getKeyProps={player => ({
+          ...describePlayerTotal(player, entry.selectedPlay ?? plays[0], game),
+          isTarget: entry.canCredit(player.id),
+          disabled: !entry.canCredit(player.id),
+        })}
+        onPress={player => entry.creditPlayer(player.id)}
       />
     </>
   );

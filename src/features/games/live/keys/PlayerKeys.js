@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/AppText';
 import { Touchable } from '../../../../components/Touchable';
+import { useStableCallback } from '../../../../hooks/useStableCallback';
 import { createStyleHook, radii } from '../../../../theme';
 import { KEY_GAP } from './Key';
 
@@ -30,54 +31,64 @@ const PlayerTexts = memo(function PlayerTextsView({ player, caption, isTall, isS
   );
 });
 
-/**
- * The key of a player in a PlayerGrid. It is outlined while `isTarget`, when a tap credits it.
- * `isTall` gives the shirt number a line of its own.
- */
-export function PlayerKey({
+/** `isTall` gives the shirt number a line of its own. */
+const PlayerKey = memo(function PlayerKeyView({
   player,
   caption,
   captionLabel = caption,
+  columnCount,
   isTall,
   isTarget,
   isSelected,
+  onPress,
   ...props
 }) {
   const styles = useStyles();
   const { shirtNumber, name } = player;
   return (
-    <Touchable
-      testID="playerKey"
-      label={[shirtNumber && `Number ${shirtNumber}`, name, captionLabel]
-        .filter(Boolean)
-        .join(', ')}
-      style={[
-        styles.key,
-        isTall && styles.tallKey,
-        isTarget && styles.targetKey,
-        isSelected && styles.selectedKey,
-      ]}
-      {...props}
-    >
-      <PlayerTexts player={player} caption={caption} isTall={isTall} isSelected={isSelected} />
-    </Touchable>
+    <View style={[styles.cell, { width: `${Math.floor(1e4 / columnCount) / 100}%` }]}>
+      <Touchable
+        testID="playerKey"
+        label={[shirtNumber && `Number ${shirtNumber}`, name, captionLabel]
+          .filter(Boolean)
+          .join(', ')}
+        aria-checked={isSelected}
+        onPress={() => onPress(player)}
+        style={[
+          styles.key,
+          isTall && styles.tallKey,
+          isTarget && styles.targetKey,
+          isSelected && styles.selectedKey,
+        ]}
+        {...props}
+      >
+        <PlayerTexts player={player} caption={caption} isTall={isTall} isSelected={isSelected} />
+      </Touchable>
+    </View>
   );
-}
+});
 
-/** Lays out `renderKey(item, isTall)` for each of `items`: one tall row, or columns. */
-export function PlayerGrid({ items, renderKey, isCompact }) {
+/**
+ * A key for each of `players`, in one tall row or in columns. `onPress` receives the player.
+ *
+ * @param getKeyProps Maps a player to the props of their key: a `caption` and its `captionLabel`,
+ *   `isSelected`, `isTarget` to outline it while a tap credits it, and those of Touchable.
+ */
+export function PlayerGrid({ players, getKeyProps, isCompact, onPress }) {
   const styles = useStyles();
-  const isTall = !isCompact && items.length > 0 && items.length <= MAX_SINGLE_ROW_COUNT;
-  const columnCount = isTall ? Math.max(3, items.length) : 4;
+  const pressPlayer = useStableCallback(onPress);
+  const isTall = !isCompact && players.length > 0 && players.length <= MAX_SINGLE_ROW_COUNT;
   return (
     <View style={[styles.grid, isTall && styles.singleRow]}>
-      {items.map((item, index) => (
-        <View
-          key={index}
-          style={[styles.cell, { width: `${Math.floor(1e4 / columnCount) / 100}%` }]}
-        >
-          {renderKey(item, isTall)}
-        </View>
+      {players.map(player => (
+        <PlayerKey
+          key={player.id}
+          player={player}
+          columnCount={isTall ? Math.max(3, players.length) : 4}
+          isTall={isTall}
+          onPress={pressPlayer}
+          {...getKeyProps(player)}
+        />
       ))}
     </View>
   );

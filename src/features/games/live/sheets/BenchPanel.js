@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { AppText } from '../../../../components/AppText';
 import { Button } from '../../../../components/Button';
 import { SectionHeading } from '../../../../components/SectionHeading';
-import { PlayerGrid, PlayerKey } from '../keys/PlayerKeys';
+import { PlayerGrid } from '../keys/PlayerKeys';
 import { formatClockTime } from '../log/gameClock';
 import { computePlayingTimes } from '../log/playingTimes';
 import { useClockTime } from '../useClockTime';
@@ -39,21 +39,14 @@ export function BenchPanel({ game, actions, onOpenSheet, onClose }) {
     }
   }
 
-  function renderKey(player, isTall) {
-    const isSelected = player.id === selectedPlayer?.id;
+  function getKeyProps(player) {
     const playingTime = Math.max(0, secondsById.get(player.id) ?? 0) * SECOND_MS;
-    return (
-      <PlayerKey
-        role="checkbox"
-        aria-checked={isSelected}
-        player={player}
-        caption={clockTime > 0 && formatClockTime(playingTime)}
-        isTall={isTall}
-        isSelected={isSelected}
-        isTarget={selectedPlayer !== null && isOn(selectedPlayer) !== isOn(player)}
-        onPress={() => pressPlayer(player)}
-      />
-    );
+    return {
+      role: 'checkbox',
+      caption: clockTime > 0 && formatClockTime(playingTime),
+      isSelected: player.id === selectedPlayer?.id,
+      isTarget: selectedPlayer !== null && isOn(selectedPlayer) !== isOn(player),
+    };
   }
 
   const selectedSide = selectedPlayer && (isOn(selectedPlayer) ? 'on' : 'bench');
@@ -71,12 +64,17 @@ export function BenchPanel({ game, actions, onOpenSheet, onClose }) {
       <SectionHeading title={`On · ${activePlayers.length}`}>
         <Button variant="text" {...onAction} />
       </SectionHeading>
-      <PlayerGrid items={activePlayers} renderKey={renderKey} />
+      <PlayerGrid players={activePlayers} getKeyProps={getKeyProps} onPress={pressPlayer} />
       <SectionHeading title={`Bench · ${benchPlayers.length}`}>
         <Button variant="text" {...benchAction} />
       </SectionHeading>
       {benchPlayers.length === 0 && <AppText color="textSecondary">Everyone is on.</AppText>}
-      <PlayerGrid isCompact items={benchPlayers} renderKey={renderKey} />
+      <PlayerGrid
+        isCompact
+        players={benchPlayers}
+        getKeyProps={getKeyProps}
+        onPress={pressPlayer}
+      />
       <Button title="Done" onPress={onClose} />
     </>
   );

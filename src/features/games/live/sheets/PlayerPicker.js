@@ -1,5 +1,5 @@
 import { AppText } from '../../../../components/AppText';
-import { PlayerGrid, PlayerKey } from '../keys/PlayerKeys';
+import { PlayerGrid } from '../keys/PlayerKeys';
 
 /** Chooses one of `players`. `onSelect` receives the id. */
 export function PlayerPicker({ players, selectedId, onSelect }) {
@@ -9,16 +9,9 @@ export function PlayerPicker({ players, selectedId, onSelect }) {
   return (
     <PlayerGrid
       isCompact
-      items={players}
-      renderKey={player => (
-        <PlayerKey
-          role="radio"
-          aria-checked={player.id === selectedId}
-          player={player}
-          isSelected={player.id === selectedId}
-          onPress={() => onSelect(player.id)}
-        />
-      )}
+      players={players}
+      getKeyProps={({ id }) => ({ role: 'radio', isSelected: id === selectedId })}
+      onPress={player => onSelect(player.id)}
     />
   );
 }

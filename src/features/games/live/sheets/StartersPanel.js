@@ -1,10 +1,19 @@
 import { useState } from 'react';
 import { Button } from '../../../../components/Button';
+import { useConfirm } from '../../../../components/overlay/OverlayProvider';
 import { SectionHeading } from '../../../../components/SectionHeading';
 import { useWriteAction } from '../../../../hooks/useWriteAction';
 import { toggleItem } from '../../../../utils/collections';
 import { useEnableTrackedStatsMutation } from '../../gamesApi';
-import { PlayerGrid, PlayerKey } from '../keys/PlayerKeys';
+import { PlayerGrid } from '../keys/PlayerKeys';
+
+const STOP_TRACKING_DIALOG = {
+  title: 'Stop tracking who is on?',
+  message: 'This removes the substitutions, with their minutes and plus-minus. Your plays stay.',
+  confirmLabel: 'Remove the line-up',
+  cancelLabel: 'Keep tracking',
+  isDestructive: true,
+};
 
 /** Keeps each remaining starter in their slot, to which later substitutions refer. */
 function fillSlots(previousIds, selectedIds) {
@@ -18,6 +27,7 @@ function fillSlots(previousIds, selectedIds) {
 /** Chooses the line-up at time 0, which starts the tracking of substitutions. */
 export function StartersPanel({ game, actions, onOpenSheet, onClose }) {
   const { attendees, league, log, format } = game;
+  const confirm = useConfirm();
   const runWrite = useWriteAction();
   const [enableTrackedStats] = useEnableTrackedStatsMutation();
   const attendeeIds = attendees.map(player => player.id);
@@ -29,6 +39,13 @@ export function StartersPanel({ game, actions, onOpenSheet, onClose }) {
   async function saveStarters() {
     if (await runWrite(enableTrackedStats(league.id))) {
       actions.setStarters(fillSlots(log.starterIds ?? [], starterIds));
+      onClose();
+    }
+  }
+
+  async function stopTracking() {
+    if (await confirm(STOP_TRACKING_DIALOG)) {
+      actions.stopTracking();
       onClose();
     }
   }
@@ -45,22 +62,16 @@ export function StartersPanel({ game, actions, onOpenSheet, onClose }) {
       </SectionHeading>
       <PlayerGrid
         isCompact
-        items={attendees}
-        renderKey={player => (
-          <PlayerKey
-            role="checkbox"
-            aria-checked={starterIds.includes(player.id)}
-            player={player}
-            isSelected={starterIds.includes(player.id)}
-            onPress={() => setSelectedIds(toggleItem(selectedIds, player.id))}
-          />
-        )}
+        players={attendees}
+        getKeyProps={({ id }) => ({ role: 'checkbox', isSelected: starterIds.includes(id) })}
+        onPress={player => setSelectedIds(toggleItem(selectedIds, player.id))}
       />
       <Button
         title="Use these starters"
         isDisabled={starterIds.length === 0}
         onPress={saveStarters}
       />
+      {game.isTracked && <Button title="Stop tracking" variant="text" onPress={stopTracking} />}
     </>
   );
 }

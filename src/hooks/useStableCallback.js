@@ -1,0 +1,10 @@
+import { useCallback, useLayoutEffect, useRef } from 'react';
+
+/** Returns a function of constant identity that calls the latest `callback`, for event handlers. */
+export function useStableCallback(callback) {
+  const callbackRef = useRef(callback);
+  useLayoutEffect(() => {
+    callbackRef.current = callback;
+  });
+  return useCallback((...callArguments) => callbackRef.current(...callArguments), []);
+}
