@@ -93,6 +93,14 @@ export const scenes = [
   { name: 'live-plays', open: defineSteps(playBasketball, [/^All plays/]) },
   { name: 'live-play-change', open: defineSteps(playBasketball, [/^All plays/], [/Made 3, ass/]) },
   {
+    name: 'live-substitution-change',
+    open: defineSteps(playBasketball, [/^All plays/], [/^Change .* on for/]),
+  },
+  {
+    name: 'live-starters-change',
+    open: defineSteps(playBasketball, ['Substitute'], ['Edit starters']),
+  },
+  {
     name: 'live-box-score',
     async open(preview) {
       await defineSteps(playBasketball, ['Box score'])(preview);

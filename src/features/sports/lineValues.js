@@ -30,6 +30,21 @@ export function addDerivedValues(league, line) {
   return { ...line, ...computeDerivedValues(league, line) };
 }
 
+/** Raises each counted whole to the sum of its parts, so that a goal is also a shot. */
+export function raiseWholes(league, line) {
+  const isCount = statId =>
+    league.stats.some(stat => stat.id === statId && stat.valueType === 'count');
+  const unmetConstraint = league.constraints.find(
+    ({ parts, wholeStatId }) =>
+      isCount(wholeStatId) && sumTerms(parts, line) > (line[wholeStatId] ?? 0),
+  );
+  if (!unmetConstraint) {
+    return line;
+  }
+  const { parts, wholeStatId } = unmetConstraint;
+  return raiseWholes(league, { ...line, [wholeStatId]: sumTerms(parts, line) });
+}
+
 /** Returns `line` with the `effects` of a play added. A derived stat that is blank stays blank. */
 export function applyEffects({ derivedStats }, line, effects) {
   const isComputed = statId =>

@@ -1,4 +1,4 @@
-import { sumTerms } from './lineValues';
+import { sumTerms, raiseWholes } from './lineValues';
 import { getSportTemplate, getStatTemplate } from './sportTemplates';
 import { findStatByText } from './statSchema';
 
@@ -22,21 +22,6 @@ function addSums(league, amounts) {
     .map(({ statId, terms }) => [statId, sumTerms(terms, amounts)])
     .filter(([, amount]) => amount !== null);
   return { ...amounts, ...Object.fromEntries(sums) };
-}
-
-/** Raises each counted whole to the sum of its parts, so that a goal is also a shot. */
-function raiseWholes(league, amounts) {
-  const isCount = statId =>
-    league.stats.some(stat => stat.id === statId && stat.valueType === 'count');
-  const unmetConstraint = league.constraints.find(
-    ({ parts, wholeStatId }) =>
-      isCount(wholeStatId) && sumTerms(parts, amounts) > (amounts[wholeStatId] ?? 0),
-  );
-  if (!unmetConstraint) {
-    return amounts;
-  }
-  const { parts, wholeStatId } = unmetConstraint;
-  return raiseWholes(league, { ...amounts, [wholeStatId]: sumTerms(parts, amounts) });
 }
 
 function listEnabledEffects(league, amounts) {

@@ -3,7 +3,15 @@ import { formatCount } from '../../../utils/text';
 import { buildLiveGame } from './liveGame';
 import { describeStep } from './log/describeStep';
 import { isClockRunning, setPeriodTime, startClock, stopClock } from './log/gameClock';
-import { appendEvent, assignPart, removeEvent, stepScore, updateEvent } from './log/playLog';
+import {
+  appendEvent,
+  assignPart,
+  moveEvent,
+  removeEvent,
+  stepScore,
+  stopTracking,
+  updateEvent,
+} from './log/playLog';
 
 function describeCurrentScore({ ourName, ourScore, theirName, theirScore }) {
   return `${ourName} ${ourScore}, ${theirName} ${theirScore}`;
@@ -61,6 +69,11 @@ export function createLiveActions({ form, changeLog }, setup, storeDraft) {
         log => updateEvent(log, eventIndex, fields),
         game => describeEvent(game, eventIndex),
       ),
+    moveEvent: (eventIndex, target) =>
+      commitChange(
+        log => moveEvent(log, eventIndex, target),
+        game => `Moved ${describeEvent(game, target.targetIndex)}`,
+      ),
     assignPart: (address, playerId) =>
       commitChange(
         log => assignPart(log, address, playerId),
@@ -76,6 +89,7 @@ export function createLiveActions({ form, changeLog }, setup, storeDraft) {
         log => ({ ...log, starterIds }),
         game => `Starting: ${starterIds.filter(Boolean).map(game.getName).join(', ')}`,
       ),
+    stopTracking: () => commitChange(stopTracking, () => 'Substitutions are no longer tracked'),
     toggleClock: () =>
       commitChange(
         (log, timestamp) =>

@@ -1,7 +1,7 @@
 import { indexById } from '../../../utils/collections';
-import { parseScore } from '../../../utils/numberParsing';
 import { getTeamLabel } from '../../leagues/teamName';
 import { getGameFormat, listPlays, listScoreSteps } from '../../sports/listPlays';
+import { readScores } from './log/changeScores';
 import { replayLog } from './log/replayLog';
 
 /** Returns whether `league` has anything to score live. */
@@ -48,7 +48,6 @@ export function buildLiveGame(setup, values) {
     isTracked,
     activePlayers: isTracked ? lineup.filter(Boolean) : attendees,
     theirName: values.opponent.trim() || 'Them',
-    ourScore: parseScore(values.ourScore).value ?? 0,
-    theirScore: parseScore(values.theirScore).value ?? 0,
+    ...readScores(values, league),
   };
 }

@@ -17,7 +17,7 @@ function describeOpenPeriod({ log, replay: { state }, format: { periods } }) {
 
 /**
  * Returns `finishGame()`, which calls `saveGame`. Saving ends the play log, so it asks first while
- * the game is going on. It also asks before a score that nobody touched is saved as 0–0.
+ * the game is going on. It also asks before a score that nobody touched is saved.
  */
 export function useFinishGame(form, setup, { saveGame, openBoxScore }) {
   const confirm = useConfirm();
@@ -36,17 +36,21 @@ export function useFinishGame(form, setup, { saveGame, openBoxScore }) {
       return;
     }
     if (hasScoreUnit(game.league) && [ourScore, theirScore, result].every(text => text === '')) {
-      const isScoreless = await confirm({
-        title: 'Did it finish 0–0?',
+      const scoreText = `${game.ourScore}–${game.theirScore}`;
+      const isConfirmed = await confirm({
+        title: `Did it finish ${scoreText}?`,
         message: 'No score has been entered for either side.',
-        confirmLabel: 'Save as 0–0',
+        confirmLabel: `Save as ${scoreText}`,
         cancelLabel: 'Enter the score',
       });
-      if (!isScoreless) {
+      if (!isConfirmed) {
         openBoxScore();
         return;
       }
-      form.setValues({ ourScore: '0', theirScore: '0' }, { shouldDirty: true });
+      form.setValues(
+        { ourScore: String(game.ourScore), theirScore: String(game.theirScore) },
+        { shouldDirty: true },
+      );
     }
     await saveGame();
   };

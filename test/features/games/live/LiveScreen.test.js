@@ -308,6 +308,35 @@ describe('with starters picked,', () => {
     ]);
   });
 
+  test('a substitution that was entered late can be moved back', async () => {
+    await openLiveScreen();
+    await pickStarter();
+    await pressControl(/^Start the clock/);
+    advanceMinutes(30);
+    await pressControl('Substitute');
+    await pressControl(/^Maya/, 'checkbox');
+    await pressControl(/^Theo/, 'checkbox');
+    await pressControl('Done');
+
+    await pressControl(/^All plays/);
+    await pressControl('Change Theo on for Maya');
+    await pressControl('Back 1 minute');
+
+    expect(screen.getByText('Correct the time · 29:00')).toBeOnTheScreen();
+  });
+
+  test('stopping the tracking gives everyone a key again', async () => {
+    await openLiveScreen();
+    await pickStarter();
+    await pressControl('Substitute');
+    await pressControl('Edit starters');
+
+    await pressControl('Stop tracking');
+    await pressControl('Remove the line-up');
+
+    expect(await screen.findByRole('button', { name: /^Theo/ })).toBeOnTheScreen();
+  });
+
   test('a league’s own Minutes is used instead of a second one', async () => {
     const { id } = await createLeague(services, {
       playerIds: [maya.id, theo.id],

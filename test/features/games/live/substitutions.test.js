@@ -4,7 +4,12 @@ import {
   setPeriodTime,
   startClock,
 } from '../../../../src/features/games/live/log/gameClock';
-import { EMPTY_LOG } from '../../../../src/features/games/live/log/playLog';
+import {
+  EMPTY_LOG,
+  locateShiftedEvent,
+  moveEvent,
+  stopTracking,
+} from '../../../../src/features/games/live/log/playLog';
 import { buildLeagueModel } from '../../sports/buildLeagueModel';
 import { createScorer } from './createScorer';
 
@@ -64,7 +69,7 @@ test('starters without a clock have no minutes', () => {
   expect(scorer.values.cells).toEqual({ '1_scoredWhileOn': '0', '1_concededWhileOn': '0' });
 });
 
-test('a player who is sent off stops collecting minutes', () => {
+test('a player who goes off with no substitute stops collecting minutes', () => {
   const scorer = createScorer(basketball);
   scorer.setStarters([1, 2]);
   scorer.runClock(3);
@@ -73,6 +78,47 @@ test('a player who is sent off stops collecting minutes', () => {
   scorer.runClock(7);
 
   expect(readColumn(scorer, 'minutes')).toEqual(['3', '10', undefined]);
+});
+
+test('a red card ends a player’s minutes and plus-minus', () => {
+  const scorer = createScorer(buildLeagueModel('soccer'));
+  scorer.setStarters([1, 2]);
+  scorer.runClock(30);
+
+  scorer.recordPlay('Red card', 1);
+  scorer.runClock(60);
+  scorer.recordOpponentStep('Goal');
+
+  expect(readColumn(scorer, 'minutes')).toEqual(['30', '90', undefined]);
+  expect(readColumn(scorer, 'concededWhileOn')).toEqual(['0', '1', undefined]);
+});
+
+test('a substitution that is moved back takes the minutes and points since then', () => {
+  const scorer = playTrackedGame();
+
+  scorer.changeLog(log => moveEvent(log, 1, locateShiftedEvent(log, 1, -60000)));
+
+  expect(readColumn(scorer, 'minutes')).toEqual(['10', '3.5', '6.5']);
+  expect(readColumn(scorer, 'scoredWhileOn')).toEqual(['3', '0', '3']);
+});
+
+test('a substitution cannot be moved out of its period', () => {
+  const scorer = playTrackedGame();
+  scorer.recordEvent({ type: 'period' });
+  scorer.runClock(0.5);
+  scorer.substitute(0, 2);
+
+  const target = locateShiftedEvent(scorer.values.playLog, 4, -60000);
+
+  expect(target).toEqual({ time: 600000, targetIndex: 4 });
+});
+
+test('a game whose tracking is stopped has no minutes and no plus-minus', () => {
+  const scorer = playTrackedGame();
+
+  scorer.changeLog(stopTracking);
+
+  expect(Object.keys(scorer.values.cells).filter(key => /minutes|WhileOn/.test(key))).toEqual([]);
 });
 
 test('time on ice is kept to the second', () => {

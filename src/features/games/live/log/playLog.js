@@ -7,7 +7,8 @@
 //
 // An event keeps its own effects, so it can be reverted after the league's stats have changed.
 // - "play": `parts`, the play and then its follow-ups, each `{label, playerId, effects, ourPoints}`
-//   with a null `playerId` until someone is credited; `theirPoints` and `keeperEffects`.
+//   with a null `playerId` until someone is credited; `theirPoints` and `keeperEffects`. With
+//   `isDismissal`, its player leaves the line-up.
 // - "score": `label`, `ourPoints`, `theirPoints` and `keeperEffects`, without a player.
 // - "substitution": `playerId`, or null for nobody, takes the line-up's `slotIndex`.
 // - "keeper": `playerId` becomes the goalkeeper or pitcher.
@@ -37,6 +38,7 @@ export function createPlayEvent(play, playerId) {
     parts: [createPart(play, playerId), ...play.followUps.map(part => createPart(part, null))],
     theirPoints: play.theirPoints,
     keeperEffects: play.keeperEffects,
+    isDismissal: play.isDismissal,
   };
 }
 
@@ -62,6 +64,35 @@ export function removeEvent(log, eventIndex) {
 
 export function updateEvent(log, eventIndex, fields) {
   return { ...log, events: log.events.with(eventIndex, { ...log.events[eventIndex], ...fields }) };
+}
+
+/**
+ * Returns the `time` and `targetIndex` of the substitution at `eventIndex` if it is shifted by
+ * `offset` milliseconds. It stays within its period and between the other changes of its slot.
+ */
+export function locateShiftedEvent({ events, clock }, eventIndex, offset) {
+  const event = events[eventIndex];
+  const isBound = other => other.type === 'period' || other.slotIndex === event.slotIndex;
+  const earlierEvents = events.slice(0, eventIndex);
+  const laterEvents = events.slice(eventIndex + 1);
+  const minTime = earlierEvents.findLast(isBound)?.time ?? 0;
+  const maxTime = laterEvents.find(isBound)?.time ?? clock.time;
+  const time = Math.min(maxTime, Math.max(minTime, event.time + offset));
+  const targetIndex =
+    earlierEvents.filter(other => other.time <= time).length +
+    laterEvents.filter(other => other.time < time).length;
+  return { time, targetIndex };
+}
+
+export function moveEvent(log, eventIndex, { time, targetIndex }) {
+  const { events } = removeEvent(log, eventIndex);
+  return { ...log, events: events.toSpliced(targetIndex, 0, { ...log.events[eventIndex], time }) };
+}
+
+/** Drops the line-up and its substitutions, and with them the minutes and plus-minus. */
+export function stopTracking(log) {
+  const events = log.events.filter(event => event.type !== 'substitution');
+  return { ...log, events, starterIds: null };
 }
 
 /** Returns whether one player can be credited with both parts of a play. */

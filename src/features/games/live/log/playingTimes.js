@@ -11,7 +11,7 @@ import { roundHalfUp } from '../../../../utils/rounding';
 export function computePlayingTimes({ steps, state }, endTime, unitMs) {
   const intervals = [
     ...steps
-      .filter(({ event }) => event.type === 'substitution')
+      .filter(({ before, after }) => before.lineup !== after.lineup)
       .map(({ event, before }) => ({ lineup: before.lineup, time: event.time })),
     { lineup: state.lineup, time: endTime },
   ];

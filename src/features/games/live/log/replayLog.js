@@ -27,13 +27,20 @@ function getOurPoints({ parts, ourPoints = 0 }) {
   return parts ? parts.reduce((sum, part) => sum + part.ourPoints, 0) : ourPoints;
 }
 
+/** Returns the same `lineup` for an event of a kind that cannot change it. */
+function changeLineup(lineup, event) {
+  if (event.isDismissal) {
+    return lineup.map(id => (id === event.parts[0].playerId ? null : id));
+  }
+  return event.type === 'substitution' ? substitutePlayer(lineup, event) : lineup;
+}
+
 function applyEvent(state, event, keeper) {
-  const lineup =
-    event.type === 'substitution' ? substitutePlayer(state.lineup, event) : state.lineup;
+  const lineup = changeLineup(state.lineup, event);
   // The player who replaces the keeper takes over.
   const isKeeperReplaced =
     state.lineup.includes(state.keeperId) && !lineup.includes(state.keeperId);
-  const keeperId = state.keeperId && isKeeperReplaced ? event.playerId : state.keeperId;
+  const keeperId = state.keeperId && isKeeperReplaced ? (event.playerId ?? null) : state.keeperId;
   const isNewPeriod = event.type === 'period';
   return {
     lineup,

@@ -7,14 +7,9 @@ import { Key, KeyRow } from '../keys/Key';
 import { formatPeriod } from '../log/describeStep';
 import { formatClockTime } from '../log/gameClock';
 import { useClockTime } from '../useClockTime';
+import { TimeKeys } from './TimeKeys';
 
 const MINUTE_MS = 60000;
-const ADJUSTMENTS = [
-  { title: '−1 min', label: 'Back 1 minute', amount: -MINUTE_MS },
-  { title: '−5 s', label: 'Back 5 seconds', amount: -5000 },
-  { title: '+5 s', label: 'Forward 5 seconds', amount: 5000 },
-  { title: '+1 min', label: 'Forward 1 minute', amount: MINUTE_MS },
-];
 
 const PERIOD_OPTIONS = [
   { value: 2, label: 'Halves', name: 'Half' },
@@ -45,15 +40,7 @@ export function ClockPanel({ game, actions, onClose }) {
         {formatClockTime(periodTime)}
       </AppText>
       <SectionHeading title={`Correct the time · ${formatPeriod(period, periods)}`} />
-      <KeyRow style={styles.row}>
-        {ADJUSTMENTS.map(({ amount, ...keyProps }) => (
-          <Key
-            key={amount}
-            {...keyProps}
-            onPress={() => actions.setPeriodTime(Math.max(0, periodTime + amount))}
-          />
-        ))}
-      </KeyRow>
+      <TimeKeys onShift={offset => actions.setPeriodTime(Math.max(0, periodTime + offset))} />
       <KeyRow style={styles.row}>
         <Key
           title={`Set to ${formatClockTime(fullTime)}`}

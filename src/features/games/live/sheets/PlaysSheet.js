@@ -4,11 +4,14 @@ import { Button } from '../../../../components/Button';
 import { Divider } from '../../../../components/Card';
 import { Icon } from '../../../../components/Icon';
 import { Sheet } from '../../../../components/overlay/Sheet';
+import { SectionHeading } from '../../../../components/SectionHeading';
 import { Touchable } from '../../../../components/Touchable';
 import { spacing } from '../../../../theme';
 import { describeStep } from '../log/describeStep';
+import { locateShiftedEvent } from '../log/playLog';
 import { formatStepTexts, StepRow } from '../StepRow';
 import { EventEditor } from './EventEditor';
+import { TimeKeys } from './TimeKeys';
 
 function StepList({ game, onSelect }) {
   const items = game.replay.steps.map((step, eventIndex) => ({ step, eventIndex })).reverse();
@@ -42,6 +45,13 @@ export function PlaysSheet({ game, actions, onClose }) {
     onClose();
   }
 
+  function shiftEvent(offset) {
+    const target = locateShiftedEvent(game.log, eventIndex, offset);
+    if (actions.moveEvent(eventIndex, target)) {
+      setEventIndex(target.targetIndex);
+    }
+  }
+
   if (!step) {
     return (
       <Sheet title="Plays" subtitle="Tap one to change or remove it." hasList onClose={onClose}>
@@ -66,6 +76,12 @@ export function PlaysSheet({ game, actions, onClose }) {
       }
     >
       <EventEditor game={game} actions={actions} eventIndex={eventIndex} />
+      {step.event.type === 'substitution' && game.log.clock.time > 0 && (
+        <>
+          <SectionHeading title={`Correct the time · ${formatStepTexts(step, game).moment}`} />
+          <TimeKeys onShift={shiftEvent} />
+        </>
+      )}
     </Sheet>
   );
 }

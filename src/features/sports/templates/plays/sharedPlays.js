@@ -6,7 +6,7 @@ export const BLOCK = { label: 'Block', stats: ['blocks'] };
 export const REBOUND = { label: 'Rebound', stats: ['rebounds'] };
 export const TURNOVER = { label: 'Turnover', stats: ['turnovers'] };
 export const YELLOW_CARD = { label: 'Yellow card', stats: ['yellowCards'] };
-export const RED_CARD = { label: 'Red card', stats: ['redCards'] };
+export const RED_CARD = { label: 'Red card', stats: ['redCards'], isDismissal: true };
 export const SHOT = { label: 'Shot', stats: ['shots'] };
 export const GOAL = { label: 'Goal', stats: ['goals', 'shots'], followUps: [ASSIST] };
 
