@@ -40,7 +40,7 @@ function StatChart({ stat, games }) {
           formatTick={formatTick}
         />
       ) : (
-        <LineChart label={label} series={[{ points: recordedPoints }]} formatTick={formatTick} />
+        <LineChart label={label} points={recordedPoints} formatTick={formatTick} />
       )}
     </Card>
   );

@@ -55,7 +55,7 @@ export function ProgressCard({ playerId, personalBest }) {
       <Divider />
       <LineChart
         label={`${type.name} over time, from ${firstText} to ${latestText}`}
-        series={[{ points: listTrendPoints(personalBest) }]}
+        points={listTrendPoints(personalBest)}
         minSpan={computeMinAxisSpan(personalBest, report?.noiseThreshold)}
         decimalCount={decimalCount}
         formatTick={value => formatValue(Math.abs(value), type, decimalCount)}
