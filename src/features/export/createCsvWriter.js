@@ -1,9 +1,8 @@
 import { selectPreferences } from '../preferences/preferencesRepository';
 import { buildFileName } from './buildFileName';
+import { formatCsv, formatCsvLines } from './csvEncoding';
 import {
   DELIMITER_PREFERENCE_KEY,
-  formatCsv,
-  formatCsvLines,
   MAX_CELL_COUNT,
   MAX_CSV_SIZE,
   MAX_GAME_COUNT,

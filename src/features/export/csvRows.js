@@ -2,9 +2,9 @@ import { groupBy, indexById } from '../../utils/collections';
 import { groupByName, normalizeName } from '../../utils/text';
 import { getCategory } from '../assessments/categories';
 import { getStoredName } from '../sports/statRows';
+import { formatList } from './csvEncoding';
 import {
   ASSESSMENT_HEADERS,
-  formatList,
   GAME_HEADERS,
   PLAYER_STAT_HEADERS,
   ROSTER_HEADERS,

@@ -1,4 +1,4 @@
-import { parseList } from '../../export/csvLayouts';
+import { parseList } from '../../export/csvEncoding';
 
 const CONJUNCTION_PATTERN = /,? (?:and|&) /gi;
 const YES_PATTERN = /^([xyp✓✔☑✅]\ufe0f?|yes|true|1([.,]0+)?|played|present|in|sub)$/iu;

@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import { UserFacingError } from '../../../utils/UserFacingError';
-import { MAX_CSV_SIZE, unescapeFormula } from '../../export/csvLayouts';
+import { unescapeFormula } from '../../export/csvEncoding';
+import { MAX_CSV_SIZE } from '../../export/csvLayouts';
 import { isExportLayout, listNamedFields } from '../fileKinds';
 import { assertWithinLimit } from '../limits';
 import { isUnit } from './valueCells';

@@ -5,7 +5,7 @@ import {
   formatList,
   parseList,
   unescapeFormula,
-} from '../../../src/features/export/csvLayouts';
+} from '../../../src/features/export/csvEncoding';
 
 const cellArbitrary = fc.string({
   unit: fc.constantFrom(
