@@ -39,7 +39,7 @@ function BatchEntry({ options, draft, draftDayResults, dayResults, params }) {
   const showToast = useToast();
   const resumeDraft = () => resumeBatchValues(draft, draftDayResults, options);
 
-  // There is one draft, so another day waits until the draft is continued or discarded.
+  // Only one draft is stored, so it must be continued or discarded before another day opens.
   function findInitialValues() {
     if (draft && hasBatchEntry(draft.content, options)) {
       const isSameDay = dayResults.length > 0 && dayResults[0].id === draftDayResults[0]?.id;

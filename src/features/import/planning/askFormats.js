@@ -18,7 +18,7 @@ const OFFERED_YEAR_COUNT = 40;
 const NUMBER_TARGETS = ['ourScore', 'theirScore', 'homeScore', 'awayScore', 'value', RESULTS];
 
 /** Returns the order of day and month in `texts`, or null while the user has to be asked. */
-export function askDateOrder(texts, { ask, clock }) {
+export function askDateOrder(texts, { askQuestion, clock }) {
   const { value, example } = detectDateOrder(texts);
   const now = clock.getCurrentTime();
   const createOption = (dateOrder, detail) => {
@@ -32,7 +32,7 @@ export function askDateOrder(texts, { ask, clock }) {
   };
   return (
     value ??
-    ask({
+    askQuestion({
       key: 'dateOrder',
       text: `Does the day or the month come first in “${example}”?`,
       options: [createOption(DAY_FIRST, 'Day first'), createOption(MONTH_FIRST, 'Month first')],
@@ -45,7 +45,7 @@ export function askDateOrder(texts, { ask, clock }) {
  * the forms' rules, and `parseAnyDate` also accepts a date in the future.
  */
 export function createDateParsers(rows, input) {
-  const { reader, ask, clock } = input;
+  const { reader, askQuestion, clock } = input;
   const now = clock.getCurrentTime();
   const texts = [...new Set(rows.map(row => reader.getText(row, 'date')))];
   const dateOrder = askDateOrder(texts, input);
@@ -53,7 +53,7 @@ export function createDateParsers(rows, input) {
   const years = Array.from({ length: OFFERED_YEAR_COUNT }, (_year, age) => now.getFullYear() - age);
   const firstYear =
     yearlessTexts.length > 0 &&
-    ask({
+    askQuestion({
       key: 'year',
       text: `In which year is “${yearlessTexts[0]}”, the first date?`,
       options: years.map(year => ({ value: year, title: String(year) })),
@@ -71,7 +71,7 @@ export function createDateParsers(rows, input) {
 }
 
 /** Returns a function that rewrites a number cell of `rows` with a decimal point. */
-export async function createNumberNormalizer(rows, { table, columns, ask, forEachRow }) {
+export async function createNumberNormalizer(rows, { table, columns, askQuestion, forEachRow }) {
   const numberColumns = columns.filter(
     column => isStatColumn(column) || NUMBER_TARGETS.includes(column.target),
   );
@@ -89,7 +89,7 @@ export async function createNumberNormalizer(rows, { table, columns, ask, forEac
   const separator =
     value ??
     (isSemicolonExport ? ',' : null) ??
-    ask({
+    askQuestion({
       key: 'decimalSeparator',
       text: `Is “${example}” a decimal number, or one in the thousands?`,
       options: ['.', ','].map(mark => ({

@@ -60,8 +60,8 @@ export function resolveUnusualValues({ storedGame, lines, rowByPlayerId }, input
 }
 
 /** An export can hold a game from before the app checked a rule, which must still be able to move. */
-function askAboutBrokenRules(message, ask) {
-  const answer = ask({
+function askAboutBrokenRules(message, askQuestion) {
+  const answer = askQuestion({
     key: 'brokenRules',
     text: `Some figures in this export don’t add up. ${message}. What should happen to them?`,
     options: [
@@ -77,11 +77,11 @@ function askAboutBrokenRules(message, ask) {
 }
 
 /** Reports what the game editor would refuse in `version`, which `game` would become. */
-export function checkGame(game, version, { table, league, statColumns, reader, ask }) {
+export function checkGame(game, version, { table, league, statColumns, reader, askQuestion }) {
   const current = game.storedGame && expandLines(game.storedGame.versions[0]);
   const errors = findGameErrors(expandLines(version), league, current).filter(
     ({ field, message }) =>
-      !table.isExport || field === 'attendeeIds' || askAboutBrokenRules(message, ask),
+      !table.isExport || field === 'attendeeIds' || askAboutBrokenRules(message, askQuestion),
   );
   for (const { field, playerId, statId, message } of errors) {
     if (field === 'statValues') {

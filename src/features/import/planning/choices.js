@@ -59,15 +59,15 @@ export function resolveSecondLook({ key, value, suggestedValue }, choices) {
 }
 
 /**
- * Collects the questions that a file raises. `ask({key, text, options, defaultValue?})` returns the
- * user's answer, or else the default, or null while the question is open. Each option is
+ * Collects the questions that a file raises. `askQuestion({key, text, options, defaultValue?})`
+ * returns the user's answer, or else the default, or null while the question is open. Each option is
  * `{value, title, detail?}`; a question without `options` asks for a date. A key is asked once.
  */
 export function createQuestionnaire(answers) {
   const questionByKey = new Map();
   const listQuestions = () => [...questionByKey.values()];
 
-  function ask({ defaultValue = null, ...question }) {
+  function askQuestion({ defaultValue = null, ...question }) {
     const answer = answers[question.key];
     const isOffered = question.options?.some(({ value }) => value === answer) ?? Boolean(answer);
     questionByKey.set(question.key, { ...question, answer: isOffered ? answer : defaultValue });
@@ -75,12 +75,12 @@ export function createQuestionnaire(answers) {
   }
 
   const hasOpenQuestion = () => listQuestions().some(({ answer }) => answer === null);
-  return { ask, listQuestions, hasOpenQuestion };
+  return { askQuestion, listQuestions, hasOpenQuestion };
 }
 
 /** Returns whether the user wants the values of a file that predates changes on this phone. */
-export function askAboutOlderFile(ask) {
-  const answer = ask({
+export function askAboutOlderFile(askQuestion) {
+  const answer = askQuestion({
     key: 'olderFile',
     text: 'This file is older than some changes on this phone. Which values do you want?',
     options: [

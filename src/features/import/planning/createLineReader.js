@@ -62,8 +62,8 @@ function createStatCellParser(column, { table, rows, league, statColumns, normal
 }
 
 /** Returns whether rows without a stat are absences, as those with dashes usually are. */
-function askAboutEmptyLines(hasDashes, ask) {
-  const answer = ask({
+function askAboutEmptyLines(hasDashes, askQuestion) {
+  const answer = askQuestion({
     key: hasDashes ? 'dashLines' : 'blankLines',
     text: `Some rows have ${hasDashes ? 'only dashes' : 'no stats at all'}. Did those players play?`,
     options: [
@@ -80,7 +80,7 @@ function askAboutEmptyLines(hasDashes, ask) {
  * readGames. `values` maps stat ids to numbers. Absent players are listed as skipped.
  */
 export function createLineReader(games, { statColumns, playerReader, normalizeNumber }, input) {
-  const { table, columns, context, reader, ask } = input;
+  const { table, columns, context, reader, askQuestion } = input;
   const rows = games.flatMap(game => game.rows);
   const parserOptions = { table, rows, league: context.league, statColumns, normalizeNumber };
   const cellParsers = statColumns.map(column => createStatCellParser(column, parserOptions));
@@ -130,7 +130,7 @@ export function createLineReader(games, { statColumns, playerReader, normalizeNu
       return true;
     }
     const isEmpty = statColumns.length > 0 && texts.every(text => DASH_PATTERN.test(text));
-    return isEmpty && askAboutEmptyLines(texts.length > 0, ask);
+    return isEmpty && askAboutEmptyLines(texts.length > 0, askQuestion);
   }
 
   function isStoredAttendee(row, { storedGame }) {

@@ -32,7 +32,7 @@ export function listRemarks(row, columns) {
     .map(column => getCellText(row, column));
 }
 
-function askScoreOrder(rows, { reader, ask }) {
+function askScoreOrder(rows, { reader, askQuestion }) {
   const outcomes = rows
     .filter(
       row => reader.getText(row, 'ourScore') === '' && reader.getText(row, 'theirScore') === '',
@@ -44,7 +44,7 @@ function askScoreOrder(rows, { reader, ask }) {
   const [first, second] = example ?? [];
   return (
     value ??
-    ask({
+    askQuestion({
       key: 'scoreOrder',
       text: `Whose score comes first in “${first}–${second}”?`,
       options: [

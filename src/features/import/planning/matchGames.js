@@ -93,9 +93,9 @@ function explainMissingGame({ gameId, fields }, index) {
   ];
 }
 
-function askAboutNearMatch(game, storedGame, ask) {
+function askAboutNearMatch(game, storedGame, askQuestion) {
   const [current] = storedGame.versions;
-  const answer = ask({
+  const answer = askQuestion({
     key: `nearMatch ${game.number}`,
     text: `Is row ${game.number}, vs ${describeGame(game.fields)}, your game vs ${describeGame(current)} (${formatOutcome(current)})?`,
     options: [
@@ -110,7 +110,11 @@ function askAboutNearMatch(game, storedGame, ask) {
  * Returns the distinct games of a file, each with the `storedGame` that it describes, if any. Games
  * that cannot be told from stored ones, or that refer to none and have no result, are reported.
  */
-export async function matchGames(fileGames, storedGames, { context, reader, ask, forEachRow }) {
+export async function matchGames(
+  fileGames,
+  storedGames,
+  { context, reader, askQuestion, forEachRow },
+) {
   const index = createGameIndex(storedGames, context.league);
   const games = joinRepeatedGames(fileGames, reader).sort(
     (left, right) => left.number - right.number,
@@ -194,7 +198,7 @@ export async function matchGames(fileGames, storedGames, { context, reader, ask,
   await matchOpenGames(game => {
     const nearMatch =
       storedGames.length > 0 && index.listNearMatches(game).find(other => !isTaken(other));
-    if (nearMatch && askAboutNearMatch(game, nearMatch, ask)) {
+    if (nearMatch && askAboutNearMatch(game, nearMatch, askQuestion)) {
       pairGames(game, nearMatch);
     }
   });

@@ -106,9 +106,9 @@ function createTargetDetector(references, { players, playerAliases, league }) {
   };
 }
 
-function askAboutOtherLeagues(matches, ask) {
+function askAboutOtherLeagues(matches, askQuestion) {
   const names = matches.map(({ name }) => name);
-  const answer = ask({
+  const answer = askQuestion({
     key: 'otherLeagues',
     text: `Other leagues already have ${formatCount(names.length, 'player')} of these names: ${formatSamples(names)}`,
     options: [
@@ -152,14 +152,14 @@ function listPlayerUpdates(matches, { kind, league }) {
  * `target` (see NO_CHOICES.players), which is null until the user decides, and a `player`, which is
  * a provisional new one in that case.
  */
-export async function matchPlayers(references, { context, choices, ask, forEachRow }) {
+export async function matchPlayers(references, { context, choices, askQuestion, forEachRow }) {
   assertWithinLimit('players', references.length);
   const matches = listDistinctReferences(references);
   const detectTarget = createTargetDetector(matches, context);
   await forEachRow(matches, match => Object.assign(match, detectTarget(match)), ROWS_PER_MATCH);
   const otherLeagueMatches = matches.filter(match => match.isFromOtherLeague);
   if (otherLeagueMatches.length > 0) {
-    askAboutOtherLeagues(otherLeagueMatches, ask);
+    askAboutOtherLeagues(otherLeagueMatches, askQuestion);
   }
 
   const playerById = indexById(context.players);

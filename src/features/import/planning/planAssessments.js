@@ -127,8 +127,8 @@ function questionShortenedLevels(entries) {
   }
 }
 
-function askAboutConflict({ name, definition, date, value, conflictingResult }, ask) {
-  const answer = ask({
+function askAboutConflict({ name, definition, date, value, conflictingResult }, askQuestion) {
+  const answer = askQuestion({
     key: 'conflictingResults',
     text: `Some results differ from those saved for the same day. ${name} on ${formatDate(date)} is ${formatValue(conflictingResult.value, definition)} here and ${formatValue(value, definition)} in the file. What are the file’s values?`,
     options: [
@@ -140,13 +140,13 @@ function askAboutConflict({ name, definition, date, value, conflictingResult }, 
 }
 
 /** Adds `entry` to `plan` as a new result, a correction, or neither. */
-function addResult(plan, entry, { context, choices, reader, ask }) {
+function addResult(plan, entry, { context, choices, reader, askQuestion }) {
   const { row, column, player, definition, date, look, outdatedBy, conflictingResult } = entry;
   if (entry.isStored) {
     plan.unchangedCount += 1;
     return;
   }
-  if (outdatedBy && !askAboutOlderFile(ask)) {
+  if (outdatedBy && !askAboutOlderFile(askQuestion)) {
     reader.skipRows([row], `${definition.name} has been corrected since`);
     return;
   }
@@ -161,7 +161,7 @@ function addResult(plan, entry, { context, choices, reader, ask }) {
   }
   const correctedResult =
     outdatedBy ??
-    (conflictingResult && askAboutConflict({ ...entry, name }, ask) && conflictingResult);
+    (conflictingResult && askAboutConflict({ ...entry, name }, askQuestion) && conflictingResult);
   if (correctedResult) {
     plan.corrections.push({ resultId: correctedResult.id, date, value });
     plan.replacements.push({

@@ -67,14 +67,14 @@ function needsSourceId({ gameId, fields, storedGame }, league) {
 
 /** Adds `game`, with its `lines`, to `plan` as a new, a revised or an unchanged one. */
 function addGame(plan, game, input) {
-  const { league, reader, ask } = input;
+  const { league, reader, askQuestion } = input;
   const { storedGame, lines } = game;
   const current = storedGame?.versions[0];
   if (
     current &&
     listChanges(current, game, league).length > 0 &&
     isOlderThanStored(game, input) &&
-    !askAboutOlderFile(ask)
+    !askAboutOlderFile(askQuestion)
   ) {
     reader.skipRows(game.rows, 'Older than the game on this phone');
     return;

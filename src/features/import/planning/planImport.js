@@ -90,7 +90,7 @@ async function planRows(
   { table, columns, context, choices, clock, signal, onProgress },
 ) {
   const reader = createRowReader(columns);
-  const { listQuestions, ask, hasOpenQuestion } = createQuestionnaire(choices.answers);
+  const { listQuestions, askQuestion, hasOpenQuestion } = createQuestionnaire(choices.answers);
   let visitedCount = 0;
 
   /** Visits `items`, each the work of about `rowCount` rows, without freezing the screen. */
@@ -137,7 +137,7 @@ async function planRows(
     choices,
     clock,
     reader,
-    ask,
+    askQuestion,
     hasOpenQuestion,
     forEachRow,
   };

@@ -66,12 +66,13 @@ function describeValueColumns(columns) {
 
 /** Returns the date of a table without a Date column: that of its title, unless the user changes it. */
 function askDate(input) {
-  const { table, ask, clock } = input;
+  const { table, askQuestion, clock } = input;
   const text = findDateText(table.title);
   const dateOrder = askDateOrder([text], input);
   const { value } = parseDateCell(text, { dateOrder, now: clock.getCurrentTime() });
   return (
-    dateOrder && ask({ key: 'date', text: 'When were these results taken?', defaultValue: value })
+    dateOrder &&
+    askQuestion({ key: 'date', text: 'When were these results taken?', defaultValue: value })
   );
 }
 

@@ -55,7 +55,7 @@ export function findTargetLeagueId({ headers, rows }, leagues, openedLeagueId) {
  * Returns `{games, warnings, isSplit}`: those of `games` that belong to the season which the user
  * imports, each with its `label`. With `isSplit`, each label gets a new league.
  */
-export function selectSeasonGames(games, { context: { league }, reader, ask }) {
+export function selectSeasonGames(games, { context: { league }, reader, askQuestion }) {
   const labelledGames = games.map(game => ({
     ...game,
     label: createLabel(field => reader.getText(game, field)),
@@ -65,7 +65,7 @@ export function selectSeasonGames(games, { context: { league }, reader, ask }) {
   const answer =
     seasons.length < 2
       ? seasons[0]?.[0]
-      : ask({
+      : askQuestion({
           key: 'season',
           text: `These rows cover ${seasons.length} seasons or leagues. Which do you want?`,
           options: [

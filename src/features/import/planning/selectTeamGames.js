@@ -6,7 +6,7 @@ const ALL_TEAMS = 'allTeams';
 const OPPONENT_PREFIX_PATTERN = /^(@ ?|[Vv][Ss]\.? |v\.? |at )(?=\S)/;
 
 /** Returns the normalized name of the user's team among `fields` of `games`, ALL_TEAMS or null. */
-function askTeam(games, fields, { context: { league }, reader, ask }) {
+function askTeam(games, fields, { context: { league }, reader, askQuestion }) {
   const names = games.flatMap(game => fields.map(field => reader.getText(game, field)));
   const teams = [...groupBy(names.filter(Boolean), normalizeName)].sort(
     (left, right) => right[1].length - left[1].length,
@@ -21,7 +21,7 @@ function askTeam(games, fields, { context: { league }, reader, ask }) {
     title: spellings[0],
     detail: formatCount(spellings.length, 'game'),
   }));
-  return ask({
+  return askQuestion({
     key: 'team',
     text: 'Which team is yours?',
     options: isTeamColumn ? [...options, { value: ALL_TEAMS, title: 'All of them' }] : options,
