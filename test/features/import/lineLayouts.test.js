@@ -271,3 +271,9 @@ test('a Name column beside lists of attendees is not a player', async () => {
 
   expect(Object.keys(game.lines)).toEqual(['Maya', 'Theo']);
 });
+
+test('a game whose result contradicts its score is not listed as new', async () => {
+  const plan = await planPlayerLines('soccer', 'Us,Them', ['Maya,0,2']);
+
+  expect([plan.problems.length, plan.newGames]).toEqual([1, []]);
+});

@@ -73,7 +73,9 @@ export function createOutcomeReader(rows, input) {
   const { table, columns, context, reader } = input;
   const { hasTwoPartScore, scoreUnit } = context.league.sport;
   const convertScore = scoreUnit === 'runs' ? convertCricketScore : convertGaelicScore;
-  const sideColumn = columns.find(hasOnlySides);
+  const sideColumn = columns.find(
+    column => [IGNORE, 'venue'].includes(column.target) && hasOnlySides(column),
+  );
   const hasPairs = listFields(context).includes('score');
   const fileOrder = hasPairs && !reader.hasField('homeTeam') ? askScoreOrder(rows, input) : null;
 

@@ -104,6 +104,7 @@ function readFields(game, outcome, { reader, schema, parseDate }) {
   if (outcome.result !== '' && outcome.result !== fields.result) {
     const resultLabel = RESULT_LABELS[fields.result].toLowerCase();
     reader.reportField(game, 'result', `The score ${formatScore(fields)} is a ${resultLabel}`);
+    return undefined;
   }
   return fields;
 }
