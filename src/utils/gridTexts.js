@@ -8,6 +8,12 @@ export function getCellKey(rowId, columnId) {
   return `${rowId}_${columnId}`;
 }
 
+export function pickRowTexts(texts, rowId) {
+  const keyPrefix = getCellKey(rowId, '');
+  const rowKeys = Object.keys(texts).filter(key => key.startsWith(keyPrefix));
+  return Object.fromEntries(rowKeys.map(key => [key, texts[key]]));
+}
+
 /** Returns `{rowId, columnId, value}` or `{rowId, columnId, error}` for each non-blank cell. */
 export function parseCells(texts, rows, columns) {
   const cells = [];

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { pickRowTexts } from '../../utils/gridTexts';
 import { parseValue } from '../../utils/numberParsing';
 import { buildRowCells } from './buildRowCells';
 import { useGridTexts } from './useNumberGrid';
@@ -11,9 +11,7 @@ export function useFocusedCell(grid) {
   const { findErrors, focusedCell, focusRequest } = grid;
   const { key, row, column, columnIndex } = focusedCell;
   const texts = useGridTexts(grid);
-  // findErrors reads the whole grid, so it runs in a background render.
-  const deferredTexts = useDeferredValue(texts);
-  const ruleErrors = useMemo(() => findErrors?.(deferredTexts) ?? {}, [deferredTexts, findErrors]);
+  const ruleErrors = findErrors?.(pickRowTexts(texts, row.id)) ?? {};
 
   const text = texts[key] ?? '';
   const cell = buildRowCells(grid, row, texts, ruleErrors)[columnIndex];

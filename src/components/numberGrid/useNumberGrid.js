@@ -19,7 +19,7 @@ function locateCell(rows, columns, ids) {
  * @param rows List of `{id, name}`, optionally with a `shirtNumber`.
  * @param columns List of `{id, name, valueType}`, optionally with a `notation`, a short `code`, a
  *   `unit`, a `minWidth` and `hasTotal`.
- * @param findErrors Optional; maps the texts to further errors by cell key.
+ * @param findErrors Optional; maps the texts of one or more whole rows to further errors by cell key.
  * @param deriveValues Optional; maps a row's values by column id to those of its blank cells.
  * @param getCellSummary Optional; maps `(rowId, column, texts)` to the `{text, note}` that a closed
  *   cell shows instead of its own text, or to null.
