@@ -21,6 +21,8 @@ const SHAPING_PATTERN = /[\p{Join_Control}\p{Variation_Selector}]/u;
 const LEADING_INVISIBLE_PATTERN = /(^|\s)\p{Default_Ignorable_Code_Point}+/gu;
 const APOSTROPHE_PATTERN = /[‘’‛ʻʼ`´′＇]/g;
 const HYPHEN_PATTERN = / ?[-‐‑‒–—―−﹣－] ?/g;
+// Single-spaced ASCII words. Most names match, and need none of the slow Unicode operations.
+const PLAIN_NAME_PATTERN = /^\w+(?: \w+)*$/;
 
 /** Returns `name` as it is stored: single-spaced, without invisible characters that shape nothing. */
 export function cleanName(name) {
@@ -36,6 +38,9 @@ export function cleanName(name) {
  * apostrophe or hyphen, or invisible characters.
  */
 export function normalizeName(name) {
+  if (PLAIN_NAME_PATTERN.test(name)) {
+    return name.toLowerCase();
+  }
   return collapseWhitespace(name.replace(INVISIBLE_PATTERN, ''))
     .replace(APOSTROPHE_PATTERN, "'")
     .replace(HYPHEN_PATTERN, '-')
@@ -62,6 +67,9 @@ const LETTER_REPLACEMENTS = { æ: 'ae', đ: 'd', ı: 'i', ł: 'l', ø: 'o', œ: 
 
 /** Returns a key for substring search that also ignores accents. */
 export function normalizeSearchText(text) {
+  if (PLAIN_NAME_PATTERN.test(text)) {
+    return text.toLowerCase();
+  }
   return normalizeName(text)
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
