@@ -1,8 +1,13 @@
+import { Children } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useMountedItems } from '../hooks/useMountedItems';
 import { createStyleHook, radii, SCREEN_GUTTER, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+
+// The most chips that a ChipRow shows without scrolling.
+const MAX_VISIBLE_CHIP_COUNT = 6;
 
 function getAppearance(role, isSelected) {
   if (!isSelected) {
@@ -45,6 +50,7 @@ export function ChipGroup({ children }) {
 /** One scrolling line of chips that extends through its parent's screen gutter. */
 export function ChipRow({ children, ...props }) {
   const styles = useStyles();
+  const mountedChips = useMountedItems(Children.toArray(children), MAX_VISIBLE_CHIP_COUNT);
   return (
     <ScrollView
       horizontal
@@ -54,7 +60,7 @@ export function ChipRow({ children, ...props }) {
       contentContainerStyle={styles.rowContent}
       {...props}
     >
-      {children}
+      {mountedChips}
     </ScrollView>
   );
 }

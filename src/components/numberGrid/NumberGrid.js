@@ -1,9 +1,10 @@
-import { useDeferredValue, useEffect, useImperativeHandle, useRef } from 'react';
+import { useEffect, useImperativeHandle, useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useLayoutWidth } from '../../hooks/useLayoutWidth';
 import { SCREEN_GUTTER, spacing } from '../../theme';
 import { Card } from '../Card';
+import { DeferredContent } from '../DeferredContent';
 import { buildRowCells } from './buildRowCells';
 import { CellEditor } from './CellEditor';
 import { GridBody, hasTotal } from './GridBody';
@@ -101,7 +102,6 @@ function GridContent({ grid, totalsLabel, width, stickyStyle }) {
  * The content mounts in a background render, so a full box score does not delay the screen.
  */
 export function NumberGrid({ grid, totalsLabel }) {
-  const isMounted = useDeferredValue(true, false);
   const containerRef = useRef(null);
   const [cardWidth, handleCardLayout] = useLayoutWidth(
     useWindowDimensions().width - 2 * SCREEN_GUTTER,
@@ -117,14 +117,14 @@ export function NumberGrid({ grid, totalsLabel }) {
       style={[styles.card, { minHeight: HEADER_HEIGHT + rowsHeight }]}
     >
       <ErrorFocusHandler grid={grid} />
-      {isMounted && (
+      <DeferredContent>
         <GridContent
           grid={grid}
           totalsLabel={totalsLabel}
           width={cardWidth - CARD_INSET}
           stickyStyle={stickyStyle}
         />
-      )}
+      </DeferredContent>
     </Card>
   );
 }

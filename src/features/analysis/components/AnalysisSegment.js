@@ -4,12 +4,14 @@ import { QueryState } from '../../../components/QueryState';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { SCREEN_GUTTER, spacing } from '../../../theme';
 import { useGetGamesQuery } from '../../games/gamesApi';
-import { useGetDataGapsQuery, useGetImpactQuery, useGetLeaderboardsQuery } from '../analysisApi';
+import { analysisApi, useGetImpactQuery } from '../analysisApi';
 import { ImpactView } from '../impact/ImpactView';
 import { LeaderboardsView } from '../leaderboards/LeaderboardsView';
 import { TeamView } from '../team/TeamView';
 import { AssociationBanner } from './AssociationBanner';
 import { GameEditorEmptyState } from './emptyStates';
+
+const { getDataGaps, getLeaderboards } = analysisApi.endpoints;
 
 const VIEW_OPTIONS = [
   { value: 'impact', label: 'Impact', component: ImpactView },
@@ -19,21 +21,16 @@ const VIEW_OPTIONS = [
 
 function AnalysisViews(props) {
   const [viewName, setViewName] = useState('impact');
-  // The other views' queries start here, and the Impact view does not wait for them.
-  const leaderboardsQuery = useGetLeaderboardsQuery({ leagueId: props.league.id });
-  const gapsQuery = useGetDataGapsQuery(props.league.id);
+  // The other views' queries start here, and the Impact view neither waits nor re-renders for them.
+  getLeaderboards.useQuerySubscription({ leagueId: props.league.id });
+  getDataGaps.useQuerySubscription(props.league.id);
   const SelectedView = VIEW_OPTIONS.find(option => option.value === viewName).component;
   return (
     <>
       <View style={styles.switcher}>
         <SegmentedControl options={VIEW_OPTIONS} value={viewName} onChange={setViewName} />
       </View>
-      <SelectedView
-        leaderboardsQuery={leaderboardsQuery}
-        gapsQuery={gapsQuery}
-        gaps={gapsQuery.data ?? []}
-        {...props}
-      />
+      <SelectedView {...props} />
     </>
   );
 }

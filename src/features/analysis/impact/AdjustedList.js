@@ -5,6 +5,7 @@ import { RowCard } from '../../../components/Card';
 import { DisclosureRow } from '../../../components/DisclosureRow';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListRow } from '../../../components/ListRow';
+import { useMountedItems } from '../../../hooks/useMountedItems';
 import { spacing } from '../../../theme';
 import { capitalizeText, formatCount, sortByName } from '../../../utils/text';
 import { Note } from '../components/Note';
@@ -12,6 +13,8 @@ import { formatAdjustedUnit } from './adjustedFormatting';
 import { AdjustedRow } from './AdjustedRow';
 import { MAX_ADJUSTED_PLAYER_COUNT, UnavailableReason } from './computeAdjustedImpact';
 import { REQUIREMENT_TEXT } from './describeImpact';
+
+const MAX_VISIBLE_ROW_COUNT = 8;
 
 function describeUsedGames({ gameCount, scoreUnit }) {
   return `${formatCount(gameCount, 'game')} with attendance${scoreUnit ? ' and a score' : ''}`;
@@ -62,12 +65,13 @@ function UnestimatedPlayers({ rows, onOpenPlayer }) {
 
 /** The adjusted estimates, highest first, or the reason why there are none. */
 export function AdjustedList({ rows, adjustment, gapBanners, onOpenPlayer }) {
-  if (adjustment.unavailableReason !== null) {
-    return <EmptyState icon="scale-balance" {...describeUnavailability(adjustment)} />;
-  }
   const estimatedRows = rows
     .filter(row => row.adjustedImpact !== null)
     .sort((left, right) => right.adjustedImpact.estimate - left.adjustedImpact.estimate);
+  const mountedRows = useMountedItems(estimatedRows, MAX_VISIBLE_ROW_COUNT);
+  if (adjustment.unavailableReason !== null) {
+    return <EmptyState icon="scale-balance" {...describeUnavailability(adjustment)} />;
+  }
   const unestimatedRows = rows.filter(row => row.adjustedImpact === null);
   const limit = Math.max(
     ...estimatedRows.flatMap(({ adjustedImpact }) => [-adjustedImpact.lower, adjustedImpact.upper]),
@@ -80,7 +84,7 @@ export function AdjustedList({ rows, adjustment, gapBanners, onOpenPlayer }) {
       </AppText>
       {gapBanners}
       <RowCard>
-        {estimatedRows.map(row => (
+        {mountedRows.map(row => (
           <AdjustedRow
             key={row.playerId}
             row={row}

@@ -5,7 +5,7 @@ import { IconButton } from '../../../components/IconButton';
 import { QueryState } from '../../../components/QueryState';
 import { RouteName } from '../../../navigation/routeNames';
 import { SCREEN_GUTTER } from '../../../theme';
-import { useGetLeaderboardsQuery } from '../analysisApi';
+import { useGetDataGapsQuery, useGetLeaderboardsQuery } from '../analysisApi';
 import { BoardChips } from '../components/BoardChips';
 import { ActionEmptyState, NoAttendanceState } from '../components/emptyStates';
 import { RecordsView } from '../records/RecordsView';
@@ -124,10 +124,14 @@ function LeaderboardBrowser({ league, leaderboards: { boards, players }, games, 
   );
 }
 
-export function LeaderboardsView({ leaderboardsQuery, ...props }) {
+export function LeaderboardsView({ league, games }) {
+  const leaderboardsQuery = useGetLeaderboardsQuery({ leagueId: league.id });
+  const { data: gaps = [] } = useGetDataGapsQuery(league.id);
   return (
     <QueryState queries={[leaderboardsQuery]}>
-      {leaderboards => <LeaderboardBrowser leaderboards={leaderboards} {...props} />}
+      {leaderboards => (
+        <LeaderboardBrowser league={league} leaderboards={leaderboards} games={games} gaps={gaps} />
+      )}
     </QueryState>
   );
 }

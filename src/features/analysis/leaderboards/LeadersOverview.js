@@ -4,7 +4,10 @@ import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { ScreenScrollView } from '../../../components/ScreenContent';
 import { SectionHeading } from '../../../components/SectionHeading';
+import { useMountedItems } from '../../../hooks/useMountedItems';
 import { spacing } from '../../../theme';
+
+const MAX_VISIBLE_TILE_COUNT = 8;
 
 function LeaderTile({ summary: { name, playersText, valueText, detail }, onPress }) {
   return (
@@ -35,11 +38,12 @@ function LeaderTile({ summary: { name, playersText, valueText, detail }, onPress
 
 /** One tile for each of the `summaries` of listLeaderSummaries. */
 export function LeadersOverview({ summaries, caption, onSelectBoard }) {
+  const mountedSummaries = useMountedItems(summaries, MAX_VISIBLE_TILE_COUNT);
   return (
     <ScreenScrollView contentContainerStyle={styles.content}>
       <SectionHeading title={caption} />
       <View style={styles.grid}>
-        {summaries.map(summary => (
+        {mountedSummaries.map(summary => (
           <LeaderTile
             key={summary.key}
             summary={summary}

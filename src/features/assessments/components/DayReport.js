@@ -70,6 +70,7 @@ export function DayReport({ report, footer }) {
     <>
       <ScreenList
         data={rows}
+        initialNumToRender={8}
         keyExtractor={row => String(row.playerId)}
         contentContainerStyle={styles.content}
         ListHeaderComponent={header}

@@ -88,6 +88,7 @@ function Ranking({ ranking: { player, otherPlayer, population, axis, rows } }) {
   return (
     <ScreenList
       data={rows}
+      initialNumToRender={8}
       ListHeaderComponent={
         <RankingHeader
           axis={axis}

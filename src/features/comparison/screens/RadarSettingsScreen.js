@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useController, useForm, useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -33,13 +33,12 @@ const SCOPE_OPTIONS = [
 ];
 
 /** The form holds the metrics of both scopes. Null ones are inherited: see saveRadarSettings. */
-function RadarSettingsForm({ settings }) {
-  const { player, groups, types, storedValues, automaticTypeIds } = settings;
+const RadarSettingsFields = memo(function RadarSettingsFieldsView({ form, settings }) {
+  const { player, groups, types, automaticTypeIds } = settings;
   const navigation = useNavigation();
   const [saveRadarSettings] = useSaveRadarSettingsMutation();
   const [isDefault, setIsDefault] = useState(player === null);
   const [isChoosingMetrics, setIsChoosingMetrics] = useState(false);
-  const form = useForm({ defaultValues: storedValues, resolver: yupResolver(radarSettingsSchema) });
   const { control } = form;
   const { field: playerMetrics } = useController({ control, name: 'playerTypeIds' });
   const { field: defaultMetrics } = useController({ control, name: 'defaultTypeIds' });
@@ -119,6 +118,15 @@ function RadarSettingsForm({ settings }) {
       )}
     </Screen>
   );
+});
+
+/** useForm renders its caller a second time before the first paint, so the fields are a memoized child. */
+function RadarSettingsForm({ settings }) {
+  const form = useForm({
+    defaultValues: settings.storedValues,
+    resolver: yupResolver(radarSettingsSchema),
+  });
+  return <RadarSettingsFields form={form} settings={settings} />;
 }
 
 /** Without `playerId` it edits the default alone. */

@@ -70,6 +70,7 @@ export function GameList({ league, games }) {
   return (
     <ScreenList
       data={matches}
+      initialNumToRender={6}
       renderItem={renderGame}
       hasFloatingButton
       contentContainerStyle={styles.content}

@@ -1,7 +1,7 @@
-import { useDeferredValue } from 'react';
 import { ScrollView, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { useMountedItems } from '../../../hooks/useMountedItems';
 import { createStyleHook, spacing } from '../../../theme';
 import { formatSigned, formatValue } from '../../../utils/numberFormatting';
 import { joinDetails } from '../../../utils/text';
@@ -9,6 +9,9 @@ import { MAX_VISIBLE_COLUMN_COUNT } from '../splitBoxScore';
 
 // Rows have a fixed height, so that the fixed names line up with the scrolling values.
 const MAX_CELL_FONT_SCALE = 1.2;
+
+// The most rows that fit below a scoreboard without scrolling.
+const MAX_VISIBLE_ROW_COUNT = 8;
 
 function formatCell(value, column) {
   const formatSize = size => formatValue(size, column, column.decimalCount);
@@ -92,8 +95,8 @@ function StatColumn({ column, rows, hasTotals }) {
 /** One of the tables of splitBoxScore, with names fixed at the left and a totals row. */
 export function StatTable({ table: { rows, columns } }) {
   const styles = useStyles();
-  // The columns that are scrolled out of view mount in a background render.
-  const mountedColumnCount = useDeferredValue(columns.length, MAX_VISIBLE_COLUMN_COUNT);
+  const mountedRows = useMountedItems(rows, MAX_VISIBLE_ROW_COUNT);
+  const mountedColumns = useMountedItems(columns, MAX_VISIBLE_COLUMN_COUNT);
   const hasShirtNumbers = rows.some(row => row.shirtNumber);
   const hasTotals = columns.some(column => column.total !== null);
   const hasDerivedValues = columns.some(({ cells }) =>
@@ -106,14 +109,14 @@ export function StatTable({ table: { rows, columns } }) {
           <Cell variant="captionStrong" color="textSecondary" style={styles.headerCell}>
             Player
           </Cell>
-          {rows.map(row => (
+          {mountedRows.map(row => (
             <NameCell key={row.id} row={row} hasShirtNumbers={hasShirtNumbers} />
           ))}
           {hasTotals && <Cell color="accentText">Team</Cell>}
         </View>
         <ScrollView horizontal style={styles.scroller} contentContainerStyle={styles.columns}>
-          {columns.slice(0, mountedColumnCount).map(column => (
-            <StatColumn key={column.id} column={column} rows={rows} hasTotals={hasTotals} />
+          {mountedColumns.map(column => (
+            <StatColumn key={column.id} column={column} rows={mountedRows} hasTotals={hasTotals} />
           ))}
         </ScrollView>
       </Card>

@@ -5,10 +5,14 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Chip, ChipGroup } from '../../../components/Chip';
 import { SectionHeading } from '../../../components/SectionHeading';
+import { useMountedItems } from '../../../hooks/useMountedItems';
 import { spacing } from '../../../theme';
 import { toggleItem } from '../../../utils/collections';
 import { AddPlayersSheet } from '../../leagues/components/AddPlayersSheet';
 import { formatShirtNumber } from '../../players/displayNames';
+
+// More chips than fit below the details of a game.
+const INITIAL_CHIP_COUNT = 16;
 
 /** "#7 Maya" or "Noah (guest)". A display name may already end in the number. */
 function formatChipText(player, name) {
@@ -31,6 +35,7 @@ export const AttendanceField = memo(function AttendanceFieldView({
 }) {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const attendeeIds = useWatch({ control: form.control, name: 'attendeeIds' });
+  const mountedPlayers = useMountedItems(players, INITIAL_CHIP_COUNT);
   const playerIds = players.map(player => player.id);
   const attendeeCount = playerIds.filter(id => attendeeIds.includes(id)).length;
   const lineupIds = playerIds.filter(id => previousAttendeeIds.includes(id));
@@ -76,7 +81,7 @@ export const AttendanceField = memo(function AttendanceFieldView({
             />
           </View>
           <ChipGroup>
-            {players.map(player => (
+            {mountedPlayers.map(player => (
               <Chip
                 key={player.id}
                 role="checkbox"

@@ -2,6 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
 import { useForm, useWatch } from 'react-hook-form';
 import { RowCard } from '../../../components/Card';
+import { DeferredContent } from '../../../components/DeferredContent';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { TextField } from '../../../components/form/TextField';
 import { Icon } from '../../../components/Icon';
@@ -126,14 +127,18 @@ export function LeagueForm({
           />
         </RowCard>
       )}
-      {sport && (
-        <StatSelection
-          control={control}
-          sport={sport}
-          recordedStatIds={storedLeague?.recordedStatIds}
-        />
-      )}
-      {storedLeague && <DeleteLeagueButton league={storedLeague} onDeleted={closeDeletedLeague} />}
+      <DeferredContent>
+        {sport && (
+          <StatSelection
+            control={control}
+            sport={sport}
+            recordedStatIds={storedLeague?.recordedStatIds}
+          />
+        )}
+        {storedLeague && (
+          <DeleteLeagueButton league={storedLeague} onDeleted={closeDeletedLeague} />
+        )}
+      </DeferredContent>
     </FormScreen>
   );
 }

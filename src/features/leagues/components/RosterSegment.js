@@ -103,6 +103,7 @@ function RosterList({ league, roster, onAdd }) {
       <ScreenList
         hasFloatingButton
         data={[...members, ...guests]}
+        initialNumToRender={8}
         ListHeaderComponent={heading}
         ListFooterComponent={hint}
         renderItem={renderPlayer}

@@ -6,6 +6,7 @@ import { object } from 'yup';
 import { Avatar } from '../../../components/Avatar';
 import { RowCard } from '../../../components/Card';
 import { CheckRow } from '../../../components/CheckRow';
+import { DeferredContent } from '../../../components/DeferredContent';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { useConfirm, useToast } from '../../../components/overlay/OverlayProvider';
 import { SectionHeading } from '../../../components/SectionHeading';
@@ -92,11 +93,13 @@ export function MergeForm({ title, preview, players, onKeep }) {
         <MovedRecords preview={preview} />
       </View>
       {preview.conflicts.length > 0 && (
-        <ConflictsField
-          control={form.control}
-          conflicts={preview.conflicts}
-          players={{ kept, removed }}
-        />
+        <DeferredContent>
+          <ConflictsField
+            control={form.control}
+            conflicts={preview.conflicts}
+            players={{ kept, removed }}
+          />
+        </DeferredContent>
       )}
     </FormScreen>
   );

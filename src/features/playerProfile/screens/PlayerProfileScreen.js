@@ -4,13 +4,13 @@ import { Avatar } from '../../../components/Avatar';
 import { BottomBar } from '../../../components/BottomBar';
 import { Button } from '../../../components/Button';
 import { Card, RowCard } from '../../../components/Card';
+import { DeferredContent } from '../../../components/DeferredContent';
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { ScreenScrollView } from '../../../components/ScreenContent';
 import { SectionHeading } from '../../../components/SectionHeading';
-import { useIsFirstRender } from '../../../hooks/useIsFirstRender';
 import { RouteName } from '../../../navigation/routeNames';
 import { useGetPersonalBestsQuery } from '../../assessments/assessmentsApi';
 import { useGetRadarQuery } from '../../comparison/comparisonApi';
@@ -37,11 +37,6 @@ function AssessmentInvitation() {
   );
 }
 
-/** The sections that are mostly off screen. They render after the first paint. */
-function DeferredSections({ children }) {
-  return useIsFirstRender() ? null : children;
-}
-
 /** The radar leads for a player with a result to plot, and the leagues for any other. */
 function ProfileSections({ player, leagues, personalBests }) {
   const leaguesSection = <LeaguesSection playerId={player.id} leagues={leagues} />;
@@ -50,7 +45,7 @@ function ProfileSections({ player, leagues, personalBests }) {
     <>
       {hasRadar ? <RadarCard playerId={player.id} /> : leaguesSection}
       {!hasRadar && <AssessmentInvitation />}
-      <DeferredSections>
+      <DeferredContent>
         {hasRadar && leaguesSection}
         {personalBests.length > 0 && (
           <AssessmentSections playerId={player.id} personalBests={personalBests} />
@@ -64,7 +59,7 @@ function ProfileSections({ player, leagues, personalBests }) {
           </>
         )}
         <PlayerStatusActions player={player} />
-      </DeferredSections>
+      </DeferredContent>
     </>
   );
 }
