@@ -19,8 +19,10 @@ export function limitScopeToPlayers(scope, playerIds) {
   return { ...scope, condition: `${scope.condition} AND playerId IN (${playerIds})` };
 }
 
+/** The comparison spares most rows the slower list lookup when `gameIds` are early games. */
 export function excludeGames(scope, gameIds) {
-  return { ...scope, condition: `${scope.condition} AND gameId NOT IN (${gameIds})` };
+  const isIncluded = `gameId > ${Math.max(...gameIds)} OR gameId NOT IN (${gameIds})`;
+  return { ...scope, condition: `${scope.condition} AND (${isIncluded})` };
 }
 
 /** Returns those of `games`, given newest first, that buildGameScope covers. */

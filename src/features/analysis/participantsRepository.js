@@ -2,8 +2,10 @@ import { RECORD_COUNTS_SQL } from '../games/gameRecord';
 import { selectRoster } from '../leagues/rosterRepository';
 
 async function selectAttendees(services, scope, countsSql) {
-  const roster = await selectRoster(services, scope.leagueId);
-  const rows = await services.database.selectRows(countsSql);
+  const [roster, rows] = await Promise.all([
+    selectRoster(services, scope.leagueId),
+    services.database.selectRows(countsSql),
+  ]);
   const countsByPlayerId = new Map(rows.map(({ playerId, ...counts }) => [playerId, counts]));
   return roster
     .filter(player => countsByPlayerId.has(player.id))

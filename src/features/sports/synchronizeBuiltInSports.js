@@ -3,6 +3,13 @@ import { buildSportInsertCommand } from './sportsRepository';
 import { SPORT_TEMPLATES } from './sportTemplates';
 import { buildStatInsertCommand, EDITABLE_COLUMNS } from './statRows';
 
+function isStoredAs(row, storedRow) {
+  return Object.keys(row).every(column => {
+    const value = row[column];
+    return storedRow?.[column] === (typeof value === 'boolean' ? Number(value) : value);
+  });
+}
+
 /**
  * Gives each of `expectedRows` the id of the stored row with its key, or a new id.
  * Returns all of them as `rows`, and those that are absent or differ as `changedRows`.
@@ -16,13 +23,7 @@ async function compareWithTable(database, tableName, expectedRows) {
     ...row,
     id: storedRowsByKey.get(row.key)?.id ?? generateId(),
   }));
-  const changedRows = rows.filter(row =>
-    Object.entries(row).some(
-      ([column, value]) =>
-        storedRowsByKey.get(row.key)?.[column] !==
-        (typeof value === 'boolean' ? Number(value) : value),
-    ),
-  );
+  const changedRows = rows.filter(row => !isStoredAs(row, storedRowsByKey.get(row.key)));
   return { rows, changedRows };
 }
 

@@ -25,11 +25,10 @@ export function hasNoBlanks(totals, players) {
  * stats that have no blank, so that later queries do not read their inputs.
  */
 export async function selectStatTotals({ database, league, scope, players }, stats) {
-  const totalsByStatId = new Map();
-  for (const stat of stats) {
-    const valuesSql = buildStoredValuesSql(scope, stat.id);
-    totalsByStatId.set(stat.id, await selectTotals(database, valuesSql, stat));
-  }
+  const storedTotals = await Promise.all(
+    stats.map(stat => selectTotals(database, buildStoredValuesSql(scope, stat.id), stat)),
+  );
+  const totalsByStatId = new Map(stats.map((stat, index) => [stat.id, storedTotals[index]]));
   const derivedStats = league.derivedStats.filter(
     ({ statId }) => !hasNoBlanks(totalsByStatId.get(statId) ?? new Map(), players),
   );

@@ -78,23 +78,32 @@ async function selectEditorPlayers(services, leagueId, playerIds) {
  * null without a `gameId`. `baseGames` are the revisions that the form's values start from.
  */
 export async function selectEditorData(services, { leagueId, gameId }) {
-  const league = await selectLeague(services, leagueId);
-  const game = gameId ? await selectGame(services, gameId) : null;
+  const [league, game, games, earlierSeasonNames] = await Promise.all([
+    selectLeague(services, leagueId),
+    gameId ? selectGame(services, gameId) : null,
+    selectGames(services, leagueId),
+    selectEarlierSeasonNames(services, leagueId),
+  ]);
   if (!league || (gameId && !game)) {
     return null;
   }
   const draft = await selectGameDraft(services, league, gameId);
-  const otherGames = (await selectGames(services, leagueId)).filter(({ id }) => id !== gameId);
+  const otherGames = games.filter(({ id }) => id !== gameId);
   const playerIds = [...(game?.attendeeIds ?? []), ...(draft ? listPlayerIds(draft.content) : [])];
+  const [players, previousAttendeeIds, previousValues] = await Promise.all([
+    selectEditorPlayers(services, leagueId, playerIds),
+    selectPreviousAttendeeIds(services, leagueId, game),
+    selectPreviousValues(services, league, game),
+  ]);
   return {
     league,
     game,
     draft,
     baseGames: draft?.baseGames ?? (game ? [game] : []),
     otherGames,
-    suggestedGames: [...otherGames, ...(await selectEarlierSeasonNames(services, leagueId))],
-    players: await selectEditorPlayers(services, leagueId, playerIds),
-    previousAttendeeIds: await selectPreviousAttendeeIds(services, leagueId, game),
-    previousValues: await selectPreviousValues(services, league, game),
+    suggestedGames: [...otherGames, ...earlierSeasonNames],
+    players,
+    previousAttendeeIds,
+    previousValues,
   };
 }
