@@ -40,9 +40,10 @@ describe.each(WRITE_CASES)('%s', (name, prepareArgument) => {
 
       // Without a userMessage, the screen shows its "Couldn't save" text.
       expect(error).toEqual({ message: expect.stringContaining(INJECTED_FAILURE) });
-      expect(JSON.stringify(await dumpTables(services))).toBe(tablesBefore);
       commandCount = transactionSpy.mock.lastCall[0].length;
     }
+
+    expect(JSON.stringify(await dumpTables(services))).toBe(tablesBefore);
   });
 
   test('succeeds in one transaction when retried', async () => {
