@@ -173,6 +173,7 @@ test.each([
 test.each([
   ['How out', 'c Lee b Roy', 1],
   ['How out', 'not out', 0],
+  ['How out', 'not\u00a0out', 0],
   ['Dismissal', 'Run Out', 1],
   ['Dismissal', 'Retired', 0],
   ['Dismissal', 'Retired out', 1],
@@ -183,6 +184,12 @@ test.each([
   const lines = await importPlayerLines('cricket', `Runs,${header}`, [`Maya,12,${text}`]);
 
   expect(lines.Maya).toEqual({ runs: 12, timesOut });
+});
+
+test('an unknown dismissal is a bad row', async () => {
+  await expect(importPlayerLines('cricket', 'Runs,How out', ['Maya,12,unlucky'])).rejects.toThrow(
+    'Enter how the batter was out',
+  );
 });
 
 test('a scorecard’s extras are not a player', async () => {

@@ -33,6 +33,9 @@ function createStatCellParser(column, { table, rows, league, statColumns, normal
 
   return memoizeByText(cellText => {
     const text = isDismissal ? convertDismissalText(cellText, isNotOutColumn(column)) : cellText;
+    if (text === null) {
+      return { error: 'Enter how the batter was out, like bowled or not out' };
+    }
     const [, made, attempted] = (attemptStatId && MADE_AND_ATTEMPTED_PATTERN.exec(text)) || [];
     if (made) {
       return {

@@ -1,5 +1,5 @@
 import { COUNT_DEFINITION, parseValue, roundValue } from '../../../utils/numberParsing';
-import { normalizeName } from '../../../utils/text';
+import { collapseWhitespace, normalizeName } from '../../../utils/text';
 import { parseMarkCell } from './listCells';
 import { isBlankNumber } from './numberCells';
 
@@ -53,8 +53,9 @@ export function splitUnit(cellText) {
   return isUnit(unit) ? { text, unit } : { text: cellText, unit: '' };
 }
 
-/** Rewrites how an innings ended, "c Lee b Roy" or "not out", as the number of times out. */
-export function convertDismissalText(text, isNotOutColumn) {
+/** Rewrites how an innings ended, "c Lee b Roy" or "not out", as the times out; null if unknown. */
+export function convertDismissalText(cellText, isNotOutColumn) {
+  const text = collapseWhitespace(cellText);
   if (isBlankNumber(text) || NO_INNINGS_PATTERN.test(text)) {
     return '';
   }
@@ -68,7 +69,10 @@ export function convertDismissalText(text, isNotOutColumn) {
   if (DISMISSAL_PATTERN.test(text)) {
     return '1';
   }
-  return mark.error ? text : String(Number(mark.value));
+  if (!mark.error) {
+    return String(Number(mark.value));
+  }
+  return /^\d/.test(text) ? text : null;
 }
 
 /**
