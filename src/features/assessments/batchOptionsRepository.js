@@ -4,7 +4,7 @@ import { selectPlayers } from '../players/playersRepository';
 import { IS_ACTIVE_MEMBER } from '../players/playerStatus';
 import { selectTypeDefinitions } from './assessmentTypesRepository';
 import { BATCH_DRAFT_KEY, getReopenedDay } from './batchForm';
-import { selectDayResults, selectTestingDates, selectTestingDays } from './testingDaysRepository';
+import { selectDayResults, selectTestingDays } from './testingDaysRepository';
 
 function parsePlayerSets(rows) {
   return rows
@@ -38,7 +38,9 @@ async function selectGroupMembers(database) {
 }
 
 async function selectLatestTypeIds(services) {
-  const [latestDate] = await selectTestingDates(services);
+  const [{ latestDate }] = await services.database.selectRows(
+    'SELECT max(date) AS latestDate FROM AssessmentResult',
+  );
   const days = latestDate ? await selectTestingDays(services, latestDate) : [];
   return days[0]?.types.map(({ id }) => id) ?? [];
 }
@@ -46,13 +48,14 @@ async function selectLatestTypeIds(services) {
 /** Returns what a batch can be built from. Empty rosters and groups are omitted. */
 export async function selectBatchOptions(services) {
   const { database } = services;
-  return {
-    players: await selectPlayers(services),
-    types: await selectTypeDefinitions(services),
-    rosters: await selectActiveRosters(database),
-    groups: await selectGroupMembers(database),
-    latestTypeIds: await selectLatestTypeIds(services),
-  };
+  const [players, types, rosters, groups, latestTypeIds] = await Promise.all([
+    selectPlayers(services),
+    selectTypeDefinitions(services),
+    selectActiveRosters(database),
+    selectGroupMembers(database),
+    selectLatestTypeIds(services),
+  ]);
+  return { players, types, rosters, groups, latestTypeIds };
 }
 
 /**

@@ -62,12 +62,12 @@ function selectLeaguesByLastGame(database, playerId) {
 
 /** Returns `{player, leagues, groups}`, or null when there is no player `playerId`. */
 export async function selectPopulationContext(services, playerId) {
-  const player = await selectPlayer(services, playerId);
-  if (player === null) {
-    return null;
-  }
-  const leagues = await selectLeaguesByLastGame(services.database, playerId);
-  return { player, leagues, groups: await selectGroups(services) };
+  const [player, leagues, groups] = await Promise.all([
+    selectPlayer(services, playerId),
+    selectLeaguesByLastGame(services.database, playerId),
+    selectGroups(services),
+  ]);
+  return player && { player, leagues, groups };
 }
 
 /** Returns `population` with its `key`, `title`, `detail` and `memberIds`. */

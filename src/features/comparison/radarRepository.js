@@ -43,13 +43,15 @@ async function selectAxisScores(services, { type, scoredPlayerIds, player, other
  *   population and each other; `addedPlayers` are those of them who are not members.
  */
 export async function selectRadar(services, { playerId, population, typeIds, otherPlayerId }) {
-  const context = await selectPopulationContext(services, playerId);
+  const [context, otherPlayer, config] = await Promise.all([
+    selectPopulationContext(services, playerId),
+    otherPlayerId ? selectPlayer(services, otherPlayerId) : null,
+    selectRadarConfig(services, playerId),
+  ]);
   if (context === null) {
     return null;
   }
   const { player } = context;
-  const otherPlayer = otherPlayerId ? await selectPlayer(services, otherPlayerId) : null;
-  const config = await selectRadarConfig(services, playerId);
   const selectedPopulation = await selectPopulation(
     services,
     population ?? resolvePopulation(config.population, context),

@@ -15,8 +15,10 @@ export async function selectGameSummary(services, gameId) {
   if (!game) {
     return null;
   }
-  const league = await selectLeague(services, game.leagueId);
-  const roster = await selectRoster(services, game.leagueId);
+  const [league, roster] = await Promise.all([
+    selectLeague(services, game.leagueId),
+    selectRoster(services, game.leagueId),
+  ]);
   const enabledStatsById = indexById(league.enabledStats);
   const statValues = game.statValues.filter(entry => enabledStatsById.has(entry.statId));
   const names = { playersById: indexById(game.attendees), stats: league.enabledStats };
@@ -31,11 +33,9 @@ export async function selectGameDetail(services, gameId) {
     return null;
   }
   const { game, league, roster, snapshot, boxScore } = summary;
-  return {
-    league,
-    snapshot,
-    boxScore,
-    dayGames: await selectDayGames(services, game),
-    revisions: await selectRevisions(services, gameId, { league, roster }),
-  };
+  const [dayGames, revisions] = await Promise.all([
+    selectDayGames(services, game),
+    selectRevisions(services, gameId, { league, roster }),
+  ]);
+  return { league, snapshot, boxScore, dayGames, revisions };
 }

@@ -22,6 +22,13 @@ const LEAGUE_QUERY = `
     sportId, Sport.key AS sportKey, Sport.name AS sportName, isCustom, scoreUnit
   FROM League JOIN Sport ON Sport.id = sportId`;
 
+const LEAGUE_STATS_QUERY = `
+  SELECT ${STAT_COLUMNS}, statId IS NOT NULL AS isEnabled, untrackedUntil
+  FROM StatDef LEFT JOIN (SELECT statId, untrackedUntil FROM EnabledStat WHERE leagueId = ?1)
+    ON statId = id
+  WHERE sportId = (SELECT sportId FROM League WHERE id = ?1) OR leagueId = ?1
+  ORDER BY leagueId IS NOT NULL, sortOrder, id`;
+
 function parseLeagueRow(row) {
   const { id, name, season, teamName, teamColor, createdAt, ...sportColumns } = row;
   const { sportId, sportKey, sportName, ...sport } = sportColumns;
@@ -44,18 +51,13 @@ export async function selectLeagues({ database }) {
 
 /** Returns the league with its sport's stats followed by its own, and how they relate. */
 export async function selectLeague({ database }, leagueId) {
-  const [leagueRow] = await database.selectRows(`${LEAGUE_QUERY} WHERE League.id = ?`, [leagueId]);
+  const [[leagueRow], statRows] = await Promise.all([
+    database.selectRows(`${LEAGUE_QUERY} WHERE League.id = ?`, [leagueId]),
+    database.selectRows(LEAGUE_STATS_QUERY, [leagueId]),
+  ]);
   if (!leagueRow) {
     return null;
   }
-  const statRows = await database.selectRows(
-    `SELECT ${STAT_COLUMNS}, statId IS NOT NULL AS isEnabled, untrackedUntil
-    FROM StatDef LEFT JOIN (SELECT statId, untrackedUntil FROM EnabledStat WHERE leagueId = ?)
-      ON statId = id
-    WHERE sportId = ? OR leagueId = ?
-    ORDER BY leagueId IS NOT NULL, sortOrder, id`,
-    [leagueId, leagueRow.sportId, leagueId],
-  );
   const stats = statRows.map(row => ({
     ...parseStatRow(row),
     isEnabled: Boolean(row.isEnabled),

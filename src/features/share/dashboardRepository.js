@@ -51,19 +51,23 @@ function chooseRadarPlayerId(playerId, impact, assessedPlayers) {
  * `radar` is null when nobody on the roster has an assessment result.
  */
 export async function selectDashboard(services, { leagueId, playerId }) {
-  const league = await selectLeague(services, leagueId);
+  const [league, games, impact, unattendedGameIds, assessedPlayers] = await Promise.all([
+    selectLeague(services, leagueId),
+    selectGames(services, leagueId),
+    selectImpact(services, leagueId),
+    selectUnattendedGameIds(services, leagueId),
+    selectAssessedPlayers(services, leagueId),
+  ]);
   if (league === null) {
     return null;
   }
-  const impact = await selectImpact(services, leagueId);
-  const assessedPlayers = await selectAssessedPlayers(services, leagueId);
   const radarPlayerId = chooseRadarPlayerId(playerId, impact, assessedPlayers);
   const population = { kind: 'roster', leagueId };
   return {
     league,
-    games: await selectGames(services, leagueId),
+    games,
     impactRows: await adjustRows(services, leagueId, impact.slice(0, IMPACT_ROW_COUNT)),
-    unattendedGameIds: await selectUnattendedGameIds(services, leagueId),
+    unattendedGameIds,
     assessedPlayers,
     radar: radarPlayerId
       ? await selectRadar(services, { playerId: radarPlayerId, population })
