@@ -46,8 +46,8 @@ function readLines({ values }, league, playerIds = PLAYER_IDS) {
 }
 
 /** Runs `commands`, and returns the `scorer` with the `entries` that were not taken back. */
-function runCommands(league, commands) {
-  const scorer = createScorer(league);
+function runCommands(league, commands, initialValues) {
+  const scorer = createScorer(league, initialValues);
   const plays = listPlays(league);
   const steps = listScoreSteps(league);
   const entries = [];
@@ -65,7 +65,7 @@ function runCommands(league, commands) {
       entries.push({ step });
     } else if (['remove', 'undo'].includes(type) && entries.length > 0) {
       const index = type === 'undo' ? entries.length - 1 : choice % entries.length;
-      scorer.removeEvent(index);
+      scorer.removeEvent(index - entries.length);
       entries.splice(index, 1);
     }
   }
@@ -123,6 +123,22 @@ describe.each(SPORT_KEYS)('in %s, random plays, removals and undos', sportKey =>
       expect(lines.flatMap(line => findConstraintViolations(league, line))).toEqual([]);
       expect(findScoreViolations(league, lines, readScores(scorer))).toEqual([]);
     });
+  });
+
+  test('satisfy the constraints in a game that was begun with other stats enabled', () => {
+    const commands = generateCommands('play', 'play', 'play', 'opponent', 'undo');
+    const session = fc.tuple(generateLeague(sportKey), commands);
+    fc.assert(
+      fc.property(session, session, (firstSession, [league, commandList]) => {
+        const { values } = runCommands(...firstSession).scorer;
+        const { scorer } = runCommands(league, commandList, values);
+        const lines = readLines(scorer, league);
+
+        expect(lines.flatMap(line => findConstraintViolations(league, line))).toEqual([]);
+        expect(findScoreViolations(league, lines, readScores(scorer))).toEqual([]);
+      }),
+      RUN_OPTIONS,
+    );
   });
 
   test('leave nothing behind once they are all undone', () => {
