@@ -1,3 +1,5 @@
+import { runAfterPaint } from '../../utils/runAfterPaint';
+
 export const AUTOSAVE_DELAY_MS = 1000;
 
 /**
@@ -46,6 +48,15 @@ export function createAutosaver(writeDraft) {
     return lastWrite;
   }
 
+  /** Like flushChanges, but lets the screen show the change first. The write is pending from now. */
+  async function flushAfterPaint() {
+    countPendingWrites(1);
+    await new Promise(runAfterPaint);
+    const isWritten = await flushChanges();
+    countPendingWrites(-1);
+    return isWritten;
+  }
+
   function recordChange() {
     hasUnwrittenChange = true;
     timerId ??= setTimeout(flushChanges, AUTOSAVE_DELAY_MS);
@@ -68,6 +79,7 @@ export function createAutosaver(writeDraft) {
 
   return {
     finishDraft,
+    flushAfterPaint,
     flushChanges,
     isFinished: () => isSuspended,
     isWriting: () => pendingWriteCount > 0,

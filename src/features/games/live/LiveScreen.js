@@ -34,14 +34,14 @@ const LiveScreenContent = memo(function LiveScreenContentView({
   onSave,
   onOpenBoxScore,
 }) {
-  const { flushChanges } = autosave;
+  const { flushAfterPaint } = autosave;
   const setup = useMemo(
     () => buildLiveSetup(league, { players, attendees }),
     [attendees, league, players],
   );
   const actions = useMemo(
-    () => createLiveActions({ form, changeLog }, setup, flushChanges),
-    [changeLog, flushChanges, form, setup],
+    () => createLiveActions({ form, changeLog }, setup, flushAfterPaint),
+    [changeLog, flushAfterPaint, form, setup],
   );
   const [isChoosingPlayers, setIsChoosingPlayers] = useState(
     () => attendees.length === 0 && !isLogStarted(form.getValues('playLog')),

@@ -1,8 +1,9 @@
-import { memo, useDeferredValue, useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
+import { useValueAfterPaint } from '../../../hooks/useValueAfterPaint';
 import { createStyleHook, MIN_TOUCH_SIZE, spacing } from '../../../theme';
 import { describeStep } from './log/describeStep';
 import { formatStepTexts, StepRow } from './StepRow';
@@ -60,7 +61,7 @@ const RecentPlaysCard = memo(function RecentPlaysCardView({ game, onOpenSheet })
  * after the score and the keys.
  */
 export function RecentPlays({ game, onOpenSheet }) {
-  return <RecentPlaysCard game={useDeferredValue(game)} onOpenSheet={onOpenSheet} />;
+  return <RecentPlaysCard game={useValueAfterPaint(game)} onOpenSheet={onOpenSheet} />;
 }
 
 const useStyles = createStyleHook(colors => ({

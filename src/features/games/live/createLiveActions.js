@@ -23,8 +23,8 @@ function describeEvent(game, eventIndex) {
 }
 
 /**
- * Returns the scorer's actions, each of which returns whether it took effect. A change is stored at
- * once, and then announced to screen readers with the score, if that changed.
+ * Returns the scorer's actions, each of which returns whether it took effect. A change is shown,
+ * then stored, and then announced to screen readers with the score, if that changed.
  *
  * @param setup From buildLiveSetup.
  * @param storeDraft Resolves to whether the form is stored.

@@ -9,6 +9,8 @@ import { buildStatFields, createLeague, findStat } from '../../../builders/leagu
 import { pressControl, renderApp, typeCell, typeText } from '../../../support/renderApp';
 import { createSoccerFixture, createStatValue } from '../createSoccerFixture';
 
+const FRAME_MS = 17;
+
 let services, league, maya, theo, goals, assists, saveLeagueGame;
 
 beforeEach(async () => {
@@ -111,11 +113,24 @@ describe('a play', () => {
     expect(screen.getByText('vs Harbour · saving…')).toBeOnTheScreen();
   });
 
+  test('is not called kept when its write fails', async () => {
+    await openLiveScreen();
+    await scorePlay('Goal', 'Maya');
+    await screen.findByText('vs Harbour · draft kept');
+    jest.spyOn(services, 'logError').mockImplementation(() => {});
+    jest.spyOn(services.database, 'executeTransaction').mockRejectedValue(new Error('Disk full'));
+
+    await scorePlay('Goal', 'Maya');
+    await screen.findByText(/Couldn’t keep a draft/);
+
+    expect(screen.getByText('vs Harbour')).toBeOnTheScreen();
+  });
+
   test('is stored without waiting for the autosave delay', async () => {
     await openLiveScreen();
 
     await scorePlay('Goal', 'Maya');
-    await act(() => jest.advanceTimersByTimeAsync(0));
+    await act(() => jest.advanceTimersByTimeAsync(FRAME_MS));
 
     expect(await selectDraftUsage(services, { playerId: maya.id })).toMatchObject({ playCount: 1 });
   });
