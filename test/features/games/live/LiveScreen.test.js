@@ -59,6 +59,18 @@ function advanceMinutes(minutes) {
   clock.setCurrentTime(new Date(clock.getCurrentTime().getTime() + minutes * 60000));
 }
 
+/** Starts a game in which Theo replaces Maya. */
+async function substituteAfterMinutes(minutes) {
+  await openLiveScreen();
+  await pickStarter();
+  await pressControl(/^Start the clock/);
+  advanceMinutes(minutes);
+  await pressControl('Substitute');
+  await pressControl(/^Maya/, 'checkbox');
+  await pressControl(/^Theo/, 'checkbox');
+  await pressControl('Done');
+}
+
 describe('a play', () => {
   test('is saved with its assist and the score', async () => {
     await openLiveScreen();
@@ -299,14 +311,7 @@ describe('with starters picked,', () => {
   });
 
   test('finishing fills the minutes, also of a player who went off', async () => {
-    await openLiveScreen();
-    await pickStarter();
-    await pressControl(/^Start the clock/);
-    advanceMinutes(30);
-    await pressControl('Substitute');
-    await pressControl(/^Maya/, 'checkbox');
-    await pressControl(/^Theo/, 'checkbox');
-    await pressControl('Done');
+    await substituteAfterMinutes(30);
     await pressControl('Opponent: Goal');
     advanceMinutes(60);
 
@@ -324,14 +329,7 @@ describe('with starters picked,', () => {
   });
 
   test('a substitution that was entered late can be moved back', async () => {
-    await openLiveScreen();
-    await pickStarter();
-    await pressControl(/^Start the clock/);
-    advanceMinutes(30);
-    await pressControl('Substitute');
-    await pressControl(/^Maya/, 'checkbox');
-    await pressControl(/^Theo/, 'checkbox');
-    await pressControl('Done');
+    await substituteAfterMinutes(30);
 
     await pressControl(/^All plays/);
     await pressControl('Change Theo on for Maya');
