@@ -1,3 +1,4 @@
+import { useDeferredValue, useMemo } from 'react';
 import { pickRowTexts } from '../../utils/gridTexts';
 import { parseValue } from '../../utils/numberParsing';
 import { buildRowCells } from './buildRowCells';
@@ -11,7 +12,12 @@ export function useFocusedCell(grid) {
   const { findErrors, focusedCell, focusRequest } = grid;
   const { key, row, column, columnIndex } = focusedCell;
   const texts = useGridTexts(grid);
-  const ruleErrors = findErrors?.(pickRowTexts(texts, row.id)) ?? {};
+  // findErrors runs in a background render, so that it does not delay the input.
+  const deferredTexts = useDeferredValue(texts);
+  const ruleErrors = useMemo(
+    () => findErrors?.(pickRowTexts(deferredTexts, row.id)) ?? {},
+    [deferredTexts, findErrors, row.id],
+  );
 
   const text = texts[key] ?? '';
   const cell = buildRowCells(grid, row, texts, ruleErrors)[columnIndex];
