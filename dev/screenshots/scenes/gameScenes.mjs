@@ -180,6 +180,10 @@ export const scenes = [
     open: defineSteps(startLineup, soccer, /, Goals:/, 'Add one'),
   },
   {
+    name: 'games-editor-collapsed',
+    open: defineSteps(editLastGame, soccer, /^Sam Whitlock, Goals:/),
+  },
+  {
     name: 'games-editor-attempts',
     async open(preview) {
       await editLastGame(preview, basketball);

@@ -3,7 +3,7 @@ import { selectGame, selectGames } from '../../../src/features/games/gamesReposi
 import { createLeague } from '../../builders/leagueBuilders';
 import { pressControl, renderApp, typeCell, typeText } from '../../support/renderApp';
 import { createSoccerFixture, createStatValue } from './createSoccerFixture';
-import { saveEditor, typeRequiredFields, typeScore } from './editorActions';
+import { expandDetails, saveEditor, typeRequiredFields, typeScore } from './editorActions';
 
 let services, league, maya, theo, goals, assists, saveLeagueGame, enableStats;
 
@@ -189,6 +189,38 @@ describe('a second game with the same opponent and date', () => {
   });
 });
 
+describe('while the grid is in use, the details', () => {
+  beforeEach(async () => {
+    await openEditor();
+    await pressControl('Maya Okafor', 'checkbox');
+  });
+
+  test('shrink to one row when they are filled', async () => {
+    await typeRequiredFields();
+
+    await typeCell('Maya Okafor', 'Goals', '2');
+
+    expect(screen.getByText('3–1 · Mon 11 Jan · 1 player')).toBeOnTheScreen();
+  });
+
+  test('stay open when the score is missing', async () => {
+    await typeText('Opponent', 'Harbour Athletic');
+
+    await typeCell('Maya Okafor', 'Goals', '2');
+
+    expect(screen.getByLabelText('Our score')).toBeOnTheScreen();
+  });
+
+  test('reopen to show an error', async () => {
+    await typeRequiredFields();
+    await typeCell('Maya Okafor', 'Goals', '4');
+
+    await pressControl('Save game');
+
+    expect(await screen.findByText(/more than our score of 3/)).toBeOnTheScreen();
+  });
+});
+
 describe('a player with values who is no longer ticked', () => {
   beforeEach(async () => {
     await saveLeagueGame({ attendeeIds: [theo.id], opponent: 'Old Foundry' });
@@ -196,6 +228,7 @@ describe('a player with values who is no longer ticked', () => {
     await typeRequiredFields();
     await pressControl('Maya Okafor', 'checkbox');
     await typeCell('Maya Okafor', 'Goals', '2');
+    await expandDetails();
   });
 
   test.each([

@@ -27,3 +27,7 @@ export function listCheckedPlayers() {
     .queryAllByRole('checkbox', { checked: true })
     .map(chip => chip.props.accessibilityLabel);
 }
+
+export function expandDetails() {
+  return pressControl(/^Change the details/);
+}

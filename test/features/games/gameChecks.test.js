@@ -5,7 +5,7 @@ import { createLeague, findStat } from '../../builders/leagueBuilders';
 import { createPlayer } from '../../builders/playerBuilders';
 import { createTestServices } from '../../support/createTestServices';
 import { pressControl, renderApp, typeCell, typeText } from '../../support/renderApp';
-import { saveEditor, typeScore } from './editorActions';
+import { expandDetails, saveEditor, typeScore } from './editorActions';
 
 let services, league, player;
 
@@ -118,6 +118,7 @@ describe('a constraint', () => {
     beforeEach(async () => {
       await setUpLeague('soccer', ['goals']);
       await startGame({ goals: '3' });
+      await expandDetails();
       await typeScore('2', '0');
       await pressControl('Save game');
     });

@@ -1,10 +1,7 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
-import { Card } from '../../../components/Card';
+import { CollapsedFields } from '../../../components/form/CollapsedFields';
 import { DateField } from '../../../components/form/DateField';
-import { Icon } from '../../../components/Icon';
-import { ListRow } from '../../../components/ListRow';
 import { formatFullDate } from '../../../utils/dates';
 import { formatCount, joinDetails } from '../../../utils/text';
 import { MAX_BATCH_PLAYER_COUNT } from '../batchForm';
@@ -32,15 +29,12 @@ export function BatchSetup({ control, options, players, types, grid }) {
       formatCount(types.length, 'assessment'),
     );
     return (
-      <Card style={styles.summary}>
-        <ListRow
-          label={`Change the date, players or assessments: ${formatFullDate(date)}, ${detail}`}
-          title={formatFullDate(date)}
-          detail={detail}
-          trailing={<Icon name="pencil-outline" size={20} color="accentText" />}
-          onPress={expandFields}
-        />
-      </Card>
+      <CollapsedFields
+        action="Change the date, players or assessments"
+        title={formatFullDate(date)}
+        detail={detail}
+        onExpand={expandFields}
+      />
     );
   }
   return (
@@ -56,5 +50,3 @@ export function BatchSetup({ control, options, players, types, grid }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ summary: { paddingVertical: 0 } });

@@ -6,6 +6,7 @@ import { TextField } from '../../../components/form/TextField';
 import { NumberGrid } from '../../../components/numberGrid/NumberGrid';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { spacing } from '../../../theme';
+import { CollapsibleDetails } from './CollapsibleDetails';
 import { ForfeitField } from './ForfeitField';
 import { hasScoreUnit } from './gameFormValues';
 import { ResultField } from './ResultField';
@@ -40,33 +41,31 @@ export function DetailsView({ form, league, suggestedGames, grid, attendance, is
   return (
     <>
       {!isForfeit && isGridFirst && <StatsSection grid={grid} />}
-      <View onFocus={grid.clearFocus} style={styles.fields}>
-        <SuggestedTextField form={form} name="opponent" label="Opponent" games={suggestedGames} />
-        <DateField control={control} name="date" />
-        <SuggestedTextField
-          form={form}
-          name="venue"
-          label="Venue"
-          placeholder="Optional"
-          games={suggestedGames}
-        />
-        {hasScoreUnit(league) ? (
-          <ScoreField control={control} league={league} />
-        ) : (
-          <>
-            <ResultField control={control} />
-            {/* Not offered without a score unit, but an import can have stored one. */}
-            <ShootoutField control={control} shootOut={league.sport.shootOut} isDrawn={false} />
-          </>
-        )}
-        <ForfeitField control={control} />
-      </View>
-      {!isForfeit && (
-        <>
-          {attendance}
-          {!isGridFirst && <StatsSection grid={grid} />}
-        </>
-      )}
+      <CollapsibleDetails control={control} grid={grid}>
+        <View onFocus={grid.clearFocus} style={styles.fields}>
+          <SuggestedTextField form={form} name="opponent" label="Opponent" games={suggestedGames} />
+          <DateField control={control} name="date" />
+          <SuggestedTextField
+            form={form}
+            name="venue"
+            label="Venue"
+            placeholder="Optional"
+            games={suggestedGames}
+          />
+          {hasScoreUnit(league) ? (
+            <ScoreField control={control} league={league} />
+          ) : (
+            <>
+              <ResultField control={control} />
+              {/* Not offered without a score unit, but an import can have stored one. */}
+              <ShootoutField control={control} shootOut={league.sport.shootOut} isDrawn={false} />
+            </>
+          )}
+          <ForfeitField control={control} />
+        </View>
+        {!isForfeit && attendance}
+      </CollapsibleDetails>
+      {!isForfeit && !isGridFirst && <StatsSection grid={grid} />}
       <View onFocus={grid.clearFocus}>
         <TextField control={control} name="notes" label="Notes" placeholder="Optional" multiline />
       </View>

@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { Banner } from '../../../components/Banner';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { NumberGridBar } from '../../../components/numberGrid/NumberGridBar';
+import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { joinDetails } from '../../../utils/text';
 import { DraftFailureBanner } from '../../drafts/components/DraftFailureBanner';
 import { DraftLeaveGuard } from '../../drafts/components/DraftLeaveGuard';
@@ -39,6 +40,7 @@ export function GameEditor({ data }) {
     ),
     [form, league.id, players, previousAttendeeIds],
   );
+  const isShortWindow = useIsShortWindow();
   const isLive = view === 'live';
   // The review before a save can focus a cell, so the grid must be shown.
   if (isLive && (grid.focusedCell || !canScoreLive)) {
@@ -107,6 +109,7 @@ export function GameEditor({ data }) {
       actions={game && <DeleteGameButton game={game} autosave={autosave} />}
       formSave={{ ...formSave, submitForm }}
       saveLabel="Save game"
+      isSaveInHeader={isShortWindow && Boolean(grid.focusedCell)}
       toolbar={canScoreLive && <ViewSwitch onChange={changeView} />}
       accessory={
         <>
