@@ -88,6 +88,6 @@ const useStyles = createStyleHook(colors => ({
     paddingBottom: CELL_GAP,
     paddingRight: spacing.sm,
   },
-  shirtNumber: { marginRight: 2, minWidth: 16, textAlign: 'right' },
+  shirtNumber: { flexShrink: 0, marginRight: 2, minWidth: 16, textAlign: 'right' },
   nameText: { flexShrink: 1 },
 }));

@@ -1,4 +1,5 @@
 import { formatNumber } from '../../utils/numberFormatting';
+import { joinNames } from '../../utils/text';
 import { sumTerms, addDerivedValues } from './lineValues';
 
 function findScoreViolation({ field, scoreLabel, score, terms }, league, lines) {
@@ -9,9 +10,9 @@ function findScoreViolation({ field, scoreLabel, score, terms }, league, lines) 
   const stats = league.stats.filter(
     stat => terms.some(term => term.statId === stat.id) && lines.some(line => line[stat.id] > 0),
   );
-  const namesText = stats
-    .map(stat => `${stat.name.toLowerCase()}${stat.isEnabled ? '' : ' (hidden)'}`)
-    .join(' and ');
+  const namesText = joinNames(
+    stats.map(stat => `${stat.name.toLowerCase()}${stat.isEnabled ? '' : ' (hidden)'}`),
+  );
   return [
     {
       field,

@@ -139,7 +139,7 @@ const useStyles = createStyleHook(colors => ({
   column: { flexGrow: 1 },
   cell: { borderTopColor: colors.divider, borderTopWidth: 1, height: 48, justifyContent: 'center' },
   nameCell: { alignItems: 'center', flexDirection: 'row', gap: 6 },
-  shirtNumber: { minWidth: 16 },
+  shirtNumber: { flexShrink: 0, minWidth: 16 },
   name: { flex: 1 },
   // On the flexible column itself, Yoga and a browser would apply this minWidth differently.
   headerCell: { borderTopWidth: 0, height: 38, minWidth: 38 },
