@@ -21,7 +21,7 @@ function encodeLongTexts(sql, params) {
     return isLongText(params[number - 1]) ? `CAST(${match} AS TEXT)` : match;
   }
   return {
-    sql: sql.replace(PLACEHOLDER_PATTERN, castPlaceholder),
+    sql: params.some(isLongText) ? sql.replace(PLACEHOLDER_PATTERN, castPlaceholder) : sql,
     values: params.map((value, index) =>
       isLongText(value) ? new TextEncoder().encode(value) : convertParameter(value, index),
     ),
@@ -44,7 +44,7 @@ function prepareStatement(connection, sql) {
     throw new Error(`sql calls a function that is unavailable on the phone: ${sql}`);
   }
   const statement = connection.prepare(sql);
-  if (statement.getSQL().trim() !== sql.trim()) {
+  if (sql.includes(';') && statement.getSQL().trim() !== sql.trim()) {
     statement.free();
     throw new Error(`sql contains more than one statement: ${sql}`);
   }

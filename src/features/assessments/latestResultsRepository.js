@@ -4,42 +4,54 @@ import { findDayValue } from './personalBests';
 // Later than every date.
 const MAX_DATE = '9999';
 
-// The results of the type bound to ?1 and the player `member.value`. Each subquery that uses this
-// costs one seek on AssessmentResultByTypeAndPlayer.
-const MEMBER_RESULTS_SQL = 'FROM AssessmentResult WHERE typeId = ?1 AND playerId = member.value';
+// Each of the type ids bound to ?1 is a `type`, and each of the player ids bound to ?2 a `member`.
+// Each subquery on their results costs one seek on AssessmentResultByTypeAndPlayer.
+const MEMBER_RESULTS_SQL =
+  'FROM AssessmentResult WHERE typeId = type.value AND playerId = member.value';
 const LATEST_DATE_SQL = `(SELECT max(date) ${MEMBER_RESULTS_SQL} AND date < ?3)`;
 const LATEST_ATTEMPTS_SQL = `(SELECT ${ATTEMPTS_SQL} ${MEMBER_RESULTS_SQL}
   AND date = ${LATEST_DATE_SQL})`;
 
-/** Returns the latest day's value of `type` for each of `playerIds` who has one. */
-export async function selectLatestValues({ database }, { type, playerIds }) {
-  // SQLite returns one JSON cell much faster than one row per player.
-  const [{ attemptLists }] = await database.selectRows(
-    `SELECT '[' || ifnull(group_concat(${LATEST_ATTEMPTS_SQL}), '') || ']' AS attemptLists
-     FROM json_each(?2) AS member`,
-    [type.id, JSON.stringify(playerIds), MAX_DATE],
-  );
-  return JSON.parse(attemptLists)
-    .filter(attempts => attempts.length > 0)
-    .map(attempts => findDayValue(decodeAttempts(attempts), type));
+function buildParams({ types, playerIds, beforeDate = MAX_DATE }) {
+  return [JSON.stringify(types.map(type => type.id)), JSON.stringify(playerIds), beforeDate];
 }
 
-/** Returns `{playerId, value, date}` of the latest day of each of `playerIds` who has one. */
-export async function selectLatestResults(
-  { database },
-  { type, playerIds, beforeDate = MAX_DATE },
-) {
+/** Returns, for each of `types`, the latest day's value of each of `playerIds` who has one. */
+export async function selectLatestValues({ database }, { types, playerIds }) {
+  // SQLite returns one JSON cell much faster than one row per player.
   const rows = await database.selectRows(
-    `SELECT member.value AS playerId, ${LATEST_DATE_SQL} AS date, ${LATEST_ATTEMPTS_SQL} AS attempts
-     FROM json_each(?2) AS member`,
-    [type.id, JSON.stringify(playerIds), beforeDate],
+    `SELECT (
+       SELECT '[' || ifnull(group_concat(${LATEST_ATTEMPTS_SQL}), '') || ']'
+       FROM json_each(?2) AS member
+     ) AS attemptLists
+     FROM json_each(?1) AS type ORDER BY type.key`,
+    buildParams({ types, playerIds }),
+  );
+  return rows.map(({ attemptLists }, index) =>
+    JSON.parse(attemptLists)
+      .filter(attempts => attempts.length > 0)
+      .map(attempts => findDayValue(decodeAttempts(attempts), types[index])),
+  );
+}
+
+/**
+ * Returns `{typeId, playerId, value, date}` of the latest day of each of `types` and `playerIds`
+ * that has one, before the optional `beforeDate`.
+ */
+export async function selectLatestResults({ database }, { types, playerIds, beforeDate }) {
+  const rows = await database.selectRows(
+    `SELECT type.key AS typeIndex, member.value AS playerId, ${LATEST_DATE_SQL} AS date,
+       ${LATEST_ATTEMPTS_SQL} AS attempts
+     FROM json_each(?1) AS type CROSS JOIN json_each(?2) AS member`,
+    buildParams({ types, playerIds, beforeDate }),
   );
   return rows
     .filter(row => row.date !== null)
-    .map(({ playerId, date, attempts }) => ({
+    .map(({ typeIndex, playerId, date, attempts }) => ({
+      typeId: types[typeIndex].id,
       playerId,
       date,
-      value: findDayValue(decodeAttempts(JSON.parse(attempts)), type),
+      value: findDayValue(decodeAttempts(JSON.parse(attempts)), types[typeIndex]),
     }));
 }
 

@@ -22,11 +22,7 @@ import { selectDayResults } from './testingDaysRepository';
 export async function selectReviewContext(services, { date, reopenedDay, playerIds, typeIds }) {
   const types = (await selectTypeDefinitions(services)).filter(({ id }) => typeIds.includes(id));
   const beforeDate = reopenedDay && reopenedDay.date < date ? reopenedDay.date : date;
-  const previousResults = [];
-  for (const type of types) {
-    const results = await selectLatestResults(services, { type, playerIds, beforeDate });
-    previousResults.push(...results.map(result => ({ ...result, typeId: type.id })));
-  }
+  const previousResults = await selectLatestResults(services, { types, playerIds, beforeDate });
   const storedResults = await selectDayResults(services, reopenedDay);
   const storedIds = new Set(storedResults.map(result => result.id));
   const dateResults = await selectDayResults(services, { date, playerIds });

@@ -10,25 +10,31 @@ import { selectRadarConfig } from './radarConfigRepository';
 import { listAxisTypes } from './radarMetrics';
 import { computeStanding, summarizeValues } from './standings';
 
-async function selectAxisScores(services, { type, scoredPlayerIds, player, otherPlayer }) {
-  const values = await selectLatestValues(services, { type, playerIds: scoredPlayerIds });
-
-  async function selectStanding({ id }) {
-    const [result] = await selectLatestResults(services, { type, playerIds: [id] });
-    return computeStanding(result, values, {
-      higherIsBetter: type.higherIsBetter,
-      isMember: scoredPlayerIds.includes(id),
-    });
-  }
-
-  const standing = await selectStanding(player);
-  return {
-    values,
-    decimalCount: countDecimals([...new Set(values), standing.value]),
-    ...summarizeValues(values, type),
-    standing,
-    otherStanding: otherPlayer && (await selectStanding(otherPlayer)),
-  };
+async function selectAxes(services, { types, scoredPlayerIds, player, otherPlayer }) {
+  const comparedPlayerIds = otherPlayer ? [player.id, otherPlayer.id] : [player.id];
+  const [valueLists, results] = await Promise.all([
+    selectLatestValues(services, { types, playerIds: scoredPlayerIds }),
+    selectLatestResults(services, { types, playerIds: comparedPlayerIds }),
+  ]);
+  return types.map((type, index) => {
+    const values = valueLists[index];
+    const [standing, otherStanding = null] = comparedPlayerIds.map(id =>
+      computeStanding(
+        results.find(({ typeId, playerId }) => typeId === type.id && playerId === id),
+        values,
+        { higherIsBetter: type.higherIsBetter, isMember: scoredPlayerIds.includes(id) },
+      ),
+    );
+    return {
+      type,
+      label: formatDistinctName(type, types),
+      values,
+      decimalCount: countDecimals([...new Set(values), standing.value]),
+      ...summarizeValues(values, type),
+      standing,
+      otherStanding,
+    };
+  });
 }
 
 /**
@@ -70,13 +76,12 @@ export async function selectRadar(services, { playerId, population, typeIds, oth
         playerIds: [playerId],
         memberIds,
       });
-  const axes = await Promise.all(
-    axisTypes.map(async type => ({
-      type,
-      label: formatDistinctName(type, axisTypes),
-      ...(await selectAxisScores(services, { type, scoredPlayerIds, player, otherPlayer })),
-    })),
-  );
+  const axes = await selectAxes(services, {
+    types: axisTypes,
+    scoredPlayerIds,
+    player,
+    otherPlayer,
+  });
   return {
     player,
     otherPlayer,

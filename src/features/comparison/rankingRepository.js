@@ -17,7 +17,7 @@ export async function selectMetricRanking(services, { typeId, ...radarArgument }
   const [axis] = radar.axes;
   const rankedIds = new Set(scoredPlayerIds);
   const results = await selectLatestResults(services, {
-    type: axis.type,
+    types: [axis.type],
     playerIds: scoredPlayerIds,
   });
   const resultsByPlayerId = new Map(results.map(result => [result.playerId, result]));
