@@ -32,7 +32,7 @@ testPreview(
 testPreview('a reopened day takes a round of second attempts', {}, async preview => {
   await preview.press('Players', 'tab');
   await preview.press('Past testing days');
-  await preview.press(/20 m sprint, Vertical jump/);
+  await preview.press(/Northside Rovers.*20 m sprint, Vertical jump/);
   await preview.press('Edit testing day');
   await preview.press(/^Amir Haddad, Squat/);
   await preview.press('Add an attempt');
