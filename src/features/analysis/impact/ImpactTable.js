@@ -46,7 +46,7 @@ export function ImpactTableHeader() {
   return (
     <View style={styles.cells}>
       <AppText variant="caption" color="textSecondary" style={styles.identity}>
-        95% CI beneath
+        95% CIs
       </AppText>
       {['With', 'Without', 'Difference'].map(title => (
         <AppText key={title} variant="captionStrong" align="right" style={styles.cell}>
