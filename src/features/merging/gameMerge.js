@@ -25,7 +25,7 @@ export async function selectGameConflicts(database, merge) {
     const snapshot = readSnapshot({ gameId, snapshot: json });
     const attendees = findMergedAttendees(snapshot, merge);
     const valueConflicts = attendees.every(Boolean) ? listValueConflicts(snapshot, attendees) : [];
-    return valueConflicts.map(({ stat, entries: [kept, removed] }) => ({
+    return valueConflicts.map(({ stat, entries: [keptEntry, removedEntry] }) => ({
       key: getGameConflictKey(gameId, stat.id),
       gameId,
       statId: stat.id,
@@ -35,8 +35,8 @@ export async function selectGameConflicts(database, merge) {
         formatDate(snapshot.date),
         !isCurrent && 'earlier revision',
       ),
-      keptText: formatValue(kept.value, stat),
-      removedText: formatValue(removed.value, stat),
+      keptText: formatValue(keptEntry.value, stat),
+      removedText: formatValue(removedEntry.value, stat),
     }));
   });
   return [...new Map(conflicts.map(conflict => [conflict.key, conflict])).values()];

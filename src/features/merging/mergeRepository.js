@@ -30,9 +30,9 @@ export const MERGED_TABLES = [...REASSIGNED_TABLES, 'Attendance', 'RosterEntry',
  */
 async function selectMergeInputs(services, merge) {
   const { database } = services;
-  const kept = await selectPlayer(services, merge.keptId);
-  const removed = await selectPlayer(services, merge.removedId);
-  if (!kept || !removed || kept.id === removed.id) {
+  const keptPlayer = await selectPlayer(services, merge.keptId);
+  const removedPlayer = await selectPlayer(services, merge.removedId);
+  if (!keptPlayer || !removedPlayer || keptPlayer.id === removedPlayer.id) {
     return null;
   }
   const entries = await selectMovedEntries(database, merge);
@@ -43,7 +43,7 @@ async function selectMergeInputs(services, merge) {
     ...gameConflicts,
     ...(await selectDraftConflicts(database, drafts, merge)),
   ];
-  return { kept, removed, entries, drafts, gameConflicts, conflicts };
+  return { keptPlayer, removedPlayer, entries, drafts, gameConflicts, conflicts };
 }
 
 /**
@@ -55,35 +55,42 @@ export async function selectMergePreview(services, merge) {
   if (!inputs) {
     return null;
   }
-  const { kept, removed, entries, drafts, conflicts } = inputs;
+  const { keptPlayer, removedPlayer, entries, drafts, conflicts } = inputs;
   const [counts] = await services.database.selectRows(
     `WITH RemovedGame AS (SELECT gameId, playerId FROM Attendance WHERE playerId = ?)
     SELECT (SELECT count(*) FROM RemovedGame JOIN StatEntry USING (gameId, playerId)) AS valueCount,
       (SELECT count(*) FROM Attendance WHERE playerId = ?
         AND gameId IN (SELECT gameId FROM RemovedGame)) AS sharedGameCount,
       (SELECT count(*) FROM GroupMember WHERE playerId = ?) AS groupCount`,
-    [removed.id, kept.id, removed.id],
+    [removedPlayer.id, keptPlayer.id, removedPlayer.id],
   );
   const leagueNames = entries.map(entry => entry.leagueName);
-  return { ...counts, kept, removed, leagueNames, draftCount: drafts.length, conflicts };
+  return {
+    ...counts,
+    keptPlayer,
+    removedPlayer,
+    leagueNames,
+    draftCount: drafts.length,
+    conflicts,
+  };
 }
 
-function combineProfiles(kept, removed) {
+function combineProfiles(keptPlayer, removedPlayer) {
   return {
-    ...kept,
-    positions: listDistinctNames([...kept.positions, ...removed.positions]),
-    active: kept.active || removed.active,
-    notes: [...new Set([kept.notes, removed.notes])].filter(Boolean).join('\n\n'),
+    ...keptPlayer,
+    positions: listDistinctNames([...keptPlayer.positions, ...removedPlayer.positions]),
+    active: keptPlayer.active || removedPlayer.active,
+    notes: [...new Set([keptPlayer.notes, removedPlayer.notes])].filter(Boolean).join('\n\n'),
   };
 }
 
 /** Lets a file that names `removed`, with or without their exported ID, import under `keptId`. */
-function buildAliasCommand(removed, keptId) {
-  const nameKey = normalizeName(removed.name);
+function buildAliasCommand(removedPlayer, keptId) {
+  const nameKey = normalizeName(removedPlayer.name);
   return buildInsertCommand(
     'PlayerAlias',
     ['sourceId', 'nameKey', 'playerId'],
-    [formatPlayerId(removed).toLowerCase(), ''].map(sourceId => ({
+    [formatPlayerId(removedPlayer).toLowerCase(), ''].map(sourceId => ({
       sourceId,
       nameKey,
       playerId: keptId,
@@ -102,13 +109,13 @@ export async function mergePlayers(services, { keptId, removedId, choices = {} }
   if (!inputs) {
     throw new UserFacingError('One of these players has been deleted.');
   }
-  const { kept, removed, entries, drafts, gameConflicts, conflicts } = inputs;
+  const { keptPlayer, removedPlayer, entries, drafts, gameConflicts, conflicts } = inputs;
   if (conflicts.some(({ key }) => choices[key] === undefined)) {
     throw new UserFacingError('Choose which value to keep wherever both players have one.');
   }
 
   await services.database.executeTransaction([
-    buildPlayerUpdateCommand(combineProfiles(kept, removed)),
+    buildPlayerUpdateCommand(combineProfiles(keptPlayer, removedPlayer)),
     buildRosterMergeCommand(entries, merge),
     ...buildAttendanceMergeCommands(gameConflicts, merge),
     buildMergeRecordCommand(merge),
@@ -120,7 +127,7 @@ export async function mergePlayers(services, { keptId, removedId, choices = {} }
       },
       { sql: `DELETE FROM ${tableName} WHERE playerId = ?`, params: [removedId] },
     ]),
-    buildAliasCommand(removed, keptId),
+    buildAliasCommand(removedPlayer, keptId),
     // This cascades to the roster entries.
     { sql: 'DELETE FROM Player WHERE id = ?', params: [removedId] },
   ]);

@@ -18,40 +18,45 @@ const BASE = {
   cells: { '1_7': '1' },
 };
 
-function merge(edited, saved, bases = [{}]) {
+function mergeChanges(edited, saved, bases = [{}]) {
   const complete = changes => ({ ...BASE, ...changes });
   const versions = { bases: bases.map(complete), edited: complete(edited), saved: complete(saved) };
   return mergeGameValues(versions, CONTEXT);
 }
 
 test('changes to different parts are both kept', () => {
-  const { values } = merge({ attendeeIds: [1, 2] }, { cells: { '1_7': '2' }, venue: 'Park' });
+  const { values } = mergeChanges(
+    { attendeeIds: [1, 2] },
+    { cells: { '1_7': '2' }, venue: 'Park' },
+  );
 
   expect(values).toMatchObject({ attendeeIds: [1, 2], cells: { '1_7': '2' }, venue: 'Park' });
 });
 
 test('a cell that the newer revision cleared stays blank', () => {
-  expect(merge({ notes: 'Wet' }, { cells: {} }).values.cells).toEqual({});
+  expect(mergeChanges({ notes: 'Wet' }, { cells: {} }).values.cells).toEqual({});
 });
 
 test('the same value typed differently is no conflict', () => {
-  expect(merge({ cells: { '1_7': '2.0' } }, { cells: { '1_7': '2' } }).conflicts).toEqual([]);
+  expect(mergeChanges({ cells: { '1_7': '2.0' } }, { cells: { '1_7': '2' } }).conflicts).toEqual(
+    [],
+  );
 });
 
 test('a cell that one side cleared and the other changed is a conflict', () => {
-  expect(merge({ cells: {} }, { cells: { '1_7': '2' } }).conflicts).toEqual([
+  expect(mergeChanges({ cells: {} }, { cells: { '1_7': '2' } }).conflicts).toEqual([
     { key: '1_7', label: 'Maya, Goals', edited: 'Blank', saved: '2' },
   ]);
 });
 
 test('two scores are never combined into one that nobody entered', () => {
-  expect(merge({ ourScore: '3' }, { theirScore: '4' }).conflicts).toMatchObject([
+  expect(mergeChanges({ ourScore: '3' }, { theirScore: '4' }).conflicts).toMatchObject([
     { edited: '3–1', saved: '2–4' },
   ]);
 });
 
 test('half a score is shown as typed', () => {
-  expect(merge({ theirScore: '' }, { theirScore: '4' }).conflicts).toMatchObject([
+  expect(mergeChanges({ theirScore: '' }, { theirScore: '4' }).conflicts).toMatchObject([
     { edited: '2–?' },
   ]);
 });
@@ -60,7 +65,7 @@ describe('with an unknown base', () => {
   const bases = [{}, { venue: 'Park' }];
 
   test('a part on which the possible bases agree is merged', () => {
-    const { conflicts } = merge(
+    const { conflicts } = mergeChanges(
       { venue: 'Park', notes: 'Wet' },
       { venue: 'Park', ourScore: '3' },
       bases,
@@ -70,6 +75,8 @@ describe('with an unknown base', () => {
   });
 
   test('a part that depends on the base is a conflict', () => {
-    expect(merge({}, { venue: 'Park' }, bases).conflicts).toMatchObject([{ label: 'Venue' }]);
+    expect(mergeChanges({}, { venue: 'Park' }, bases).conflicts).toMatchObject([
+      { label: 'Venue' },
+    ]);
   });
 });

@@ -79,7 +79,7 @@ test('the preview counts what moves', async () => {
   ]);
 
   expect(await selectPreview()).toMatchObject({
-    removed: { gameCount: 2 },
+    removedPlayer: { gameCount: 2 },
     sharedGameCount: 1,
     valueCount: 3,
     leagueNames: ['Northside Rovers · 2026/27'],

@@ -8,8 +8,8 @@ import { SectionHeading } from '../../../components/SectionHeading';
 import { spacing } from '../../../theme';
 import { PagedRowCard } from '../../analysis/components/PagedRowCard';
 
-/** The input of the form field `choices`: one of `players`, `{kept, removed}`, for each conflict. */
-export function ConflictsField({ control, conflicts, players: { kept, removed } }) {
+/** The input of the form field `choices`: one of the two `players` for each conflict. */
+export function ConflictsField({ control, conflicts, players: { keptPlayer, removedPlayer } }) {
   const { field, fieldState } = useController({ control, name: 'choices' });
 
   function chooseValues(chosenConflicts, player) {
@@ -35,7 +35,7 @@ export function ConflictsField({ control, conflicts, players: { kept, removed } 
       <FieldError message={fieldState.error?.message} />
       {conflicts.length > 1 && (
         <View style={styles.shortcuts}>
-          {[kept, removed].map(player => (
+          {[keptPlayer, removedPlayer].map(player => (
             <Button
               key={player.id}
               variant="text"
@@ -55,8 +55,8 @@ export function ConflictsField({ control, conflicts, players: { kept, removed } 
           <View key={conflict.key} style={styles.conflict}>
             <ListRow title={conflict.title} detail={conflict.detail} style={styles.heading} />
             <ChipGroup>
-              {renderOption(conflict, kept, conflict.keptText)}
-              {renderOption(conflict, removed, conflict.removedText)}
+              {renderOption(conflict, keptPlayer, conflict.keptText)}
+              {renderOption(conflict, removedPlayer, conflict.removedText)}
             </ChipGroup>
           </View>
         )}

@@ -39,7 +39,7 @@ export function MergeForm({ title, preview, players, onKeep }) {
   const showToast = useToast();
   const [mergePlayers] = useMergePlayersMutation();
   const playerById = indexById(players);
-  const [kept, removed] = [preview.kept, preview.removed].map(player => ({
+  const [keptPlayer, removedPlayer] = [preview.keptPlayer, preview.removedPlayer].map(player => ({
     ...player,
     displayName: playerById.get(player.id)?.displayName ?? player.name,
   }));
@@ -51,15 +51,15 @@ export function MergeForm({ title, preview, players, onKeep }) {
     form,
     confirmSave: () =>
       confirm({
-        title: `Merge ${removed.displayName} into ${kept.displayName}?`,
-        message: `They become one player, called ${kept.name}. It can’t be undone.`,
+        title: `Merge ${removedPlayer.displayName} into ${keptPlayer.displayName}?`,
+        message: `They become one player, called ${keptPlayer.name}. It can’t be undone.`,
         confirmLabel: 'Merge',
       }),
     save: ({ choices }) =>
-      mergePlayers({ keptId: kept.id, removedId: removed.id, choices }).unwrap(),
+      mergePlayers({ keptId: keptPlayer.id, removedId: removedPlayer.id, choices }).unwrap(),
     onSaved() {
-      showToast({ message: `Merged into ${kept.name}` });
-      navigation.popTo(RouteName.PLAYER_PROFILE, { playerId: kept.id });
+      showToast({ message: `Merged into ${keptPlayer.name}` });
+      navigation.popTo(RouteName.PLAYER_PROFILE, { playerId: keptPlayer.id });
     },
   });
   useFormLeaveGuard(form, { formSave });
@@ -69,7 +69,7 @@ export function MergeForm({ title, preview, players, onKeep }) {
       <View style={styles.section}>
         <SectionHeading title="Name to keep" />
         <RowCard>
-          {[kept, removed]
+          {[keptPlayer, removedPlayer]
             .sort((left, right) => left.id - right.id)
             .map(player => (
               <CheckRow
@@ -82,14 +82,14 @@ export function MergeForm({ title, preview, players, onKeep }) {
                   formatCount(player.resultCount, 'result'),
                 )}
                 leading={<Avatar name={player.name} />}
-                isChecked={player === kept}
+                isChecked={player === keptPlayer}
                 onPress={() => onKeep(player.id)}
               />
             ))}
         </RowCard>
       </View>
       <View style={styles.section}>
-        <SectionHeading title={`Moves to ${kept.displayName}`} />
+        <SectionHeading title={`Moves to ${keptPlayer.displayName}`} />
         <MovedRecords preview={preview} />
       </View>
       {preview.conflicts.length > 0 && (
@@ -97,7 +97,7 @@ export function MergeForm({ title, preview, players, onKeep }) {
           <ConflictsField
             control={form.control}
             conflicts={preview.conflicts}
-            players={{ kept, removed }}
+            players={{ keptPlayer, removedPlayer }}
           />
         </DeferredContent>
       )}

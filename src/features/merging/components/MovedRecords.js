@@ -5,15 +5,18 @@ import { formatCount, joinDetails } from '../../../utils/text';
 import { formatPositions } from '../../players/positions';
 
 function listMovedRecords({
-  removed,
+  removedPlayer,
   leagueNames,
   valueCount,
   sharedGameCount,
   groupCount,
   draftCount,
 }) {
-  const { gameCount, historyGameCount, resultCount } = removed;
-  const profileDetail = joinDetails(formatPositions(removed), removed.notes !== '' && 'Notes');
+  const { gameCount, historyGameCount, resultCount } = removedPlayer;
+  const profileDetail = joinDetails(
+    formatPositions(removedPlayer),
+    removedPlayer.notes !== '' && 'Notes',
+  );
   return [
     gameCount > 0 && {
       icon: 'scoreboard-outline',
@@ -51,7 +54,7 @@ export function MovedRecords({ preview }) {
   return (
     <RowCard>
       {records.length === 0 && (
-        <ListRow title="Nothing" detail={`${preview.removed.name} has no records.`} />
+        <ListRow title="Nothing" detail={`${preview.removedPlayer.name} has no records.`} />
       )}
       {records.map(({ icon, ...texts }) => (
         <ListRow key={icon} leading={<Icon name={icon} color="accentText" />} {...texts} />
